@@ -1,0 +1,16 @@
+import { chatEndpoints } from './chatEndpoints';
+import { listEndpoints } from './listEndpoints';
+import { makerEndpoints } from './makerEndpoints';
+import { productEndpoints } from './productEndpoints';
+import { shopperEndpoints } from './shopperEndpoints';
+
+export const api = {
+  ...productEndpoints,
+  ...shopperEndpoints,
+  ...listEndpoints,
+  ...makerEndpoints,
+  ...chatEndpoints,
+};
+
+export * from './endpoint';
+export * from './frames';

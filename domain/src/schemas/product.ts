@@ -1,0 +1,87 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../rules/limits';
+import { NUTRIENTS } from '../rules/vocabulary';
+import { makerPublicKey } from './chat';
+import { barcodeInput, barcodeKey, day, errorReply, id, lineOfText } from './common';
+import { recallCheck } from './recall';
+
+export const productKind = z.enum(['food', 'beauty']);
+export type ProductKind = z.infer<typeof productKind>;
+
+export const nutriScore = z.enum(['A', 'B', 'C', 'D', 'E']);
+export type NutriScore = z.infer<typeof nutriScore>;
+
+export const nutrition = z.object({
+  per: z.enum(['100g', '100ml']),
+  values: z.partialRecord(z.enum(NUTRIENTS), z.number()),
+});
+export type Nutrition = z.infer<typeof nutrition>;
+
+export const dataCredit = z.enum(['openFoodFacts', 'openBeautyFacts', 'maker', 'shopper', 'sample']);
+export type DataCredit = z.infer<typeof dataCredit>;
+
+/** What a row needs. Text that the source lacks is empty. */
+export const productSummary = z.object({
+  barcode: barcodeKey,
+  name: z.string(),
+  kind: productKind,
+  status: z.enum(['verified', 'pending']),
+  brand: z.string(),
+  makerName: z.string().describe("The enrolled maker's name, else the name that the source gives"),
+  format: z.string(),
+  photoUrl: z.string().nullable().describe('A path on this server; its content never changes'),
+  nutriScore: nutriScore.nullable(),
+  storeUrl: z.string().nullable().describe("The product's own page, else the maker's store"),
+  makerStoreUrl: z.string().nullable(),
+});
+export type ProductSummary = z.infer<typeof productSummary>;
+
+export const product = productSummary.extend({
+  source: z.enum(['provider', 'user']),
+  makerId: id.nullable(),
+  maker: z.object({ id, name: z.string() }).nullable(),
+  makerKey: makerPublicKey.nullable().describe('Null until the maker has joined the chat'),
+  packaging: z.string(),
+  nutriScoreApplies: z.boolean().describe('False for beauty, and where the source says "not applicable"'),
+  nova: z.int().nullable(),
+  scoreAvg: z.number().nullable(),
+  voteCount: z.int(),
+  ingredients: z.string().nullable(),
+  ingredientMarks: z
+    .array(z.array(z.int()).length(2))
+    .describe('Start and end, in UTF-16 units, of each allergen that the source marks in the ingredients'),
+  allergens: z.array(z.string()).describe('As declared. Empty means not provided, never "none"'),
+  traces: z.array(z.string()),
+  additives: z.array(z.string()),
+  labels: z.array(z.string()),
+  nutrition: nutrition.nullable(),
+  credits: z.array(dataCredit),
+  dataUpdatedOn: day.nullable(),
+});
+export type Product = z.infer<typeof product>;
+
+export const productSheet = product.extend(recallCheck.shape);
+export type ProductSheet = z.infer<typeof productSheet>;
+
+export const unknownProduct = errorReply.extend(recallCheck.shape);
+
+/** One barcode of a batch lookup. */
+export const sheetLookup = recallCheck.extend({ barcode: barcodeKey, product: product.nullable() });
+export type SheetLookup = z.infer<typeof sheetLookup>;
+
+export const submissionFields = z.object({
+  name: lineOfText(LIMITS.nameLength).min(1),
+  maker: lineOfText(LIMITS.nameLength),
+});
+export type SubmissionFields = z.infer<typeof submissionFields>;
+
+export const submission = submissionFields.extend({
+  barcode: barcodeInput,
+  maker: submissionFields.shape.maker.default(''),
+  photo: z
+    .base64()
+    .max(Math.ceil(LIMITS.photoBytes / 3) * 4)
+    .optional()
+    .describe('A JPEG, PNG or WebP picture'),
+});

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { LANGUAGES } from '../rules/vocabulary';
+import { id, instant, lineOfText, revision } from './common';
+
+export const identity = z.object({ id, token: z.string() });
+
+export const BEEPS = ['classic', 'soft', 'chime', 'silent'] as const;
+export const LOGOS = [1, 2, 3, 4] as const;
+export const HANDS = ['left', 'right'] as const;
+
+export const userSettings = z.object({
+  language: z.enum(LANGUAGES),
+  handedness: z.enum(HANDS),
+  logo: z.literal(LOGOS),
+  beep: z.enum(BEEPS),
+  notificationsOn: z.boolean(),
+  pushToken: lineOfText(500).nullable(),
+});
+export type UserSettings = z.infer<typeof userSettings>;
+
+export const userSettingsPatch = userSettings.extend({ revision }).partial();
+
+export const user = userSettings.extend({
+  id,
+  anonId: z.string(),
+  createdAt: instant,
+  scanCount: z.int(),
+});
+export type User = z.infer<typeof user>;

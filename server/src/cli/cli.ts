@@ -1,0 +1,6 @@
+import type { Command } from 'commander';
+
+export interface Cli {
+  program: Command;
+  importCommand: Command;
+}

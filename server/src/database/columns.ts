@@ -1,0 +1,14 @@
+import { bigint, customType, timestamp } from 'drizzle-orm/pg-core';
+
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers each table from these. */
+
+export const barcodeColumn = customType<{ data: string }>({ dataType: () => 'text' });
+
+export const bytesColumn = customType<{ data: Buffer; driverData: Uint8Array }>({
+  dataType: () => 'bytea',
+  fromDriver: (bytes) => Buffer.from(bytes),
+});
+
+export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const revisionColumn = () => bigint({ mode: 'number' }).notNull().default(0);

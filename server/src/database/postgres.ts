@@ -1,0 +1,81 @@
+import { pipeline } from 'node:stream/promises';
+
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
+
+import { MIGRATIONS_DIR } from '../paths';
+import type { Database, Listener } from './database';
+
+const RECONNECT_MS = 1000;
+
+/** A broken connection also fails its query, which is where it is handled. */
+const ignore = (): void => undefined;
+
+export async function openPostgres(connectionString: string): Promise<Database> {
+  const config: pg.ClientConfig = {
+    connectionString,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    application_name: 'product-scanner',
+  };
+  const pool = new pg.Pool(config).on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  // Each session has a connection of its own, so that closing it drops its locks and temporary tables.
+  async function withClient<Result>(work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+    const client = new pg.Client(config).on('error', ignore);
+    await client.connect();
+    return work(client).finally(() => client.end());
+  }
+
+  await withClient(async (client) => {
+    const db = drizzle(client);
+    await db.execute(sql`select pg_advisory_lock(hashtext('migrations'))`);
+    await migrate(db, { migrationsFolder: MIGRATIONS_DIR });
+  });
+
+  return {
+    db: drizzle(pool, { casing: 'snake_case' }),
+    withSession: (work) =>
+      withClient((client) =>
+        work({
+          db: drizzle(client, { casing: 'snake_case' }),
+          copyInto: (target, rows) => pipeline([rows], client.query(copyFrom(`copy ${target} from stdin`))),
+        }),
+      ),
+    listen: (channel, listener) => keepListening(config, channel, listener),
+    close: () => pool.end(),
+  };
+}
+
+async function keepListening(
+  config: pg.ClientConfig,
+  channel: string,
+  listener: Listener,
+): Promise<() => Promise<void>> {
+  let client: pg.Client;
+  let retry: NodeJS.Timeout | undefined;
+  let stopped = false;
+
+  async function connect(): Promise<void> {
+    client = new pg.Client(config).on('error', ignore);
+    client.on('notification', ({ payload }) => listener.onNotice(payload ?? ''));
+    await client.connect();
+    await client.query(`listen ${client.escapeIdentifier(channel)}`);
+    client.once('end', reconnectSoon);
+  }
+
+  function reconnectSoon(): void {
+    if (stopped) return;
+    retry = setTimeout(() => void connect().then(() => listener.onResume(), reconnectSoon), RECONNECT_MS);
+  }
+
+  await connect();
+  return async () => {
+    stopped = true;
+    clearTimeout(retry);
+    await client.end();
+  };
+}

@@ -1,0 +1,53 @@
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
+
+import { makerSessions, representatives } from '../makers/tables';
+import type { Parts } from '../parts';
+import { users } from '../users/tables';
+
+export interface Shopper {
+  userId: string;
+}
+
+export interface Representative {
+  makerId: string;
+  email: string;
+  tokenHash: string;
+}
+
+/** Who holds a token. The two roles live in separate tables, so neither can pass for the other. */
+export interface Callers {
+  shopper(tokenHash: string): Promise<Shopper | undefined>;
+  maker(tokenHash: string): Promise<Representative | undefined>;
+}
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    callers: Callers;
+  }
+}
+
+export function prepareCallers({ database: { db }, clock }: Parts): Callers {
+  const shopperByToken = db
+    .select({ userId: users.id })
+    .from(users)
+    .where(eq(users.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('shopper_by_token');
+
+  return {
+    shopper: async (tokenHash) => (await shopperByToken.execute({ tokenHash }))[0],
+    maker: async (tokenHash) => {
+      const [found] = await db
+        .select({ makerId: representatives.makerId, email: representatives.email })
+        .from(makerSessions)
+        .innerJoin(representatives, eq(representatives.email, makerSessions.email))
+        .where(
+          and(
+            eq(makerSessions.tokenHash, tokenHash),
+            gt(makerSessions.expiresAt, clock()),
+            isNull(representatives.revokedAt),
+          ),
+        );
+      return found && { ...found, tokenHash };
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ZodError } from 'zod';
+
+import type { Log } from '../parts';
+import { Refusal, unauthorized } from './refusal';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+// SQLSTATE classes for lost connections, deadlocks, exhaustion and shutdown, then the network's own codes.
+const TRANSIENT_CODE = /^(08|40|53|57|ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)/;
+const TRANSIENT_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+
+const HTTP_CODES: Record<number, string> = { 404: 'not_found', 413: 'body_too_large', 415: 'json_expected' };
+
+type Failure = Error & { code?: string; constraint?: string; statusCode?: number };
+
+function rootCause(error: Failure): Failure {
+  return error.cause instanceof Error ? rootCause(error.cause) : error;
+}
+
+function invalidRequest({ issues }: ZodError): Refusal {
+  const named = issues.find((issue) => issue.code === 'custom' && issue.params?.error !== undefined);
+  const code = named?.code === 'custom' ? String(named.params?.error) : 'request_invalid';
+  const causes = issues.slice(0, 5).map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
+  return new Refusal(400, code, causes.join('; '));
+}
+
+/** A message may quote a query with its values, so only the code and the stack frames are logged. */
+export function logFailure(log: Log, where: string, error: unknown): void {
+  const cause = rootCause(error as Failure);
+  const frames = cause.stack?.split('\n').filter((line) => /^\s+at .*:\d+:\d+\)?$/.test(line));
+  log('failure', { where, code: cause.code ?? cause.name, stack: frames?.join('\n') });
+}
+
+/** What the caller is told about any failure, over HTTP or the socket. */
+export function toRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof ZodError) return invalidRequest(error);
+
+  const { statusCode = 500, message } = error as Failure;
+  if (statusCode < 500) return new Refusal(statusCode, HTTP_CODES[statusCode] ?? 'request_invalid', message);
+
+  const cause = rootCause(error as Failure);
+  // The shopper was deleted while this request was running.
+  if (cause.code === FOREIGN_KEY_VIOLATION && cause.constraint?.endsWith('users_id_fk'))
+    return unauthorized();
+  if (TRANSIENT_CODE.test(cause.code ?? '') || TRANSIENT_MESSAGE.test(cause.message)) {
+    return new Refusal(503, 'database_unavailable', 'The database is not answering. Try again.', {
+      retryAfter: 2,
+    });
+  }
+  return new Refusal(500, 'internal', 'The server failed. The cause is in its log.');
+}
+
+export function sendFailure(
+  log: Log,
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message, extra } = toRefusal(error);
+  if (status >= 500) logFailure(log, `${request.method} ${request.routeOptions.url ?? ''}`, error);
+  if (extra.retryAfter !== undefined) reply.header('retry-after', extra.retryAfter);
+  void reply.status(status).send({ error: code, message, ...extra.details });
+}

@@ -1,0 +1,35 @@
+import { sql } from 'drizzle-orm';
+
+import type { Db } from '../database/database';
+import { Refusal } from './refusal';
+import { rateWindows } from './tables';
+import { hashToken } from './tokens';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+export interface HourlyLimit {
+  /** What is counted, in the plural, as the refusal names it. */
+  what: string;
+  perHour: number;
+}
+
+/** Counts one use in the database, which every server process shares. Throws a 429 past the limit. */
+export async function spendAllowance(db: Db, now: Date, limit: HourlyLimit, who: string): Promise<void> {
+  const hasEnded = sql`${rateWindows.endsAt} <= ${now.toISOString()}`;
+  const [window] = await db
+    .insert(rateWindows)
+    .values({ key: hashToken(`${limit.what} ${who}`), used: 1, endsAt: new Date(now.getTime() + HOUR_MS) })
+    .onConflictDoUpdate({
+      target: rateWindows.key,
+      set: {
+        used: sql`case when ${hasEnded} then 1 else ${rateWindows.used} + 1 end`,
+        endsAt: sql`case when ${hasEnded} then excluded.ends_at else ${rateWindows.endsAt} end`,
+      },
+    })
+    .returning();
+  if (window && window.used > limit.perHour) {
+    throw new Refusal(429, 'limit_reached', `At most ${limit.perHour} ${limit.what} an hour.`, {
+      retryAfter: Math.ceil((window.endsAt.getTime() - now.getTime()) / 1000),
+    });
+  }
+}

@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+
+// This file and the bundle made from it, dist/cli.js, both sit one folder below server/.
+const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, import.meta.url));
+
+export const MIGRATIONS_DIR = inServer('migrations');
+export const SAMPLES_DIR = inServer('samples');
+export const WEB_BUILD_DIR = inServer('../mobile/dist/web');

@@ -1,0 +1,80 @@
+import type { SheetLookup } from '@scanner/domain';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import type { Db } from '../database/database';
+import { presentRecall } from '../recalls/present';
+import type { RecallNotice } from '../recalls/tables';
+import { presentProduct, type ProductRecord } from './present';
+
+/**
+ * A column that holds the product of `barcode`, or null. Any query can select it beside its own, as
+ * long as `barcode` names its table.
+ */
+export function productRecord(barcode: SQLWrapper): SQL<ProductRecord | null> {
+  return sql`(
+    select json_build_object(
+      'barcode', p.barcode, 'open', p.open_facts, 'supplied', p.supplied_facts, 'status', p.status,
+      'source', p.source, 'submittedBy', p.submitted_by, 'photoDigest', p.photo_digest,
+      'maker', (
+        select json_build_object(
+          'id', m.id, 'name', m.name, 'storeUrl', m.store_url, 'keyVersion', m.key_version, 'publicKey', m.public_key)
+        from makers m where m.id = p.maker_id),
+      'page', (
+        select json_build_object('url', g.url)
+        from product_pages g where g.barcode = p.barcode and g.maker_id = p.maker_id),
+      'score', (
+        select json_build_object('voteCount', s.vote_count, 'totalPoints', s.total_points)
+        from scores s where s.barcode = p.barcode))
+    from products p where p.barcode = ${barcode})`;
+}
+
+const sheetColumns = {
+  barcode: sql<string>`asked.barcode`,
+  record: productRecord(sql`asked.barcode`),
+  notices: sql<RecallNotice[] | null>`(
+    select json_agg(r.notice order by r.notice ->> 'startDate' desc, r.id desc)
+    from recall_barcodes b join recalls r on r.id = b.recall_id where b.barcode = asked.barcode)`,
+  feed: sql<{ checkedAt: string | null; samples: boolean } | null>`(
+    select json_build_object('checkedAt', checked_at, 'samples', samples) from recall_feed)`,
+  viewerId: sql<string | null>`(select id from users where token_hash = ${sql.placeholder('tokenHash')})`,
+};
+
+export interface SheetReader {
+  /** `viewerId` is null when the token is absent or unknown. */
+  (
+    barcodes: string[],
+    tokenHash: string | null,
+    now: Date,
+  ): Promise<{ viewerId: string | null; items: SheetLookup[] }>;
+}
+
+/** Sheets, recalls and the token check in one prepared statement: this is the server's hot path. */
+export function prepareSheetReader(db: Db): SheetReader {
+  const barcodes = sql.placeholder('barcodes');
+  // PostgreSQL plans an array of unknown length again on each call, so one barcode has its own statement.
+  const readOne = db
+    .select(sheetColumns)
+    .from(sql`(select ${barcodes}::text as barcode) asked`)
+    .prepare('sheet');
+  const readMany = db
+    .select(sheetColumns)
+    .from(sql`unnest(string_to_array(${barcodes}, ',')) asked (barcode)`)
+    .prepare('sheets');
+
+  return async (asked, tokenHash, now) => {
+    const rows = await (asked.length === 1 ? readOne : readMany).execute({
+      barcodes: asked.join(),
+      tokenHash,
+    });
+    return {
+      viewerId: rows[0]?.viewerId ?? null,
+      items: rows.map(({ barcode, record, notices, feed, viewerId }) => ({
+        barcode,
+        product: record && presentProduct(record, viewerId),
+        recalls: (notices ?? []).map((notice) => presentRecall(notice, now, barcode)),
+        recallsCheckedAt: feed?.checkedAt ? new Date(feed.checkedAt).toISOString() : null,
+        recallsAreSamples: feed?.samples ?? false,
+      })),
+    };
+  };
+}
