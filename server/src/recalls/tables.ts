@@ -1,5 +1,5 @@
 import type { Recall } from '@scanner/domain';
-import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { barcodeColumn, instantColumn } from '../database/columns';
 
@@ -11,6 +11,8 @@ export const recalls = pgTable('recalls', {
   /** The notice's own, repeated here for matching. */
   endDate: date(),
   notice: jsonb().$type<RecallNotice>().notNull(),
+  /** Stored but not yet compared with histories and lists. It outlives a crash between the two. */
+  awaitsMatching: boolean().notNull().default(false),
 });
 
 export const recallBarcodes = pgTable(
@@ -35,4 +37,11 @@ export const recallFeed = pgTable('recall_feed', {
   samples: boolean().notNull().default(false),
   noticeCount: integer().notNull().default(0),
   problem: text(),
+  /** Reads that did not count since the last one that did. */
+  failures: integer().notNull().default(0),
+  nextReadAt: instantColumn(),
+  /** Of the location last tried, which may hold a password. */
+  locationHash: text(),
+  /** Changes with every change to the notices, so that a process knows when its cache is old. */
+  generation: uuid().notNull().defaultRandom(),
 });

@@ -1,0 +1,23 @@
+import { api } from '@scanner/domain';
+import type { FastifyInstance } from 'fastify';
+
+import { route } from '../http/route';
+import { readFeedRecord } from '../recalls/queries';
+
+const ONLY_SAMPLES = 'The notices are samples, not a real recall feed.';
+
+export function healthRoutes(app: FastifyInstance): void {
+  const { database, clock } = app.parts;
+
+  route(app, api.getHealth, async ({ reply }) => {
+    reply.header('cache-control', 'no-store');
+    const feed = await readFeedRecord(database.db);
+    const checkedAt = feed?.checkedAt ?? null;
+    return {
+      status: 'ok' as const,
+      recallsCheckedAt: checkedAt && checkedAt.toISOString(),
+      recallsAgeSeconds: checkedAt && Math.round((clock().getTime() - checkedAt.getTime()) / 1000),
+      recallsProblem: feed?.problem ?? (feed?.samples ? ONLY_SAMPLES : null),
+    };
+  });
+}

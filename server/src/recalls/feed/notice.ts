@@ -1,0 +1,77 @@
+import { api, parisDay } from '@scanner/domain';
+import { z } from 'zod';
+
+import type { RecallNotice } from '../tables';
+import { dayOrNull, readIdentification } from './identification';
+import { listItems, oneLine, sentences, titleWording } from './wording';
+
+export interface FeedEntry {
+  version: number;
+  /** Without a publication date, a notice starts on the day that it is first stored. */
+  notice: Omit<RecallNotice, 'startDate'> & { startDate: string | null };
+  badCodes: number;
+}
+
+// Any field can be null, and a recall with a strange field is still a recall.
+const text = z
+  .union([z.string(), z.number().transform(String)])
+  .nullish()
+  .catch(null)
+  .transform((value) => value?.trim() ?? '');
+
+const feedRecord = z.object({
+  numero_fiche: api.getRecall.params.shape.id.min(1),
+  numero_version: text.transform(Number).pipe(z.int32()).catch(0),
+  libelle: text,
+  marque_produit: text,
+  modeles_ou_references: text,
+  identification_produits: z.union([z.array(text), text]),
+  motif_rappel: text,
+  risques_encourus: text,
+  conduites_a_tenir_par_le_consommateur: text,
+  preconisations_sanitaires: text,
+  modalites_de_compensation: text,
+  numero_contact: text,
+  date_publication: text,
+  date_de_fin_de_la_procedure_de_rappel: text,
+  lien_vers_la_fiche_rappel: text,
+});
+
+const instantWithZone = z.iso.datetime({ offset: true });
+
+function dayInParis(date: string): string | null {
+  return dayOrNull(instantWithZone.safeParse(date).success ? parisDay(new Date(date)) : date);
+}
+
+/** Phones open this address, so no other scheme is passed on. */
+function httpsOrEmpty(address: string): string {
+  const url = URL.parse(address);
+  return url?.protocol === 'https:' && url.username === '' && url.password === '' ? url.href : '';
+}
+
+/** A RappelConso record as a notice ready to show, or null when it has no `numero_fiche`. */
+export function readNotice(value: unknown): FeedEntry | null {
+  const { data: record } = feedRecord.safeParse(value);
+  if (record === undefined) return null;
+
+  const { badCodes, ...products } = readIdentification(record.identification_produits);
+  const name = record.libelle || record.modeles_ou_references;
+  return {
+    version: record.numero_version,
+    badCodes,
+    notice: {
+      id: record.numero_fiche,
+      ...products,
+      title: titleWording(name, record.marque_produit) || record.numero_fiche,
+      reason: sentences(record.motif_rappel),
+      risk: sentences(record.risques_encourus),
+      startDate: dayInParis(record.date_publication),
+      endDate: dayInParis(record.date_de_fin_de_la_procedure_de_rappel),
+      sheetUrl: httpsOrEmpty(record.lien_vers_la_fiche_rappel),
+      advice: listItems(record.conduites_a_tenir_par_le_consommateur).map(sentences),
+      healthAdvice: sentences(record.preconisations_sanitaires) || null,
+      compensation: sentences(record.modalites_de_compensation) || null,
+      contact: oneLine(record.numero_contact) || null,
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { api } from '@scanner/domain';
+import { eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+
+import { Refusal } from '../http/refusal';
+import { route } from '../http/route';
+import { cacheActiveList } from './activeList';
+import { presentRecall } from './present';
+import { recalls } from './tables';
+
+const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+export function recallRoutes(app: FastifyInstance): void {
+  const { database, clock } = app.parts;
+  const activeList = cacheActiveList(database.db);
+
+  route(app, api.getActiveRecalls, async ({ request: { headers }, reply }) => {
+    const { etag, json, gzipped } = await activeList(clock());
+    reply.headers({ etag: `W/${etag}`, 'cache-control': 'no-cache', vary: 'accept-encoding' });
+    if (headers['if-none-match']?.includes(etag)) return reply.status(304).send();
+
+    reply.type('application/json; charset=utf-8');
+    if (!ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) return reply.send(json);
+    return reply.header('content-encoding', 'gzip').send(gzipped);
+  });
+
+  route(app, api.getRecall, async ({ params }) => {
+    const [found] = await database.db.select().from(recalls).where(eq(recalls.id, params.id));
+    if (!found) throw new Refusal(404, 'recall_unknown', 'No recall notice has this id.');
+    return presentRecall(found.notice, clock());
+  });
+}
