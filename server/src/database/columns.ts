@@ -11,4 +11,5 @@ export const bytesColumn = customType<{ data: Buffer; driverData: Uint8Array }>(
 
 export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
 
-export const revisionColumn = () => bigint({ mode: 'number' }).notNull().default(0);
+/** Starts below every revision that a phone can send. */
+export const revisionColumn = () => bigint({ mode: 'number' }).notNull().default(-1);

@@ -5,6 +5,7 @@ import type { Log } from '../parts';
 import { Refusal, unauthorized } from './refusal';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const DATE_OUT_OF_RANGE = /^2200[789]$/;
 // SQLSTATE classes for lost connections, deadlocks, exhaustion and shutdown, then the network's own codes.
 const TRANSIENT_CODE = /^(08|40|53|57|ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)/;
 const TRANSIENT_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
@@ -43,6 +44,8 @@ export function toRefusal(error: unknown): Refusal {
   // The shopper was deleted while this request was running.
   if (cause.code === FOREIGN_KEY_VIOLATION && cause.constraint?.endsWith('users_id_fk'))
     return unauthorized();
+  if (DATE_OUT_OF_RANGE.test(cause.code ?? ''))
+    return new Refusal(400, 'request_invalid', 'A date is out of range.');
   if (TRANSIENT_CODE.test(cause.code ?? '') || TRANSIENT_MESSAGE.test(cause.message)) {
     return new Refusal(503, 'database_unavailable', 'The database is not answering. Try again.', {
       retryAfter: 2,
@@ -51,14 +54,20 @@ export function toRefusal(error: unknown): Refusal {
   return new Refusal(500, 'internal', 'The server failed. The cause is in its log.');
 }
 
+/** The refusal to answer with. The server's own faults are logged. */
+export function reportFailure(log: Log, error: unknown, request: FastifyRequest): Refusal {
+  const refusal = toRefusal(error);
+  if (refusal.status >= 500) logFailure(log, `${request.method} ${request.routeOptions.url ?? ''}`, error);
+  return refusal;
+}
+
 export function sendFailure(
   log: Log,
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, extra } = toRefusal(error);
-  if (status >= 500) logFailure(log, `${request.method} ${request.routeOptions.url ?? ''}`, error);
+  const { status, code, message, extra } = reportFailure(log, error, request);
   if (extra.retryAfter !== undefined) reply.header('retry-after', extra.retryAfter);
   void reply.status(status).send({ error: code, message, ...extra.details });
 }

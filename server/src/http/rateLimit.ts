@@ -1,11 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
+import { HOUR_MS, shifted } from '../time';
 import { Refusal } from './refusal';
 import { rateWindows } from './tables';
 import { hashToken } from './tokens';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 export interface HourlyLimit {
   /** What is counted, in the plural, as the refusal names it. */
@@ -18,7 +17,7 @@ export async function spendAllowance(db: Db, now: Date, limit: HourlyLimit, who:
   const hasEnded = sql`${rateWindows.endsAt} <= ${now.toISOString()}`;
   const [window] = await db
     .insert(rateWindows)
-    .values({ key: hashToken(`${limit.what} ${who}`), used: 1, endsAt: new Date(now.getTime() + HOUR_MS) })
+    .values({ key: hashToken(`${limit.what} ${who}`), used: 1, endsAt: shifted(now, HOUR_MS) })
     .onConflictDoUpdate({
       target: rateWindows.key,
       set: {

@@ -36,10 +36,11 @@ export const representatives = pgTable(
   (table) => [index('representatives_by_maker').on(table.makerId)],
 );
 
+/** Holds a code for any address that asked, so that timing cannot tell a representative from a stranger. */
 export const signInCodes = pgTable('sign_in_codes', {
-  email: text()
-    .primaryKey()
-    .references(() => representatives.email, { onDelete: 'cascade' }),
+  email: text().primaryKey(),
+  /** Becomes the representative's own once the code is used. */
+  language: text().$type<Language>(),
   codeHash: text().notNull(),
   expiresAt: instantColumn().notNull(),
   guesses: integer().notNull().default(0),

@@ -1,13 +1,25 @@
-import { api } from '@scanner/domain';
+import { api, type User } from '@scanner/domain';
+import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
+import { isOutdated } from '../database/revisions';
 import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
+import { unauthorized } from '../http/refusal';
 import { route } from '../http/route';
 import { hashToken, newToken } from '../http/tokens';
+import { withdrawVotes } from '../ratings/votes';
+import { eraseScans } from '../scans/history';
+import { dropSockets } from '../socket/events';
+import { type UserRow, withShopperLocked } from './lock';
 import { users } from './tables';
 
 /** High, because a mobile carrier puts thousands of honest shoppers behind one address. */
-const NEW_IDENTITIES: HourlyLimit = { what: 'new identities from one address', perHour: 3000 };
+export const NEW_IDENTITIES: HourlyLimit = { what: 'new identities from one address', perHour: 3000 };
+
+function presentUser(user: UserRow | undefined): User {
+  if (!user) throw unauthorized();
+  return { ...user, anonId: user.id, createdAt: user.createdAt.toISOString() };
+}
 
 export function userRoutes(app: FastifyInstance): void {
   const { database, clock } = app.parts;
@@ -21,4 +33,31 @@ export function userRoutes(app: FastifyInstance): void {
       .values({ id: identity.id, tokenHash: hashToken(identity.token), createdAt: clock() });
     return identity;
   });
+
+  route(app, api.getMe, async ({ caller }) => {
+    const [user] = await db.select().from(users).where(eq(users.id, caller.userId));
+    return presentUser(user);
+  });
+
+  route(app, api.patchMe, ({ caller, body: { revision, ...settings } }) =>
+    withShopperLocked(db, caller.userId, async (tx, user) => {
+      if (isOutdated(revision, user.settingsRevision)) return presentUser(user);
+      const [changed] = await tx
+        .update(users)
+        .set({ ...settings, settingsRevision: revision ?? user.settingsRevision })
+        .where(eq(users.id, user.id))
+        .returning();
+      return presentUser(changed);
+    }),
+  );
+
+  route(app, api.deleteMe, ({ caller: { userId } }) =>
+    withShopperLocked(db, userId, async (tx) => {
+      // Scores and Latest in France are derived from the shopper's rows. Everything else cascades.
+      await withdrawVotes(tx, userId);
+      await eraseScans(tx, userId);
+      await tx.delete(users).where(eq(users.id, userId));
+      await dropSockets(tx, { userId });
+    }),
+  );
 }

@@ -1,0 +1,52 @@
+import { and, isNull, lt, sql } from 'drizzle-orm';
+
+import { logFailure } from '../http/errors';
+import { rateWindows } from '../http/tables';
+import { listItems } from '../lists/tables';
+import { makerSessions, signInCodes } from '../makers/tables';
+import type { Parts } from '../parts';
+import { ratings } from '../ratings/tables';
+import { latestSince } from '../scans/latest';
+import { latestScans } from '../scans/tables';
+import { shares } from '../shares/tables';
+import { DAY_MS, HOUR_MS, shifted } from '../time';
+import type { Db } from './database';
+
+/** Far longer than any request can be on its way. */
+const TOMBSTONE_DAYS = 180;
+
+/** Removes what has run out. Any number of processes can run this at once. */
+export async function sweep(db: Db, now: Date): Promise<void> {
+  const longAgo = shifted(now, -TOMBSTONE_DAYS * DAY_MS);
+  const chores = [
+    db.delete(rateWindows).where(lt(rateWindows.endsAt, now)),
+    db.delete(signInCodes).where(lt(signInCodes.expiresAt, now)),
+    db.delete(makerSessions).where(lt(makerSessions.expiresAt, now)),
+    db.delete(latestScans).where(lt(latestScans.scannedAt, latestSince(now))),
+    db.delete(listItems).where(lt(listItems.removedAt, longAgo)),
+    db.delete(ratings).where(and(isNull(ratings.criteria), lt(ratings.updatedAt, longAgo))),
+    // The row stays, so that its link still says "expired".
+    db
+      .update(shares)
+      .set({ items: [] })
+      .where(and(lt(shares.expiresAt, now), sql`${shares.items} <> '[]'`)),
+  ];
+  for (const chore of chores) await chore;
+}
+
+/** Sweeps now, then every hour. */
+export function startHousekeeping({ database, clock, log }: Parts): { stop(): Promise<void> } {
+  const run = (): Promise<void> =>
+    sweep(database.db, clock()).catch((error: unknown) => logFailure(log, 'housekeeping', error));
+  let running = run();
+  const timer = setInterval(() => {
+    running = running.then(run);
+  }, HOUR_MS);
+
+  return {
+    stop: () => {
+      clearInterval(timer);
+      return running;
+    },
+  };
+}

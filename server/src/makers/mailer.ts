@@ -1,0 +1,39 @@
+import type { FastifyInstance } from 'fastify';
+import { createTransport } from 'nodemailer';
+
+import { logFailure } from '../http/errors';
+import { OperatorError } from '../operatorError';
+import type { Mail, Mailer } from '../parts';
+import type { Settings } from '../settings';
+
+const TIMEOUT_MS = 15_000;
+
+/** Null when no SMTP server is set. */
+export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
+  if (SMTP_URL === undefined) return null;
+  if (MAIL_FROM === undefined) throw new OperatorError('MAIL_FROM: must be set together with SMTP_URL');
+  const transport = createTransport({
+    url: SMTP_URL,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+  return async (mail) => {
+    await transport.sendMail({ ...mail, from: MAIL_FROM });
+  };
+}
+
+/** Sends without making any reply wait. A failure is logged, and closing waits for mails on their way. */
+export function backgroundMailer(app: FastifyInstance): (mail: Mail) => void {
+  const { mailer, log } = app.parts;
+  const onTheirWay = new Set<Promise<void>>();
+  app.addHook('onClose', () => Promise.all(onTheirWay));
+
+  return (mail) => {
+    if (!mailer) return;
+    const sending: Promise<void> = mailer(mail)
+      .catch((error: unknown) => logFailure(log, 'mail', error))
+      .finally(() => onTheirWay.delete(sending));
+    onTheirWay.add(sending);
+  };
+}

@@ -1,0 +1,50 @@
+import { foldText, LIMITS, type MakerProduct } from '@scanner/domain';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Db } from '../database/database';
+import { pageOf, readCursor } from '../http/cursor';
+import { pageUrlOf, presentProduct } from '../products/present';
+import { productRecord } from '../products/queries';
+import { products } from '../products/tables';
+
+export const PRODUCTS_PER_PAGE = 50;
+
+/** Those of `barcodes` that are this maker's, in the same order. */
+export async function ownProducts(db: Db, makerId: string, barcodes: string[]): Promise<MakerProduct[]> {
+  const rows = await db
+    .select({ record: productRecord(sql`products.barcode`) })
+    .from(products)
+    .where(and(eq(products.makerId, makerId), inArray(products.barcode, barcodes)));
+  return rows
+    .flatMap(({ record }) => (record ? { ...presentProduct(record), pageUrl: pageUrlOf(record) } : []))
+    .sort((one, other) => barcodes.indexOf(one.barcode) - barcodes.indexOf(other.barcode));
+}
+
+/** Names are folded here rather than in SQL, so that the console matches text exactly as the app does. */
+export async function searchOwnProducts(
+  db: Db,
+  makerId: string,
+  { search = '', cursor }: { search?: string; cursor?: string },
+): Promise<{ items: MakerProduct[]; next: string | null }> {
+  const after = readCursor(cursor, z.string()) ?? '';
+  const words = foldText(search).split(' ');
+  const named = await db
+    .select({
+      barcode: products.barcode,
+      name: sql<string>`coalesce(${products.suppliedFacts} ->> 'name', ${products.openFacts} ->> 'name', '')`,
+    })
+    .from(products)
+    .where(eq(products.makerId, makerId));
+
+  const matches = named
+    .map(({ barcode, name }) => ({
+      barcode,
+      key: `${foldText(name).slice(0, LIMITS.nameLength)}\t${barcode}`,
+    }))
+    .filter(({ key }) => key > after && words.every((word) => key.includes(word)))
+    .sort((one, other) => (one.key < other.key ? -1 : 1));
+  const { items, next } = pageOf(matches, PRODUCTS_PER_PAGE, ({ key }) => key);
+  const barcodes = items.map(({ barcode }) => barcode);
+  return { items: await ownProducts(db, makerId, barcodes), next };
+}

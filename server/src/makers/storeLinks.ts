@@ -1,0 +1,67 @@
+import { type MakerProduct, printedBarcode, readStoreUrl, STORE_URL_PROBLEMS } from '@scanner/domain';
+import { eq } from 'drizzle-orm';
+
+import type { Db } from '../database/database';
+import { Refusal, unauthorized } from '../http/refusal';
+import { ownProducts } from './ownProducts';
+import { makers, productPages } from './tables';
+
+export interface LinkChange {
+  makerName: string;
+  /** Absent for the store's own link. */
+  product?: string;
+  before: string | null;
+  after: string | null;
+}
+
+function linkFrom(typed: string | null): string | null {
+  if (!typed?.trim()) return null;
+  const result = readStoreUrl(typed);
+  if (result.ok) return result.url;
+  throw new Refusal(400, 'store_url_invalid', `This link is refused: ${STORE_URL_PROBLEMS[result.problem]}.`);
+}
+
+/** Holding the maker's row makes `before` exact when two colleagues edit at once. */
+async function lockMaker(tx: Db, makerId: string): Promise<typeof makers.$inferSelect> {
+  const [maker] = await tx.select().from(makers).where(eq(makers.id, makerId)).for('no key update');
+  if (!maker) throw unauthorized();
+  return maker;
+}
+
+export async function ownProduct(db: Db, makerId: string, barcode: string): Promise<MakerProduct> {
+  const [product] = await ownProducts(db, makerId, [barcode]);
+  if (product) return product;
+  throw new Refusal(404, 'product_unknown', 'This maker has no product with this barcode.');
+}
+
+export function setStoreLink(db: Db, makerId: string, typed: string | null): Promise<LinkChange> {
+  const storeUrl = linkFrom(typed);
+  return db.transaction(async (tx) => {
+    const maker = await lockMaker(tx, makerId);
+    await tx.update(makers).set({ storeUrl, storeUrlSetByMaker: true }).where(eq(makers.id, makerId));
+    return { makerName: maker.name, before: maker.storeUrl, after: storeUrl };
+  });
+}
+
+export function setProductPage(
+  db: Db,
+  makerId: string,
+  barcode: string,
+  typed: string | null,
+): Promise<LinkChange> {
+  const url = linkFrom(typed);
+  return db.transaction(async (tx) => {
+    const maker = await lockMaker(tx, makerId);
+    const { name, pageUrl } = await ownProduct(tx, makerId, barcode);
+    await tx
+      .insert(productPages)
+      .values({ barcode, makerId, url })
+      .onConflictDoUpdate({ target: [productPages.barcode, productPages.makerId], set: { url } });
+    return {
+      makerName: maker.name,
+      product: `${name} (${printedBarcode(barcode)})`,
+      before: pageUrl,
+      after: url,
+    };
+  });
+}

@@ -1,0 +1,46 @@
+import { api, overallStars } from '@scanner/domain';
+import { desc, eq } from 'drizzle-orm';
+import type { FastifyInstance } from 'fastify';
+
+import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
+import { Refusal } from '../http/refusal';
+import { route } from '../http/route';
+import { products } from '../products/tables';
+import { ratings } from './tables';
+import { castVote } from './votes';
+
+/** High, because a phone sends all its ratings again when it gets a new identity. */
+export const RATING_CHANGES: HourlyLimit = { what: 'rating changes', perHour: 5000 };
+
+export function ratingRoutes(app: FastifyInstance): void {
+  const { database, clock } = app.parts;
+  const { db } = database;
+
+  route(app, api.getRatings, async ({ caller }) => {
+    const rows = await db
+      .select()
+      .from(ratings)
+      .where(eq(ratings.userId, caller.userId))
+      .orderBy(desc(ratings.updatedAt), ratings.barcode);
+    return {
+      items: rows.flatMap(({ barcode, criteria, updatedAt }) =>
+        criteria
+          ? { barcode, criteria, overall: overallStars(criteria), updatedAt: updatedAt.toISOString() }
+          : [],
+      ),
+    };
+  });
+
+  route(app, api.putRating, async ({ caller: { userId }, params: { barcode }, body }) => {
+    await spendAllowance(db, clock(), RATING_CHANGES, userId);
+    if ((await db.$count(products, eq(products.barcode, barcode))) === 0) {
+      throw new Refusal(404, 'product_unknown', 'Only a product in the catalogue can be rated.');
+    }
+    return castVote(db, clock(), { userId, barcode, ...body });
+  });
+
+  route(app, api.deleteRating, async ({ caller: { userId }, params: { barcode }, query }) => {
+    await spendAllowance(db, clock(), RATING_CHANGES, userId);
+    return castVote(db, clock(), { userId, barcode, criteria: null, ...query });
+  });
+}

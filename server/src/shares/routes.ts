@@ -1,0 +1,44 @@
+import { api, LIMITS } from '@scanner/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
+import { route } from '../http/route';
+import { newToken } from '../http/tokens';
+import { DAY_MS, shifted } from '../time';
+import { sharePageRoute } from './page/route';
+import { prepareShareReader } from './reader';
+import { shares } from './tables';
+
+export const NEW_SHARES: HourlyLimit = { what: 'shares', perHour: 200 };
+const TOKEN_BYTES = 16;
+
+export function shareRoutes(app: FastifyInstance): void {
+  const { database, clock, settings } = app.parts;
+  const { db } = database;
+  const readShare = prepareShareReader(db);
+  const originOf = (request: FastifyRequest): string =>
+    settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+
+  route(app, api.createShare, async ({ caller: { userId }, body, request }) => {
+    const createdAt = clock();
+    await spendAllowance(db, createdAt, NEW_SHARES, userId);
+    const token = newToken(TOKEN_BYTES);
+    const expiresAt = shifted(createdAt, LIMITS.shareDays * DAY_MS);
+    const { list, items } =
+      body.kind === 'list' ? body : { list: null, items: [{ barcode: body.barcode, quantity: 1 }] };
+    await db.insert(shares).values({
+      token,
+      userId,
+      kind: body.kind,
+      list,
+      items: items.map((item) => ({ barcode: null, text: null, ...item })),
+      createdAt,
+      expiresAt,
+    });
+    return { token, url: `${originOf(request)}/s/${token}`, expiresAt: expiresAt.toISOString() };
+  });
+
+  route(app, api.getShare, ({ params }) => readShare(params.token, clock()));
+
+  sharePageRoute(app, readShare, originOf);
+}
