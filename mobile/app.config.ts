@@ -15,7 +15,7 @@ const photosPermission = english.ios.NSPhotoLibraryUsageDescription;
 
 /** Both systems verify universal links over https only. */
 const server = process.env.EXPO_PUBLIC_API_URL;
-const linkHosts = server?.startsWith('https://') ? [new URL(server).hostname] : [];
+const linkHost = server?.startsWith('https://') ? new URL(server).hostname : undefined;
 
 const config: ExpoConfig = {
   name: APP_NAME,
@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(LANGUAGES.map((language) => [language, `./locales/${language}.json`])),
   ios: {
     bundleIdentifier: applicationId,
-    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
@@ -46,12 +46,20 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
-    intentFilters: linkHosts.map((host) => ({
-      action: 'VIEW',
-      autoVerify: true,
-      category: ['BROWSABLE', 'DEFAULT'],
-      data: ['/s/', `${APP_PATH}/`].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
-    })),
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/s/', `${APP_PATH}/`].map((pathPrefix) => ({
+              scheme: 'https',
+              host: linkHost,
+              pathPrefix,
+            })),
+          },
+        ]
+      : [],
   },
   web: { favicon: './assets/favicon.png', lang: 'fr', output: 'single' },
   // The base would also end up in the asset paths of a phone build.

@@ -1,0 +1,24 @@
+import { phone } from '../phone';
+
+const read = (key) => phone.storage.get(key) ?? null;
+
+async function multiSet(pairs) {
+  if (phone.storageFull) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+  for (const [key, value] of pairs) phone.storage.set(key, value);
+}
+
+async function multiRemove(keys) {
+  for (const key of keys) phone.storage.delete(key);
+}
+
+export default {
+  getItem: async (key) => read(key),
+  setItem: (key, value) => multiSet([[key, value]]),
+  removeItem: (key) => multiRemove([key]),
+  // The systems promise no order, so nothing may rely on that of writing.
+  getAllKeys: async () => [...phone.storage.keys()].reverse(),
+  multiGet: async (keys) => keys.map((key) => [key, read(key)]),
+  multiSet,
+  multiRemove,
+  clear: async () => phone.storage.clear(),
+};

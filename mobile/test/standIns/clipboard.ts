@@ -1,0 +1,6 @@
+import { phone } from '../phone';
+
+export async function setStringAsync(text) {
+  phone.clipboard = text;
+  return true;
+}
