@@ -9,6 +9,9 @@ export interface ProductFacts extends Partial<Record<Nutrient, number>> {
   kind?: ProductKind;
   brand?: string;
   makerName?: string;
+  /** What makers are matched against: every brand of the row, and its maker's folded name. */
+  brandKeys?: string[];
+  makerKey?: string;
   packaging?: string;
   format?: string;
   nutriScore?: NutriScore | 'notApplicable';

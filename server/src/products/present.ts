@@ -28,6 +28,10 @@ function nutritionOf(facts: ProductFacts): Nutrition | null {
   return { per: facts.nutritionPer ?? '100g', values: Object.fromEntries(values) as Nutrition['values'] };
 }
 
+export function photoPath(barcode: string, digest: string): string {
+  return `/photos/${barcode}/${digest}.jpg`;
+}
+
 export function pageUrlOf({ page, supplied }: ProductRecord): string | null {
   return page ? page.url : (supplied?.pageUrl ?? null);
 }
@@ -56,7 +60,7 @@ export function presentProduct(record: ProductRecord, viewerId?: string | null):
     makerStoreUrl: maker?.storeUrl ?? null,
     packaging: facts.packaging ?? '',
     format: facts.format ?? '',
-    photoUrl: showsPhoto ? `/photos/${barcode}/${photoDigest}.jpg` : null,
+    photoUrl: showsPhoto ? photoPath(barcode, photoDigest) : null,
     nutriScore: grade === 'notApplicable' ? null : (grade ?? null),
     nutriScoreApplies: grade !== 'notApplicable',
     nova: kind === 'food' ? (facts.nova ?? null) : null,

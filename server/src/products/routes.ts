@@ -1,10 +1,18 @@
-import { api, type ProductSheet, type SheetLookup } from '@scanner/domain';
+import { api, barcodeInput, LIMITS, type ProductSheet, type SheetLookup } from '@scanner/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
 import { Refusal, unauthorized } from '../http/refusal';
 import { route } from '../http/route';
 import { bearerTokenHash } from '../http/tokens';
+import { readPhoto } from './photos';
 import { prepareSheetReader } from './queries';
+import { submitProduct } from './submissions';
+
+/** The largest photo in base64, and room for the text. */
+const SUBMISSION_BYTES = Math.ceil((LIMITS.photoBytes * 4) / 3) + 16 * 1024;
+
+const photoParams = z.object({ barcode: barcodeInput, digest: z.string().regex(/^[\da-f]+$/) });
 
 export function productRoutes(app: FastifyInstance): void {
   const { database, clock } = app.parts;
@@ -35,6 +43,30 @@ export function productRoutes(app: FastifyInstance): void {
     async ({ body, request }) => ({ items: await lookUp(body.barcodes, request) }),
     {
       checksOwnToken: true,
+    },
+  );
+
+  route(
+    app,
+    api.submitProduct,
+    async ({ body, caller, request }) => {
+      await submitProduct(database.db, clock(), caller.userId, body);
+      return sheetOf(body.barcode, request);
+    },
+    { bodyLimit: SUBMISSION_BYTES },
+  );
+
+  // An image tag sends no token. Only its sender is told the digest of a pending photo.
+  app.get<{ Params: z.output<typeof photoParams> }>(
+    '/photos/:barcode/:digest.jpg',
+    { schema: { summary: "The picture at a sheet's photoUrl", security: [], params: photoParams } },
+    async ({ params }, reply) => {
+      const jpeg = await readPhoto(database.db, params.barcode, params.digest);
+      if (!jpeg) throw new Refusal(404, 'photo_unknown', 'No such photo. It may have been replaced.');
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'public, max-age=31536000, immutable')
+        .send(jpeg);
     },
   );
 }

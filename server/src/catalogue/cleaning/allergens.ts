@@ -1,0 +1,58 @@
+import { type Allergen, foldText } from '@scanner/domain';
+
+import { distinct, looseKey, readableTag, splitList } from './text';
+
+/** The words of EU regulation 1169/2011, annex II, and the everyday ones for the same things. */
+const WORDS: Record<Allergen, string> = {
+  gluten:
+    'céréales contenant du gluten, cereals containing gluten, blé, seigle, orge, avoine, épeautre, wheat, rye, barley, oats, spelt',
+  crustaceans: 'crustacés',
+  eggs: 'œufs',
+  fish: 'poissons',
+  peanuts: 'arachides, cacahuètes',
+  soybeans: 'soja, soy, soya',
+  milk: 'lait, lactose, produits laitiers, dairy',
+  nuts: 'fruits à coque, tree nuts, amandes, noisettes, noix, noix de cajou, noix de pécan, pistaches, almonds, hazelnuts, walnuts, cashews, pecans, pistachios',
+  celery: 'céleri',
+  mustard: 'moutarde',
+  'sesame-seeds': 'sésame, graines de sésame',
+  'sulphur-dioxide-and-sulphites':
+    'sulfites, sulphites, anhydride sulfureux, sulphur dioxide, sulfur dioxide',
+  lupin: 'lupins',
+  molluscs: 'mollusques, mollusks',
+};
+
+const LEAD_IN = /^((contient|contains|autres|other|du|des|de la|de) |d')+/;
+const TRACES_LEAD_IN =
+  /^((peut contenir|may contain|des traces|traces?|[ée]ventuelles?|possibles?|of)\b[\s:]*)+/i;
+const NOTHING = /^(aucune?|neant|non?|none|rien|ras|na|nc|0|sans|pas|without)($|[ '])/;
+
+const singularKey = (words: string): string => looseKey(words.replace(/s\b/gi, ''));
+
+const BY_WORD = new Map(
+  Object.entries(WORDS).flatMap(([id, words]) =>
+    [id, ...words.split(',')].map((word) => [singularKey(word), id]),
+  ),
+);
+
+function readAllergen(item: string): string | undefined {
+  const text = readableTag(item);
+  if (!text) return undefined;
+  const folded = foldText(text);
+  if (NOTHING.test(folded)) return undefined;
+  return BY_WORD.get(singularKey(folded.replace(LEAD_IN, ''))) ?? text;
+}
+
+/** "Sans gluten mais contient du lait" must not be dropped for its first word. */
+function itemsOf(cell: string | undefined): string[] {
+  return splitList(cell?.replace(/ (et|and|mais|but|ou|or|-|\+) |(?<!\bn)\/|[()]|\.(?= |$)/gi, ','));
+}
+
+/** What the cells declare: one of the 14 allergens where they name one, else their own words. */
+export function readAllergens(...cells: (string | undefined)[]): string[] {
+  return distinct(cells.flatMap(itemsOf).map(readAllergen));
+}
+
+export function readTraces(...cells: (string | undefined)[]): string[] {
+  return distinct(cells.flatMap(itemsOf).map((item) => readAllergen(item.replace(TRACES_LEAD_IN, ''))));
+}

@@ -1,0 +1,55 @@
+import { foldText } from '@scanner/domain';
+
+/** The headings under which each field may come, the preferred one first. */
+export type Headings<Field extends string> = Record<Field, readonly string[]>;
+
+export type Cells<Field extends string> = Partial<Record<Field, string>>;
+
+/** One record of a file, or the reason why it cannot be read. */
+export type Row<Field extends string> =
+  { line: number; cells: Cells<Field> } | { line: number; fault: string };
+
+export interface Header<Field extends string> {
+  columns: [field: Field, index: number][];
+  width: number;
+  /** Headings that name no field. */
+  unused: string[];
+}
+
+/** "Matières grasses (g)" and "matieres_grasses" are one heading; "Énergie (kJ)" keeps its unit. */
+function headingKey(heading: string): string {
+  return foldText(heading)
+    .replace(/\((?![^)]*k(j|cal))[^)]*\)|(\/|\bpour|\bper) ?100 ?g/g, '')
+    .replace(/[^a-z\d]/g, '');
+}
+
+export function readHeader<Field extends string>(titles: string[], headings: Headings<Field>): Header<Field> {
+  const keys = titles.map(headingKey);
+  const columns = (Object.keys(headings) as Field[]).flatMap((field): [Field, number][] => {
+    const index = headings[field].map((name) => keys.indexOf(headingKey(name))).find((found) => found >= 0);
+    return index === undefined ? [] : [[field, index]];
+  });
+  const unused = titles.filter((title, at) => title.trim() && !columns.some(([, index]) => index === at));
+  return { columns, width: titles.length, unused };
+}
+
+export function hasColumns<Field extends string>(header: Header<Field>, fields: readonly Field[]): boolean {
+  return fields.every((wanted) => header.columns.some(([field]) => field === wanted));
+}
+
+export function rowUnder<Field extends string>(
+  header: Header<Field>,
+  line: number,
+  values: string[],
+): Row<Field> {
+  // A stray separator has moved the later cells under the wrong headings.
+  if (values.slice(header.width).some((value) => value.trim())) {
+    return { line, fault: 'more cells than the header has columns' };
+  }
+  const cells: Cells<Field> = {};
+  for (const [field, index] of header.columns) {
+    const value = values[index]?.trim();
+    if (value) cells[field] = value;
+  }
+  return { line, cells };
+}

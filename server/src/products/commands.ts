@@ -1,0 +1,95 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+
+import { printedBarcode, toBarcodeKey } from '@scanner/domain';
+
+import { print, tableLines } from '../catalogue/terminal';
+import type { Cli } from '../cli/cli';
+import { withDatabase } from '../cli/withDatabase';
+import type { Db } from '../database/database';
+import { OperatorError } from '../operatorError';
+import { readPhoto } from './photos';
+import { photoPath } from './present';
+import { approveSubmission, listSubmissions, rejectSubmission, type Submission } from './review';
+
+async function savePhoto(db: Db, barcode: string, digest: string, folder: string): Promise<string> {
+  const file = resolve(folder, `${printedBarcode(barcode)}.jpg`);
+  const jpeg = await readPhoto(db, barcode, digest);
+  if (!jpeg) return '-';
+  try {
+    await mkdir(folder, { recursive: true });
+    await writeFile(file, jpeg);
+  } catch (error) {
+    throw new OperatorError(`Cannot save the photos: ${(error as Error).message}`);
+  }
+  return file;
+}
+
+function list({ photos: folder }: { photos?: string }): Promise<void> {
+  return withDatabase(async ({ db }, { PUBLIC_URL }) => {
+    const whereToLook = async ({ barcode, photoDigest }: Submission): Promise<string> => {
+      if (!photoDigest) return '-';
+      if (folder) return savePhoto(db, barcode, photoDigest, folder);
+      return PUBLIC_URL
+        ? `${PUBLIC_URL}${photoPath(barcode, photoDigest)}`
+        : 'yes: add --photos DIR to see it';
+    };
+
+    const rows: string[][] = [];
+    for (const submission of await listSubmissions(db)) {
+      const { barcode, submittedAt, suppliedFacts: facts } = submission;
+      const day = submittedAt?.toISOString().slice(0, 10) ?? '';
+      rows.push([
+        printedBarcode(barcode),
+        day,
+        facts?.name ?? '',
+        facts?.makerName ?? '-',
+        await whereToLook(submission),
+      ]);
+    }
+    print(
+      rows.length > 0
+        ? tableLines([['Barcode', 'Sent', 'Name', 'Maker', 'Photo'], ...rows])
+        : ['No submission is waiting.'],
+    );
+  });
+}
+
+function keyOf(typed: string): string {
+  const key = toBarcodeKey(typed);
+  if (key) return key;
+  throw new OperatorError(`"${typed}" is not a barcode of 8, 12, 13 or 14 digits with a valid check digit.`);
+}
+
+/** All of the barcodes, or none. */
+function decide(verdict: string, apply: typeof approveSubmission, typed: string[]): Promise<void> {
+  const barcodes = new Set(typed.map(keyOf));
+  return withDatabase(async ({ db }) => {
+    const decided: Submission[] = [];
+    await db.transaction(async (tx) => {
+      for (const barcode of barcodes) decided.push(await apply(tx, barcode));
+    });
+    print(
+      decided.map(
+        ({ barcode, suppliedFacts }) => `${verdict} ${printedBarcode(barcode)}: ${suppliedFacts?.name}`,
+      ),
+    );
+  });
+}
+
+export function pendingCommands({ program }: Cli): void {
+  const pending = program.command('pending').description("Review shoppers' submissions");
+  pending
+    .command('list')
+    .description('Show what is waiting, oldest first')
+    .option('--photos <dir>', 'save the photos in this folder, to look at them')
+    .action(list);
+  pending
+    .command('approve <barcodes...>')
+    .description('Publish submissions, with their photos')
+    .action((typed: string[]) => decide('Approved', approveSubmission, typed));
+  pending
+    .command('reject <barcodes...>')
+    .description('Delete submissions, with their photos')
+    .action((typed: string[]) => decide('Rejected', rejectSubmission, typed));
+}
