@@ -13,6 +13,10 @@ const SENTENCE_START = /(?<=^|\n|(?<!(?:^|[\s(])(?:\p{L}|cf|env|ex|r[eé]f|spp))
 const upper = (text: string): string => text.toUpperCase();
 const capitalised = (text: string): string => text.replace(/^\p{Ll}/u, upper);
 
+function asProperName(word: string): string {
+  return SMALL_WORDS.has(foldText(word)) ? word : word.replace(/(?<=^|^[dl]['’])\p{Ll}(?!['’])/u, upper);
+}
+
 /** The feed's list items (`|`), each with its line breaks (`¤`) and without stray spaces. */
 export function listItems(text: string): string[] {
   const linesOf = (item: string): string[] =>
@@ -53,8 +57,5 @@ export function titleWording(nameText: string, brandText: string): string {
       .trim()} `;
   if (NO_BRAND.test(foldText(brand)) || wordsOf(name).includes(wordsOf(brand))) return name;
 
-  const brandWords = brand
-    .split(' ')
-    .map((word) => (SMALL_WORDS.has(foldText(word)) ? word : capitalised(word)));
-  return [name, capitalised(brandWords.join(' '))].filter(Boolean).join(' – ');
+  return [name, capitalised(brand.split(' ').map(asProperName).join(' '))].filter(Boolean).join(' – ');
 }
