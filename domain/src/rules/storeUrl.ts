@@ -18,6 +18,7 @@ export type StoreUrlResult =
 const WEB_SCHEME = /^(https?:)?\/\//i;
 // A colon before digits is a port, not a scheme.
 const OTHER_SCHEME = /^[a-z][a-z\d+.-]*:(?!\d)/i;
+const MAX_HOST_LENGTH = 253;
 const HOST_LABEL = /^(?!-)[a-z\d-]{1,63}(?<!-)$/;
 const PUBLIC_SUFFIX = /^([a-z]{2,}|xn--[a-z\d-]+)$/;
 const PRIVATE_SUFFIX =
@@ -36,8 +37,10 @@ export function readStoreUrl(typed: string): StoreUrlResult {
   if (authority.startsWith('[')) return refuse('notPublic');
 
   const [, name = '', port = ''] = /^(.*?)\.?(:\d+)?$/.exec(authority) ?? [];
+  const plainName = name.normalize('NFKC').toLowerCase();
+  if (plainName.length > MAX_HOST_LENGTH) return refuse('notAnAddress');
   // The phone's URL class does not convert other alphabets, and look-alikes must show as xn--.
-  const host = punycode.toASCII(name.normalize('NFKC').toLowerCase());
+  const host = punycode.toASCII(plainName);
   const labels = host.split('.');
   const suffix = labels.at(-1) ?? '';
   if (!labels.every((label) => HOST_LABEL.test(label))) return refuse('notAnAddress');
