@@ -12,12 +12,15 @@ export interface HourlyLimit {
   perHour: number;
 }
 
+/** Hashed, so that the table holds no address in the clear. */
+export const windowKey = (limit: HourlyLimit, who: string): string => hashToken(`${limit.what} ${who}`);
+
 /** Counts one use in the database, which every server process shares. Throws a 429 past the limit. */
 export async function spendAllowance(db: Db, now: Date, limit: HourlyLimit, who: string): Promise<void> {
   const hasEnded = sql`${rateWindows.endsAt} <= ${now.toISOString()}`;
   const [window] = await db
     .insert(rateWindows)
-    .values({ key: hashToken(`${limit.what} ${who}`), used: 1, endsAt: shifted(now, HOUR_MS) })
+    .values({ key: windowKey(limit, who), used: 1, endsAt: shifted(now, HOUR_MS) })
     .onConflictDoUpdate({
       target: rateWindows.key,
       set: {
