@@ -37,8 +37,10 @@ async function* cleanRows(
   skipped: Tally,
   leftOut: Tally,
 ): AsyncGenerator<StagedProduct> {
+  let line = 0;
+  const warn = (cause: string): void => leftOut.add(cause, line);
   for await (const row of rows) {
-    const { line } = row;
+    line = row.line;
     if ('fault' in row) {
       skipped.add(row.fault, line);
       continue;
@@ -50,7 +52,7 @@ async function* cleanRows(
       continue;
     }
     const isOpen = isExport || comesFromOpenData(cells);
-    const facts = toFacts(cells, { isOpen, kind, credit, warn: (cause) => leftOut.add(cause, line) });
+    const facts = toFacts(cells, { isOpen, kind, credit, warn });
     const enrolsMaker = cells.maker !== undefined && facts.makerName !== undefined;
     if (facts.name) yield { line, barcode: code.barcode, isOpen, enrolsMaker, facts };
     else skipped.add('no name', line);

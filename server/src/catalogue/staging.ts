@@ -5,7 +5,7 @@ import { lockLinks, MAKER_RULES, makerOf, relinkProducts } from '../makers/linki
 import type { ProductFacts } from '../products/facts';
 import { MAX_PLACES, type Problem } from './tally';
 
-const BATCH_CHARACTERS = 1_000_000;
+const BATCH_CHARACTERS = 500_000;
 
 export interface StagedProduct {
   line: number;

@@ -1,5 +1,6 @@
 import { type Allergen, foldText } from '@scanner/domain';
 
+import { remembered } from './remembered';
 import { distinct, looseKey, readableTag, splitList } from './text';
 
 /** The words of EU regulation 1169/2011, annex II, and the everyday ones for the same things. */
@@ -25,6 +26,7 @@ const WORDS: Record<Allergen, string> = {
 const LEAD_IN = /^((contient|contains|autres|other|du|des|de la|de) |d')+/;
 const TRACES_LEAD_IN =
   /^((peut contenir|may contain|des traces|traces?|[ée]ventuelles?|possibles?|of)\b[\s:]*)+/i;
+const CONJUNCTION = / (?:et|and|mais|but|ou|or|-|\+) |(?<!\bn)\/|[()]|\.(?= |$)/i;
 const NOTHING = /^(aucune?|neant|non?|none|rien|ras|na|nc|0|sans|pas|without)($|[ '])/;
 
 const singularKey = (words: string): string => looseKey(words.replace(/s\b/gi, ''));
@@ -44,15 +46,25 @@ function readAllergen(item: string): string | undefined {
 }
 
 /** "Sans gluten mais contient du lait" must not be dropped for its first word. */
-function itemsOf(cell: string | undefined): string[] {
-  return splitList(cell?.replace(/ (et|and|mais|but|ou|or|-|\+) |(?<!\bn)\/|[()]|\.(?= |$)/gi, ','));
+const clausesOf = (item: string): string[] => item.split(CONJUNCTION).map((clause) => clause.trim());
+
+const allergensIn = remembered((item) => clausesOf(item).map(readAllergen));
+const tracesIn = remembered((item) =>
+  clausesOf(item).map((clause) => readAllergen(clause.replace(TRACES_LEAD_IN, ''))),
+);
+
+function readDeclared(read: typeof allergensIn, cells: (string | undefined)[]): string[] | undefined {
+  const declared: (string | undefined)[] = [];
+  for (const cell of cells)
+    for (const item of splitList(cell)) for (const name of read(item)) declared.push(name);
+  return distinct(declared);
 }
 
 /** What the cells declare: one of the 14 allergens where they name one, else their own words. */
-export function readAllergens(...cells: (string | undefined)[]): string[] {
-  return distinct(cells.flatMap(itemsOf).map(readAllergen));
+export function readAllergens(...cells: (string | undefined)[]): string[] | undefined {
+  return readDeclared(allergensIn, cells);
 }
 
-export function readTraces(...cells: (string | undefined)[]): string[] {
-  return distinct(cells.flatMap(itemsOf).map((item) => readAllergen(item.replace(TRACES_LEAD_IN, ''))));
+export function readTraces(...cells: (string | undefined)[]): string[] | undefined {
+  return readDeclared(tracesIn, cells);
 }

@@ -1,15 +1,18 @@
 import { type CommonLabel, foldText } from '@scanner/domain';
 
+import { remembered } from './remembered';
 import { distinct, looseKey, readableTag, splitList } from './text';
 
 /** Each pattern matches a whole label, folded: a certifier's name says the same as the plain word. */
 const COMMON = Object.entries({
   organic:
-    '(eu |usda )?organic|bio(logique|logico)?( europeen)?|(ab )?agriculture biologique|ab|[a-z]{2} (bio|oko|eco|org) \\d+.*|eg oko verordnung',
-  vegan: 'vegane?|vegano|vegetalien|the vegan society|european vegetarian union vegan',
-  vegetarian: 'vegetari(an|en|sch|ano)|european vegetarian union( vegetarian)?|union vegetarienne europeenne',
+    '(eu |usda )?organic|bio(logique|logico)?( europeen)?|(ab )?agriculture biologique|ab|[a-z]{2} (bio|oko|eco|org) \\d+.*|eg oko verordnung|ecologico( ue)?',
+  vegan:
+    'vegane?|vegano|vegetalien|the vegan society|(european vegetarian|europaische vegetarier) union vegan',
+  vegetarian:
+    'vegetari(an|en|sch|ano)|(european vegetarian|europaische vegetarier) union( vegetari(an|sch))?|union vegetarienne europeenne',
   'no-gluten':
-    '(no|sans|sin|senza) glutine?|(no|sans|sin) gluten|(dzg )?gluten ?(free|frei)|crossed grain trademark',
+    '(no|sans|sin|senza) glutine?|(no|sans|sin) gluten|(dzg )?gluten ?(free|frei)|crossed grain trademark|epi barre',
   'no-lactose': '(no|sans) lactose|lactose free|laktosefrei|sin lactosa|senza lattosio',
   'no-added-sugar': 'no added sugars?|sans sucres? ajoutes?|ohne zuckerzusatz',
   'no-preservatives': 'no preservatives|sans conservateurs?|ohne konservierungsstoffe|sin conservantes',
@@ -26,30 +29,36 @@ const COMMON = Object.entries({
 /** Sorting marks say nothing of the product, a grade has its own card, and the rest only qualifies "organic". */
 const NOISE =
   /^(green (dot|point)|point vert|(der )?gruner? punkt|punto verde|triman|nutri ?score.*|((non )?eu )+agriculture|agriculture( (non )?ue)+)$/;
+/** Without its Roman numeral: "en:e322i" is a kind of E322, which the source lists as well. */
+const E_NUMBER = /\be[ -]?(\d{3,4})([a-h](?![a-hj-uw-z]))?/gi;
 const SAME_FAMILY = /(?<kosher>k[ao]sc?her|casher)|(?<halal>halal)|(?<fsc>\bfsc\b)/i;
 
-function readLabel(item: string): { id?: string; text?: string } {
+const readLabel = remembered((item): { id?: string; text?: string } => {
   const text = readableTag(item);
   const words = foldText(text ?? '').replace(/[-/]/g, ' ');
   if (NOISE.test(words)) return {};
   return { id: COMMON.find(({ pattern }) => pattern.test(words))?.id, text };
-}
+});
 
-function familyOf(label: string): string {
+const familyOf = remembered((label) => {
   const families = Object.entries(SAME_FAMILY.exec(label)?.groups ?? {});
   return families.find(([, word]) => word)?.[0] ?? looseKey(label);
-}
+});
 
 /** Tags lose accents and repeat the text in English, so beside a text they only name the common labels. */
-export function readLabels(textCell: string | undefined, tagsCell: string | undefined): string[] {
+export function readLabels(textCell: string | undefined, tagsCell: string | undefined): string[] | undefined {
   const written = splitList(textCell).map(readLabel);
   const tagged = splitList(tagsCell).map(readLabel);
   const others = (written.length > 0 ? written : tagged).map(({ id, text }) => (id ? undefined : text));
   return distinct([...[...written, ...tagged].map(({ id }) => id), ...others], familyOf);
 }
 
-/** "en:e322i" is a kind of E322, which the source lists as well. */
-export function readAdditives(cell: string | undefined): string[] {
-  const numbers = cell?.matchAll(/\be[ -]?(\d{3,4})([a-h](?![a-hj-uw-z]))?/gi) ?? [];
-  return [...new Set([...numbers].map(([, digits, letter = '']) => `E${digits}${letter.toLowerCase()}`))];
+const additivesIn = remembered((cell) =>
+  distinct(
+    [...cell.matchAll(E_NUMBER)].map(([, digits, letter = '']) => `E${digits}${letter.toLowerCase()}`),
+  ),
+);
+
+export function readAdditives(cell: string | undefined): string[] | undefined {
+  return cell === undefined ? undefined : additivesIn(cell);
 }

@@ -1,6 +1,6 @@
 import { type Nutrient, NUTRIENTS } from '@scanner/domain';
 
-import type { ProductCells } from '../files/productFields';
+import { PRODUCT_HEADINGS, type ProductCells } from '../files/productFields';
 
 const KJ_PER_KCAL = 4.184;
 /** Pure fat, with room for rounding. */
@@ -8,12 +8,13 @@ const MAX_KCAL = 910;
 /** Labels round each line, so parts may exceed their whole by a little. */
 const ROUNDING_GRAMS = 1;
 const MAX_TOTAL_GRAMS = 110;
+const WHOLES = ['fat', 'carbohydrate', 'protein'] as const;
 const PARTS = [
   ['saturates', 'fat'],
   ['sugars', 'carbohydrate'],
 ] as const;
 
-const NUMBER = /^(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const NUMBER = /^(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const VOLUME = /\d ?([mcd]?l|litres?|liters?|fl\.? ?oz)\b/i;
 const MASS = /\d ?(k?g|gr|grammes?|grams?|oz|lbs?)\b/i;
 
@@ -47,27 +48,32 @@ function round(nutrient: Nutrient, amount: number): number {
   return Math.round(amount * scale) / scale;
 }
 
-/** The amounts in 100 g or ml that can be true. `onLeftOut` is told of each of the others. */
-export function readAmounts(cells: ProductCells, onLeftOut: (nutrient: Nutrient) => void): Amounts {
+function impossibleAmong(amounts: Amounts): readonly Nutrient[] {
+  const excessive = NUTRIENTS.filter(
+    (name) => (amounts[name] ?? 0) > (name === 'energyKcal' ? MAX_KCAL : 100),
+  );
+  const total = WHOLES.reduce((sum, name) => sum + (excessive.includes(name) ? 0 : (amounts[name] ?? 0)), 0);
+  // One wrong figure is a slip. More mean a table scaled from the wrong serving, where the others are wrong too.
+  if (excessive.length > 1 || total > MAX_TOTAL_GRAMS) return NUTRIENTS;
+  const oversized = PARTS.filter(
+    ([part, whole]) => (amounts[part] ?? 0) > (amounts[whole] ?? 100) + ROUNDING_GRAMS,
+  );
+  return [...excessive, ...oversized.map(([part]) => part)];
+}
+
+/** The amounts in 100 g or ml that can be true. */
+export function readAmounts(cells: ProductCells, warn: (cause: string) => void): Amounts {
   const amounts: Amounts = {};
   for (const nutrient of NUTRIENTS) {
     const amount = readAmount(nutrient, cells);
     if (amount === undefined) continue;
-    if (amount <= (nutrient === 'energyKcal' ? MAX_KCAL : 100)) amounts[nutrient] = round(nutrient, amount);
-    else onLeftOut(nutrient);
+    if (Number.isNaN(amount)) warn(`${PRODUCT_HEADINGS[nutrient][0]}: not a plain number`);
+    else amounts[nutrient] = round(nutrient, amount);
   }
 
-  const { fat = 0, carbohydrate = 0, protein = 0 } = amounts;
-  const impossible =
-    fat + carbohydrate + protein > MAX_TOTAL_GRAMS
-      ? (Object.keys(amounts) as Nutrient[])
-      : PARTS.filter(([part, whole]) => (amounts[part] ?? 0) > (amounts[whole] ?? 100) + ROUNDING_GRAMS).map(
-          ([part]) => part,
-        );
-  for (const nutrient of impossible) {
-    delete amounts[nutrient];
-    onLeftOut(nutrient);
-  }
+  const impossible = impossibleAmong(amounts);
+  if (impossible.length > 0) warn('nutrition: amounts that 100 g cannot hold');
+  for (const nutrient of impossible) delete amounts[nutrient];
   return amounts;
 }
 

@@ -6,12 +6,14 @@ import { readAllergens, readTraces } from './allergens';
 import { readIngredients } from './ingredients';
 import { readAdditives, readLabels } from './labels';
 import { isSoldByVolume, readAmounts } from './nutrition';
+import { remembered } from './remembered';
 import { readStoreLink } from './storeLink';
 import { distinct, looseKey, plainText, readableTag, shortText, splitList } from './text';
 
 const OPEN_PAGE = /^https?:\/\/[\w.-]*\bopen(food|beauty)facts\.org\//;
 const FOOD = /^(food|aliment(s|aire|ation)?|nourriture|epicerie|boissons?|drinks?)$/;
 const BEAUTY = /^(beauty|beaute|cosmetiques?|cosmetics?|hygiene)$/;
+const DAY_SECONDS = 86_400;
 const LATEST_TIME = Date.UTC(2100, 0) / 1000;
 
 export interface RowContext {
@@ -49,56 +51,72 @@ function readGrade(cell: string | undefined, { warn }: RowContext): ProductFacts
   return undefined;
 }
 
+const dayOfNumber = remembered((days) =>
+  new Date(Number(days) * DAY_SECONDS * 1000).toISOString().slice(0, 10),
+);
+
 function readDay(seconds: string | undefined): string | undefined {
   const time = Number(seconds);
-  return time > 0 && time < LATEST_TIME ? new Date(time * 1000).toISOString().slice(0, 10) : undefined;
+  return time > 0 && time < LATEST_TIME ? dayOfNumber(String(Math.floor(time / DAY_SECONDS))) : undefined;
 }
 
 function readNutrition(cells: ProductCells, { isOpen, warn }: RowContext): ProductFacts {
-  const amounts = readAmounts(cells, (nutrient) => warn(`${nutrient}: not a possible amount in 100 g`));
-  if (Object.keys(amounts).length === 0) return {};
+  const facts: ProductFacts = readAmounts(cells, warn);
+  if (Object.keys(facts).length === 0) return facts;
   const isLiquid = cells.nutritionPer
     ? /ml$/i.test(cells.nutritionPer)
     : isOpen && isSoldByVolume(cells.format);
-  return { ...amounts, nutritionPer: isLiquid ? '100ml' : '100g' };
+  facts.nutritionPer = isLiquid ? '100ml' : '100g';
+  return facts;
 }
+
+const packagingPart = remembered((part) =>
+  /\b(unknown|inconnu)/i.test(part) ? undefined : readableTag(part.replace(/(?<=\p{L})-(?=\p{Ll})/gu, ' ')),
+);
 
 function readPackaging(cell: string | undefined, { isOpen }: RowContext): string | undefined {
   const isTagList = isOpen || /(^|,)[a-z]{2}:/.test(cell ?? '');
-  if (!isTagList) return shortText(cell);
-  const parts = splitList(cell).map((part) => readableTag(part.replace(/(?<=\p{L})-(?=\p{Ll})/gu, ' ')));
-  return shortText(distinct(parts.filter((part) => !/\b(unknown|inconnu)/i.test(part ?? ''))).join(', '));
+  return shortText(isTagList ? distinct(splitList(cell).map(packagingPart))?.join(', ') : cell);
 }
 
-const unlessEmpty = (items: string[]): string[] | undefined => (items.length > 0 ? items : undefined);
+/** Contributors leave out the unit, and type the ℮ of an estimated weight as a letter. */
+function readFormat(cell: string | undefined, { isOpen }: RowContext): string | undefined {
+  const format = shortText(cell)?.replace(/(?<=[gl]) e$/i, '');
+  return isOpen && /^[\d.,]+$/.test(format ?? '') ? undefined : format;
+}
 
 /** Everything that a sheet will show of this row, ready to read. What the row lacks is undefined. */
 export function toFacts(cells: ProductCells, context: RowContext): ProductFacts {
   const { isOpen, warn } = context;
   const kind = readKind(cells, context);
-  const brands = distinct([cells.brand, ...splitList(cells.brands)].map(shortText));
+  const brands = [cells.brand, ...splitList(cells.brands)]
+    .map(shortText)
+    .filter((brand) => brand !== undefined);
   const makerName = shortText(cells.maker ?? cells.brandOwner);
   const openCredit = kind === 'beauty' ? 'openBeautyFacts' : 'openFoodFacts';
+  const { ingredients, ingredientMarks } = readIngredients(cells.ingredients);
 
-  return {
+  const facts: ProductFacts = {
     name: shortText(cells.name),
     kind,
     brand: brands[0],
-    brandKeys: unlessEmpty(brands.map(looseKey)),
+    brandKeys: brands.length > 0 ? [...new Set(brands.map(looseKey))] : undefined,
     makerName,
     makerKey: makerName && foldText(makerName),
     packaging: readPackaging(cells.packaging, context),
-    format: shortText(cells.format),
+    format: readFormat(cells.format, context),
     nutriScore: readGrade(cells.nutriScore, context),
     nova: [1, 2, 3, 4].find((group) => group === Number(cells.nova)),
-    allergens: unlessEmpty(readAllergens(cells.allergens, cells.allergenTags)),
-    traces: unlessEmpty(readTraces(cells.traces, cells.traceTags)),
-    additives: unlessEmpty(readAdditives(cells.additives)),
-    labels: unlessEmpty(readLabels(cells.labels, cells.labelTags)),
+    allergens: readAllergens(cells.allergens, cells.allergenTags),
+    traces: readTraces(cells.traces, cells.traceTags),
+    // Open Beauty Facts gives food additives' numbers to ingredients such as glycerin.
+    additives: kind === 'beauty' ? undefined : readAdditives(cells.additives),
+    labels: readLabels(cells.labels, cells.labelTags),
     pageUrl: readStoreLink(cells.storeUrl, warn),
     credit: isOpen ? openCredit : context.credit,
     updatedOn: readDay(cells.modifiedAt),
-    ...readIngredients(cells.ingredients),
-    ...readNutrition(cells, context),
+    ingredients,
+    ingredientMarks,
   };
+  return Object.assign(facts, readNutrition(cells, context));
 }

@@ -12,6 +12,8 @@ export type Row<Field extends string> =
 export interface Header<Field extends string> {
   columns: [field: Field, index: number][];
   width: number;
+  /** Every row starts as a copy of this, which is several times quicker than adding its fields one by one. */
+  blank: Cells<Field>;
   /** Headings that name no field. */
   unused: string[];
 }
@@ -30,7 +32,8 @@ export function readHeader<Field extends string>(titles: string[], headings: Hea
     return index === undefined ? [] : [[field, index]];
   });
   const unused = titles.filter((title, at) => title.trim() && !columns.some(([, index]) => index === at));
-  return { columns, width: titles.length, unused };
+  const blank = Object.fromEntries(columns.map(([field]) => [field, undefined])) as Cells<Field>;
+  return { columns, width: titles.length, blank, unused };
 }
 
 export function hasColumns<Field extends string>(header: Header<Field>, fields: readonly Field[]): boolean {
@@ -46,10 +49,7 @@ export function rowUnder<Field extends string>(
   if (values.slice(header.width).some((value) => value.trim())) {
     return { line, fault: 'more cells than the header has columns' };
   }
-  const cells: Cells<Field> = {};
-  for (const [field, index] of header.columns) {
-    const value = values[index]?.trim();
-    if (value) cells[field] = value;
-  }
+  const cells = { ...header.blank };
+  for (const [field, index] of header.columns) cells[field] = values[index]?.trim() || undefined;
   return { line, cells };
 }
