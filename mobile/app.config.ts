@@ -1,7 +1,7 @@
 // Expo compiles this file alone. tsx lets it import other TypeScript.
 import 'tsx/cjs';
 
-import { APP_NAME, APP_PATH, APP_SCHEME, LANGUAGES } from '@scanner/domain';
+import { APP_LINK_PREFIXES, APP_NAME, APP_PATH, APP_SCHEME, LANGUAGES } from '@scanner/domain';
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from '../package.json';
@@ -52,7 +52,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: ['/s/', `${APP_PATH}/`].map((pathPrefix) => ({
+            data: APP_LINK_PREFIXES.map((pathPrefix) => ({
               scheme: 'https',
               host: linkHost,
               pathPrefix,

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import { ALL_BUILDS, buildIfNeeded } from './builds.mjs';
+import { LISTENING } from './serverProcess.mjs';
 import { appRequire, EXPO_ENVIRONMENT, inRoot, installIfNeeded } from './workspace.mjs';
 
 installIfNeeded();
@@ -20,7 +21,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill
 const port = await new Promise((resolve) => {
   createInterface(server.stdout).on('line', (line) => {
     console.log(line);
-    const listening = /"event":"listening".*"port":(\d+)/.exec(line);
+    const listening = LISTENING.exec(line);
     if (listening) resolve(listening[1]);
   });
 });

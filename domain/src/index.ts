@@ -1,4 +1,5 @@
 export * from './api';
+export * from './rules/appLinks';
 export * from './rules/barcode';
 export * from './rules/limits';
 export * from './rules/medals';

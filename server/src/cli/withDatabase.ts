@@ -5,7 +5,9 @@ import { readSettings, type Settings } from '../settings';
 export async function openEmbedded(settings: Settings): Promise<Database> {
   // Loaded on demand: a production server never needs its WebAssembly.
   const { openEmbeddedDatabase } = await import('../database/embedded');
-  return openEmbeddedDatabase(settings.DATA_DIR);
+  return openEmbeddedDatabase(settings.DATA_DIR).catch((error: NodeJS.ErrnoException) => {
+    throw error.syscall ? new OperatorError(`Cannot use DATA_DIR: ${error.message}`) : error;
+  });
 }
 
 /** PostgreSQL when DATABASE_URL is set, else the embedded database; migrated either way. */

@@ -1,0 +1,88 @@
+import type { AddressInfo } from 'node:net';
+
+import type { FastifyInstance } from 'fastify';
+
+import { buildApp } from '../app';
+import type { Database } from '../database/database';
+import { startHousekeeping } from '../database/housekeeping';
+import { OperatorError } from '../operatorError';
+import type { Log, Mailer, Parts } from '../parts';
+import { isFile } from '../recalls/feed/source';
+import type { Feed } from '../recalls/importing';
+import { startRecallRefresh } from '../recalls/refresh';
+import type { Settings } from '../settings';
+
+/** Under the 30 seconds after which supervisors usually kill. */
+const STOP_WITHIN_MS = 25_000;
+
+/** How `demo` and `serve` differ. */
+export interface ServerPlan {
+  settings: Settings;
+  mailer: Mailer | null;
+  feed: Feed;
+  openDatabase(settings: Settings): Promise<Database>;
+  beforeListening?(app: FastifyInstance): Promise<void>;
+  onListening?(address: string, parts: Parts): Promise<void>;
+}
+
+const log: Log = (event, details) => console.log(JSON.stringify({ time: new Date(), event, ...details }));
+
+/** The handlers stay, because npm passes on a Ctrl-C that the terminal has already sent. */
+function stopSignal(): Promise<void> {
+  return new Promise<void>((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+  }).then(() => {
+    setTimeout(() => {
+      log('stop_forced');
+      process.exit(1);
+    }, STOP_WITHIN_MS).unref();
+  });
+}
+
+function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
+  return app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+    if (error.syscall === undefined) throw error;
+    throw new OperatorError(
+      error.code === 'EADDRINUSE'
+        ? `Port ${PORT} is in use. Stop what listens there, or set another PORT.`
+        : `Cannot listen on ${HOST}:${PORT} (${error.code}). Check HOST and PORT.`,
+    );
+  });
+}
+
+/** A proxy keeps its connection after the last reply, and closing would wait for it. */
+function drain(app: FastifyInstance): Promise<void> {
+  const closing = setInterval(() => app.server.closeIdleConnections(), 50);
+  return app.close().finally(() => clearInterval(closing));
+}
+
+/** Serves until SIGINT or SIGTERM, then lets the requests under way finish. */
+export async function runServer(plan: ServerPlan): Promise<void> {
+  const { settings, mailer, feed } = plan;
+  // Taken first: a signal must not cut the making of a database in two.
+  const stopAsked = stopSignal();
+  const database = await plan.openDatabase(settings);
+  const parts: Parts = { database, settings, mailer, log, clock: () => new Date() };
+  const stops = [() => database.close()];
+  try {
+    const app = await buildApp(parts);
+    stops.unshift(() => drain(app));
+    await plan.beforeListening?.(app);
+    const address = await listen(app, settings);
+
+    const [refresh, housekeeping] = [startRecallRefresh(parts, feed), startHousekeeping(parts)];
+    stops.unshift(
+      () => refresh.stop(),
+      () => housekeeping.stop(),
+    );
+    // A download can take minutes, during which the recalls already stored are served.
+    if (isFile(feed.location)) await refresh.firstRun;
+
+    log('listening', { host: settings.HOST, port: (app.server.address() as AddressInfo).port });
+    await plan.onListening?.(address, parts);
+    await stopAsked;
+  } finally {
+    for (const stop of stops) await stop();
+  }
+  log('stopped');
+}
