@@ -7,12 +7,27 @@ import pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
 import { MIGRATIONS_DIR } from '../paths';
-import type { Database, Listener } from './database';
+import type { Database, Db, Listener } from './database';
 
 const RECONNECT_MS = 1000;
 
 /** A broken connection also fails its query, which is where it is handled. */
 const ignore = (): void => undefined;
+
+const drizzleOn = (client: pg.Pool | pg.PoolClient | pg.Client): Db =>
+  drizzle(client, { casing: 'snake_case' });
+
+/** Drizzle's own transaction keeps its connection for ever when BEGIN fails, so restarts would drain the pool. */
+function onPool(pool: pg.Pool): Db {
+  const dbOf = new WeakMap<pg.PoolClient, Db>();
+  const transaction: Db['transaction'] = async (work, config) => {
+    const client = await pool.connect();
+    const db = dbOf.get(client) ?? drizzleOn(client);
+    dbOf.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+  return Object.assign(drizzleOn(pool), { transaction });
+}
 
 export async function openPostgres(connectionString: string): Promise<Database> {
   const config: pg.ClientConfig = {
@@ -37,11 +52,11 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   });
 
   return {
-    db: drizzle(pool, { casing: 'snake_case' }),
+    db: onPool(pool),
     withSession: (work) =>
       withClient((client) =>
         work({
-          db: drizzle(client, { casing: 'snake_case' }),
+          db: drizzleOn(client),
           copyInto: (target, rows) => pipeline([rows], client.query(copyFrom(`copy ${target} from stdin`))),
         }),
       ),

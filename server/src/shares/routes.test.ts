@@ -110,7 +110,7 @@ test("a product's page has preview tags, the recall first, its credit and both w
   const { body, headers } = await visit(token);
   for (const part of [
     '<meta property="og:title" content="Miel" />',
-    'content="Recalled: check your lot · Rucher · 250 g"',
+    'content="Recalled: check your lot · Rucher · 250\u00a0g"',
     `content="https://scanner.example/photos/${A}/abc.jpg"`,
     'Lots: L42A',
     'href="https://rappel.example/fiche/1"',

@@ -9,7 +9,8 @@ export function nameOf({ text, product }: LiveItem, texts: PageTexts): string {
 }
 
 export function detailsOf(product: Product | null): string {
-  return [product?.makerName || product?.brand, product?.format].filter(Boolean).join(' · ');
+  const format = product?.format.replace(/(\d) /g, '$1\u00a0');
+  return [product?.makerName || product?.brand, format].filter(Boolean).join(' · ');
 }
 
 function recallWarning(recall: Recall, texts: PageTexts): Markup {

@@ -20,7 +20,7 @@ body { background: var(--ground); color: var(--text); font: 1rem/1.45 system-ui,
 body, main, ul, footer { display: grid; gap: 14px; }
 body { max-width: 34rem; margin: auto; padding: 20px; }
 h1, h2, strong, .button, .grade { font-family: ui-rounded, system-ui, sans-serif; font-weight: 700; line-height: 1.25; }
-h1 { font-size: 1.45rem; }
+h1 { font-size: 1.45rem; margin-bottom: 4px; }
 h2 { font-size: 1.05rem; margin-bottom: 4px; }
 a { color: inherit; }
 ul { gap: 10px; padding: 0; list-style: none; }
@@ -28,6 +28,7 @@ header, code { color: var(--quiet); font: 0.8rem ui-monospace, monospace; letter
 footer { gap: 4px; color: var(--quiet); font-size: 0.85rem; text-align: center; }
 .card, li { background: var(--card); border: 1px solid var(--hairline); border-radius: 20px; padding: 16px; }
 li { display: grid; gap: 10px; border-radius: 16px; padding: 10px 12px; }
+li p { font-size: 0.9rem; }
 .row { display: flex; align-items: center; gap: 12px; }
 .row > div { flex: 1; min-width: 0; }
 img { flex: none; width: 52px; height: 52px; border-radius: 12px; background: #ffffff; object-fit: contain; }
