@@ -1,6 +1,7 @@
 import { ALL_BUILDS, buildIfNeeded } from './builds.mjs';
-import { installIfNeeded } from './workspace.mjs';
+import { installIfNeeded, stopWithNpm } from './workspace.mjs';
 
+stopWithNpm();
 installIfNeeded();
 await buildIfNeeded(['demo', 'serve'].includes(process.argv[2]) ? ALL_BUILDS : ['server']);
 

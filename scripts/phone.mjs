@@ -4,8 +4,9 @@ import { createInterface } from 'node:readline';
 
 import { ALL_BUILDS, buildIfNeeded } from './builds.mjs';
 import { LISTENING } from './serverProcess.mjs';
-import { appRequire, EXPO_ENVIRONMENT, inRoot, installIfNeeded } from './workspace.mjs';
+import { appRequire, EXPO_ENVIRONMENT, inRoot, installIfNeeded, stopWithNpm } from './workspace.mjs';
 
+stopWithNpm();
 installIfNeeded();
 await buildIfNeeded(ALL_BUILDS);
 

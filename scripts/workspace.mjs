@@ -53,3 +53,9 @@ export function installIfNeeded() {
   });
   if (status !== 0) process.exit(status ?? 1);
 }
+
+/** npm passes SIGTERM only to the shell that runs a script, which dies and would leave a server behind. */
+export function stopWithNpm() {
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && process.kill(process.pid), 250).unref();
+}

@@ -1,5 +1,15 @@
+import { catalogueCommands } from '../catalogue/commands';
+import { makerCommands } from '../makers/commands';
+import { pendingCommands } from '../products/commands';
+import { recallCommands } from '../recalls/commands';
 import type { Cli } from './cli';
 import { serverCommands } from './serverCommands';
 
 /** Each subject adds its own commands. */
-export const COMMANDS: ((cli: Cli) => void)[] = [serverCommands];
+export const COMMANDS: ((cli: Cli) => void)[] = [
+  serverCommands,
+  catalogueCommands,
+  recallCommands,
+  pendingCommands,
+  makerCommands,
+];
