@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { dropUnwatchedAlerts, raiseAlertsFor } from '../alerts/matching';
 import { route } from '../http/route';
 import { withShopperLocked } from '../users/lock';
-import { eraseScans, readHistory, recordScan, restoreHistory } from './history';
+import { eraseScans, readHistory, tallyScan, restoreHistory } from './history';
 import { latestProducts } from './latest';
 import { scans } from './tables';
 
@@ -20,7 +20,7 @@ export function scanRoutes(app: FastifyInstance): void {
     });
 
   route(app, api.addScan, async ({ caller: { userId }, body }) => {
-    const scanCount = await recordScan(db, clock(), userId, body);
+    const scanCount = await tallyScan(db, clock(), userId, body);
     await raiseAlertsFor(db, clock(), userId, [body.barcode]);
     return { scanCount };
   });
