@@ -47,8 +47,7 @@ export function catalogueCommands({ importCommand }: Cli): void {
           importProducts(database, file, { ...options, onProgress }),
         );
         print(reportLines(report));
-        if (report.added + report.updated + report.unchanged === 0 && report.skipped.length > 0)
-          process.exitCode = 1;
+        if (report.added + report.updated + report.unchanged === 0) process.exitCode = 1;
       }),
     );
 }

@@ -116,13 +116,13 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
       where p.barcode = s.barcode and p.status = 'verified'
         and (${MERGED_OPEN}, ${MERGED_SUPPLIED}) is distinct from (p.open_facts, p.supplied_facts)`,
   );
+  // No `not exists` here: on an empty catalogue it would rescan the growing table for every row.
   const added = await countOf(
     db,
     sql`insert into products (barcode, open_facts, supplied_facts, maker_id)
       select barcode, case when is_open then facts end, case when not is_open then facts || ${TODAY} end,
         ${makerOf(sql`s.barcode`, sql`s.facts`)}
-      from staged_products s where not exists (select from products p where p.barcode = s.barcode)
-      on conflict do nothing`,
+      from staged_products s on conflict do nothing`,
   );
   // Products of earlier files may name the new makers too.
   if (hasNewMakers) await relinkProducts(db);
@@ -141,7 +141,8 @@ export async function mergeProducts(
   );
   try {
     const count = await copyAll(session, products);
-    await db.execute(sql`analyze staged_products (line, barcode, enrols_maker)`);
+    // With stale statistics on either table, the merge can be planned as a quadratic loop.
+    await db.execute(sql`analyze staged_products (line, barcode, enrols_maker), products (barcode, status)`);
     const repeated = await dropRepeats(db);
     const { added, updated } = await db.transaction(merge);
     return { added, updated, unchanged: count - repeated.count - added - updated, repeated };

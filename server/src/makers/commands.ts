@@ -48,7 +48,7 @@ export function makerCommands({ program, importCommand }: Cli): void {
       withDatabase(async (database) => {
         const report = await importMakers(database, file);
         print(reportLines(report));
-        if (report.makers.length === 0 && report.skipped.length > 0) process.exitCode = 1;
+        if (report.makers.length === 0) process.exitCode = 1;
       }),
     );
 

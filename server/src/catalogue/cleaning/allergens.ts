@@ -27,9 +27,10 @@ const LEAD_IN = /^((contient|contains|autres|other|du|des|de la|de) |d')+/;
 const TRACES_LEAD_IN =
   /^((peut contenir|may contain|des traces|traces?|[ée]ventuelles?|possibles?|of)\b[\s:]*)+/i;
 const CONJUNCTION = / (?:et|and|mais|but|ou|or|-|\+) |(?<!\bn)\/|[()]|\.(?= |$)/i;
-const NOTHING = /^(aucune?|neant|non?|none|rien|ras|na|nc|0|sans|pas|without)($|[ '])/;
+const NOTHING =
+  /^(aucune?|neant|non?|none|rien|ras|na|nc|0|sans|pas|without|ne contient (pas|aucun))($|[ '])|[ -]free$/;
 
-const singularKey = (words: string): string => looseKey(words.replace(/s\b/gi, ''));
+const singularKey = (words: string): string => looseKey(foldText(words).replace(/s\b/g, ''));
 
 const BY_WORD = new Map(
   Object.entries(WORDS).flatMap(([id, words]) =>

@@ -1,6 +1,6 @@
 import { type Nutrient, NUTRIENTS } from '@scanner/domain';
 
-import { PRODUCT_HEADINGS, type ProductCells } from '../files/productFields';
+import type { ProductCells } from '../files/productFields';
 
 const KJ_PER_KCAL = 4.184;
 /** Pure fat, with room for rounding. */
@@ -34,7 +34,7 @@ function readKcal({ energyKcal, energyKj }: ProductCells): number | undefined {
   if (energyKcal) return readNumber(energyKcal, /kcal$/i);
   if (!energyKj) return undefined;
   // "1,431" is a thousand times more in London than in Paris.
-  return /^[1-3][.,]\d{3}(?!\d|[.,])/.test(energyKj) ? NaN : readNumber(energyKj, /kj$/i) / KJ_PER_KCAL;
+  return /^[1-3][.,]\d{3}(?![\d.,e])/i.test(energyKj) ? NaN : readNumber(energyKj, /kj$/i) / KJ_PER_KCAL;
 }
 
 function readAmount(nutrient: Nutrient, cells: ProductCells): number | undefined {
@@ -67,7 +67,7 @@ export function readAmounts(cells: ProductCells, warn: (cause: string) => void):
   for (const nutrient of NUTRIENTS) {
     const amount = readAmount(nutrient, cells);
     if (amount === undefined) continue;
-    if (Number.isNaN(amount)) warn(`${PRODUCT_HEADINGS[nutrient][0]}: not a plain number`);
+    if (Number.isNaN(amount)) warn(`${nutrient === 'energyKcal' ? 'energy' : nutrient}: not a plain number`);
     else amounts[nutrient] = round(nutrient, amount);
   }
 

@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { foldText, LIMITS } from '@scanner/domain';
 import { decodeHTMLAttribute } from 'entities';
 
@@ -25,7 +27,7 @@ function decodeEntities(text: string): string {
 }
 
 function withoutMarkup(cell: string): string {
-  return decodeEntities(cell)
+  return stripVTControlCharacters(decodeEntities(cell))
     .replace(HTML_TAG, ' ')
     .replace(ESCAPING_BACKSLASH, '')
     .replace(INVISIBLE, '')

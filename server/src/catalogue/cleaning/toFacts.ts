@@ -1,8 +1,9 @@
 import { type DataCredit, foldText, nutriScore, type ProductKind } from '@scanner/domain';
 
 import type { ProductFacts } from '../../products/facts';
-import type { ProductCells } from '../files/productFields';
+import type { ProductCells, ProductField } from '../files/productFields';
 import { readAllergens, readTraces } from './allergens';
+import { digitsOf } from './barcodes';
 import { readIngredients } from './ingredients';
 import { readAdditives, readLabels } from './labels';
 import { isSoldByVolume, readAmounts } from './nutrition';
@@ -13,6 +14,8 @@ import { distinct, looseKey, plainText, readableTag, shortText, splitList } from
 const OPEN_PAGE = /^https?:\/\/[\w.-]*\bopen(food|beauty)facts\.org\//;
 const FOOD = /^(food|aliment(s|aire|ation)?|nourriture|epicerie|boissons?|drinks?)$/;
 const BEAUTY = /^(beauty|beaute|cosmetiques?|cosmetics?|hygiene)$/;
+/** Phones keep every sheet that they have seen. */
+export const MAX_CELL_LENGTH = 20_000;
 const DAY_SECONDS = 86_400;
 const LATEST_TIME = Date.UTC(2100, 0) / 1000;
 
@@ -33,7 +36,7 @@ export function comesFromOpenData({ sourcePage = '', modifiedAt }: ProductCells)
 
 function readKind(cells: ProductCells, { kind, warn }: RowContext): ProductKind | undefined {
   if (cells.kind) {
-    const word = foldText(cells.kind);
+    const word = looseKey(cells.kind);
     if (FOOD.test(word)) return 'food';
     if (BEAUTY.test(word)) return 'beauty';
     warn('kind: neither "food" nor "beauty"');
@@ -43,7 +46,7 @@ function readKind(cells: ProductCells, { kind, warn }: RowContext): ProductKind 
 
 function readGrade(cell: string | undefined, { warn }: RowContext): ProductFacts['nutriScore'] {
   if (!cell) return undefined;
-  const letter = cell.replace(/^nutri-?score\s*/i, '').toUpperCase();
+  const letter = cell.replace(/^nutri-?score\s*|\.$/gi, '').toUpperCase();
   const grade = nutriScore.options.find((option) => option === letter);
   if (grade) return grade;
   if (/^no[tn][- ]applicable$/i.test(cell)) return 'notApplicable';
@@ -55,8 +58,8 @@ const dayOfNumber = remembered((days) =>
   new Date(Number(days) * DAY_SECONDS * 1000).toISOString().slice(0, 10),
 );
 
-function readDay(seconds: string | undefined): string | undefined {
-  const time = Number(seconds);
+function readDay(seconds = ''): string | undefined {
+  const time = Number(seconds) || Number(digitsOf(seconds));
   return time > 0 && time < LATEST_TIME ? dayOfNumber(String(Math.floor(time / DAY_SECONDS))) : undefined;
 }
 
@@ -85,9 +88,18 @@ function readFormat(cell: string | undefined, { isOpen }: RowContext): string | 
   return isOpen && /^[\d.,]+$/.test(format ?? '') ? undefined : format;
 }
 
+function dropOversized(cells: ProductCells, { warn }: RowContext): void {
+  for (const field in cells) {
+    if ((cells[field as ProductField]?.length ?? 0) <= MAX_CELL_LENGTH) continue;
+    cells[field as ProductField] = undefined;
+    warn(`a cell of more than ${MAX_CELL_LENGTH} characters`);
+  }
+}
+
 /** Everything that a sheet will show of this row, ready to read. What the row lacks is undefined. */
 export function toFacts(cells: ProductCells, context: RowContext): ProductFacts {
   const { isOpen, warn } = context;
+  dropOversized(cells, context);
   const kind = readKind(cells, context);
   const brands = [cells.brand, ...splitList(cells.brands)]
     .map(shortText)

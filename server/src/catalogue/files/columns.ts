@@ -1,5 +1,7 @@
 import { foldText } from '@scanner/domain';
 
+export const TOO_WIDE = 'more cells than the header has columns';
+
 /** The headings under which each field may come, the preferred one first. */
 export type Headings<Field extends string> = Record<Field, readonly string[]>;
 
@@ -47,7 +49,7 @@ export function rowUnder<Field extends string>(
 ): Row<Field> {
   // A stray separator has moved the later cells under the wrong headings.
   if (values.slice(header.width).some((value) => value.trim())) {
-    return { line, fault: 'more cells than the header has columns' };
+    return { line, fault: TOO_WIDE };
   }
   const cells = { ...header.blank };
   for (const [field, index] of header.columns) cells[field] = values[index]?.trim() || undefined;

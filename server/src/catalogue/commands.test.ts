@@ -1,0 +1,78 @@
+import { readdir } from 'node:fs/promises';
+
+import { api } from '@scanner/domain';
+import { Command } from 'commander';
+import { afterEach, expect, test, vi } from 'vitest';
+
+import { fileOf, folderOf, picture } from '../../test/catalogue';
+import { A, B, testServer } from '../../test/server';
+import { makerCommands } from '../makers/commands';
+import { pendingCommands } from '../products/commands';
+import { catalogueCommands } from './commands';
+
+const server = testServer();
+
+vi.mock('../cli/withDatabase', () => ({
+  withDatabase: (work) => work(server.database, server.parts.settings),
+}));
+
+afterEach(() => {
+  vi.restoreAllMocks();
+  process.exitCode = undefined;
+});
+
+async function run(...args) {
+  const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);
+  const program = new Command().exitOverride();
+  const cli = { program, importCommand: program.command('import') };
+  for (const register of [catalogueCommands, makerCommands, pendingCommands]) register(cli);
+  await program.parseAsync(args, { from: 'user' });
+  return log.mock.lastCall[0];
+}
+
+test('import products closes with its counts, and fails only when nothing loaded', async () => {
+  const file = await fileOf(`ean;nom;sel;\x1b[2Jprix\n${A};Savon;?\n${B};\n${B};`);
+  expect((await run('import', 'products', file, '--kind', 'beauty')).split('\n')).toEqual([
+    'Products: 1 added, 0 updated, 0 unchanged, 2 skipped.',
+    'Skipped:',
+    '  2 × no name (lines 3, 4)',
+    'Cells left out:',
+    '  1 × salt: not a plain number (line 2)',
+    'Columns not used: \ufffd[2Jprix',
+  ]);
+  expect(process.exitCode).toBeUndefined();
+  await run('import', 'products', await fileOf('ean;nom\n'));
+  expect(process.exitCode).toBe(1);
+});
+
+test('makers are enrolled, listed, revoked and restored', async () => {
+  await server.addProduct(A);
+  const file = await fileOf('name;emails;prefixes\nKerlan;anne@kerlan.example;9521234');
+  expect(await run('import', 'makers', file)).toMatch(/^Kerlan +1 +- +no +anne@kerlan.example$/m);
+  await run('maker', 'revoke', 'anne@kerlan.example');
+  expect(await run('maker', 'list')).toContain('anne@kerlan.example (revoked)');
+  await run('maker', 'restore', 'anne@kerlan.example');
+  expect(await run('maker', 'list')).not.toContain('revoked');
+  expect(await run('maker', 'reset-key', 'kerlan')).toContain('Kerlan has no chat key');
+});
+
+test('submissions are listed inertly with a way to their photos, and decided all or none', async () => {
+  const shopper = await server.newShopper();
+  const photo = (await picture().jpeg().toBuffer()).toString('base64');
+  const { body } = await shopper.call(api.submitProduct, {
+    body: { barcode: A, name: 'Miel\u202egpj', photo },
+  });
+
+  const listing = await run('pending', 'list');
+  expect(listing).toContain('9521234000013  2027-01-06  Miel\ufffdgpj');
+  expect(listing).toContain(`https://scanner.example${body.photoUrl}`);
+  const folder = await folderOf();
+  await run('pending', 'list', '--photos', folder);
+  expect(await readdir(folder)).toEqual(['9521234000013.jpg']);
+
+  await expect(run('pending', 'reject', A, B)).rejects.toThrow(
+    'No submission is waiting under 9521234000020',
+  );
+  expect(await run('pending', 'approve', '9521234000013')).toBe('Approved 9521234000013: Miel\ufffdgpj');
+  expect(await run('pending', 'list')).toBe('No submission is waiting.');
+});
