@@ -6,10 +6,13 @@ import type { RecallCounts } from './storing';
 
 const clock = (): Date => new Date();
 
-function printCounts({ notices, added, updated, withoutBarcode, badCodes, unreadable }: RecallCounts): void {
+function printCounts(counts: RecallCounts): void {
+  const { notices, added, updated, withoutBarcode, badCodes, badDates, unreadable } = counts;
   console.log(`Notices: ${added} added, ${updated} updated, ${notices - added - updated} unchanged.`);
   if (withoutBarcode > 0) console.log(`Notices that name no valid barcode, kept: ${withoutBarcode}`);
   if (badCodes > 0) console.log(`Invalid codes, skipped: ${badCodes}`);
+  if (badDates > 0)
+    console.log(`Dates that are not YYYY-MM-DD, skipped (such a recall stays active): ${badDates}`);
   if (unreadable > 0) console.log(`Records with no numero_fiche, skipped: ${unreadable}`);
 }
 

@@ -32,10 +32,16 @@ test('a list, a wrapped list and a bare notice all import, and none counts as a 
 });
 
 test('the count tells what was kept and skipped, and a second run changes nothing', async () => {
-  const records = [feedRecord('1', [A]), feedRecord('2', ['09521234000014']), { libelle: 'x' }, null];
-  const counts = { notices: 2, withoutBarcode: 1, badCodes: 1, unreadable: 2, updated: 0 };
+  const records = [
+    feedRecord('1', [A], { date_de_fin_de_la_procedure_de_rappel: '01/02/2027' }),
+    feedRecord('2', ['09521234000014']),
+    { libelle: 'x' },
+    null,
+  ];
+  const counts = { notices: 2, withoutBarcode: 1, badCodes: 1, badDates: 1, unreadable: 2, updated: 0 };
   expect(await importRecords(server, ...records)).toEqual({ ...counts, added: 2 });
   expect(await importRecords(server, ...records)).toEqual({ ...counts, added: 0 });
+  expect((await sheet(A)).recalls).toMatchObject([{ endDate: null, active: true }]);
 });
 
 test('a revision updates in place, and an older version never replaces it', async () => {

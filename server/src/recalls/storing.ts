@@ -16,6 +16,7 @@ interface Staged {
   notices: number;
   withoutBarcode: number;
   badCodes: number;
+  badDates: number;
   /** Records with no `numero_fiche`. */
   unreadable: number;
 }
@@ -33,17 +34,17 @@ async function stage(session: Session, records: AsyncIterable<unknown>): Promise
   const copyRows = (): Promise<void> =>
     session.copyInto('feed_notices (id, version, notice)', rows.splice(0).join(''));
   const escaped = (text: string): string => text.replaceAll('\\', '\\\\');
-  let badCodes = 0;
-  let unreadable = 0;
+  const skipped = { badCodes: 0, badDates: 0, unreadable: 0 };
 
   for await (const record of records) {
     const entry = readNotice(record);
     if (entry === null) {
-      unreadable++;
+      skipped.unreadable++;
       continue;
     }
     const { notice, version } = entry;
-    badCodes += entry.badCodes;
+    skipped.badCodes += entry.badCodes;
+    skipped.badDates += entry.badDates;
     hasBarcode.set(notice.id, notice.barcodes.length > 0);
     rows.push(escaped(`${notice.id}\t${version}\t${JSON.stringify(notice)}\n`));
     if (rows.length === ROWS_PER_COPY) await copyRows();
@@ -52,7 +53,7 @@ async function stage(session: Session, records: AsyncIterable<unknown>): Promise
   if (rows.length > 0) await copyRows();
 
   const withoutBarcode = [...hasBarcode.values()].filter((has) => !has).length;
-  return { notices: hasBarcode.size, withoutBarcode, badCodes, unreadable };
+  return { notices: hasBarcode.size, withoutBarcode, ...skipped };
 }
 
 /** What shoppers must hear about again when it changes. Compared with `@>`, its order does not count. */
@@ -94,6 +95,8 @@ async function apply(db: Db, now: Date): Promise<Applied> {
   await db.execute(sql`
     insert into recall_barcodes (barcode, recall_id)
     select jsonb_array_elements_text(notice -> 'barcodes'), id from changed_notices`);
+  // Otherwise sheets keep the plan made for empty tables, and scan them whole until autovacuum passes.
+  await db.execute(sql`analyze recalls (id, end_date, awaits_matching), recall_barcodes`);
   await renewAlerts(db, now, revised);
   await updateFeedRecord(db, { generation: randomUUID() });
   return applied;

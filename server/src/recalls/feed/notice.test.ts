@@ -62,6 +62,7 @@ test.each([
   ['sablés exemple 200g', 'exemple', 'Sablés exemple 200g'],
   ['crème élodie', 'elodie', 'Crème élodie'],
   ['miel', "l'abeille d'or", "Miel – L'Abeille d'Or"],
+  ['bière', '1515', 'Bière – 1515'],
   ['sucre', 'u', 'Sucre – U'],
   ['épices', 'sans marque', 'Épices'],
   ['épices', '-', 'Épices'],
@@ -98,6 +99,11 @@ test.each(['http://rappel.example/1', 'javascript:alert(1)', 'https://a@rappel.e
   'the sheet address %s is dropped',
   (address) => expect(noticeWith({ lien_vers_la_fiche_rappel: address }).sheetUrl).toBe(''),
 );
+
+test('decomposed accents read as any others', () => {
+  const identification_produits = ['9521234000013', 'a17', 'non concerné'.normalize('NFD')];
+  expect(noticeWith({ identification_produits }).lots).toEqual([lot(A, 'A17')]);
+});
 
 test('only the id is required', () => {
   expect(readNotice({ numero_fiche: 'sr/00842/26' })).toMatchObject({

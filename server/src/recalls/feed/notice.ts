@@ -10,6 +10,8 @@ export interface FeedEntry {
   /** Without a publication date, a notice starts on the day that it is first stored. */
   notice: Omit<RecallNotice, 'startDate'> & { startDate: string | null };
   badCodes: number;
+  /** Publication or end dates that are given but are not ISO 8601. Guessing one could end a recall early. */
+  badDates: number;
 }
 
 // Any field can be null, and a recall with a strange field is still a recall.
@@ -17,7 +19,7 @@ const text = z
   .union([z.string(), z.number().transform(String)])
   .nullish()
   .catch(null)
-  .transform((value) => value?.trim() ?? '');
+  .transform((value) => value?.trim().normalize() ?? '');
 
 const feedRecord = z.object({
   numero_fiche: api.getRecall.params.shape.id.min(1),
@@ -56,17 +58,21 @@ export function readNotice(value: unknown): FeedEntry | null {
 
   const { badCodes, ...products } = readIdentification(record.identification_produits);
   const name = record.libelle || record.modeles_ou_references;
+  const dates = [record.date_publication, record.date_de_fin_de_la_procedure_de_rappel];
+  const days = dates.map(dayInParis);
+  const [startDate = null, endDate = null] = days;
   return {
     version: record.numero_version,
     badCodes,
+    badDates: dates.filter(Boolean).length - days.filter(Boolean).length,
     notice: {
       id: record.numero_fiche,
       ...products,
       title: titleWording(name, record.marque_produit) || record.numero_fiche,
       reason: sentences(record.motif_rappel),
       risk: sentences(record.risques_encourus),
-      startDate: dayInParis(record.date_publication),
-      endDate: dayInParis(record.date_de_fin_de_la_procedure_de_rappel),
+      startDate,
+      endDate,
       sheetUrl: httpsOrEmpty(record.lien_vers_la_fiche_rappel),
       advice: listItems(record.conduites_a_tenir_par_le_consommateur).map(sentences),
       healthAdvice: sentences(record.preconisations_sanitaires) || null,

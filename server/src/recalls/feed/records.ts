@@ -4,8 +4,8 @@ import { JSONParser } from '@streamparser/json';
 
 import { FeedError } from './source';
 
-/** Parsing the whole feed at once would hold up every request; a slice takes well under a millisecond. */
-const SLICE_BYTES = 8 * 1024;
+/** Parsing the whole feed at once would hold up every request; a slice is about two notices. */
+const SLICE_BYTES = 4 * 1024;
 
 /** The records of a JSON array, of `{ "results": [...] }` or of one bare notice, as they arrive. */
 export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<unknown> {

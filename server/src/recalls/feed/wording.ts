@@ -5,7 +5,7 @@ import { foldText } from '@scanner/domain';
 const SMALL_WORDS = new Set('a au aux de des du en et la le les ou par sur un une'.split(' '));
 const LOT_WORDS = new Set([...SMALL_WORDS, ...'aucun est lot lots non pas tous tout'.split(' ')]);
 const NO_BRAND =
-  /^(sans( marque)?|neutre|aucune?( marque)?|pas de marque|non concerne|inconnue?|\P{L}*)$|sans marque/u;
+  /^(sans( marque)?|neutre|aucune?( marque)?|pas de marque|non concerne|inconnue?|[^\p{L}\d]*)$|sans marque/u;
 
 /** The first letter of the text, of a line, or after a full stop that ends no abbreviation. */
 const SENTENCE_START = /(?<=^|\n|(?<!(?:^|[\s(])(?:\p{L}|cf|env|ex|r[eé]f|spp))[.!?] )\p{Ll}/gu;
