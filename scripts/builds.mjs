@@ -37,7 +37,7 @@ async function precompress(folder) {
   const files = names
     .filter((name) => /\.(html|js|css|ttf|wasm)$/.test(name))
     .map((name) => join(folder, name));
-  // The highest quality saves a further 8 % and takes ten times as long.
+  // The two highest qualities are far slower, and every changed source pays for them.
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
   await Promise.all(
     files.map(async (file) => {
