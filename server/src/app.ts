@@ -1,12 +1,12 @@
 import fastifySwagger from '@fastify/swagger';
 import { APP_NAME } from '@scanner/domain';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { prepareCallers } from './http/callers';
 import { sendFailure } from './http/errors';
 import { Refusal } from './http/refusal';
+import { enforceSchemas } from './http/schemas';
 import { webAppRoutes } from './http/webApp';
 import type { Parts } from './parts';
 import { SUBJECTS } from './subjects';
@@ -24,11 +24,7 @@ export async function buildApp(parts: Parts): Promise<FastifyInstance> {
   });
   app.decorate('parts', parts).decorate('callers', prepareCallers(parts)).decorateRequest('caller');
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input);
-    return result.success ? { value: result.data } : { error: result.error };
-  });
-  app.setSerializerCompiler(serializerCompiler);
+  enforceSchemas(app);
   app.setErrorHandler<FastifyError>((error, request, reply) => sendFailure(parts.log, error, request, reply));
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found', 'No such route. /openapi.json lists them.');

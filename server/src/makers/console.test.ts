@@ -136,15 +136,13 @@ test.each([
 
 test('pages hold every product once, by name, accents and equal names included', async () => {
   const names = ['abricot', 'Éclair', 'Fève', `Z${'€'.repeat(3000)}`];
-  await server.db
-    .insert(products)
-    .values(
-      times(160, (index) => ({
-        barcode: numberedBarcode(index),
-        suppliedFacts: { name: names[index % 4] },
-        makerId,
-      })),
-    );
+  await server.db.insert(products).values(
+    times(160, (index) => ({
+      barcode: numberedBarcode(index),
+      suppliedFacts: { name: names[index % 4] },
+      makerId,
+    })),
+  );
   const all = [];
   let cursor;
   do {
