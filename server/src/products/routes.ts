@@ -27,7 +27,8 @@ export function productRoutes(app: FastifyInstance): void {
 
   async function sheetOf(barcode: string, request: FastifyRequest): Promise<ProductSheet> {
     const [{ product, ...recallCheck }] = (await lookUp([barcode], request)) as [SheetLookup];
-    if (product) return { ...product, ...recallCheck };
+    // Copying so many fields with a spread was a visible part of this route's time.
+    if (product) return Object.assign(product, recallCheck);
     throw new Refusal(404, 'product_unknown', 'The catalogue has no product with this barcode.', {
       details: recallCheck,
     });
