@@ -1,4 +1,4 @@
-// Apart from the package's main entry, so that the app loads it only when a chat opens.
+// Apart from the main entry, so that code which seals nothing loads no cryptography.
 export * from './makerKeys';
 export * from './messages';
 export * from './threadKeys';

@@ -1,0 +1,21 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE, type Theme, useStyles } from '../theme';
+
+interface Props {
+  /** The main action comes last, and lands under the thumb. */
+  children: ReactNode;
+}
+
+export function ButtonRow({ children }: Props): ReactElement {
+  const styles = useStyles(makeStyles);
+  return <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}</View>;
+}
+
+function makeStyles({ thumbward }: Theme) {
+  return StyleSheet.create({
+    row: { flexDirection: thumbward, flexWrap: 'wrap', gap: SPACE.rows },
+    cell: { flexGrow: 1, minWidth: '34%', maxWidth: '100%' },
+  });
+}

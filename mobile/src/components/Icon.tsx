@@ -1,0 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+
+import { type Tone, useTheme } from '../theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const ICON_FONT = Ionicons.font;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Always decoration: whatever holds it carries the name. */
+export function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
+  return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />;
+}

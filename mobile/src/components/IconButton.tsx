@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, type Theme, useStyles } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+const INK = { outline: 'text', bare: 'muted', action: 'onFill' } as const;
+
+interface Props {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  variant?: keyof typeof INK;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, variant = 'outline', ...control }: Props): ReactElement {
+  const styles = useStyles(makeStyles);
+  return (
+    <Touchable {...control} style={[styles.round, variant !== 'bare' && styles[variant]]}>
+      <Icon name={icon} tone={INK[variant]} />
+    </Touchable>
+  );
+}
+
+function makeStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+    outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
+    action: { backgroundColor: colors.action, width: 50, height: 50 },
+  });
+}

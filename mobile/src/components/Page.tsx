@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_WIDTH, SPACE, type Theme, useStyles } from '../theme';
+import { useBottomClearance } from './bottomClearance';
+
+interface Props {
+  /** Stays above the content. */
+  header?: ReactNode;
+  /** Stays below it, clear of the keyboard, the tab bar and the home bar. */
+  footer?: ReactNode;
+  /** For content that scrolls by itself, such as a `RowList`. */
+  fixed?: boolean;
+  children: ReactNode;
+}
+
+export function Page({ header, footer, fixed, children }: Props): ReactElement {
+  const styles = useStyles(makeStyles);
+  const { top } = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+
+  return (
+    // Android draws edge to edge and no longer shrinks the window, so both systems need the padding.
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.column, styles.header, { paddingTop: top + 12 }]}>{header}</View>
+      {fixed ? (
+        <View style={[styles.column, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content, { paddingBottom: footer ? SPACE.cards : clearance }]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && <View style={[styles.column, styles.footer, { paddingBottom: clearance }]}>{footer}</View>}
+    </KeyboardAvoidingView>
+  );
+}
+
+function makeStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.ground },
+    column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+    fill: { flex: 1 },
+    header: { gap: 12, paddingHorizontal: SPACE.screen, paddingBottom: 12 },
+    content: { flexGrow: 1, gap: SPACE.cards, paddingHorizontal: SPACE.screen },
+    footer: { gap: SPACE.rows, paddingHorizontal: SPACE.inCard, paddingTop: 8 },
+  });
+}

@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, type Theme, useStyles } from '../theme';
+import type { ProductLine } from '../types/sheet';
+import { GradeRing } from './GradeRing';
+import { Tag } from './Tag';
+import { Thumbnail } from './Thumbnail';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
+
+interface Props {
+  line: ProductLine;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Replaces the name that a screen reader gives the row. */
+  label?: string;
+  /** A tag under the text, such as "New". */
+  flag?: string;
+  quantity?: number;
+  struck?: boolean;
+  /** Controls of their own, on the thumb's side. */
+  children?: ReactNode;
+}
+
+/** A product in any list of the app. */
+export function ProductRow({ line, label, flag, quantity = 1, struck, children, ...press }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
+  const { name, detail, grade, recalled } = line;
+  const spoken = [
+    flag,
+    name,
+    recalled && t('recall.tag'),
+    detail,
+    grade && t('sheet.nutriScoreIs', { grade }),
+    quantity > 1 && t('lists.quantityIs', { quantity }),
+  ];
+
+  return (
+    <View style={styles.row}>
+      <Touchable {...press} label={label ?? spoken.filter(Boolean).join(', ')} style={styles.main}>
+        <View style={struck && styles.faded}>
+          <Thumbnail photoUri={line.photoUri} kind={line.kind} size={52} />
+          {grade && (
+            <View style={styles.grade}>
+              <GradeRing mark={grade} size={26} />
+            </View>
+          )}
+        </View>
+        <View style={styles.texts}>
+          <Txt variant="label" tone={struck ? 'muted' : 'text'} style={struck && styles.struck}>
+            {name}
+            {quantity > 1 && <Txt variant="label" tone="good">{`\u00a0×${quantity}`}</Txt>}
+          </Txt>
+          {detail !== '' && (
+            <Txt variant="detail" tone="muted">
+              {detail}
+            </Txt>
+          )}
+          {(recalled || flag) && (
+            <View style={styles.tags}>
+              {recalled && <Tag text={t('recall.tag')} tone="danger" icon="warning" />}
+              {flag && <Tag text={flag} tone="good" />}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  );
+}
+
+function makeStyles({ colors, thumbward }: Theme) {
+  return StyleSheet.create({
+    row: {
+      flexDirection: thumbward,
+      borderRadius: RADIUS.row,
+      borderWidth: 1,
+      borderColor: colors.hairline,
+      backgroundColor: colors.card,
+    },
+    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 10, paddingRight: 2 },
+    grade: { position: 'absolute', right: -8, bottom: -6, padding: 1, borderRadius: 14, backgroundColor: colors.card },
+    texts: { flex: 1, gap: 2 },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
+    faded: { opacity: 0.55 },
+    struck: { textDecorationLine: 'line-through' },
+  });
+}

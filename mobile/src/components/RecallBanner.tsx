@@ -1,0 +1,64 @@
+import type { Recall } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormats } from '../i18n/formats';
+import { RADIUS, SPACE, type Theme, useStyles } from '../theme';
+import { describeLots } from '../utils/lots';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
+
+const LOTS_SHOWN = 3;
+
+interface Props {
+  /** Null when the phone knows only that the barcode is recalled. */
+  recall: Recall | null;
+  onPress: () => void;
+}
+
+export function RecallBanner({ recall, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const styles = useStyles(makeStyles);
+  const danger = recall ? recall.risk || recall.reason : t('recall.offlineDetail');
+  const lots = describeLots(recall?.lots ?? [], t, formats);
+  // Hiding a single lot would take as much room as showing it.
+  const shown =
+    lots.length > LOTS_SHOWN + 1
+      ? [...lots.slice(0, LOTS_SHOWN), t('recall.moreLots', { count: lots.length - LOTS_SHOWN })]
+      : lots;
+
+  return (
+    <Touchable label={[t('recall.banner'), danger, ...shown].join('. ')} onPress={onPress} style={styles.banner}>
+      <Icon name="warning" size={24} tone="onRecall" />
+      <View style={styles.texts}>
+        <Txt variant="label" tone="onRecall">
+          {t('recall.banner')}
+        </Txt>
+        {danger !== '' && <Txt tone="onRecall">{danger}</Txt>}
+        {shown.map((lot) => (
+          <Txt key={lot} variant="code" tone="onRecall" numberOfLines={4}>
+            {lot}
+          </Txt>
+        ))}
+      </View>
+      <Icon name={recall ? 'chevron-forward' : 'refresh'} size={20} tone="onRecall" />
+    </Touchable>
+  );
+}
+
+function makeStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    banner: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 12,
+      padding: SPACE.inCard,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.recall,
+    },
+    texts: { flex: 1, gap: 3 },
+  });
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { TOUCH_TARGET } from '../theme';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. No control can be made without it. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a name, a thumb-sized target and a pressed state. */
+export function Touchable({ label, role = 'button', style, disabled, ...pressable }: Props): ReactElement {
+  return (
+    <Pressable
+      {...pressable}
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

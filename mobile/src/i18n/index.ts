@@ -1,0 +1,41 @@
+import type { Language } from '@scanner/domain';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import de from './locales/de.json';
+import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import it from './locales/it.json';
+import nl from './locales/nl.json';
+import pt from './locales/pt.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const TRANSLATIONS: Record<Language, typeof en> = { fr, en, it, de, es, pt, nl };
+
+/** Each in its own language, so that a visitor can find theirs. */
+export const NATIVE_NAMES: Record<Language, string> = {
+  fr: 'Français',
+  en: 'English',
+  it: 'Italiano',
+  de: 'Deutsch',
+  es: 'Español',
+  pt: 'Português',
+  nl: 'Nederlands',
+};
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: Object.fromEntries(Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }])),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React Native draws text as text.
+  interpolation: { escapeValue: false },
+});

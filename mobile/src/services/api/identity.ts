@@ -1,0 +1,79 @@
+import { api } from '@scanner/domain';
+import { z } from 'zod';
+
+import { untilDone } from '../../utils/tasks';
+import { secrets } from '../storage/secrets';
+import type { Shelf } from '../storage/shelf';
+import { isRefusal, Unreachable } from './failures';
+import { type Call, request } from './request';
+
+export const SHOPPER_TOKEN = 'shopper.token';
+const RESEND_DUE = 'resendDue';
+
+export interface Identity {
+  token(): Promise<string>;
+  call: Call;
+  close(): void;
+}
+
+/**
+ * The shopper's anonymous identity, asked for when first needed. Tokens never expire, so a 401 means
+ * that the server lost this user: `resend` then queues all that the phone holds for the new one.
+ */
+export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Identity {
+  const refusedTokens = new Set<string>();
+  let isClosed = false;
+
+  function assertOpen(): void {
+    if (isClosed) throw new Unreachable('This identity was deleted.');
+  }
+
+  async function establish(): Promise<string> {
+    let token = await secrets.get(SHOPPER_TOKEN);
+    if (token === null || refusedTokens.has(token)) {
+      // Noted first: after a crash, the new and empty user must not replace the phone's lists.
+      await shelf.write([[RESEND_DUE, true]]);
+      token = (await request(api.createIdentity, {})).token;
+      assertOpen();
+      await secrets.set(SHOPPER_TOKEN, token);
+    }
+    if (await shelf.read(RESEND_DUE, z.boolean())) {
+      await resend();
+      await shelf.write([[RESEND_DUE, undefined]]);
+    }
+    return token;
+  }
+
+  let current = untilDone(establish);
+
+  async function token(): Promise<string> {
+    assertOpen();
+    const value = await current();
+    assertOpen();
+    return value;
+  }
+
+  function reject(refused: string): void {
+    // However many calls failed with this token, it is replaced once.
+    if (refusedTokens.has(refused)) return;
+    refusedTokens.add(refused);
+    current = untilDone(establish);
+  }
+
+  return {
+    token,
+    async call(endpoint, input, options) {
+      const first = await token();
+      try {
+        return await request(endpoint, input, { ...options, token: first });
+      } catch (error) {
+        if (!isRefusal(error, 'unauthorized')) throw error;
+        reject(first);
+        return request(endpoint, input, { ...options, token: await token() });
+      }
+    },
+    close() {
+      isClosed = true;
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { addressOf, type Endpoint, errorReply, type ReplyOf, type RequestOf } from '@scanner/domain';
+
+import { SERVER_URL } from '../../config/serverAddress';
+import { ApiError, Unreachable } from './failures';
+
+export const TIMEOUT_MS = 8000;
+/** For a photo or the list of recalls on one bar of signal. */
+export const LONG_TIMEOUT_MS = 60_000;
+
+export interface RequestOptions {
+  token?: string;
+  timeoutMs?: number;
+  /** The ETag of the copy that the caller has. */
+  etag?: string | null;
+}
+
+export type Call = <E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  options?: RequestOptions,
+) => Promise<ReplyOf<E>>;
+
+/** One exchange. `reply` is undefined after a 304. */
+export async function exchange<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  { token, timeoutMs = TIMEOUT_MS, etag }: RequestOptions = {},
+): Promise<{ reply: ReplyOf<E> | undefined; etag: string | null }> {
+  const { body, ...address } = input as { body?: unknown; params?: unknown; query?: unknown };
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), timeoutMs);
+
+  try {
+    const response = await fetch(SERVER_URL + addressOf(endpoint, address), {
+      method: endpoint.method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(etag && { 'if-none-match': etag }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+      credentials: 'omit',
+      signal: abort.signal,
+    });
+    return { reply: await readReply(endpoint, response), etag: response.headers.get('etag') };
+  } catch (error) {
+    throw error instanceof ApiError ? error : new Unreachable(endpoint.path, { cause: error });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function readReply<E extends Endpoint>(endpoint: E, response: Response): Promise<ReplyOf<E> | undefined> {
+  if (response.status === 304 || (response.status === 204 && !endpoint.reply)) return undefined;
+  const body: unknown = await response.json();
+  if (response.ok && endpoint.reply) return endpoint.reply.parse(body) as ReplyOf<E>;
+  throw new ApiError(response.status, errorReply.parse(body).error, {
+    body,
+    retryAfterSeconds: Number(response.headers.get('retry-after')) || undefined,
+  });
+}
+
+export const request: Call = async (endpoint, input, options) =>
+  (await exchange(endpoint, input, options)).reply as ReplyOf<typeof endpoint>;

@@ -1,0 +1,118 @@
+import { type ClientFrame, type ServerFrame, serverFrame, SOCKET_PATH, SOCKET_UNAUTHORIZED } from '@scanner/domain';
+
+import { SERVER_URL } from '../../config/serverAddress';
+import { createSignal, type Signal } from '../../utils/signal';
+import { backoffMs } from '../../utils/tasks';
+import { Unreachable } from './failures';
+import { TIMEOUT_MS } from './request';
+
+const PING_EVERY_MS = 25_000;
+
+export interface Credentials {
+  token(): Promise<string>;
+  /** The socket was turned away, perhaps only for being slow: ask the API whether the token still holds. */
+  doubt(): void;
+}
+
+export interface Socket {
+  frames: Signal<ServerFrame>;
+  /** Connects now, without waiting out a backoff, and stays connected. */
+  connect(): void;
+  disconnect(): void;
+  /** Sends a frame and resolves with the first reply that `pick` accepts. */
+  ask<Reply>(frame: ClientFrame, pick: (reply: ServerFrame) => Reply | undefined): Promise<Reply>;
+}
+
+function parseFrame(data: unknown): ServerFrame | undefined {
+  try {
+    return serverFrame.parse(JSON.parse(String(data)));
+  } catch {
+    // A newer server may send frames that this app does not know.
+    return undefined;
+  }
+}
+
+export function createSocket(credentials: Credentials): Socket {
+  const frames = createSignal<ServerFrame>();
+  const drops = createSignal();
+  let line: { socket?: WebSocket; isReady: boolean } | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+
+  function schedule(action: () => void, ms: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(action, ms);
+  }
+
+  function disconnect(): void {
+    clearTimeout(timer);
+    const socket = line?.socket;
+    line = null;
+    socket?.close();
+    drops.emit();
+  }
+
+  function retry(): void {
+    disconnect();
+    schedule(connect, backoffMs(++failures));
+  }
+
+  function ping(): void {
+    line?.socket?.send(JSON.stringify({ type: 'ping' } satisfies ClientFrame));
+    schedule(retry, TIMEOUT_MS);
+  }
+
+  function connect(): void {
+    if (line) return;
+    const mine: NonNullable<typeof line> = { isReady: false };
+    line = mine;
+    schedule(retry, TIMEOUT_MS);
+
+    const open = (token: string): void => {
+      if (line !== mine) return;
+      const socket = (mine.socket = new WebSocket(SERVER_URL.replace(/^http/, 'ws') + SOCKET_PATH));
+      socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token } satisfies ClientFrame));
+      socket.onmessage = ({ data }) => {
+        const frame = parseFrame(data);
+        if (line !== mine || !frame) return;
+        mine.isReady = true;
+        failures = 0;
+        schedule(ping, PING_EVERY_MS);
+        frames.emit(frame);
+      };
+      socket.onclose = ({ code }) => {
+        if (line !== mine) return;
+        retry();
+        if (code === SOCKET_UNAUTHORIZED) credentials.doubt();
+      };
+    };
+    credentials.token().then(open, () => line === mine && retry());
+  }
+
+  return {
+    frames,
+    connect,
+    disconnect,
+    ask: (frame, pick) =>
+      new Promise((resolve, reject) => {
+        if (!line?.isReady) throw new Unreachable('The socket is not connected.');
+        line.socket?.send(JSON.stringify(frame));
+        const deadline = setTimeout(retry, TIMEOUT_MS);
+        const stopWaiting = (): void => {
+          clearTimeout(deadline);
+          stopReplies();
+          stopDrops();
+        };
+        const stopDrops = drops.listen(() => {
+          stopWaiting();
+          reject(new Unreachable('The socket dropped.'));
+        });
+        const stopReplies = frames.listen((reply) => {
+          const picked = pick(reply);
+          if (picked === undefined) return;
+          stopWaiting();
+          resolve(picked);
+        });
+      }),
+  };
+}

@@ -1,0 +1,109 @@
+import type { Sender } from '@scanner/domain';
+import { sealMessage, unsealMessage } from '@scanner/domain/sealing';
+
+import type { Change, ChangeOf } from '../../types/change';
+import type { Bubble, SavedThread } from '../../types/chat';
+import type { Unsubscribe } from '../../utils/signal';
+import { ApiError } from '../api/failures';
+import { newId } from '../device/ids';
+import type { ChatContext, ThreadBook } from './threads';
+
+export type OutgoingMessage = ChangeOf<'message.send'>;
+type Sealed = { threadId: string; clientId: string; ciphertext: string };
+
+/** Null when this device has no key for that thread. */
+export type ThreadKeys = (thread: SavedThread) => Promise<string | null>;
+
+export const chatLane = (barcode: string): string => `chat/${barcode}`;
+
+/** What shopper and maker do alike: seal, send, and read threads as bubbles. */
+export interface Conversations {
+  /** Seals the text and puts it in the outbox. */
+  write(thread: SavedThread, text: string): Promise<void>;
+  /** Sends over the socket, and resolves once the server has stored the message. */
+  transmit(sealed: Sealed): Promise<void>;
+  unseal(sealed: Sealed, sender: Sender): Promise<string | null>;
+  bubbles(threadIds: string[]): Promise<Bubble[]>;
+  /** Calls back whenever `bubbles` may answer differently. */
+  watch(listener: () => void): Unsubscribe;
+}
+
+export function createConversations(
+  { side, outbox, socket }: ChatContext,
+  book: ThreadBook,
+  keyOf: ThreadKeys,
+): Conversations {
+  const opened = new Map<string, string>();
+
+  async function unseal({ threadId, clientId, ciphertext }: Sealed, sender: Sender): Promise<string | null> {
+    const cacheKey = `${threadId} ${sender} ${clientId} ${ciphertext}`;
+    const thread = (await book.threads.load()).get(threadId);
+    if (thread && !opened.has(cacheKey)) {
+      const key = await keyOf(thread);
+      const text = key && unsealMessage(key, { threadId, sender, clientId }, ciphertext);
+      if (text !== null) opened.set(cacheKey, text);
+    }
+    return opened.get(cacheKey) ?? null;
+  }
+
+  async function unsentBubbles(changes: Change[], state: Bubble['state'], threadIds: string[]): Promise<Bubble[]> {
+    const unsent = changes.filter((change) => change.kind === 'message.send');
+    return Promise.all(
+      unsent
+        .filter((one) => threadIds.includes(one.threadId))
+        .map(async (one) => ({ clientId: one.clientId, isMine: true, text: await unseal(one, side), at: one.writtenAt, state })),
+    );
+  }
+
+  return {
+    unseal,
+
+    async write(thread, text) {
+      const key = await keyOf(thread);
+      if (key === null) throw new Error('This device has no key for the thread.');
+      const { id: threadId, barcode } = thread;
+      const clientId = newId();
+      const ciphertext = sealMessage(key, { threadId, sender: side, clientId }, text);
+      const writtenAt = new Date().toISOString();
+      await outbox.add(() => [{ kind: 'message.send', threadId, barcode, clientId, ciphertext, writtenAt }]);
+    },
+
+    async transmit({ threadId, clientId, ciphertext }) {
+      const reply = await socket.ask({ type: 'message.send', threadId, clientId, ciphertext }, (frame) =>
+        frame.type === 'message.state' && frame.state !== 'read' && frame.clientId === clientId ? frame : undefined,
+      );
+      if (reply.state === 'refused') throw new ApiError(reply.status, reply.error, { retryAfterSeconds: reply.retryAfter });
+      await book.keep(reply.message);
+    },
+
+    async bubbles(threadIds) {
+      const [threads, refused] = await Promise.all([book.threads.load(), outbox.refused.load()]);
+      // Taken before the stored messages, so that one moving from here to there is never in neither.
+      const waiting = outbox.waiting.getState().map((entry) => entry.change);
+      const stored = [...(await book.messages.load()).values()]
+        .filter((one) => threadIds.includes(one.threadId))
+        .sort((one, other) => threadIds.indexOf(one.threadId) - threadIds.indexOf(other.threadId) || one.seq - other.seq);
+
+      const sent = await Promise.all(
+        stored.map(async (one): Promise<Bubble> => ({
+          clientId: one.clientId,
+          isMine: one.sender === side,
+          text: await unseal(one, one.sender),
+          at: one.sentAt,
+          state: one.seq <= (threads.get(one.threadId)?.readUpTo ?? 0) ? 'read' : 'sent',
+        })),
+      );
+      const unsent = [
+        ...(await unsentBubbles([...refused.values()].map((one) => one.change), 'refused', threadIds)),
+        ...(await unsentBubbles(waiting, 'pending', threadIds)),
+      ];
+      return [...sent, ...unsent.filter(({ clientId }) => !sent.some((one) => one.clientId === clientId))];
+    },
+
+    watch(listener) {
+      const sources = [book.threads.rows, book.messages.rows, outbox.waiting, outbox.refused.rows];
+      const stops = sources.map((source) => source.subscribe(listener));
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

@@ -1,0 +1,2 @@
+/** Phones decode barcodes natively. */
+export const loadDecoder = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,22 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+
+const LONG_SIDE = 1200;
+
+export type PhotoSource = 'camera' | 'library';
+export type PickedPhoto = { kind: 'picked'; uri: string } | { kind: 'cancelled' } | { kind: 'denied' };
+
+/** A small upright JPEG. Drawing it anew drops the original's metadata, its place included. */
+export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { kind: 'denied' };
+  const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
+  if (!asset) return { kind: 'cancelled' };
+
+  const editor = ImageManipulator.manipulate(asset.uri);
+  if (Math.max(asset.width, asset.height) > LONG_SIDE) {
+    editor.resize(asset.width > asset.height ? { width: LONG_SIDE } : { height: LONG_SIDE });
+  }
+  const image = await editor.renderAsync();
+  return { kind: 'picked', uri: (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri };
+}

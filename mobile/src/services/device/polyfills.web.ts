@@ -1,0 +1,2 @@
+// Browsers have all that Hermes lacks.
+export {};

@@ -1,0 +1,1 @@
+export const openSystemSettings = (): Promise<boolean> => Promise.resolve(false);

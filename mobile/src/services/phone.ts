@@ -1,0 +1,130 @@
+import { userSettings } from '@scanner/domain';
+import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { i18n } from '../i18n';
+import type { Notice } from '../types/notice';
+import { type Preferences, preferences as preferencesSchema } from '../types/preferences';
+import type { Signal, Unsubscribe } from '../utils/signal';
+import { inBackground, untilDone } from '../utils/tasks';
+import { type CameraGate, createCameraGate } from './device/camera';
+import { watchNetwork } from './device/network';
+import { phoneLanguage } from './device/region';
+import { createMakerSession, type MakerSession } from './maker/session';
+import { createNotices } from './notices';
+import type { PushGateway } from './push/gateway';
+import { createErasure } from './shopper/erasure';
+import { createShopper, type Shopper } from './shopper/shopper';
+import { createSavedValue } from './storage/savedValue';
+import { openShelf } from './storage/shelf';
+
+/** The whole app below its screens. */
+export interface Phone {
+  notices: Signal<Notice>;
+  preferences: StoreApi<Preferences>;
+  status: StoreApi<{ isOnline: boolean; isInFront: boolean }>;
+  shopper: StoreApi<Shopper>;
+  maker: MakerSession;
+  camera: CameraGate;
+  /** Reads what the first screen needs. It needs no network. */
+  load(): Promise<void>;
+  /** Follows the network and the app's state, until the returned function is called. */
+  run(): Unsubscribe;
+  prefer(choice: Partial<Preferences>): Promise<void>;
+  /** Asks for the permission when turning on; false when the system refuses. */
+  setNotifications(wanted: boolean): Promise<boolean>;
+  deleteMyData(): Promise<void>;
+}
+
+export function createPhone(gateway?: PushGateway): Phone {
+  const notices = createNotices();
+  const preferences = createSavedValue<Preferences>(openShelf('device', notices.emit), 'preferences', preferencesSchema, {
+    language: phoneLanguage(),
+    handedness: 'right',
+    logo: 1,
+    beep: 'classic',
+    notificationsOn: true,
+    pushToken: null,
+    theme: 'dark',
+    listOrder: 'added',
+    onboarded: false,
+  });
+  const newShopper = (): Shopper =>
+    createShopper({ report: notices.emit, preferences: preferences.value.getState, gateway });
+
+  const shopper = createStore(newShopper);
+  const status = createStore(() => ({ isOnline: true, isInFront: AppState.currentState !== 'background' }));
+  const maker = createMakerSession(notices.emit);
+  const camera = createCameraGate();
+  const erasure = createErasure();
+
+  async function replaceShopper(): Promise<void> {
+    await erasure.erase(shopper.getState());
+    await preferences.update((current) => ({ ...current, pushToken: null }));
+    const fresh = newShopper();
+    await fresh.load();
+    shopper.setState(fresh, true);
+  }
+
+  function follow(): void {
+    const { isOnline, isInFront } = status.getState();
+    const isAwake = isOnline && isInFront;
+    for (const side of [shopper.getState(), maker.desk.getState()]) side?.[isAwake ? 'wake' : 'sleep']();
+    if (isAwake) erasure.tellServer();
+  }
+
+  async function prefer(choice: Partial<Preferences>): Promise<void> {
+    await preferences.update((current) => ({ ...current, ...choice }));
+    if (choice.language) await i18n.changeLanguage(choice.language);
+    if (Object.keys(choice).some((name) => name in userSettings.shape)) await shopper.getState().sendSettings();
+  }
+
+  return {
+    ...{ notices, status, shopper, maker, camera, prefer },
+    preferences: preferences.value,
+
+    load: untilDone(async () => {
+      const [{ language }, wasInterrupted] = await Promise.all([
+        preferences.load(),
+        // An unreadable keychain must not keep the shopper from their lists.
+        erasure.wasInterrupted().catch(() => false),
+        shopper.getState().load(),
+      ]);
+      await i18n.changeLanguage(language);
+      if (wasInterrupted) await replaceShopper();
+    }),
+
+    run() {
+      const stopNetwork = watchNetwork((isOnline) => {
+        if (isOnline !== status.getState().isOnline) status.setState({ isOnline });
+      });
+      const appState = AppState.addEventListener('change', (state) => {
+        // iOS is "inactive" under its own prompts and dialogs, which is not leaving the app.
+        if (state === 'inactive') return;
+        status.setState({ isInFront: state === 'active' });
+        if (state === 'active') inBackground(camera.check());
+      });
+      const stopFollowing = status.subscribe(follow);
+      inBackground(camera.check());
+      inBackground(shopper.getState().activeRecalls.load());
+      follow();
+
+      return () => {
+        for (const stop of [stopFollowing, stopNetwork, erasure.stop]) stop();
+        appState.remove();
+        for (const side of [shopper.getState(), maker.desk.getState()]) side?.stop();
+      };
+    },
+
+    async setNotifications(wanted) {
+      const pushToken = wanted ? await shopper.getState().push.register() : null;
+      await prefer({ notificationsOn: pushToken !== null, pushToken });
+      return !wanted || pushToken !== null;
+    },
+
+    async deleteMyData() {
+      await replaceShopper();
+      follow();
+    },
+  };
+}

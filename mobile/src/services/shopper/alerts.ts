@@ -1,0 +1,41 @@
+import { type Alert, alert, api } from '@scanner/domain';
+
+import { unlessGone } from '../api/failures';
+import { createMirror, type Mirror } from '../sync/mirror';
+import type { ShopperContext } from './context';
+
+export interface Alerts extends Mirror<Alert> {
+  /** Marks what the shopper has just read: one recall, for one product or for all. */
+  markRead(recallId: string, barcode?: string): Promise<void>;
+}
+
+export function createAlerts({ shelf, outbox, call }: ShopperContext): Alerts {
+  const mirror = createMirror(shelf, outbox, {
+    folder: 'alerts',
+    schema: alert,
+    effects: {
+      'alert.read': ({ id, edition }, alerts) => {
+        const known = alerts.get(id);
+        return known?.edition === edition && !known.read ? [[id, { ...known, read: true }]] : [];
+      },
+    },
+    fetch: async () => new Map((await call(api.getAlerts, {})).items.map((item) => [item.id, item])),
+  });
+
+  outbox.route('alert.read', {
+    // An alert that the server no longer has needs no reading.
+    send: ({ id, edition }) => unlessGone(call(api.readAlert, { params: { id }, body: { edition } })),
+  });
+
+  return {
+    ...mirror,
+    async markRead(recallId, barcode) {
+      await mirror.load();
+      await outbox.add(() =>
+        [...mirror.current().values()]
+          .filter((item) => !item.read && item.recallId === recallId && item.barcode === (barcode ?? item.barcode))
+          .map(({ id, edition }) => ({ kind: 'alert.read', id, edition })),
+      );
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { api } from '@scanner/domain';
+import { z } from 'zod';
+
+import { backoffMs, coalesce, createQueue, inBackground } from '../../utils/tasks';
+import { isRefusal } from '../api/failures';
+import { SHOPPER_TOKEN } from '../api/identity';
+import { request } from '../api/request';
+import { secrets } from '../storage/secrets';
+import type { Shopper } from './shopper';
+
+const TOKENS_TO_ERASE = 'shopper.erase';
+
+export interface Erasure {
+  /** Wipes the phone at once. The old token is kept only to tell the server. */
+  erase(shopper: Shopper): Promise<void>;
+  /** Whether the app was killed halfway through `erase`. */
+  wasInterrupted(): Promise<boolean>;
+  /** Repeats `DELETE /me` until the server confirms. */
+  tellServer(): void;
+  stop(): void;
+}
+
+export function createErasure(): Erasure {
+  const enqueue = createQueue();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let isStopped = false;
+
+  const doomedTokens = async (): Promise<string[]> =>
+    z.array(z.string()).parse(JSON.parse((await secrets.get(TOKENS_TO_ERASE)) ?? '[]'));
+
+  const revise = (next: (tokens: string[]) => string[]): Promise<void> =>
+    enqueue(async () => {
+      const tokens = next(await doomedTokens());
+      await (tokens.length > 0 ? secrets.set(TOKENS_TO_ERASE, JSON.stringify(tokens)) : secrets.remove(TOKENS_TO_ERASE));
+    });
+
+  const deleteUsers = coalesce(async () => {
+    clearTimeout(retry);
+    try {
+      for (const token of await doomedTokens()) {
+        await request(api.deleteMe, {}, { token }).catch((error: unknown) => {
+          // The server no longer knows the token, which is what was asked.
+          if (!isRefusal(error, 'unauthorized')) throw error;
+        });
+        await revise((tokens) => tokens.filter((other) => other !== token));
+      }
+      failures = 0;
+    } catch {
+      if (!isStopped) retry = setTimeout(tellServer, backoffMs(++failures));
+    }
+  });
+  const tellServer = (): void => inBackground(deleteUsers());
+
+  return {
+    async erase(shopper) {
+      const token = await secrets.get(SHOPPER_TOKEN);
+      if (token !== null) await revise((tokens) => [...new Set([...tokens, token])]);
+      shopper.stop();
+      await shopper.wipe();
+      await secrets.remove(SHOPPER_TOKEN);
+    },
+    async wasInterrupted() {
+      const tokens = await doomedTokens();
+      return tokens.length > 0 && tokens.includes((await secrets.get(SHOPPER_TOKEN)) ?? '');
+    },
+    tellServer,
+    stop() {
+      isStopped = true;
+      clearTimeout(retry);
+    },
+  };
+}

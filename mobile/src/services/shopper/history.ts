@@ -1,0 +1,108 @@
+import { api, LIMITS, type ScanEvent, scanEvent } from '@scanner/domain';
+import { z } from 'zod';
+
+import type { Change } from '../../types/change';
+import { inBatches } from '../../utils/tasks';
+import { newId } from '../device/ids';
+import { scanCountry } from '../device/region';
+import { createSavedValue, type SavedValue } from '../storage/savedValue';
+import { createMirror, type Mirror } from '../sync/mirror';
+import type { ShopperContext } from './context';
+
+/** All that the Scanner needs of history. The count never falls, so no medal is taken back. */
+const tallySchema = z.object({ scanCount: z.number(), lastBarcode: z.string().nullable() });
+type Tally = z.infer<typeof tallySchema>;
+
+export interface History extends Mirror<ScanEvent> {
+  tally: SavedValue<Tally>;
+  record(barcode: string): Promise<void>;
+  forget(scan: ScanEvent): Promise<void>;
+  clear(): Promise<void>;
+  /** After a reinstall, the keychain still holds an identity whose history the phone has lost. */
+  catchUp(serverCount: number): Promise<void>;
+  everything(): Change[];
+}
+
+export function createHistory({ shelf, outbox, call }: ShopperContext): History {
+  const tally = createSavedValue(shelf, 'tally', tallySchema, { scanCount: 0, lastBarcode: null });
+  const lastCounted = new Map<string, number>();
+
+  const mirror = createMirror(shelf, outbox, {
+    folder: 'scans',
+    schema: scanEvent,
+    effects: {
+      'scan.add': ({ scan }) => [[scan.id, scan]],
+      'scan.delete': ({ id }) => [[id, undefined]],
+      'scans.restore': ({ items }) => items.map((scan) => [scan.id, scan]),
+      'scans.clear': ({ until }, scans) =>
+        [...scans.values()].filter((scan) => scan.scannedAt <= until).map((scan) => [scan.id, undefined]),
+    },
+    async fetch() {
+      const scans = new Map<string, ScanEvent>();
+      let cursor: string | undefined;
+      do {
+        const page = await call(api.getScans, { query: { cursor } });
+        for (const scan of page.items) scans.set(scan.id, scan);
+        cursor = page.next ?? undefined;
+      } while (cursor !== undefined);
+      return scans;
+    },
+  });
+
+  outbox.route('scan.add', { send: ({ scan }) => call(api.addScan, { body: scan }) });
+  outbox.route('scan.delete', { send: ({ id }) => call(api.deleteScan, { params: { id } }) });
+  outbox.route('scans.clear', { send: ({ until }) => call(api.clearScans, { query: { until } }) });
+  outbox.route('scans.restore', {
+    send: ({ items, scanCount }) => call(api.restoreScans, { body: { items, scanCount } }),
+  });
+
+  const scans = (): ScanEvent[] => [...mirror.current().values()];
+
+  async function erase(plan: () => Change[]): Promise<void> {
+    await mirror.load();
+    await outbox.add(plan);
+    await tally.update((current) =>
+      scans().some((scan) => scan.barcode === current.lastBarcode) ? current : { ...current, lastBarcode: null },
+    );
+  }
+
+  return {
+    ...mirror,
+    tally,
+
+    async record(barcode) {
+      const now = Date.now();
+      const counts = Math.abs(now - (lastCounted.get(barcode) ?? 0)) > LIMITS.repeatScanMs;
+      if (counts) {
+        lastCounted.set(barcode, now);
+        const scan = { id: newId(), barcode, scannedAt: new Date(now).toISOString(), country: scanCountry() };
+        await outbox.add(() => [{ kind: 'scan.add', scan }]);
+      }
+      await tally.update(({ scanCount }) => ({ scanCount: scanCount + Number(counts), lastBarcode: barcode }));
+    },
+
+    forget: ({ id }) => erase(() => [{ kind: 'scan.delete', id }]),
+
+    clear: () =>
+      erase(() => {
+        const until = scans().reduce(
+          (latest, { scannedAt }) => (scannedAt > latest ? scannedAt : latest),
+          new Date().toISOString(),
+        );
+        return [{ kind: 'scans.clear', until }];
+      }),
+
+    async catchUp(serverCount) {
+      if (serverCount <= (await tally.load()).scanCount) return;
+      await mirror.refresh();
+      await tally.update((current) => ({ ...current, scanCount: Math.max(current.scanCount, serverCount) }));
+    },
+
+    everything() {
+      const { scanCount } = tally.value.getState();
+      if (scanCount === 0) return [];
+      const batches = inBatches(scans(), LIMITS.scansPerPage);
+      return (batches.length > 0 ? batches : [[]]).map((items) => ({ kind: 'scans.restore', items, scanCount }));
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import type { Notice } from '../../types/notice';
+
+const FORMAT_VERSION = 1;
+const envelope = z.object({ v: z.literal(FORMAT_VERSION), data: z.unknown() });
+
+/** A key with its new value; undefined removes it. */
+export type Edit<Value = unknown> = readonly [key: string, value: Value | undefined];
+
+/** One owner's part of the phone's storage. Each value has a key of its own, so writes never overwrite each other. */
+export interface Shelf {
+  read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
+  readFolder<Value>(folder: string, schema: z.ZodType<Value>): Promise<Map<string, Value>>;
+  keysIn(folder: string): Promise<string[]>;
+  write(edits: readonly Edit[]): Promise<void>;
+  /** Empties the shelf for good: work still under way can no longer write to it. */
+  destroy(): Promise<void>;
+}
+
+export function openShelf(owner: string, report: (notice: Notice) => void): Shelf {
+  const root = `${owner}/`;
+  let isDestroyed = false;
+
+  async function keysUnder(prefix: string): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  async function setAside(key: string, raw: string): Promise<void> {
+    report({ kind: 'unreadable' });
+    await AsyncStorage.setItem(`${root}unreadable/${Date.now()}/${key}`, raw);
+    await AsyncStorage.removeItem(key);
+  }
+
+  async function readKeys<Value>(prefix: string, keys: string[], schema: z.ZodType<Value>): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    if (keys.length === 0) return values;
+    for (const [key, raw] of await AsyncStorage.multiGet(keys.map((name) => prefix + name))) {
+      if (raw === null) continue;
+      try {
+        values.set(key.slice(prefix.length), schema.parse(envelope.parse(JSON.parse(raw)).data));
+      } catch {
+        // With no room for the copy, the value stays where it is and the rest is still read.
+        await setAside(key, raw).catch(() => undefined);
+      }
+    }
+    return values;
+  }
+
+  return {
+    read: async (key, schema) => (await readKeys(root, [key], schema)).get(key),
+    readFolder: async (folder, schema) => readKeys(`${root}${folder}/`, await keysUnder(`${root}${folder}/`), schema),
+    keysIn: (folder) => keysUnder(`${root}${folder}/`),
+
+    async write(edits) {
+      if (isDestroyed) throw new Error('This storage was wiped.');
+      const latest = [...new Map(edits)];
+      const saved = latest
+        .filter(([, data]) => data !== undefined)
+        .map(([key, data]): [string, string] => [root + key, JSON.stringify({ v: FORMAT_VERSION, data })]);
+      const removed = latest.filter(([, data]) => data === undefined).map(([key]) => root + key);
+      try {
+        await Promise.all([
+          removed.length > 0 && AsyncStorage.multiRemove(removed),
+          saved.length > 0 && AsyncStorage.multiSet(saved),
+        ]);
+      } catch (error) {
+        report({ kind: 'storageFull' });
+        throw error;
+      }
+    },
+
+    async destroy() {
+      isDestroyed = true;
+      const keys = await keysUnder(root);
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => root + key));
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { criteria, listName, scanEvent, userSettings } from '@scanner/domain';
+import { z } from 'zod';
+
+import { listEntry } from './list';
+
+const barcode = z.string();
+
+/** Every write that the phone can owe the server. Each states its target, so a replay changes nothing. */
+export const change = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('scan.add'), scan: scanEvent }),
+  z.object({ kind: z.literal('scan.delete'), id: z.string() }),
+  z.object({ kind: z.literal('scans.clear'), until: z.string() }),
+  z.object({ kind: z.literal('scans.restore'), items: z.array(scanEvent), scanCount: z.number() }),
+  z.object({ kind: z.literal('list.put'), entry: listEntry }),
+  z.object({ kind: z.literal('list.remove'), list: listName, key: z.string(), barcode: barcode.nullable() }),
+  z.object({ kind: z.literal('rating.put'), barcode, criteria }),
+  z.object({ kind: z.literal('rating.delete'), barcode }),
+  z.object({ kind: z.literal('settings'), settings: userSettings }),
+  z.object({ kind: z.literal('alert.read'), id: z.string(), edition: z.number() }),
+  z.object({
+    kind: z.literal('product.submit'),
+    barcode,
+    name: z.string(),
+    maker: z.string(),
+    photoFile: z.string().nullable(),
+  }),
+  z.object({
+    kind: z.literal('message.send'),
+    threadId: z.string(),
+    clientId: z.string(),
+    barcode,
+    ciphertext: z.string(),
+    writtenAt: z.string(),
+  }),
+  z.object({ kind: z.literal('thread.read'), threadId: z.string(), seq: z.number() }),
+]);
+
+export type Change = z.infer<typeof change>;
+export type ChangeKind = Change['kind'];
+export type ChangeOf<Kind extends ChangeKind> = Extract<Change, { kind: Kind }>;
+
+/** A change that the server turned down for good. It is kept until the shopper has seen it. */
+export const refusedChange = z.object({ change, error: z.string() });
+export type RefusedChange = z.infer<typeof refusedChange>;

@@ -1,0 +1,20 @@
+import { type NutriScore, type ProductKind, productSummary, sheetLookup } from '@scanner/domain';
+import { z } from 'zod';
+
+/** The server's last word on a barcode, known or not, with the time it was said. */
+export const savedSheet = sheetLookup.extend({ savedAt: z.number() });
+export type SavedSheet = z.infer<typeof savedSheet>;
+
+/** What rows need. It outlives the sheet, whose age it also records for eviction. */
+export const savedSummary = z.object({ product: productSummary.nullable(), sheetSavedAt: z.number().nullable() });
+export type SavedSummary = z.infer<typeof savedSummary>;
+
+/** A product as any row shows it, even one of which only the barcode is known. */
+export interface ProductLine {
+  name: string;
+  detail: string;
+  kind: ProductKind | 'text' | null;
+  photoUri: string | null;
+  grade: NutriScore | null;
+  recalled: boolean;
+}

@@ -1,0 +1,45 @@
+import { printedBarcode, type ProductSummary } from '@scanner/domain';
+
+import type { ListEntry, ListOrder } from '../types/list';
+import { makerOf, searchFor } from './productText';
+
+/** A heading, when sorted by maker, or the key of an entry. */
+export type ListSlot = { kind: 'maker'; name: string; storeUrl: string | null } | { kind: 'entry'; key: string };
+
+type Placed = Pick<ListEntry, 'key' | 'text' | 'addedAt'>;
+
+interface Arrangement {
+  order: ListOrder;
+  search: string;
+  productOf: (key: string) => ProductSummary | null | undefined;
+  compare: (one: string, other: string) => number;
+}
+
+export const entryName = (entry: Pick<ListEntry, 'key' | 'text'>, product: ProductSummary | null | undefined): string =>
+  entry.text ?? product?.name ?? printedBarcode(entry.key);
+
+/** Ticks and quantities play no part, so a row never moves under the finger. */
+export function arrangeList(entries: Placed[], { order, search, productOf, compare }: Arrangement): ListSlot[] {
+  const matches = searchFor(search);
+  const rows = entries
+    .map((entry) => {
+      const product = productOf(entry.key);
+      return { entry, product, name: entryName(entry, product), maker: makerOf(product) };
+    })
+    .filter(({ name, maker, product }) => matches(`${name} ${maker} ${product?.brand ?? ''}`));
+
+  type Row = (typeof rows)[number];
+  const byAdded = ({ entry: one }: Row, { entry: other }: Row): number =>
+    one.addedAt + one.key < other.addedAt + other.key ? -1 : 1;
+  const byName = (one: Row, other: Row): number => compare(one.name, other.name) || byAdded(one, other);
+  const byMaker = (one: Row, other: Row): number =>
+    Number(one.maker === '') - Number(other.maker === '') || compare(one.maker, other.maker) || byName(one, other);
+  rows.sort({ added: byAdded, name: byName, maker: byMaker }[order]);
+
+  const stores = new Map(rows.flatMap(({ maker, product }) => (product?.makerStoreUrl ? [[maker, product.makerStoreUrl]] : [])));
+  return rows.flatMap(({ entry, maker }, index): ListSlot[] => {
+    const slot = { kind: 'entry', key: entry.key } as const;
+    if (order !== 'maker' || rows[index - 1]?.maker === maker) return [slot];
+    return [{ kind: 'maker', name: maker, storeUrl: stores.get(maker) ?? null }, slot];
+  });
+}
