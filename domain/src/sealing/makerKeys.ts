@@ -22,7 +22,11 @@ export interface NewMakerKey {
 
 /** Reads a code as people copy it: any case, any spacing, O for 0 and I or L for 1. */
 function wrappingKey(recoveryCode: string): Uint8Array {
-  const code = recoveryCode.toUpperCase().replace(/[^0-9A-Z]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
+  const code = recoveryCode
+    .toUpperCase()
+    .replace(/[^0-9A-Z]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
   return hkdf(sha256, utf8ToBytes(code), undefined, WRAPPING_INFO, KEY_BYTES);
 }
 

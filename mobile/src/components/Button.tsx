@@ -6,7 +6,10 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
-const INK = { action: 'onFill', outline: 'text', danger: 'onRecall', plain: 'good' } satisfies Record<string, Tone>;
+const INK = { action: 'onFill', outline: 'text', danger: 'onRecall', plain: 'good' } satisfies Record<
+  string,
+  Tone
+>;
 
 interface Props {
   label: string;
@@ -18,14 +21,31 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'action', icon, disabled, busy, style }: Props): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'action',
+  icon,
+  disabled,
+  busy,
+  style,
+}: Props): ReactElement {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
   const ink = INK[variant];
 
   return (
-    <Touchable label={label} onPress={onPress} disabled={disabled || busy} style={[styles.pill, styles[variant], style]}>
-      {busy ? <ActivityIndicator aria-hidden color={colors[ink]} /> : icon && <Icon name={icon} size={18} tone={ink} />}
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={disabled || busy}
+      style={[styles.pill, styles[variant], style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[ink]} />
+      ) : (
+        icon && <Icon name={icon} size={18} tone={ink} />
+      )}
       <Txt variant="label" tone={ink} centered>
         {label}
       </Txt>

@@ -10,7 +10,11 @@ interface Props {
 
 export function ButtonRow({ children }: Props): ReactElement {
   const styles = useStyles(makeStyles);
-  return <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+    </View>
+  );
 }
 
 function makeStyles({ thumbward }: Theme) {

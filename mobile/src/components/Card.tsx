@@ -53,6 +53,12 @@ function makeStyles({ colors }: Theme) {
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
-    heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+    heading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: 4,
+    },
   });
 }

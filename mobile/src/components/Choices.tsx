@@ -14,7 +14,13 @@ interface Props<Value> {
 }
 
 /** One of many, as pills that wrap. For two or three, `Segments` reads better. */
-export function Choices<Value extends string>({ label, values, selected, nameOf, onSelect }: Props<Value>): ReactElement {
+export function Choices<Value extends string>({
+  label,
+  values,
+  selected,
+  nameOf,
+  onSelect,
+}: Props<Value>): ReactElement {
   const styles = useStyles(makeStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

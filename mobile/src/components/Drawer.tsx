@@ -23,7 +23,13 @@ export function Drawer({ title, onClose, children }: Props): ReactElement {
   const bottom = useBottomMargin();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 24 }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View entering={SlideInDown.duration(180)} style={styles.sheet}>
@@ -60,7 +66,14 @@ function makeStyles({ colors }: Theme) {
       borderColor: colors.hairline,
       backgroundColor: colors.ground,
     },
-    heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12, padding: SPACE.screen, paddingBottom: 12 },
+    heading: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: 12,
+      padding: SPACE.screen,
+      paddingBottom: 12,
+    },
     content: { gap: SPACE.rows, paddingHorizontal: SPACE.screen },
   });
 }

@@ -36,7 +36,14 @@ export function Explanation({ icon, title, body, children }: Props): ReactElemen
 
 function makeStyles({ colors }: Theme) {
   return StyleSheet.create({
-    block: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12, paddingVertical: 24, paddingHorizontal: 8 },
+    block: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 12,
+      paddingVertical: 24,
+      paddingHorizontal: 8,
+    },
     ring: {
       width: 72,
       height: 72,

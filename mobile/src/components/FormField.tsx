@@ -20,5 +20,14 @@ export function FormField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  return <Field {...field} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error && explain(error)} />;
+  return (
+    <Field
+      {...field}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error && explain(error)}
+    />
+  );
 }

@@ -15,5 +15,12 @@ interface Props {
 }
 
 export function Logo({ variant, size }: Props): ReactElement {
-  return <Image aria-hidden accessibilityLabel="" source={PICTURES[variant]} style={{ width: size, height: size }} />;
+  return (
+    <Image
+      aria-hidden
+      accessibilityLabel=""
+      source={PICTURES[variant]}
+      style={{ width: size, height: size }}
+    />
+  );
 }

@@ -30,7 +30,11 @@ export function Page({ header, footer, fixed, children }: Props): ReactElement {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content, { paddingBottom: footer ? SPACE.cards : clearance }]}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            { paddingBottom: footer ? SPACE.cards : clearance },
+          ]}
         >
           {children}
         </ScrollView>

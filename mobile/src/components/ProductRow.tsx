@@ -25,7 +25,15 @@ interface Props {
 }
 
 /** A product in any list of the app. */
-export function ProductRow({ line, label, flag, quantity = 1, struck, children, ...press }: Props): ReactElement {
+export function ProductRow({
+  line,
+  label,
+  flag,
+  quantity = 1,
+  struck,
+  children,
+  ...press
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { name, detail, grade, recalled } = line;
@@ -82,7 +90,14 @@ function makeStyles({ colors, thumbward }: Theme) {
       backgroundColor: colors.card,
     },
     main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 10, paddingRight: 2 },
-    grade: { position: 'absolute', right: -8, bottom: -6, padding: 1, borderRadius: 14, backgroundColor: colors.card },
+    grade: {
+      position: 'absolute',
+      right: -8,
+      bottom: -6,
+      padding: 1,
+      borderRadius: 14,
+      backgroundColor: colors.card,
+    },
     texts: { flex: 1, gap: 2 },
     tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
     faded: { opacity: 0.55 },

@@ -31,7 +31,11 @@ export function RecallBanner({ recall, onPress }: Props): ReactElement {
       : lots;
 
   return (
-    <Touchable label={[t('recall.banner'), danger, ...shown].join('. ')} onPress={onPress} style={styles.banner}>
+    <Touchable
+      label={[t('recall.banner'), danger, ...shown].join('. ')}
+      onPress={onPress}
+      style={styles.banner}
+    >
       <Icon name="warning" size={24} tone="onRecall" />
       <View style={styles.texts}>
         <Txt variant="label" tone="onRecall">

@@ -20,7 +20,10 @@ export function RowList<Item>({ aboveFooter, ...list }: Props<Item>): ReactEleme
       keyboardShouldPersistTaps="handled"
       // On by default, it would hide a row added at the top, and jump when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SPACE.screen, paddingBottom: aboveFooter ? SPACE.rows : clearance }}
+      contentContainerStyle={{
+        paddingHorizontal: SPACE.screen,
+        paddingBottom: aboveFooter ? SPACE.rows : clearance,
+      }}
       {...list}
     />
   );

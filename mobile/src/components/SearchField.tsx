@@ -14,7 +14,12 @@ export function SearchField(props: Props): ReactElement {
   return (
     <Field icon="search" autoCorrect={false} enterKeyHint="search" {...props}>
       {props.value !== '' && (
-        <IconButton label={t('common.clear')} icon="close-circle" variant="bare" onPress={() => props.onChangeText('')} />
+        <IconButton
+          label={t('common.clear')}
+          icon="close-circle"
+          variant="bare"
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </Field>
   );

@@ -59,7 +59,13 @@ function makeStyles({ colors }: Theme) {
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
-    segment: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 10, borderRadius: RADIUS.pill },
+    segment: {
+      flexGrow: 1,
+      maxWidth: '100%',
+      justifyContent: 'center',
+      paddingHorizontal: 10,
+      borderRadius: RADIUS.pill,
+    },
     selected: { backgroundColor: colors.selected },
     name: { fontSize: 15 },
   });

@@ -20,7 +20,12 @@ interface Props extends Pick<ProductLine, 'photoUri' | 'kind'> {
 export function Thumbnail({ photoUri, kind, size }: Props): ReactElement {
   const { colors } = useTheme();
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
-  const frame = { width: size, height: size, borderRadius: Math.min(size / 4, 18), backgroundColor: colors.raised };
+  const frame = {
+    width: size,
+    height: size,
+    borderRadius: Math.min(size / 4, 18),
+    backgroundColor: colors.raised,
+  };
 
   return (
     <View aria-hidden style={[styles.frame, frame]}>
@@ -40,4 +45,6 @@ export function Thumbnail({ photoUri, kind, size }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

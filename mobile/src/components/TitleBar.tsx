@@ -37,6 +37,12 @@ export function TitleBar({ title, subtitle, onBack, children }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 10, minHeight: TOUCH_TARGET },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 10,
+    minHeight: TOUCH_TARGET,
+  },
   titles: { flex: 1 },
 });

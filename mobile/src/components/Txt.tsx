@@ -14,7 +14,12 @@ export function Txt({ variant = 'body', tone = 'text', centered, style, ...text 
   return (
     <Text
       {...text}
-      style={[TYPE[variant], { color: colors[tone], flexShrink: 1 }, centered && { textAlign: 'center' }, style]}
+      style={[
+        TYPE[variant],
+        { color: colors[tone], flexShrink: 1 },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
     />
   );
 }

@@ -15,11 +15,22 @@ export function WaitingView({ state, retry, offlineHint }: Props): ReactElement 
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (state === 'loading') {
-    return <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.good} style={styles.spinner} />;
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={colors.good}
+        style={styles.spinner}
+      />
+    );
   }
   const explanation =
     state === 'offline'
-      ? ({ icon: 'cloud-offline-outline', title: t('common.noConnection'), body: offlineHint ?? t('common.noConnectionHint') } as const)
+      ? ({
+          icon: 'cloud-offline-outline',
+          title: t('common.noConnection'),
+          body: offlineHint ?? t('common.noConnectionHint'),
+        } as const)
       : ({ icon: 'alert', title: t('common.failed'), body: t('common.failedHint') } as const);
   return (
     <Explanation {...explanation}>

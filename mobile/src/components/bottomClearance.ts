@@ -7,7 +7,10 @@ export const TAB_BAR_HEIGHT = 64;
 const MARGIN = 12;
 
 function watchKeyboard(onChange: () => void): () => void {
-  const subscriptions = [Keyboard.addListener('keyboardDidShow', onChange), Keyboard.addListener('keyboardDidHide', onChange)];
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 

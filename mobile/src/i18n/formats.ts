@@ -33,7 +33,8 @@ function createFormats(language: string): Formats {
   let collator: Intl.Collator | undefined;
 
   return {
-    amount: (value) => (value > 0 && value < 0.005 ? `< ${hundredths(0.01)}` : (value < 1 ? hundredths : tenths)(value)),
+    amount: (value) =>
+      value > 0 && value < 0.005 ? `< ${hundredths(0.01)}` : (value < 1 ? hundredths : tenths)(value),
     score: numbers({ minimumFractionDigits: 1, maximumFractionDigits: 1 }),
     day: dates({ ...date, timeZone: 'UTC' }),
     date: dates(date),

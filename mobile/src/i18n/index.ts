@@ -32,7 +32,9 @@ export const NATIVE_NAMES: Record<Language, string> = {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }])),
+  resources: Object.fromEntries(
+    Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
+  ),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -38,17 +38,22 @@ export interface Phone {
 
 export function createPhone(gateway?: PushGateway): Phone {
   const notices = createNotices();
-  const preferences = createSavedValue<Preferences>(openShelf('device', notices.emit), 'preferences', preferencesSchema, {
-    language: phoneLanguage(),
-    handedness: 'right',
-    logo: 1,
-    beep: 'classic',
-    notificationsOn: true,
-    pushToken: null,
-    theme: 'dark',
-    listOrder: 'added',
-    onboarded: false,
-  });
+  const preferences = createSavedValue<Preferences>(
+    openShelf('device', notices.emit),
+    'preferences',
+    preferencesSchema,
+    {
+      language: phoneLanguage(),
+      handedness: 'right',
+      logo: 1,
+      beep: 'classic',
+      notificationsOn: true,
+      pushToken: null,
+      theme: 'dark',
+      listOrder: 'added',
+      onboarded: false,
+    },
+  );
   const newShopper = (): Shopper =>
     createShopper({ report: notices.emit, preferences: preferences.value.getState, gateway });
 
@@ -76,7 +81,8 @@ export function createPhone(gateway?: PushGateway): Phone {
   async function prefer(choice: Partial<Preferences>): Promise<void> {
     await preferences.update((current) => ({ ...current, ...choice }));
     if (choice.language) await i18n.changeLanguage(choice.language);
-    if (Object.keys(choice).some((name) => name in userSettings.shape)) await shopper.getState().sendSettings();
+    if (Object.keys(choice).some((name) => name in userSettings.shape))
+      await shopper.getState().sendSettings();
   }
 
   return {

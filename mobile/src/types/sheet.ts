@@ -6,7 +6,10 @@ export const savedSheet = sheetLookup.extend({ savedAt: z.number() });
 export type SavedSheet = z.infer<typeof savedSheet>;
 
 /** What rows need. It outlives the sheet, whose age it also records for eviction. */
-export const savedSummary = z.object({ product: productSummary.nullable(), sheetSavedAt: z.number().nullable() });
+export const savedSummary = z.object({
+  product: productSummary.nullable(),
+  sheetSavedAt: z.number().nullable(),
+});
 export type SavedSummary = z.infer<typeof savedSummary>;
 
 /** A product as any row shows it, even one of which only the barcode is known. */

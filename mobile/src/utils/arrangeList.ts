@@ -4,7 +4,8 @@ import type { ListEntry, ListOrder } from '../types/list';
 import { makerOf, searchFor } from './productText';
 
 /** A heading, when sorted by maker, or the key of an entry. */
-export type ListSlot = { kind: 'maker'; name: string; storeUrl: string | null } | { kind: 'entry'; key: string };
+export type ListSlot =
+  { kind: 'maker'; name: string; storeUrl: string | null } | { kind: 'entry'; key: string };
 
 type Placed = Pick<ListEntry, 'key' | 'text' | 'addedAt'>;
 
@@ -15,11 +16,16 @@ interface Arrangement {
   compare: (one: string, other: string) => number;
 }
 
-export const entryName = (entry: Pick<ListEntry, 'key' | 'text'>, product: ProductSummary | null | undefined): string =>
-  entry.text ?? product?.name ?? printedBarcode(entry.key);
+export const entryName = (
+  entry: Pick<ListEntry, 'key' | 'text'>,
+  product: ProductSummary | null | undefined,
+): string => entry.text ?? product?.name ?? printedBarcode(entry.key);
 
 /** Ticks and quantities play no part, so a row never moves under the finger. */
-export function arrangeList(entries: Placed[], { order, search, productOf, compare }: Arrangement): ListSlot[] {
+export function arrangeList(
+  entries: Placed[],
+  { order, search, productOf, compare }: Arrangement,
+): ListSlot[] {
   const matches = searchFor(search);
   const rows = entries
     .map((entry) => {
@@ -33,10 +39,14 @@ export function arrangeList(entries: Placed[], { order, search, productOf, compa
     one.addedAt + one.key < other.addedAt + other.key ? -1 : 1;
   const byName = (one: Row, other: Row): number => compare(one.name, other.name) || byAdded(one, other);
   const byMaker = (one: Row, other: Row): number =>
-    Number(one.maker === '') - Number(other.maker === '') || compare(one.maker, other.maker) || byName(one, other);
+    Number(one.maker === '') - Number(other.maker === '') ||
+    compare(one.maker, other.maker) ||
+    byName(one, other);
   rows.sort({ added: byAdded, name: byName, maker: byMaker }[order]);
 
-  const stores = new Map(rows.flatMap(({ maker, product }) => (product?.makerStoreUrl ? [[maker, product.makerStoreUrl]] : [])));
+  const stores = new Map(
+    rows.flatMap(({ maker, product }) => (product?.makerStoreUrl ? [[maker, product.makerStoreUrl]] : [])),
+  );
   return rows.flatMap(({ entry, maker }, index): ListSlot[] => {
     const slot = { kind: 'entry', key: entry.key } as const;
     if (order !== 'maker' || rows[index - 1]?.maker === maker) return [slot];

@@ -21,7 +21,10 @@ export function splitIngredients(text: string): string[] {
     if ('(['.includes(character)) depth++;
     if (')]'.includes(character)) depth = Math.max(depth - 1, 0);
     // "CI 77891,1,2-Hexanediol": only a number of one or two digits is a position in a name, or a decimal.
-    const isInName = character === ',' && /(^|\D)\d{1,2}$/.test(text.slice(Math.max(at - 3, 0), at)) && /\d/.test(text.charAt(at + 1));
+    const isInName =
+      character === ',' &&
+      /(^|\D)\d{1,2}$/.test(text.slice(Math.max(at - 3, 0), at)) &&
+      /\d/.test(text.charAt(at + 1));
     if (depth === 0 && ',;•·●\n'.includes(character) && !isInName) items.push('');
     else items[items.length - 1] += character;
   }

@@ -1,9 +1,11 @@
 import { foldText, type ProductSummary } from '@scanner/domain';
 
-export const joinDetails = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
 
 /** Who to name as the maker: open data often gives only a brand. */
-export const makerOf = (product: ProductSummary | null | undefined): string => product?.makerName || product?.brand || '';
+export const makerOf = (product: ProductSummary | null | undefined): string =>
+  product?.makerName || product?.brand || '';
 
 /** Whether every word typed is somewhere in the text, ignoring case and accents. */
 export function searchFor(typed: string): (text: string) => boolean {

@@ -4,7 +4,8 @@ import { printedBarcode, toBarcodeKey } from '@scanner/domain';
 const LEFT_VIEW_MS = 2000;
 const SHORT_CODE_LENGTH = 8;
 
-export type GateVerdict = { kind: 'accepted'; barcode: string } | { kind: 'unreadable' } | { kind: 'ignored' };
+export type GateVerdict =
+  { kind: 'accepted'; barcode: string } | { kind: 'unreadable' } | { kind: 'ignored' };
 
 export interface ScanGate {
   read(raw: string, now: number): GateVerdict;

@@ -50,7 +50,10 @@ export async function exchange<E extends Endpoint>(
   }
 }
 
-async function readReply<E extends Endpoint>(endpoint: E, response: Response): Promise<ReplyOf<E> | undefined> {
+async function readReply<E extends Endpoint>(
+  endpoint: E,
+  response: Response,
+): Promise<ReplyOf<E> | undefined> {
   if (response.status === 304 || (response.status === 204 && !endpoint.reply)) return undefined;
   const body: unknown = await response.json();
   if (response.ok && endpoint.reply) return endpoint.reply.parse(body) as ReplyOf<E>;

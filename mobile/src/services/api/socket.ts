@@ -1,4 +1,10 @@
-import { type ClientFrame, type ServerFrame, serverFrame, SOCKET_PATH, SOCKET_UNAUTHORIZED } from '@scanner/domain';
+import {
+  type ClientFrame,
+  type ServerFrame,
+  serverFrame,
+  SOCKET_PATH,
+  SOCKET_UNAUTHORIZED,
+} from '@scanner/domain';
 
 import { SERVER_URL } from '../../config/serverAddress';
 import { createSignal, type Signal } from '../../utils/signal';

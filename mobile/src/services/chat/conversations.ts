@@ -46,12 +46,22 @@ export function createConversations(
     return opened.get(cacheKey) ?? null;
   }
 
-  async function unsentBubbles(changes: Change[], state: Bubble['state'], threadIds: string[]): Promise<Bubble[]> {
+  async function unsentBubbles(
+    changes: Change[],
+    state: Bubble['state'],
+    threadIds: string[],
+  ): Promise<Bubble[]> {
     const unsent = changes.filter((change) => change.kind === 'message.send');
     return Promise.all(
       unsent
         .filter((one) => threadIds.includes(one.threadId))
-        .map(async (one) => ({ clientId: one.clientId, isMine: true, text: await unseal(one, side), at: one.writtenAt, state })),
+        .map(async (one) => ({
+          clientId: one.clientId,
+          isMine: true,
+          text: await unseal(one, side),
+          at: one.writtenAt,
+          state,
+        })),
     );
   }
 
@@ -70,9 +80,12 @@ export function createConversations(
 
     async transmit({ threadId, clientId, ciphertext }) {
       const reply = await socket.ask({ type: 'message.send', threadId, clientId, ciphertext }, (frame) =>
-        frame.type === 'message.state' && frame.state !== 'read' && frame.clientId === clientId ? frame : undefined,
+        frame.type === 'message.state' && frame.state !== 'read' && frame.clientId === clientId
+          ? frame
+          : undefined,
       );
-      if (reply.state === 'refused') throw new ApiError(reply.status, reply.error, { retryAfterSeconds: reply.retryAfter });
+      if (reply.state === 'refused')
+        throw new ApiError(reply.status, reply.error, { retryAfterSeconds: reply.retryAfter });
       await book.keep(reply.message);
     },
 
@@ -82,7 +95,10 @@ export function createConversations(
       const waiting = outbox.waiting.getState().map((entry) => entry.change);
       const stored = [...(await book.messages.load()).values()]
         .filter((one) => threadIds.includes(one.threadId))
-        .sort((one, other) => threadIds.indexOf(one.threadId) - threadIds.indexOf(other.threadId) || one.seq - other.seq);
+        .sort(
+          (one, other) =>
+            threadIds.indexOf(one.threadId) - threadIds.indexOf(other.threadId) || one.seq - other.seq,
+        );
 
       const sent = await Promise.all(
         stored.map(async (one): Promise<Bubble> => ({
@@ -94,7 +110,11 @@ export function createConversations(
         })),
       );
       const unsent = [
-        ...(await unsentBubbles([...refused.values()].map((one) => one.change), 'refused', threadIds)),
+        ...(await unsentBubbles(
+          [...refused.values()].map((one) => one.change),
+          'refused',
+          threadIds,
+        )),
         ...(await unsentBubbles(waiting, 'pending', threadIds)),
       ];
       return [...sent, ...unsent.filter(({ clientId }) => !sent.some((one) => one.clientId === clientId))];

@@ -39,7 +39,8 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
     enqueue(async () => {
       if (!maker || !makerKey) throw new Unreachable('The maker has no key at present.');
       for (const thread of (await book.threads.load()).values()) {
-        const fits = thread.barcode === barcode && thread.makerId === maker.id && thread.keyVersion === makerKey.version;
+        const fits =
+          thread.barcode === barcode && thread.makerId === maker.id && thread.keyVersion === makerKey.version;
         if (fits && thread.stage !== 'closed' && (await keyOf(thread))) return thread;
       }
       const id = newId();
@@ -81,9 +82,14 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
       // Sealed again for the same maker's new key, and never for anyone else.
       const { product } = await sheets.fetch(barcode);
       const text = await conversations.unseal(message, 'user');
-      if (text === null || !product || product.makerId !== original?.makerId) throw new ApiError(409, 'maker_changed');
+      if (text === null || !product || product.makerId !== original?.makerId)
+        throw new ApiError(409, 'maker_changed');
       const thread = await threadWith(product);
-      const ciphertext = sealMessage((await keyOf(thread)) ?? '', { threadId: thread.id, sender: 'user', clientId }, text);
+      const ciphertext = sealMessage(
+        (await keyOf(thread)) ?? '',
+        { threadId: thread.id, sender: 'user', clientId },
+        text,
+      );
       if (!(await sendInto(thread, { ...message, threadId: thread.id, ciphertext }))) {
         throw new Unreachable('The key changed again.');
       }

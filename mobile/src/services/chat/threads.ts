@@ -51,7 +51,9 @@ export function createThreadBook({ side, shelf, outbox, socket, call }: ChatCont
   async function keep(kept: Message): Promise<void> {
     await messages.write([[messageKey(kept.threadId, kept.seq), kept]]);
     await revise(kept.threadId, ({ lastSeq, unread }) =>
-      kept.seq > lastSeq ? { lastSeq: kept.seq, lastAt: kept.sentAt, unread: unread + Number(kept.sender !== side) } : {},
+      kept.seq > lastSeq
+        ? { lastSeq: kept.seq, lastAt: kept.sentAt, unread: unread + Number(kept.sender !== side) }
+        : {},
     );
   }
 
@@ -85,7 +87,10 @@ export function createThreadBook({ side, shelf, outbox, socket, call }: ChatCont
         .filter((thread) => !isSameData(thread, known.get(thread.id)));
       // A shopper who deletes their data takes their threads away from the maker too.
       const gone = side === 'maker' ? [...known.keys()].filter((id) => !listed.has(id)) : [];
-      await threads.write([...changed.map((one) => [one.id, one] as const), ...gone.map((id) => [id, undefined] as const)]);
+      await threads.write([
+        ...changed.map((one) => [one.id, one] as const),
+        ...gone.map((id) => [id, undefined] as const),
+      ]);
       if (gone.length === 0) return;
       const orphans = [...(await messages.load())].filter(([, { threadId }]) => gone.includes(threadId));
       await messages.write(orphans.map(([key]) => [key, undefined]));
@@ -107,7 +112,8 @@ export function createThreadBook({ side, shelf, outbox, socket, call }: ChatCont
   socket.frames.listen((frame) => inBackground(receive(frame)));
 
   outbox.route('thread.read', {
-    send: ({ threadId, seq }) => unlessGone(call(endpoints.read, { params: { id: threadId }, body: { seq } })),
+    send: ({ threadId, seq }) =>
+      unlessGone(call(endpoints.read, { params: { id: threadId }, body: { seq } })),
   });
 
   return {

@@ -13,7 +13,9 @@ const SOUNDS = { classic, soft, chime };
 const players = new Map<Beep, AudioPlayer>();
 
 // The beep obeys the silent switch, and never interrupts the shopper's music.
-const setAudioMode = untilDone(() => setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }));
+const setAudioMode = untilDone(() =>
+  setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }),
+);
 
 /** Loads a beep ahead of the first scan, so that it sounds at once. */
 export function prepareBeep(beep: Beep): AudioPlayer | undefined {

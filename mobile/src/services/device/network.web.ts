@@ -4,7 +4,8 @@ import type { Unsubscribe } from '../../utils/signal';
 export function watchNetwork(onChange: (isOnline: boolean) => void): Unsubscribe {
   const listening = new AbortController();
   const tell = (): void => onChange(navigator.onLine);
-  for (const event of ['online', 'offline']) window.addEventListener(event, tell, { signal: listening.signal });
+  for (const event of ['online', 'offline'])
+    window.addEventListener(event, tell, { signal: listening.signal });
   tell();
   return () => listening.abort();
 }

@@ -52,7 +52,10 @@ export function createMakerDesk({ token, maker, report, onSignedOut }: DeskSurro
     await account.update(() => fresh);
   }
 
-  const socket = createSocket({ token: () => Promise.resolve(token), doubt: () => inBackground(refreshAccount()) });
+  const socket = createSocket({
+    token: () => Promise.resolve(token),
+    doubt: () => inBackground(refreshAccount()),
+  });
   const keyring = createKeyring(maker.id, account, call, refreshAccount);
   const context = { side: 'maker', shelf, outbox, socket, call } as const;
   const book = createThreadBook(context);

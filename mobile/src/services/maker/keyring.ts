@@ -13,8 +13,7 @@ import { secrets } from '../storage/secrets';
 const draftKey = z.object({ published: makerKeyInput, privateKey: z.string(), recoveryCode: z.string() });
 
 export type KeyState =
-  | { kind: 'checking' | 'unpublished' | 'locked' | 'ready' }
-  | { kind: 'new'; recoveryCode: string };
+  { kind: 'checking' | 'unpublished' | 'locked' | 'ready' } | { kind: 'new'; recoveryCode: string };
 
 export interface Keyring {
   state: StoreApi<KeyState>;

@@ -31,7 +31,12 @@ export function createMakerSession(report: (notice: Notice) => void): MakerSessi
   }
 
   async function open({ token, maker }: z.infer<typeof makerSession>, isFresh: boolean): Promise<void> {
-    const opened: MakerDesk = createMakerDesk({ token, maker, report, onSignedOut: () => inBackground(close(opened)) });
+    const opened: MakerDesk = createMakerDesk({
+      token,
+      maker,
+      report,
+      onSignedOut: () => inBackground(close(opened)),
+    });
     await opened.account.update((saved) => (isFresh ? { ...maker } : saved));
     desk.setState(opened, true);
     opened.wake();

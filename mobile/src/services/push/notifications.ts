@@ -9,7 +9,12 @@ const target = z.object({ recallId: z.string(), barcode: z.string() });
 
 Notifications.setNotificationHandler({
   handleNotification: () =>
-    Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
 });
 
 /** Android 13 shows its permission prompt only once a channel exists. iOS ignores this. */
@@ -27,7 +32,10 @@ export const notifications: NotificationCentre = {
 
   async show({ title, body, ...data }) {
     await openChannel();
-    await Notifications.scheduleNotificationAsync({ content: { title, body, data }, trigger: { channelId: CHANNEL } });
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, data },
+      trigger: { channelId: CHANNEL },
+    });
   },
 
   // The system draws the banner.

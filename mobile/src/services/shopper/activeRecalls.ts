@@ -10,7 +10,13 @@ import type { Shelf } from '../storage/shelf';
 const savedList = activeRecalls.extend({ etag: z.string().nullable() });
 type SavedList = z.infer<typeof savedList>;
 
-const NO_LIST: SavedList = { barcodes: [], lastDays: {}, recallsCheckedAt: null, recallsAreSamples: false, etag: null };
+const NO_LIST: SavedList = {
+  barcodes: [],
+  lastDays: {},
+  recallsCheckedAt: null,
+  recallsAreSamples: false,
+  etag: null,
+};
 
 export interface RecallIndex extends RecallFeedState {
   isRecalled(barcode: string): boolean;
@@ -61,7 +67,11 @@ export function createActiveRecallList(
 
     refresh: coalesce(async () => {
       const old = await saved.load();
-      const { reply, etag } = await exchange(api.getActiveRecalls, {}, { etag: old.etag, timeoutMs: LONG_TIMEOUT_MS });
+      const { reply, etag } = await exchange(
+        api.getActiveRecalls,
+        {},
+        { etag: old.etag, timeoutMs: LONG_TIMEOUT_MS },
+      );
       if (!reply) return;
       // The ETag is kept only once the saved sheets have caught up, so that a break in between is made good.
       await saved.update(() => ({ ...reply, etag: null }));
@@ -72,7 +82,10 @@ export function createActiveRecallList(
     learn: (sheets) =>
       saved.update((list) =>
         sheets
-          .filter(({ barcode, recalls }) => index.getState().isRecalled(barcode) !== recalls.some((one) => one.active))
+          .filter(
+            ({ barcode, recalls }) =>
+              index.getState().isRecalled(barcode) !== recalls.some((one) => one.active),
+          )
           .reduce(corrected, list),
       ),
   };

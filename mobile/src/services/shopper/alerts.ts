@@ -33,7 +33,9 @@ export function createAlerts({ shelf, outbox, call }: ShopperContext): Alerts {
       await mirror.load();
       await outbox.add(() =>
         [...mirror.current().values()]
-          .filter((item) => !item.read && item.recallId === recallId && item.barcode === (barcode ?? item.barcode))
+          .filter(
+            (item) => !item.read && item.recallId === recallId && item.barcode === (barcode ?? item.barcode),
+          )
           .map(({ id, edition }) => ({ kind: 'alert.read', id, edition })),
       );
     },

@@ -32,7 +32,9 @@ export function createErasure(): Erasure {
   const revise = (next: (tokens: string[]) => string[]): Promise<void> =>
     enqueue(async () => {
       const tokens = next(await doomedTokens());
-      await (tokens.length > 0 ? secrets.set(TOKENS_TO_ERASE, JSON.stringify(tokens)) : secrets.remove(TOKENS_TO_ERASE));
+      await (tokens.length > 0
+        ? secrets.set(TOKENS_TO_ERASE, JSON.stringify(tokens))
+        : secrets.remove(TOKENS_TO_ERASE));
     });
 
   const deleteUsers = coalesce(async () => {

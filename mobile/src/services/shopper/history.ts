@@ -62,7 +62,9 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
     await mirror.load();
     await outbox.add(plan);
     await tally.update((current) =>
-      scans().some((scan) => scan.barcode === current.lastBarcode) ? current : { ...current, lastBarcode: null },
+      scans().some((scan) => scan.barcode === current.lastBarcode)
+        ? current
+        : { ...current, lastBarcode: null },
     );
   }
 
@@ -78,7 +80,10 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
         const scan = { id: newId(), barcode, scannedAt: new Date(now).toISOString(), country: scanCountry() };
         await outbox.add(() => [{ kind: 'scan.add', scan }]);
       }
-      await tally.update(({ scanCount }) => ({ scanCount: scanCount + Number(counts), lastBarcode: barcode }));
+      await tally.update(({ scanCount }) => ({
+        scanCount: scanCount + Number(counts),
+        lastBarcode: barcode,
+      }));
     },
 
     forget: ({ id }) => erase(() => [{ kind: 'scan.delete', id }]),
@@ -102,7 +107,11 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
       const { scanCount } = tally.value.getState();
       if (scanCount === 0) return [];
       const batches = inBatches(scans(), LIMITS.scansPerPage);
-      return (batches.length > 0 ? batches : [[]]).map((items) => ({ kind: 'scans.restore', items, scanCount }));
+      return (batches.length > 0 ? batches : [[]]).map((items) => ({
+        kind: 'scans.restore',
+        items,
+        scanCount,
+      }));
     },
   };
 }

@@ -114,7 +114,9 @@ export function createLists(
       await edit(() => {
         ticked = entriesOf(list).filter((entry) => entry.ticked);
         // A shopping trip must not wipe favourites.
-        return ticked.map((entry) => (list === 'favourite' ? put({ ...entry, ticked: false }) : remove(entry)));
+        return ticked.map((entry) =>
+          list === 'favourite' ? put({ ...entry, ticked: false }) : remove(entry),
+        );
       });
       return ticked;
     },

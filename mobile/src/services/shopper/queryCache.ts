@@ -26,7 +26,8 @@ export function persistQueries(queryClient: QueryClient, shelf: Shelf): () => vo
     queryClient,
     maxAge: Infinity,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) => PERSISTED.includes(String(queryKey[0])) && state.data !== undefined,
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        PERSISTED.includes(String(queryKey[0])) && state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
     persister: {

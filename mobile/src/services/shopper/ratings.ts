@@ -21,7 +21,8 @@ export function createRatings({ shelf, outbox, call }: ShopperContext, sheets: S
       'rating.put': ({ barcode, criteria }) => [[barcode, criteria]],
       'rating.delete': ({ barcode }) => [[barcode, undefined]],
     },
-    fetch: async () => new Map((await call(api.getRatings, {})).items.map((own) => [own.barcode, own.criteria])),
+    fetch: async () =>
+      new Map((await call(api.getRatings, {})).items.map((own) => [own.barcode, own.criteria])),
   });
 
   // Their own lane, because ratings are rate-limited.
@@ -45,6 +46,7 @@ export function createRatings({ shelf, outbox, call }: ShopperContext, sheets: S
     ...mirror,
     save: (barcode, criteria) => outbox.add(() => [{ kind: 'rating.put', barcode, criteria }]),
     withdraw: (barcode) => outbox.add(() => [{ kind: 'rating.delete', barcode }]),
-    everything: () => [...mirror.current()].map(([barcode, criteria]) => ({ kind: 'rating.put', barcode, criteria })),
+    everything: () =>
+      [...mirror.current()].map(([barcode, criteria]) => ({ kind: 'rating.put', barcode, criteria })),
   };
 }

@@ -31,7 +31,9 @@ export function createSheetUpkeep(sheets: Sheets, lists: Lists, history: History
       const known = await sheets.summaries.load();
       const isOld = (barcode: string): boolean =>
         Date.now() - (known.get(barcode)?.sheetSavedAt ?? 0) > LISTED_SHEET_AGE_MS;
-      await sheets.fetchMany([...new Set([...listed.filter(isOld), ...scanned.filter((code) => !known.has(code))])]);
+      await sheets.fetchMany([
+        ...new Set([...listed.filter(isOld), ...scanned.filter((code) => !known.has(code))]),
+      ]);
 
       const fresh = await sheets.summaries.load();
       await photoFiles.keepOnly(listed.flatMap((barcode) => fresh.get(barcode)?.product?.photoUrl ?? []));

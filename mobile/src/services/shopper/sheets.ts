@@ -67,18 +67,19 @@ export function createSheets(
   }
 
   const dated = (lookup: SheetLookup): SavedSheet => ({ ...lookup, savedAt: Date.now() });
-  const save = async (sheets: SavedSheet[]): Promise<void> => void (await Promise.all([store(sheets), onFetched(sheets)]));
+  const save = async (sheets: SavedSheet[]): Promise<void> =>
+    void (await Promise.all([store(sheets), onFetched(sheets)]));
 
-    async function fetch(barcode: string): Promise<SavedSheet> {
-      const lookup = await call(api.getSheet, { params: { barcode } }).then(lookupOf, (error: unknown) => {
-        if (!isRefusal(error, 'product_unknown')) throw error;
-        return { barcode, product: null, ...recallCheck.parse(error.extra.body) };
-      });
-      const sheet = dated(lookup);
-      // A full phone must still show the sheet.
-      inBackground(save([sheet]));
-      return sheet;
-    }
+  async function fetch(barcode: string): Promise<SavedSheet> {
+    const lookup = await call(api.getSheet, { params: { barcode } }).then(lookupOf, (error: unknown) => {
+      if (!isRefusal(error, 'product_unknown')) throw error;
+      return { barcode, product: null, ...recallCheck.parse(error.extra.body) };
+    });
+    const sheet = dated(lookup);
+    // A full phone must still show the sheet.
+    inBackground(save([sheet]));
+    return sheet;
+  }
 
   return {
     summaries,
@@ -86,7 +87,10 @@ export function createSheets(
     savedBarcodes: () => shelf.keysIn('sheets'),
 
     fetch,
-    refreshQuery: (barcode) => ({ queryKey: ['sheet', barcode], queryFn: async () => (await fetch(barcode)).savedAt }),
+    refreshQuery: (barcode) => ({
+      queryKey: ['sheet', barcode],
+      queryFn: async () => (await fetch(barcode)).savedAt,
+    }),
 
     async fetchMany(barcodes) {
       for (const batch of inBatches(barcodes, LIMITS.sheetsPerLookup)) {

@@ -79,11 +79,18 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
   const stopPersisting = persistQueries(queryClient, shelf);
 
   const settingsChange = (): Change => ({ kind: 'settings', settings: userSettings.parse(preferences()) });
-  outbox.route('settings', { send: ({ settings }, revision) => call(api.patchMe, { body: { ...settings, revision } }) });
+  outbox.route('settings', {
+    send: ({ settings }, revision) => call(api.patchMe, { body: { ...settings, revision } }),
+  });
 
   async function resendEverything(): Promise<void> {
     await Promise.all([lists.load(), history.load(), history.tally.load(), ratings.load(), chat.closeAll()]);
-    await outbox.add(() => [settingsChange(), ...lists.everything(), ...history.everything(), ...ratings.everything()]);
+    await outbox.add(() => [
+      settingsChange(),
+      ...lists.everything(),
+      ...history.everything(),
+      ...ratings.everything(),
+    ]);
   }
 
   outbox.onDelivered(async (change) => {
@@ -113,7 +120,20 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
   let isStopped = false;
 
   return {
-    ...{ outbox, call, queryClient, sheets, upkeep, activeRecalls, lists, history, ratings, alerts, chat, push },
+    ...{
+      outbox,
+      call,
+      queryClient,
+      sheets,
+      upkeep,
+      activeRecalls,
+      lists,
+      history,
+      ratings,
+      alerts,
+      chat,
+      push,
+    },
     submitProduct: createSubmissions(context, sheets),
     load: () => Promise.all([outbox.load(), history.tally.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),
@@ -138,7 +158,8 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
 
     stop() {
       isStopped = true;
-      for (const stop of [identity.close, outbox.stop, socket.disconnect, announcer.stop, stopPersisting]) stop();
+      for (const stop of [identity.close, outbox.stop, socket.disconnect, announcer.stop, stopPersisting])
+        stop();
     },
 
     async wipe() {

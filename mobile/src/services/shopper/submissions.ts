@@ -8,7 +8,11 @@ import { photoFiles } from '../storage/photoFiles';
 import type { ShopperContext } from './context';
 import type { Sheets } from './sheets';
 
-export type SubmitProduct = (barcode: string, fields: SubmissionFields, photoUri: string | null) => Promise<void>;
+export type SubmitProduct = (
+  barcode: string,
+  fields: SubmissionFields,
+  photoUri: string | null,
+) => Promise<void>;
 
 export function createSubmissions({ outbox, call }: ShopperContext, sheets: Sheets): SubmitProduct {
   outbox.route('product.submit', {
@@ -28,7 +32,8 @@ export function createSubmissions({ outbox, call }: ShopperContext, sheets: Shee
     },
   });
   outbox.onDelivered(async (change) => {
-    if (change.kind === 'product.submit' && change.photoFile !== null) await photoFiles.dropQueued(change.photoFile);
+    if (change.kind === 'product.submit' && change.photoFile !== null)
+      await photoFiles.dropQueued(change.photoFile);
   });
 
   return async (barcode, fields, photoUri) => {

@@ -32,7 +32,8 @@ export function editsToward<Row>(rows: Rows<Row>, target: Rows<Row>): Edit<Row>[
 }
 
 export function isSameData(one: unknown, other: unknown): boolean {
-  if (typeof one !== 'object' || typeof other !== 'object' || one === null || other === null) return one === other;
+  if (typeof one !== 'object' || typeof other !== 'object' || one === null || other === null)
+    return one === other;
   const [first, second] = [one as Record<string, unknown>, other as Record<string, unknown>];
   return Object.keys({ ...first, ...second }).every((key) => isSameData(first[key], second[key]));
 }

@@ -34,7 +34,11 @@ export function openShelf(owner: string, report: (notice: Notice) => void): Shel
     await AsyncStorage.removeItem(key);
   }
 
-  async function readKeys<Value>(prefix: string, keys: string[], schema: z.ZodType<Value>): Promise<Map<string, Value>> {
+  async function readKeys<Value>(
+    prefix: string,
+    keys: string[],
+    schema: z.ZodType<Value>,
+  ): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
     if (keys.length === 0) return values;
     for (const [key, raw] of await AsyncStorage.multiGet(keys.map((name) => prefix + name))) {
@@ -51,7 +55,8 @@ export function openShelf(owner: string, report: (notice: Notice) => void): Shel
 
   return {
     read: async (key, schema) => (await readKeys(root, [key], schema)).get(key),
-    readFolder: async (folder, schema) => readKeys(`${root}${folder}/`, await keysUnder(`${root}${folder}/`), schema),
+    readFolder: async (folder, schema) =>
+      readKeys(`${root}${folder}/`, await keysUnder(`${root}${folder}/`), schema),
     keysIn: (folder) => keysUnder(`${root}${folder}/`),
 
     async write(edits) {

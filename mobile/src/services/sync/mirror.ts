@@ -37,7 +37,8 @@ export function createMirror<Row>(shelf: Shelf, outbox: Outbox, plan: MirrorPlan
     const base = confirmed.rows.getState();
     if (!base) return;
     const next = new Map(base);
-    for (const { change } of outbox.waiting.getState()) applyEdits(next, effectOf(change)?.(change, next) ?? []);
+    for (const { change } of outbox.waiting.getState())
+      applyEdits(next, effectOf(change)?.(change, next) ?? []);
 
     const shown = rows.getState();
     if (shown?.size === next.size && [...next].every(([key, row]) => shown.get(key) === row)) return;
@@ -50,7 +51,9 @@ export function createMirror<Row>(shelf: Shelf, outbox: Outbox, plan: MirrorPlan
     const effect = effectOf(change);
     if (!effect) return;
     deliveries++;
-    await enqueue(async () => confirmed.write(effect(change, effect.length > 1 ? await confirmed.load() : new Map())));
+    await enqueue(async () =>
+      confirmed.write(effect(change, effect.length > 1 ? await confirmed.load() : new Map())),
+    );
   });
 
   const current = (): Rows<Row> => rows.getState() ?? new Map();

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { type Change, change, type ChangeKind, type ChangeOf, type RefusedChange, refusedChange } from '../../types/change';
+import {
+  type Change,
+  change,
+  type ChangeKind,
+  type ChangeOf,
+  type RefusedChange,
+  refusedChange,
+} from '../../types/change';
 import type { Notice } from '../../types/notice';
 import { backoffMs, createQueue, inBackground, untilDone } from '../../utils/tasks';
 import { ApiError, isFinal } from '../api/failures';
@@ -49,10 +56,14 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
   let state: 'idle' | 'sending' | 'stopped' = 'idle';
   let flushes = 0;
 
-  const laneOf = (entry: OutboxEntry): string => couriers.get(entry.change.kind)?.lane?.(entry.change) ?? 'main';
+  const laneOf = (entry: OutboxEntry): string =>
+    couriers.get(entry.change.kind)?.lane?.(entry.change) ?? 'main';
 
   const load = untilDone(async () => {
-    const [saved, last] = await Promise.all([shelf.readFolder('outbox', change), shelf.read(LAST_REVISION, z.number())]);
+    const [saved, last] = await Promise.all([
+      shelf.readFolder('outbox', change),
+      shelf.read(LAST_REVISION, z.number()),
+    ]);
     const entries = [...saved].map(([key, change]) => ({ revision: Number(key), change }));
     entries.sort((one, other) => one.revision - other.revision);
     lastRevision = Math.max(last ?? 0, entries.at(-1)?.revision ?? 0);
@@ -91,7 +102,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
 
   async function drain(name: string): Promise<void> {
     lanes.set(name, {});
-    for (let failures = 0; state === 'sending'; ) {
+    for (let failures = 0; state === 'sending';) {
       const entry = waiting.getState().find((candidate) => laneOf(candidate) === name);
       if (!entry) break;
       const flushesBefore = flushes;
@@ -108,7 +119,8 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
 
   function openLanes(): void {
     if (state !== 'sending') return;
-    for (const name of new Set(waiting.getState().map(laneOf))) if (!lanes.has(name)) inBackground(drain(name));
+    for (const name of new Set(waiting.getState().map(laneOf)))
+      if (!lanes.has(name)) inBackground(drain(name));
   }
 
   return {

@@ -1,0 +1,33 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Phone } from '../services/phone';
+import type { Shopper } from '../services/shopper/shopper';
+import type { Waiting } from '../types/loading';
+import type { Preferences } from '../types/preferences';
+
+export const PhoneContext = createContext<Phone | null>(null);
+
+export function usePhone(): Phone {
+  const phone = use(PhoneContext);
+  if (!phone) throw new Error('This screen is outside the app.');
+  return phone;
+}
+
+export const useShopper = (): Shopper => useStore(usePhone().shopper);
+export const usePreferences = (): Preferences => useStore(usePhone().preferences);
+
+/** Loads what the phone has stored, then keeps it in step with the server. Null once it runs. */
+export function useStartUp(): Waiting | null {
+  const phone = usePhone();
+  const [state, setState] = useState<'loading' | 'failed' | 'ready'>('loading');
+  useEffect(() => {
+    if (state === 'ready') return phone.run();
+    if (state === 'loading')
+      phone.load().then(
+        () => setState('ready'),
+        () => setState('failed'),
+      );
+  }, [phone, state]);
+  return state === 'ready' ? null : { state, retry: () => setState('loading') };
+}
