@@ -4,8 +4,8 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH, RADIUS, SPACE, type Theme, useStyles } from '../theme';
-import type { Signal } from '../utils/signal';
 import type { ToastMessage } from '../types/notice';
+import type { Signal } from '../utils/signal';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 

@@ -29,6 +29,11 @@ export interface Socket {
   ask<Reply>(frame: ClientFrame, pick: (reply: ServerFrame) => Reply | undefined): Promise<Reply>;
 }
 
+interface Line {
+  socket?: WebSocket;
+  isReady: boolean;
+}
+
 function parseFrame(data: unknown): ServerFrame | undefined {
   try {
     return serverFrame.parse(JSON.parse(String(data)));
@@ -41,7 +46,7 @@ function parseFrame(data: unknown): ServerFrame | undefined {
 export function createSocket(credentials: Credentials): Socket {
   const frames = createSignal<ServerFrame>();
   const drops = createSignal();
-  let line: { socket?: WebSocket; isReady: boolean } | null = null;
+  let line: Line | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
 
@@ -70,7 +75,7 @@ export function createSocket(credentials: Credentials): Socket {
 
   function connect(): void {
     if (line) return;
-    const mine: NonNullable<typeof line> = { isReady: false };
+    const mine: Line = { isReady: false };
     line = mine;
     schedule(retry, TIMEOUT_MS);
 
