@@ -70,6 +70,8 @@ export default defineConfig(
       'import-x/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_ZONES }],
     },
   },
+  // Services are closures, whose functions are passed around freely.
+  { files: ['mobile/src/**/*.ts'], rules: { '@typescript-eslint/method-signature-style': 'error' } },
   { files: ['mobile/**/*.{ts,tsx}'], ignores: TESTS, extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['mobile/src/services/**'],
