@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 export interface Formats {
   /** To a tenth, or a hundredth below one, as on a nutrition label. */
-  amount(value: number): string;
-  score(value: number): string;
+  amount: (value: number) => string;
+  score: (value: number) => string;
   /** A calendar day, given as YYYY-MM-DD. */
-  day(day: string): string;
-  date(instant: string | number): string;
-  longDate(instant: string | number): string;
-  time(instant: string | number): string;
-  dateAndTime(instant: string | number): string;
-  compare(one: string, other: string): number;
+  day: (day: string) => string;
+  date: (instant: string | number) => string;
+  longDate: (instant: string | number) => string;
+  time: (instant: string | number) => string;
+  dateAndTime: (instant: string | number) => string;
+  compare: (one: string, other: string) => number;
 }
 
 /** The app is for Europe: day before month, and a 24-hour clock. */

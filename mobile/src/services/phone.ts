@@ -27,13 +27,13 @@ export interface Phone {
   maker: MakerSession;
   camera: CameraGate;
   /** Reads what the first screen needs. It needs no network. */
-  load(): Promise<void>;
+  load: () => Promise<void>;
   /** Follows the network and the app's state, until the returned function is called. */
-  run(): Unsubscribe;
-  prefer(choice: Partial<Preferences>): Promise<void>;
+  run: () => Unsubscribe;
+  prefer: (choice: Partial<Preferences>) => Promise<void>;
   /** Asks for the permission when turning on; false when the system refuses. */
-  setNotifications(wanted: boolean): Promise<boolean>;
-  deleteMyData(): Promise<void>;
+  setNotifications: (wanted: boolean) => Promise<boolean>;
+  deleteMyData: () => Promise<void>;
 }
 
 export function createPhone(gateway?: PushGateway): Phone {

@@ -13,13 +13,13 @@ export interface RecallNotification {
 
 export interface NotificationCentre {
   /** Whether notifications are allowed, asking if the system still can. */
-  ask(): Promise<boolean>;
-  show(notification: RecallNotification): Promise<void>;
+  ask: () => Promise<boolean>;
+  show: (notification: RecallNotification) => Promise<void>;
   /** For notifications that the app must draw itself. */
-  onBanner(listener: (notification: RecallNotification) => void): Unsubscribe;
+  onBanner: (listener: (notification: RecallNotification) => void) => Unsubscribe;
   /** For taps on those that the system drew. */
-  onOpen(listener: (target: Pick<RecallNotification, 'recallId' | 'barcode'>) => void): Unsubscribe;
-  clear(): Promise<void>;
+  onOpen: (listener: (target: Pick<RecallNotification, 'recallId' | 'barcode'>) => void) => Unsubscribe;
+  clear: () => Promise<void>;
 }
 
 export interface ToastMessage {

@@ -8,10 +8,10 @@ export type GateVerdict =
   { kind: 'accepted'; barcode: string } | { kind: 'unreadable' } | { kind: 'ignored' };
 
 export interface ScanGate {
-  read(raw: string, now: number): GateVerdict;
+  read: (raw: string, now: number) => GateVerdict;
   /** While the camera is off, nobody can tell that a code has left the view, so time stands still. */
-  pause(): void;
-  resume(now: number): void;
+  pause: () => void;
+  resume: (now: number) => void;
 }
 
 /** Turns the camera's stream of reads into one scan for each time that a code is shown. */

@@ -11,9 +11,9 @@ export const SHOPPER_TOKEN = 'shopper.token';
 const RESEND_DUE = 'resendDue';
 
 export interface Identity {
-  token(): Promise<string>;
+  token: () => Promise<string>;
   call: Call;
-  close(): void;
+  close: () => void;
 }
 
 /**

@@ -15,18 +15,18 @@ import { TIMEOUT_MS } from './request';
 const PING_EVERY_MS = 25_000;
 
 export interface Credentials {
-  token(): Promise<string>;
+  token: () => Promise<string>;
   /** The socket was turned away, perhaps only for being slow: ask the API whether the token still holds. */
-  doubt(): void;
+  doubt: () => void;
 }
 
 export interface Socket {
   frames: Signal<ServerFrame>;
   /** Connects now, without waiting out a backoff, and stays connected. */
-  connect(): void;
-  disconnect(): void;
+  connect: () => void;
+  disconnect: () => void;
   /** Sends a frame and resolves with the first reply that `pick` accepts. */
-  ask<Reply>(frame: ClientFrame, pick: (reply: ServerFrame) => Reply | undefined): Promise<Reply>;
+  ask: <Reply>(frame: ClientFrame, pick: (reply: ServerFrame) => Reply | undefined) => Promise<Reply>;
 }
 
 interface Line {

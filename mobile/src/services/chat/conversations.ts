@@ -19,13 +19,13 @@ export const chatLane = (barcode: string): string => `chat/${barcode}`;
 /** What shopper and maker do alike: seal, send, and read threads as bubbles. */
 export interface Conversations {
   /** Seals the text and puts it in the outbox. */
-  write(thread: SavedThread, text: string): Promise<void>;
+  write: (thread: SavedThread, text: string) => Promise<void>;
   /** Sends over the socket, and resolves once the server has stored the message. */
-  transmit(sealed: Sealed): Promise<void>;
-  unseal(sealed: Sealed, sender: Sender): Promise<string | null>;
-  bubbles(threadIds: string[]): Promise<Bubble[]>;
+  transmit: (sealed: Sealed) => Promise<void>;
+  unseal: (sealed: Sealed, sender: Sender) => Promise<string | null>;
+  bubbles: (threadIds: string[]) => Promise<Bubble[]>;
   /** Calls back whenever `bubbles` may answer differently. */
-  watch(listener: () => void): Unsubscribe;
+  watch: (listener: () => void) => Unsubscribe;
 }
 
 export function createConversations(

@@ -16,10 +16,10 @@ export interface ShopperChat {
   book: ThreadBook;
   conversations: Conversations;
   /** Works offline, because the maker's key came with the sheet. */
-  write(product: Product, text: string): Promise<void>;
+  write: (product: Product, text: string) => Promise<void>;
   /** The server lost this shopper, and their threads with them. */
-  closeAll(): Promise<void>;
-  forgetKeys(): Promise<void>;
+  closeAll: () => Promise<void>;
+  forgetKeys: () => Promise<void>;
 }
 
 export function createShopperChat(context: ChatContext, sheets: Sheets): ShopperChat {

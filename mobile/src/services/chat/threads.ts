@@ -26,12 +26,12 @@ export interface ChatContext {
 export interface ThreadBook {
   threads: Collection<SavedThread>;
   messages: Collection<Message>;
-  revise(id: string, revision: (thread: SavedThread) => Partial<SavedThread>): Promise<void>;
-  keep(message: Message): Promise<void>;
+  revise: (id: string, revision: (thread: SavedThread) => Partial<SavedThread>) => Promise<void>;
+  keep: (message: Message) => Promise<void>;
   /** Fetches what this device has missed of one thread. */
-  catchUp(threadId: string): Promise<void>;
-  refresh(): Promise<void>;
-  markSeen(threadId: string): Promise<void>;
+  catchUp: (threadId: string) => Promise<void>;
+  refresh: () => Promise<void>;
+  markSeen: (threadId: string) => Promise<void>;
 }
 
 const messageKey = (threadId: string, seq: number): string => `${threadId}/${seq}`;

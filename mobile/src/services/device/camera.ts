@@ -8,8 +8,8 @@ export type CameraAccess = 'checking' | 'unasked' | 'granted' | 'denied' | 'bloc
 
 export interface CameraGate {
   access: StoreApi<CameraAccess>;
-  check(): Promise<void>;
-  ask(): Promise<void>;
+  check: () => Promise<void>;
+  ask: () => Promise<void>;
 }
 
 function accessOf({ granted, status, canAskAgain }: PermissionResponse): CameraAccess {

@@ -22,10 +22,10 @@ export interface MakerDesk {
   keyring: Keyring;
   book: ThreadBook;
   conversations: Conversations;
-  wake(): void;
-  sleep(): void;
-  stop(): void;
-  wipe(): Promise<void>;
+  wake: () => void;
+  sleep: () => void;
+  stop: () => void;
+  wipe: () => Promise<void>;
 }
 
 interface DeskSurroundings {

@@ -18,13 +18,13 @@ export type KeyState =
 export interface Keyring {
   state: StoreApi<KeyState>;
   /** Works out the state, and makes the maker's key if it has none. */
-  inspect(): Promise<void>;
+  inspect: () => Promise<void>;
   /** The representative has put the recovery code somewhere safe; the device forgets it. */
-  acknowledge(): Promise<void>;
+  acknowledge: () => Promise<void>;
   /** False when the code is not this key's. */
-  unlock(recoveryCode: string): Promise<boolean>;
-  privateKey(version: number): Promise<string | null>;
-  forget(): Promise<void>;
+  unlock: (recoveryCode: string) => Promise<boolean>;
+  privateKey: (version: number) => Promise<string | null>;
+  forget: () => Promise<void>;
 }
 
 export function createKeyring(

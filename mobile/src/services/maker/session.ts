@@ -13,11 +13,11 @@ const SESSION = 'maker.session';
 export interface MakerSession {
   /** Undefined until loaded, null when signed out. */
   desk: StoreApi<MakerDesk | null | undefined>;
-  load(): Promise<void>;
-  sendCode(email: string, language: Language): Promise<void>;
-  signIn(email: string, code: string): Promise<void>;
+  load: () => Promise<void>;
+  sendCode: (email: string, language: Language) => Promise<void>;
+  signIn: (email: string, code: string) => Promise<void>;
   /** Also removes the maker's key and threads from this device. */
-  signOut(): Promise<void>;
+  signOut: () => Promise<void>;
 }
 
 export function createMakerSession(report: (notice: Notice) => void): MakerSession {

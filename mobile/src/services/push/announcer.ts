@@ -10,8 +10,8 @@ import { notifications } from './notifications';
 
 export interface Announcer {
   /** Resolves once the alerts received so far have been shown. */
-  settled(): Promise<void>;
-  stop(): void;
+  settled: () => Promise<void>;
+  stop: () => void;
 }
 
 /** Shows each edition of each alert once. One that comes while notifications are off is never shown later. */

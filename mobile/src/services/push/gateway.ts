@@ -9,9 +9,9 @@ import { notifications } from './notifications';
 
 export interface PushGateway {
   /** Asks for the permission; null when it is refused. */
-  register(): Promise<string | null>;
+  register: () => Promise<string | null>;
   /** May repeat an alert. */
-  onAlert(handler: (alert: Alert) => void): Unsubscribe;
+  onAlert: (handler: (alert: Alert) => void) => Unsubscribe;
 }
 
 /** No push vendor: alerts come over the socket while the app is open, and from each poll of the API. */
@@ -27,7 +27,7 @@ export function createServerGateway(socket: Socket, alerts: Alerts): PushGateway
 }
 
 /** Emits the alerts that it is given, with no server. */
-export function createScriptedGateway(token: string | null): PushGateway & { emit(alert: Alert): void } {
+export function createScriptedGateway(token: string | null): PushGateway & { emit: (alert: Alert) => void } {
   const { emit, listen } = createSignal<Alert>();
   return { register: () => Promise.resolve(token), onAlert: listen, emit };
 }

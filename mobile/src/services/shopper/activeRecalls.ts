@@ -19,16 +19,16 @@ const NO_LIST: SavedList = {
 };
 
 export interface RecallIndex extends RecallFeedState {
-  isRecalled(barcode: string): boolean;
+  isRecalled: (barcode: string) => boolean;
 }
 
 /** The barcodes under recall, kept on the phone so that it can warn with no signal. */
 export interface ActiveRecallList {
   index: StoreApi<RecallIndex>;
-  load(): Promise<unknown>;
-  refresh(): Promise<void>;
+  load: () => Promise<unknown>;
+  refresh: () => Promise<void>;
   /** A sheet just fetched is newer than the list, and corrects it. */
-  learn(sheets: SheetLookup[]): Promise<void>;
+  learn: (sheets: SheetLookup[]) => Promise<void>;
 }
 
 function indexOf({ barcodes, lastDays, recallsCheckedAt, recallsAreSamples }: SavedList): RecallIndex {

@@ -6,7 +6,7 @@ import type { ShopperContext } from './context';
 
 export interface Alerts extends Mirror<Alert> {
   /** Marks what the shopper has just read: one recall, for one product or for all. */
-  markRead(recallId: string, barcode?: string): Promise<void>;
+  markRead: (recallId: string, barcode?: string) => Promise<void>;
 }
 
 export function createAlerts({ shelf, outbox, call }: ShopperContext): Alerts {

@@ -12,12 +12,12 @@ const TOKENS_TO_ERASE = 'shopper.erase';
 
 export interface Erasure {
   /** Wipes the phone at once. The old token is kept only to tell the server. */
-  erase(shopper: Shopper): Promise<void>;
+  erase: (shopper: Shopper) => Promise<void>;
   /** Whether the app was killed halfway through `erase`. */
-  wasInterrupted(): Promise<boolean>;
+  wasInterrupted: () => Promise<boolean>;
   /** Repeats `DELETE /me` until the server confirms. */
-  tellServer(): void;
-  stop(): void;
+  tellServer: () => void;
+  stop: () => void;
 }
 
 export function createErasure(): Erasure {

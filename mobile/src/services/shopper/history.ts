@@ -15,12 +15,12 @@ type Tally = z.infer<typeof tallySchema>;
 
 export interface History extends Mirror<ScanEvent> {
   tally: SavedValue<Tally>;
-  record(barcode: string): Promise<void>;
-  forget(scan: ScanEvent): Promise<void>;
-  clear(): Promise<void>;
+  record: (barcode: string) => Promise<void>;
+  forget: (scan: ScanEvent) => Promise<void>;
+  clear: () => Promise<void>;
   /** After a reinstall, the keychain still holds an identity whose history the phone has lost. */
-  catchUp(serverCount: number): Promise<void>;
-  everything(): Change[];
+  catchUp: (serverCount: number) => Promise<void>;
+  everything: () => Change[];
 }
 
 export function createHistory({ shelf, outbox, call }: ShopperContext): History {

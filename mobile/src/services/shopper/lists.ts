@@ -18,15 +18,18 @@ const identityOf = (item: { barcode?: string | null; text?: string | null }): st
 type Adjustment = Partial<Pick<ListEntry, 'ticked' | 'quantity'>>;
 
 export interface Lists extends Mirror<ListEntry> {
-  add(list: ListName, items: Listable[]): Promise<ListAddition>;
+  add: (list: ListName, items: Listable[]) => Promise<ListAddition>;
   /** `adjust` sees the entry as it is by then, so quick taps add up. */
-  update(entry: Pick<ListEntry, 'list' | 'key'>, adjust: (current: ListEntry) => Adjustment): Promise<void>;
-  remove(entries: ListEntry[]): Promise<void>;
+  update: (
+    entry: Pick<ListEntry, 'list' | 'key'>,
+    adjust: (current: ListEntry) => Adjustment,
+  ) => Promise<void>;
+  remove: (entries: ListEntry[]) => Promise<void>;
   /** Undo: puts entries back as they were, place, quantity and tick included. */
-  putBack(entries: ListEntry[]): Promise<void>;
+  putBack: (entries: ListEntry[]) => Promise<void>;
   /** Resolves with the entries as they were. */
-  clearTicked(list: ListName): Promise<ListEntry[]>;
-  everything(): Change[];
+  clearTicked: (list: ListName) => Promise<ListEntry[]>;
+  everything: () => Change[];
 }
 
 export function createLists(

@@ -8,9 +8,9 @@ import type { Sheets } from './sheets';
 
 /** The shopper's own ratings, by barcode. */
 export interface Ratings extends Mirror<Criteria> {
-  save(barcode: string, criteria: Criteria): Promise<void>;
-  withdraw(barcode: string): Promise<void>;
-  everything(): Change[];
+  save: (barcode: string, criteria: Criteria) => Promise<void>;
+  withdraw: (barcode: string) => Promise<void>;
+  everything: () => Change[];
 }
 
 export function createRatings({ shelf, outbox, call }: ShopperContext, sheets: Sheets): Ratings {

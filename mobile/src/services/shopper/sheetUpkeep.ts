@@ -11,9 +11,9 @@ const LISTED_SHEET_AGE_MS = 24 * 60 * 60 * 1000;
 
 export interface SheetUpkeep {
   /** Brings listed products' sheets and photos onto the phone, and fills in scans made offline. */
-  stockUp(): Promise<void>;
+  stockUp: () => Promise<void>;
   /** Drops the oldest sheets that are on no list. */
-  trim(): Promise<void>;
+  trim: () => Promise<void>;
 }
 
 export function createSheetUpkeep(sheets: Sheets, lists: Lists, history: History): SheetUpkeep {

@@ -21,18 +21,18 @@ export const savedSheetKey = (barcode: string): [string, string] => ['savedSheet
 export interface Sheets {
   summaries: Collection<SavedSummary>;
   /** The phone's copy, or null. It never expires. */
-  read(barcode: string): Promise<SavedSheet | null>;
-  savedBarcodes(): Promise<string[]>;
+  read: (barcode: string) => Promise<SavedSheet | null>;
+  savedBarcodes: () => Promise<string[]>;
   /** One request. A code that the catalogue lacks is an answer too, with its recalls. */
-  fetch(barcode: string): Promise<SavedSheet>;
+  fetch: (barcode: string) => Promise<SavedSheet>;
   /** `fetch` as a query, so that all who want the same sheet share one request. */
-  refreshQuery(barcode: string): { queryKey: [string, string]; queryFn(): Promise<number> };
-  fetchMany(barcodes: string[]): Promise<void>;
-  keep(sheet: ProductSheet): Promise<void>;
-  setScore(barcode: string, score: ProductScore): Promise<void>;
+  refreshQuery: (barcode: string) => { queryKey: [string, string]; queryFn: () => Promise<number> };
+  fetchMany: (barcodes: string[]) => Promise<void>;
+  keep: (sheet: ProductSheet) => Promise<void>;
+  setScore: (barcode: string, score: ProductScore) => Promise<void>;
   /** Takes in summaries that came with something else. One that differs marks its sheet as out of date. */
-  learn(products: ProductSummary[]): Promise<void>;
-  evict(barcodes: string[], options: { keepSummaries: ReadonlySet<string> }): Promise<void>;
+  learn: (products: ProductSummary[]) => Promise<void>;
+  evict: (barcodes: string[], options: { keepSummaries: ReadonlySet<string> }) => Promise<void>;
 }
 
 function lookupOf({ recalls, recallsCheckedAt, recallsAreSamples, ...product }: ProductSheet): SheetLookup {

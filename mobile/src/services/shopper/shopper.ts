@@ -37,15 +37,15 @@ export interface Shopper extends Omit<ShopperContext, 'shelf'> {
   push: PushGateway;
   submitProduct: SubmitProduct;
   /** Reads the little that the first screen needs. */
-  load(): Promise<unknown>;
-  sendSettings(): Promise<void>;
+  load: () => Promise<unknown>;
+  sendSettings: () => Promise<void>;
   /** Sends what waits, connects the socket and refreshes behind the screen. */
-  wake(): void;
-  sleep(): void;
+  wake: () => void;
+  sleep: () => void;
   /** The background task's whole job. */
-  checkRecalls(): Promise<void>;
-  stop(): void;
-  wipe(): Promise<void>;
+  checkRecalls: () => Promise<void>;
+  stop: () => void;
+  wipe: () => Promise<void>;
 }
 
 export interface ShopperSurroundings {

@@ -9,12 +9,12 @@ export type Rows<Row> = ReadonlyMap<string, Row>;
 /** Rows that screens can watch. They are null until something asks for them, which keeps start-up short. */
 export interface LazyRows<Row> {
   rows: StoreApi<Rows<Row> | null>;
-  load(): Promise<Rows<Row>>;
+  load: () => Promise<Rows<Row>>;
 }
 
 export interface Collection<Row> extends LazyRows<Row> {
   /** Works without loading. */
-  write(edits: readonly Edit<Row>[]): Promise<void>;
+  write: (edits: readonly Edit<Row>[]) => Promise<void>;
 }
 
 export function applyEdits<Row>(rows: Map<string, Row>, edits: readonly Edit<Row>[]): Map<string, Row> {

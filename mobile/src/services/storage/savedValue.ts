@@ -6,9 +6,9 @@ import type { Shelf } from './shelf';
 
 export interface SavedValue<Value> {
   value: StoreApi<Value>;
-  load(): Promise<Value>;
+  load: () => Promise<Value>;
   /** Screens see the new value once it is stored. */
-  update(next: (current: Value) => Value): Promise<void>;
+  update: (next: (current: Value) => Value) => Promise<void>;
 }
 
 export function createSavedValue<Value>(

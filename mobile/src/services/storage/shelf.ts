@@ -11,12 +11,12 @@ export type Edit<Value = unknown> = readonly [key: string, value: Value | undefi
 
 /** One owner's part of the phone's storage. Each value has a key of its own, so writes never overwrite each other. */
 export interface Shelf {
-  read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined>;
-  readFolder<Value>(folder: string, schema: z.ZodType<Value>): Promise<Map<string, Value>>;
-  keysIn(folder: string): Promise<string[]>;
-  write(edits: readonly Edit[]): Promise<void>;
+  read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | undefined>;
+  readFolder: <Value>(folder: string, schema: z.ZodType<Value>) => Promise<Map<string, Value>>;
+  keysIn: (folder: string) => Promise<string[]>;
+  write: (edits: readonly Edit[]) => Promise<void>;
   /** Empties the shelf for good: work still under way can no longer write to it. */
-  destroy(): Promise<void>;
+  destroy: () => Promise<void>;
 }
 
 export function openShelf(owner: string, report: (notice: Notice) => void): Shelf {

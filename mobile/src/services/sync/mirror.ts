@@ -14,13 +14,13 @@ interface MirrorPlan<Row> {
   schema: z.ZodType<Row>;
   /** What each kind of change does to the rows. One that takes no `rows` is recorded without loading them. */
   effects: { [Kind in ChangeKind]?: (change: ChangeOf<Kind>, rows: Rows<Row>) => Edit<Row>[] };
-  fetch(): Promise<Rows<Row>>;
+  fetch: () => Promise<Rows<Row>>;
 }
 
 export interface Mirror<Row> extends LazyRows<Row> {
   /** The rows as shown now; empty until loaded. */
-  current(): Rows<Row>;
-  refresh(): Promise<void>;
+  current: () => Rows<Row>;
+  refresh: () => Promise<void>;
 }
 
 /** The server's rows as last known, with the outbox's waiting changes laid over them. */

@@ -24,8 +24,8 @@ export interface OutboxEntry {
 
 export interface Courier<Sent extends Change> {
   /** Each lane is sent in order and waits on its own, so a slow photo never holds up a tick. */
-  lane?(change: Sent): string;
-  send(change: Sent, revision: number): Promise<unknown>;
+  lane?: (change: Sent) => string;
+  send: (change: Sent, revision: number) => Promise<unknown>;
 }
 
 export interface Outbox {
@@ -33,15 +33,15 @@ export interface Outbox {
   refused: Collection<RefusedChange>;
   /** The lanes that are waiting out a rate limit. */
   limitedLanes: StoreApi<readonly string[]>;
-  load(): Promise<void>;
+  load: () => Promise<void>;
   /** `plan` runs once earlier changes are visible. Its changes are stored before any screen shows them. */
-  add(plan: () => Change[]): Promise<void>;
-  route<Kind extends ChangeKind>(kind: Kind, courier: Courier<ChangeOf<Kind>>): void;
+  add: (plan: () => Change[]) => Promise<void>;
+  route: <Kind extends ChangeKind>(kind: Kind, courier: Courier<ChangeOf<Kind>>) => void;
   /** The entry leaves the outbox only after these have stored its effect. */
-  onDelivered(record: (change: Change) => Promise<void>): void;
+  onDelivered: (record: (change: Change) => Promise<void>) => void;
   /** Starts sending, and cuts short any backoff. */
-  flush(): void;
-  stop(): void;
+  flush: () => void;
+  stop: () => void;
 }
 
 export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Outbox {
