@@ -140,7 +140,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
         waiting.setState((earlier) => [...earlier, ...entries], true);
         openLanes();
       }),
-    route: (kind, courier) => void couriers.set(kind, courier),
+    route: (kind, courier) => void couriers.set(kind, courier as unknown as Courier<Change>),
     onDelivered: (record) => void recorders.push(record),
     flush() {
       if (state === 'stopped') return;
