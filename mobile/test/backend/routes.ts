@@ -1,0 +1,177 @@
+import { LIMITS, overallStars } from '@scanner/domain';
+
+import { aProduct } from './builders';
+import {
+  addUser,
+  dated,
+  lookUp,
+  productOf,
+  recallsOf,
+  Refusal,
+  store,
+  takeRevision,
+  watchedBy,
+} from './store';
+
+const now = () => new Date().toISOString();
+const isRecalled = (barcode) => recallsOf(barcode).some((recall) => recall.active);
+const me = (user) => ({ ...user, ...user.settings });
+
+function sheetOf(barcode) {
+  const { product, ...check } = lookUp(barcode);
+  if (!product) throw new Refusal(404, 'product_unknown', { details: check });
+  return { ...product, ...check };
+}
+
+function putItem({ user, params: { list, barcode = null, id }, body }) {
+  const key = `${list}/${barcode ?? id}`;
+  const current = user.items.get(key);
+  if (!current && [...user.items.values()].filter((item) => item.list === list).length >= LIMITS.listItems)
+    throw new Refusal(409, 'list_full');
+  if (!takeRevision(user, key, body.revision)) return;
+  const { ticked, quantity, text = null, addedAt = current?.addedAt ?? now() } = body;
+  const itemId = id ?? current?.id ?? crypto.randomUUID();
+  user.items.set(key, { id: itemId, list, barcode, text, ticked, quantity, addedAt });
+}
+
+function deleteItem({ user, params: { list, barcode, id }, query }) {
+  const key = `${list}/${barcode ?? id}`;
+  if (takeRevision(user, key, query.revision)) user.items.delete(key);
+}
+
+function keepScan(user, scan) {
+  user.seenScanIds.add(scan.id);
+  user.scans.set(scan.id, scan);
+}
+
+function eraseScans(user, isChosen) {
+  const erased = [...user.scans.values()].filter(isChosen);
+  for (const scan of erased) user.scans.delete(scan.id);
+  const watched = watchedBy(user);
+  for (const { id, barcode } of user.alerts.values())
+    if (!watched.has(barcode) && erased.some((scan) => scan.barcode === barcode)) user.alerts.delete(id);
+}
+
+function vote(user, barcode, criteria, revision) {
+  if (takeRevision(user, `rating/${barcode}`, revision)) {
+    if (criteria) user.ratings.set(barcode, criteria);
+    else user.ratings.delete(barcode);
+  }
+  return productOf(barcode) ?? { scoreAvg: null, voteCount: 0 };
+}
+
+/** What the real server does, by the name of the endpoint. The reply's schema drops what it does not list. */
+export const routes = {
+  createIdentity: addUser,
+  getMe: ({ user }) => me(user),
+  patchMe({ user, body: { revision, ...settings } }) {
+    if (takeRevision(user, 'settings', revision)) Object.assign(user.settings, settings);
+    return me(user);
+  },
+  deleteMe: ({ user }) => void store.users.delete(user.token),
+
+  getSheet: ({ params }) => sheetOf(params.barcode),
+  lookUpSheets: ({ body }) => ({ items: body.barcodes.map(lookUp) }),
+  getLatest: () => ({ items: store.latest.map(productOf).filter((one) => one?.status === 'verified') }),
+  submitProduct({ user, body }) {
+    const known = store.products.get(body.barcode);
+    if (known && known.submittedBy !== user.id)
+      throw new Refusal(409, known.status === 'verified' ? 'product_known' : 'product_pending');
+    if (!known) {
+      const fields = { name: body.name, makerName: body.maker, submittedBy: user.id };
+      const pending = { status: 'pending', source: 'user', credits: ['shopper'] };
+      store.products.set(body.barcode, aProduct(body.barcode, { ...fields, ...pending }));
+      store.submissions.push(body);
+    }
+    return sheetOf(body.barcode);
+  },
+
+  getLists: ({ user }) => ({
+    items: [...user.items.values()].map((item) => ({ ...item, product: productOf(item.barcode) })),
+  }),
+  putListItem: putItem,
+  putListLine: putItem,
+  deleteListItem: deleteItem,
+  deleteListLine: deleteItem,
+
+  addScan({ user, body: scan }) {
+    const isRepeat = [...user.scans.values()].some(
+      ({ barcode, scannedAt }) =>
+        barcode === scan.barcode &&
+        Math.abs(Date.parse(scannedAt) - Date.parse(scan.scannedAt)) < LIMITS.repeatScanMs,
+    );
+    if (isRepeat || user.seenScanIds.has(scan.id)) return user;
+    keepScan(user, scan);
+    user.scanCount++;
+    if (scan.country === 'FR') store.latest = [...new Set([scan.barcode, ...store.latest])];
+    return user;
+  },
+  restoreScans({ user, body }) {
+    for (const scan of body.items) if (!user.seenScanIds.has(scan.id)) keepScan(user, scan);
+    user.scanCount = Math.max(user.scanCount, body.scanCount);
+    return user;
+  },
+  getScans({ user, query }) {
+    const scans = [...user.scans.values()].sort((one, other) => other.scannedAt.localeCompare(one.scannedAt));
+    const start = Number(query.cursor ?? 0);
+    const end = start + LIMITS.scansPerPage;
+    return { items: scans.slice(start, end), next: end < scans.length ? String(end) : null };
+  },
+  deleteScan: ({ user, params }) => eraseScans(user, (scan) => scan.id === params.id),
+  clearScans: ({ user, query }) => eraseScans(user, (scan) => !query.until || scan.scannedAt <= query.until),
+
+  getRatings: ({ user }) => ({
+    items: [...user.ratings].map(([barcode, criteria]) => ({
+      ...{ barcode, criteria, overall: overallStars(criteria), updatedAt: now() },
+    })),
+  }),
+  putRating({ user, params: { barcode }, body }) {
+    if (!store.products.has(barcode)) throw new Refusal(404, 'product_unknown');
+    return vote(user, barcode, body.criteria, body.revision);
+  },
+  deleteRating: ({ user, params, query }) => vote(user, params.barcode, null, query.revision),
+
+  getActiveRecalls() {
+    const barcodes = [...new Set([...store.recalls.values()].flatMap((one) => one.barcodes))].filter(
+      isRecalled,
+    );
+    const lastDays = barcodes.flatMap((barcode) => {
+      const ends = recallsOf(barcode).map((recall) => recall.endDate);
+      return ends.includes(null) ? [] : [[barcode, ends.sort().at(-1)]];
+    });
+    return { ...store.feed, barcodes, lastDays: Object.fromEntries(lastDays) };
+  },
+  getRecall({ params }) {
+    if (!store.recalls.has(params.id)) throw new Refusal(404, 'recall_unknown');
+    return dated(store.recalls.get(params.id));
+  },
+  getAlerts: ({ user }) => ({
+    items: [...user.alerts.values()].reverse().map((alert) => ({
+      ...alert,
+      recall: dated(store.recalls.get(alert.recallId)),
+      product: productOf(alert.barcode),
+    })),
+  }),
+  readAlert({ user, params, body }) {
+    const alert = user.alerts.get(params.id);
+    if (alert?.edition === body.edition) alert.read = true;
+  },
+
+  createShare({ body: { kind, barcode = null, list = null, items = [{ barcode, quantity: 1 }] } }) {
+    const token = `share${store.shares.size + 1}`;
+    const expiresAt = new Date(Date.now() + LIMITS.shareDays * 86_400_000).toISOString();
+    store.shares.set(token, { token, kind, barcode, list, items, createdAt: now(), expiresAt });
+    return { token, url: `${process.env.EXPO_PUBLIC_API_URL}/s/${token}`, expiresAt };
+  },
+  getShare({ params }) {
+    const share = store.shares.get(params.token);
+    if (!share) throw new Refusal(404, 'share_unknown');
+    if (share.expiresAt <= now()) throw new Refusal(410, 'share_expired');
+    const items = share.items.map(({ barcode = null, text = null, quantity = 1 }) => ({
+      ...{ barcode, text, quantity, product: productOf(barcode), recalled: isRecalled(barcode) },
+    }));
+    return { ...share, items };
+  },
+
+  getThreads: () => ({ items: [] }),
+};

@@ -1,0 +1,52 @@
+/**
+ * Starts the whole app on the stand-in phone (`./phone`) and server (`./backend`), and resolves once it is at rest.
+ *
+ *   const { shopper } = await launchApp();                  // onboarded, in English, on the Scanner
+ *   await launchApp({ preferences: { language: 'it' } });   // or { onboarded: false }; `gateway` replaces push
+ *   phone.launchUrl = 'productscanner://lists';             // before the launch, to open on a link
+ *   await settle(() => shopper.lists.add('favourite', [{ barcode: A }]));
+ *   await settle(() => backend.goOffline());                // any action, inside `act`, then waits for the app
+ *   await launchApp();                                      // again: kills the app, and starts it on what it stored
+ *
+ * Find things with @testing-library/react-native's `screen`. The app is stopped after each test.
+ */
+import '../src/services/device/polyfills';
+
+import { notifyManager } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { createPhone } from '../src/services/phone';
+import { backend } from './backend';
+import { killApp, onKill, storePreferences } from './process';
+
+// By default queries tell screens from a timer, which would fire after `settle`, or never with fake timers.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
+
+export async function settle(action = undefined) {
+  await act(async () => {
+    await action?.();
+    await backend.quiet();
+  });
+  // React runs the effects of the last render as `act` ends, and they may start more work.
+  await act(backend.quiet);
+}
+
+export async function launchApp({ preferences = undefined, gateway = undefined } = {}) {
+  await killApp();
+  const app = createPhone(gateway);
+  storePreferences(app.preferences.getState(), preferences);
+  const view = render(<App phone={app} />);
+  onKill(async (runOut) => {
+    view.unmount();
+    await act(runOut);
+  });
+  await settle();
+  await settle();
+  return {
+    app,
+    get shopper() {
+      return app.shopper.getState();
+    },
+  };
+}
