@@ -5,7 +5,7 @@ import { RADIUS, type Theme, useStyles } from '../theme';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   label: string;
   values: readonly Value[];
   selected: Value;
@@ -20,7 +20,7 @@ export function Choices<Value extends string>({
   selected,
   nameOf,
   onSelect,
-}: Props<Value>): ReactElement {
+}: ChoiceProps<Value>): ReactElement {
   const styles = useStyles(makeStyles);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

@@ -13,13 +13,19 @@ interface Props {
   onPress: () => void;
   variant?: keyof typeof INK;
   disabled?: boolean;
+  /** Makes it a switch. */
+  isOn?: boolean;
 }
 
-export function IconButton({ icon, variant = 'outline', ...control }: Props): ReactElement {
+export function IconButton({ icon, variant = 'outline', isOn, ...control }: Props): ReactElement {
   const styles = useStyles(makeStyles);
   return (
-    <Touchable {...control} style={[styles.round, variant !== 'bare' && styles[variant]]}>
-      <Icon name={icon} tone={INK[variant]} />
+    <Touchable
+      {...control}
+      {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
+      style={[styles.round, variant !== 'bare' && styles[variant]]}
+    >
+      <Icon name={icon} tone={isOn ? 'caution' : INK[variant]} />
     </Touchable>
   );
 }
@@ -28,6 +34,6 @@ function makeStyles({ colors }: Theme) {
   return StyleSheet.create({
     round: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
     outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
-    action: { backgroundColor: colors.action, width: 50, height: 50 },
+    action: { backgroundColor: colors.action },
   });
 }

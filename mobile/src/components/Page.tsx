@@ -6,6 +6,8 @@ import { COLUMN_WIDTH, SPACE, type Theme, useStyles } from '../theme';
 import { useBottomClearance } from './bottomClearance';
 
 interface Props {
+  /** Fills the screen behind all the rest. */
+  backdrop?: ReactNode;
   /** Stays above the content. */
   header?: ReactNode;
   /** Stays below it, clear of the keyboard, the tab bar and the home bar. */
@@ -15,7 +17,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Page({ header, footer, fixed, children }: Props): ReactElement {
+export function Page({ backdrop, header, footer, fixed, children }: Props): ReactElement {
   const styles = useStyles(makeStyles);
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
@@ -23,6 +25,7 @@ export function Page({ header, footer, fixed, children }: Props): ReactElement {
   return (
     // Android draws edge to edge and no longer shrinks the window, so both systems need the padding.
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {backdrop}
       <View style={[styles.column, styles.header, { paddingTop: top + 12 }]}>{header}</View>
       {fixed ? (
         <View style={[styles.column, styles.fill]}>{children}</View>

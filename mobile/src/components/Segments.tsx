@@ -2,19 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Theme, useStyles } from '../theme';
+import type { ChoiceProps } from './Choices';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
 const ROLES = { tabs: ['tablist', 'tab'], choice: ['radiogroup', 'radio'] } as const;
 
-interface Props<Value> {
-  label: string;
+interface Props<Value> extends ChoiceProps<Value> {
   /** Tabs switch what the screen shows; a choice is a setting. */
   kind: keyof typeof ROLES;
-  values: readonly Value[];
-  selected: Value;
-  nameOf: (value: Value) => string;
-  onSelect: (value: Value) => void;
 }
 
 export function Segments<Value extends string>({

@@ -27,7 +27,6 @@ const styles = StyleSheet.create({
   tag: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: 5,
     maxWidth: '100%',
     paddingHorizontal: 10,

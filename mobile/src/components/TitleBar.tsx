@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,19 +10,22 @@ import { Txt } from './Txt';
 interface Props {
   title?: string;
   subtitle?: string;
-  onBack?: () => void;
+  hasBack?: boolean;
   /** Buttons at the far end. */
   children?: ReactNode;
 }
 
-export function TitleBar({ title, subtitle, onBack, children }: Props): ReactElement {
+export function TitleBar({ title, subtitle, hasBack, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      {onBack && <IconButton label={t('common.back')} icon="chevron-back" onPress={onBack} />}
+      {hasBack && (
+        <IconButton label={t('common.back')} icon="chevron-back" onPress={() => navigation.goBack()} />
+      )}
       {title !== undefined && (
         <View style={styles.titles}>
-          <Txt variant={onBack ? 'heading' : 'title'} role="heading" aria-level={1}>
+          <Txt variant={hasBack ? 'heading' : 'title'} role="heading" aria-level={1}>
             {title}
           </Txt>
           {subtitle && (

@@ -5,6 +5,7 @@ import type { Phone } from '../services/phone';
 import type { Shopper } from '../services/shopper/shopper';
 import type { Waiting } from '../types/loading';
 import type { Preferences } from '../types/preferences';
+import { inBackground } from '../utils/tasks';
 
 export const PhoneContext = createContext<Phone | null>(null);
 
@@ -16,6 +17,18 @@ export function usePhone(): Phone {
 
 export const useShopper = (): Shopper => useStore(usePhone().shopper);
 export const usePreferences = (): Preferences => useStore(usePhone().preferences);
+export const useIsOnline = (): boolean => useStore(usePhone().status, (status) => status.isOnline);
+export const useIsInFront = (): boolean => useStore(usePhone().status, (status) => status.isInFront);
+
+export function usePreference<Name extends keyof Preferences>(
+  name: Name,
+): { selected: Preferences[Name]; onSelect: (value: Preferences[Name]) => void } {
+  const { preferences, prefer } = usePhone();
+  return {
+    selected: useStore(preferences, (all) => all[name]),
+    onSelect: (value) => inBackground(prefer({ [name]: value })),
+  };
+}
 
 /** Loads what the phone has stored, then keeps it in step with the server. Null once it runs. */
 export function useStartUp(): Waiting | null {

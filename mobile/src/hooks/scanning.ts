@@ -1,20 +1,28 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { haptics, soundBeep } from '../services/device/beeps';
+import { haptics, prepareBeep, soundBeep } from '../services/device/beeps';
 import type { CameraAccess } from '../services/device/camera';
 import { inBackground } from '../utils/tasks';
-import { usePhone, useShopper } from './phone';
+import { usePhone, usePreferences, useShopper } from './phone';
 
+export type { CameraAccess };
+export { haptics, soundBeep };
 export { openSystemSettings } from '../services/device/systemSettings';
 
 export const useCameraAccess = (): CameraAccess => useStore(usePhone().camera.access);
 
+export const useLastBarcode = (): string | null =>
+  useStore(useShopper().history.tally.value, (tally) => tally.lastBarcode);
+
 /** The beep comes before any lookup. */
 export function useRecordScan(): (barcode: string) => void {
-  const { preferences } = usePhone();
+  const { beep } = usePreferences();
   const { history } = useShopper();
+  useEffect(() => void prepareBeep(beep), [beep]);
+
   return (barcode) => {
-    soundBeep(preferences.getState().beep);
+    soundBeep(beep);
     haptics.scan();
     inBackground(history.record(barcode));
   };

@@ -1,39 +1,51 @@
+import type { Recall, RecallFeedState } from '@scanner/domain';
+import { isRecallActive } from '@scanner/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { Unreachable } from '../services/api/failures';
 import { savedSheetKey } from '../services/shopper/sheets';
-import { photoFiles } from '../services/storage/photoFiles';
 import type { Waiting } from '../types/loading';
 import type { SavedSheet } from '../types/sheet';
 import { useShopper } from './phone';
+import { waitingOf } from './waiting';
 
-export { openInBrowser } from '../services/device/browser';
+export interface SheetRecalls {
+  active: Recall[];
+  past: Recall[];
+  /** The phone's list names this barcode, and the sheet does not say why yet. */
+  isAwaitingDetails: boolean;
+  feed: RecallFeedState;
+}
 
 interface SheetState {
   sheet: SavedSheet | null;
-  photoUri: string | null;
-  /** By the phone's own list, which needs no signal. */
-  isRecalled: boolean;
+  recalls: SheetRecalls;
+  /** The refresh failed, so this is the phone's copy. */
   isStale: boolean;
   waiting: Waiting;
 }
 
+/** The phone's copy, with no request. */
+export function useSavedSheet(barcode: string): SavedSheet | null {
+  const { sheets } = useShopper();
+  const queryFn = (): Promise<SavedSheet | null> => sheets.read(barcode);
+  return useQuery({ queryKey: savedSheetKey(barcode), queryFn, staleTime: Infinity }).data ?? null;
+}
+
 /** The phone's copy at once, refreshed behind the screen. */
 export function useSheet(barcode: string): SheetState {
-  const { sheets, activeRecalls, queryClient } = useShopper();
-  const saved = useQuery(
-    { queryKey: savedSheetKey(barcode), queryFn: () => sheets.read(barcode), staleTime: Infinity },
-    queryClient,
-  );
-  const { error, refetch } = useQuery(sheets.refreshQuery(barcode), queryClient);
-  const photoUrl = saved.data?.product?.photoUrl;
-  const failure = error instanceof Unreachable ? 'offline' : 'failed';
-  return {
-    sheet: saved.data ?? null,
-    photoUri: photoUrl ? photoFiles.uriOf(photoUrl) : null,
-    isRecalled: useStore(activeRecalls.index, (index) => index.isRecalled(barcode)),
-    isStale: error !== null,
-    waiting: { state: error ? failure : 'loading', retry: () => void refetch() },
+  const { sheets, activeRecalls } = useShopper();
+  const sheet = useSavedSheet(barcode);
+  const refresh = useQuery(sheets.refreshQuery(barcode));
+  const index = useStore(activeRecalls.index);
+
+  // A saved copy's own `active` is as old as the copy.
+  const active = sheet?.recalls.filter((recall) => isRecallActive(recall.endDate, new Date())) ?? [];
+  const recalls = {
+    active,
+    past: sheet?.recalls.filter((recall) => !active.includes(recall)) ?? [],
+    isAwaitingDetails: active.length === 0 && index.isRecalled(barcode),
+    feed: sheet && (sheet.recallsCheckedAt ?? '') >= (index.recallsCheckedAt ?? '') ? sheet : index,
   };
+  return { sheet, recalls, isStale: refresh.isError, waiting: waitingOf(refresh) };
 }

@@ -1,5 +1,28 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ListName } from '@scanner/domain';
 
-export type Routes = { Scan: undefined; Product: { barcode: string } };
+export type TabRoutes = {
+  Scan: undefined;
+  Lists: { list?: ListName } | undefined;
+  History: undefined;
+  Inbox: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Product: { barcode: string };
+  Photo: { barcode: string };
+  Rate: { barcode: string };
+  Recall: { id: string; barcode?: string };
+  AddToList: { list: ListName };
+  ScanToTick: { list: ListName };
+  Share: { token: string };
+  Sources: undefined;
+  Conversation: { barcode: string };
+  Maker: undefined;
+  MakerThread: { id: string };
+};
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

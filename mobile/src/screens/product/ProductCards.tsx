@@ -10,11 +10,10 @@ import { StoreCard } from '../../components/StoreCard';
 import { Tag } from '../../components/Tag';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Txt } from '../../components/Txt';
-import { openInBrowser } from '../../hooks/sheet';
+import { useOpenStore } from '../../hooks/outside';
 import { useFormats } from '../../i18n/formats';
 import { markedRuns } from '../../utils/ingredients';
 import { isOneOf, joinDetails, makerOf } from '../../utils/productText';
-import { inBackground } from '../../utils/tasks';
 
 interface Props {
   product: Product;
@@ -23,6 +22,7 @@ interface Props {
 
 export function ProductCards({ product, photoUri }: Props): ReactElement {
   const { t } = useTranslation();
+  const openStore = useOpenStore();
   const formats = useFormats();
   const { kind, nutriScore, scoreAvg, ingredients, allergens, traces } = product;
   const store = readStoreUrl(product.storeUrl ?? '');
@@ -65,11 +65,7 @@ export function ProductCards({ product, photoUri }: Props): ReactElement {
         </Card>
       </View>
       {store.ok && (
-        <StoreCard
-          makerName={product.makerName}
-          host={store.host}
-          onPress={() => inBackground(openInBrowser(store.url))}
-        />
+        <StoreCard makerName={product.makerName} host={store.host} onPress={() => openStore(store.url)} />
       )}
       {kind === 'food' && (
         <Card title={t('sheet.allergens')}>

@@ -9,17 +9,17 @@ import { RecallBanner } from '../../components/RecallBanner';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { TitleBar } from '../../components/TitleBar';
 import { WaitingView } from '../../components/WaitingView';
-import { openInBrowser, useSheet } from '../../hooks/sheet';
+import { photoUriOf } from '../../hooks/productLine';
+import { useSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
 import type { ScreenProps } from '../../types/routes';
-import { inBackground } from '../../utils/tasks';
 import { ProductCards } from './ProductCards';
 
 export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const barcode = toBarcodeKey(route.params.barcode) ?? route.params.barcode;
-  const { sheet, photoUri, isRecalled, isStale, waiting } = useSheet(barcode);
+  const { sheet, recalls, isStale, waiting } = useSheet(barcode);
   const active = sheet?.recalls.filter((recall) => isRecallActive(recall.endDate, new Date())) ?? [];
   const use = barcodeUse(barcode);
   const unknown =
@@ -28,15 +28,15 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
       : { title: t('unknown.title') };
 
   return (
-    <Page header={<TitleBar title={printedBarcode(barcode)} onBack={() => navigation.goBack()} />}>
+    <Page header={<TitleBar title={printedBarcode(barcode)} hasBack />}>
       {active.map((recall) => (
         <RecallBanner
           key={recall.id}
           recall={recall}
-          onPress={() => recall.sheetUrl && inBackground(openInBrowser(recall.sheetUrl))}
+          onPress={() => navigation.navigate('Recall', { id: recall.id, barcode })}
         />
       ))}
-      {isRecalled && active.length === 0 && <RecallBanner recall={null} onPress={waiting.retry} />}
+      {recalls.isAwaitingDetails && <RecallBanner recall={null} onPress={waiting.retry} />}
       {sheet && isStale && (
         <Note
           icon="cloud-offline-outline"
@@ -49,7 +49,7 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>): Re
       {!sheet && <WaitingView {...waiting} offlineHint={t('sheet.offlineHint')} />}
       {sheet &&
         (sheet.product ? (
-          <ProductCards product={sheet.product} photoUri={photoUri} />
+          <ProductCards product={sheet.product} photoUri={photoUriOf(sheet.product)} />
         ) : (
           <Explanation icon="help" {...unknown} />
         ))}

@@ -1,45 +1,55 @@
-import { APP_NAME, HANDS, LANGUAGES } from '@scanner/domain';
+import { APP_NAME } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Choices } from '../../components/Choices';
 import { Logo } from '../../components/Logo';
 import { Page } from '../../components/Page';
-import { Segments } from '../../components/Segments';
 import { Txt } from '../../components/Txt';
 import { usePhone, usePreferences } from '../../hooks/phone';
-import { NATIVE_NAMES } from '../../i18n';
 import { inBackground } from '../../utils/tasks';
+import { HandChoice, LanguageChoice } from '../settings/PreferenceChoices';
 
-export function WelcomeScreen(): ReactElement {
+interface Props {
+  /** Someone who came by a link is asked for the camera only when they want to scan. */
+  leadsToScanner: boolean;
+}
+
+export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
   const { t } = useTranslation();
   const phone = usePhone();
-  const { language, handedness, logo } = usePreferences();
-  const start = (): void => inBackground(phone.prefer({ onboarded: true }).then(() => phone.camera.ask()));
+  const { logo } = usePreferences();
+
+  async function start(): Promise<void> {
+    await phone.prefer({ onboarded: true });
+    if (leadsToScanner) await phone.camera.ask();
+    await phone.setNotifications(true);
+  }
 
   return (
-    <Page footer={<Button label={t('welcome.start')} onPress={start} />}>
-      <Logo variant={logo} size={84} />
-      <Txt variant="title" role="heading">
-        {APP_NAME}
-      </Txt>
-      <Txt tone="muted">{`${t('welcome.pitch')} ${t('welcome.privacy')}`}</Txt>
-      <Choices
-        label={t('settings.language')}
-        values={LANGUAGES}
-        selected={language}
-        nameOf={(code) => NATIVE_NAMES[code]}
-        onSelect={(code) => inBackground(phone.prefer({ language: code }))}
-      />
-      <Segments
-        kind="choice"
-        label={t('settings.hand')}
-        values={HANDS}
-        selected={handedness}
-        nameOf={(hand) => t(`settings.${hand}`)}
-        onSelect={(hand) => inBackground(phone.prefer({ handedness: hand }))}
-      />
+    <Page footer={<Button label={t('welcome.start')} onPress={() => inBackground(start())} />}>
+      <View style={styles.pitch}>
+        <Logo variant={logo} size={96} />
+        <Txt variant="title" role="heading" aria-level={1} centered>
+          {APP_NAME}
+        </Txt>
+        <Txt centered>{t('welcome.pitch')}</Txt>
+        <Txt variant="label" tone="good" centered>
+          {t('welcome.privacy')}
+        </Txt>
+      </View>
+      <LanguageChoice />
+      <HandChoice />
+      {leadsToScanner && (
+        <Txt variant="detail" tone="muted" centered>
+          {t('welcome.permissions')}
+        </Txt>
+      )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10 },
+});

@@ -1,0 +1,69 @@
+import { LIMITS, printedBarcode } from '@scanner/domain';
+import type { TFunction } from 'i18next';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { notifications } from '../services/push/notifications';
+import type { Change, RefusedChange } from '../types/change';
+import type { Routes } from '../types/routes';
+import { inBackground } from '../utils/tasks';
+import { useLatestCallback } from './latestCallback';
+import { usePhone, useShopper } from './phone';
+import { useRows } from './rows';
+import { useToast } from './toast';
+
+function subjectOf(change: Change, t: TFunction): string {
+  if (change.kind === 'list.put') return change.entry.text ?? printedBarcode(change.entry.key);
+  if (change.kind === 'product.submit') return change.name;
+  return t(change.kind === 'message.send' ? 'problem.aMessage' : 'problem.aChange');
+}
+
+function reasonOf(error: string, t: TFunction): string {
+  if (error === 'list_full') return t('lists.full', { max: LIMITS.listItems });
+  if (error === 'photo_invalid') return t('unknown.photoFailed');
+  return t(
+    ['product_known', 'product_pending'].includes(error) ? 'problem.productExists' : 'problem.turnedDown',
+  );
+}
+
+const describeRefusal = ({ change, error }: RefusedChange, t: TFunction): string =>
+  `${t('problem.refused', { what: subjectOf(change, t) })}. ${reasonOf(error, t)}`;
+
+/** Tells the shopper what happened behind the screen. */
+export function useNotices(openRecall: (recall: Routes['Recall']) => void): void {
+  const { t } = useTranslation();
+  const { notices } = usePhone();
+  const toast = useToast();
+  const open = useLatestCallback(({ recallId, barcode }: { recallId: string; barcode: string }) =>
+    openRecall({ id: recallId, barcode }),
+  );
+
+  useEffect(() => {
+    const stops = [
+      notices.listen((notice) => {
+        const text = notice.kind === 'refused' ? describeRefusal(notice, t) : t(`problem.${notice.kind}`);
+        toast({ text, isWarning: true });
+      }),
+      notifications.onBanner((banner) =>
+        toast({
+          text: banner.title,
+          isWarning: true,
+          action: { label: t('recall.view'), onPress: () => open(banner) },
+        }),
+      ),
+      notifications.onOpen(open),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [notices, open, t, toast]);
+}
+
+/** What the server turned down for good. Each stays until the shopper dismisses it. */
+export function useRefusals(): { key: string; text: string; dismiss: () => void }[] {
+  const { t } = useTranslation();
+  const { refused } = useShopper().outbox;
+  return [...(useRows(refused) ?? [])].map(([key, refusal]) => ({
+    key,
+    text: describeRefusal(refusal, t),
+    dismiss: () => inBackground(refused.write([[key, undefined]])),
+  }));
+}

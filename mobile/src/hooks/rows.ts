@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import type { LazyRows, Rows } from '../services/storage/collection';
+import { inBackground } from '../utils/tasks';
+
+/** A part of the rows, so that a change to another part draws nothing again. `pick` gets null until they are read. */
+export function useFromRows<Row, Part>(
+  { rows, load }: LazyRows<Row>,
+  pick: (rows: Rows<Row> | null) => Part,
+): Part {
+  useEffect(() => inBackground(load()), [load]);
+  return useStore(rows, useShallow(pick));
+}
+
+export function useRows<Row>({ rows, load }: LazyRows<Row>): Rows<Row> | null {
+  useEffect(() => inBackground(load()), [load]);
+  return useStore(rows);
+}
+
+export function useRow<Row>(source: LazyRows<Row>, key: string): Row | undefined {
+  return useFromRows(source, (rows) => rows?.get(key));
+}

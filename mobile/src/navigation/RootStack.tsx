@@ -1,0 +1,48 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { APP_NAME } from '@scanner/domain';
+import { type ReactElement, useMemo } from 'react';
+
+import { ProductScreen } from '../screens/product/ProductScreen';
+import { useTheme } from '../theme';
+import type { Routes } from '../types/routes';
+import { LINKS } from './links';
+import { Tabs } from './Tabs';
+import { Threshold } from './Threshold';
+
+const Stack = createNativeStackNavigator<Routes>();
+type RootStackType = typeof Stack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how the library learns our routes
+  interface RootNavigator extends RootStackType {}
+}
+
+/** Another product's link opens a screen of its own, never one that holds this product's draft. */
+const byParams = ({ params }: { params?: object }): string => JSON.stringify(params);
+
+export function RootStack(): ReactElement {
+  const { scheme, colors } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DarkTheme,
+      dark: scheme === 'dark',
+      colors: { ...DarkTheme.colors, background: colors.ground },
+    }),
+    [scheme, colors],
+  );
+
+  return (
+    <NavigationContainer linking={LINKS} theme={theme} documentTitle={{ formatter: () => APP_NAME }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <Threshold destination={state.routes[state.index]?.name}>{children}</Threshold>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Product" component={ProductScreen} getId={byParams} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,44 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, use } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { Page } from '../components/Page';
+import { Toasts } from '../components/Toasts';
+import { WaitingView } from '../components/WaitingView';
+import { usePreferences, useShopper, useStartUp } from '../hooks/phone';
+import { ToastContext } from '../hooks/toast';
+import { ThemeContext, themeFor } from '../theme';
+import { RootStack } from './RootStack';
+
+interface Props {
+  canDrawText: boolean;
+}
+
+/** What surrounds every screen. */
+export function Shell({ canDrawText }: Props): ReactElement | null {
+  const waiting = useStartUp();
+  const { queryClient } = useShopper();
+  const { theme, handedness } = usePreferences();
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = theme === 'system' ? systemScheme : theme;
+  const toasts = use(ToastContext);
+  if (!canDrawText || waiting?.state === 'loading') return null;
+
+  return (
+    <ThemeContext value={themeFor(scheme, handedness)}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <QueryClientProvider client={queryClient}>
+        <Toasts messages={toasts}>
+          {waiting ? (
+            <Page>
+              <WaitingView {...waiting} />
+            </Page>
+          ) : (
+            <RootStack />
+          )}
+        </Toasts>
+      </QueryClientProvider>
+    </ThemeContext>
+  );
+}

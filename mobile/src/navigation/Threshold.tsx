@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { useNotices } from '../hooks/notices';
+import { usePreferences } from '../hooks/phone';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { Routes } from '../types/routes';
+
+interface Props {
+  destination: keyof Routes | undefined;
+  children: ReactNode;
+}
+
+/** Onboarding stands in front of the screens, inside the navigator, so the link that opened the app waits behind it. */
+export function Threshold({ destination, children }: Props): ReactElement {
+  const { onboarded } = usePreferences();
+  const navigation = useNavigation();
+  useNotices((recall) => navigation.navigate('Recall', recall));
+
+  const isMakerAtWork = destination === 'Maker' || destination === 'MakerThread';
+  return onboarded || isMakerAtWork ? (
+    <>{children}</>
+  ) : (
+    <WelcomeScreen leadsToScanner={destination === 'Tabs'} />
+  );
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Alert, isRecallActive } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Explanation } from '../../components/Explanation';
+import { IconButton } from '../../components/IconButton';
+import { Note } from '../../components/Note';
+import { ProductRow } from '../../components/ProductRow';
+import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
+import { RowList } from '../../components/RowList';
+import { useAlerts, useRecallFeed } from '../../hooks/alerts';
+import { useRefusals } from '../../hooks/notices';
+import { useLineOf } from '../../hooks/productLine';
+import { useFormats } from '../../i18n/formats';
+import { SPACE } from '../../theme';
+import { joinDetails } from '../../utils/productText';
+
+export function AlertList(): ReactElement | null {
+  const { t } = useTranslation();
+  const alerts = useAlerts();
+  const feed = useRecallFeed();
+
+  return (
+    alerts && (
+      <RowList
+        data={alerts}
+        keyExtractor={(alert) => alert.id}
+        renderItem={({ item }) => <AlertRow alert={item} />}
+        ListHeaderComponent={Refusals}
+        ListEmptyComponent={
+          <Explanation
+            icon="notifications-outline"
+            title={t('inbox.noAlerts')}
+            body={t('inbox.noAlertsHint')}
+          />
+        }
+        ListFooterComponent={<RecallFreshnessLine feed={feed} />}
+        ListFooterComponentStyle={styles.footer}
+      />
+    )
+  );
+}
+
+function AlertRow({ alert: { barcode, product, recall, read } }: { alert: Alert }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const line = useLineOf()(barcode, product);
+
+  return (
+    <ProductRow
+      line={{
+        ...line,
+        name: product?.name ?? (recall.title || line.name),
+        detail: joinDetails(recall.risk || recall.reason, formats.day(recall.startDate)),
+        grade: null,
+        recalled: isRecallActive(recall.endDate, new Date()),
+      }}
+      flag={read ? undefined : t('inbox.new')}
+      onPress={() => navigation.navigate('Recall', { id: recall.id, barcode })}
+    />
+  );
+}
+
+function Refusals(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {useRefusals().map(({ key, text, dismiss }) => (
+        <View key={key} style={styles.refusal}>
+          <Note icon="alert-circle-outline" text={text}>
+            <IconButton label={t('problem.dismiss')} icon="close" variant="bare" onPress={dismiss} />
+          </Note>
+        </View>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: SPACE.cards },
+  refusal: { marginBottom: SPACE.rows },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { type BarcodeSettings, CameraView } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useLatestCallback } from '../../hooks/latestCallback';
+import { useToast } from '../../hooks/toast';
+import type { ScanGate } from '../../utils/scanGate';
+
+const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a'] };
+
+interface Props {
+  gate: ScanGate;
+  isPaused: boolean;
+  isTorchOn: boolean;
+  onScan: (barcode: string) => void;
+  onFailure: () => void;
+}
+
+/** The camera is on for exactly as long as this is mounted. */
+export function LiveCamera({ gate, isPaused, isTorchOn, onScan, onFailure }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  useEffect(() => gate.pause, [gate]);
+
+  const onRead = useLatestCallback(({ data }: { data: string }) => {
+    // A read can arrive after the one that opened a sheet, before this has been unmounted.
+    if (isPaused || !navigation.isFocused()) return gate.pause();
+    const verdict = gate.read(data, Date.now());
+    if (verdict.kind === 'accepted') onScan(verdict.barcode);
+    if (verdict.kind === 'unreadable') toast({ text: t('scanner.unreadable') });
+  });
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <StatusBar style="light" />
+      <CameraView
+        style={StyleSheet.absoluteFill}
+        barcodeScannerSettings={RETAIL_CODES}
+        enableTorch={isTorchOn}
+        onCameraReady={() => gate.resume(Date.now())}
+        onBarcodeScanned={onRead}
+        onMountError={onFailure}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.shade]} />
+    </View>
+  );
+}
+
+// Text stays readable over a bright shelf.
+const styles = StyleSheet.create({ shade: { backgroundColor: 'rgba(27,19,48,0.55)' } });

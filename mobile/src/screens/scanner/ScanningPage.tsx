@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { Page } from '../../components/Page';
+import { useIsInFront } from '../../hooks/phone';
+import { useCameraAccess, useRecordScan } from '../../hooks/scanning';
+import { ThemeContext, themeFor, useTheme } from '../../theme';
+import { createScanGate } from '../../utils/scanGate';
+import { CameraObstacle } from './CameraObstacle';
+import { CodeField } from './CodeField';
+import { LiveCamera } from './LiveCamera';
+import { Viewfinder } from './Viewfinder';
+
+interface Props {
+  header: ReactNode;
+  /** After the beep, for a code that was read or typed. */
+  onScan: (barcode: string) => void;
+  /** While the shopper has a question to answer. */
+  isPaused?: boolean;
+  /** Shown above the code field. */
+  children?: ReactNode;
+}
+
+/** The camera, with a code field that works whatever the camera does. */
+export function ScanningPage({ header, onScan, isPaused = false, children }: Props): ReactElement {
+  const theme = useTheme();
+  const recordScan = useRecordScan();
+  const permitted = useCameraAccess();
+  const isFocused = useIsFocused();
+  const isShown = useIsInFront() && isFocused;
+  // It outlives the camera, so that a code still in view on return is not scanned again.
+  const [gate] = useState(createScanGate);
+  const [isTorchOn, setTorchOn] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  if (!isShown && isTorchOn) setTorchOn(false);
+  if (!isShown && hasFailed) setFailed(false);
+
+  const access = hasFailed ? 'broken' : permitted;
+  const hasCamera = access === 'granted' || access === 'checking';
+
+  function scan(barcode: string): void {
+    recordScan(barcode);
+    onScan(barcode);
+  }
+
+  const camera = access === 'granted' && isShown && (
+    <LiveCamera
+      gate={gate}
+      isPaused={isPaused}
+      isTorchOn={isTorchOn}
+      onScan={scan}
+      onFailure={() => setFailed(true)}
+    />
+  );
+  const footer = (
+    <>
+      {children}
+      <CodeField
+        onCode={scan}
+        torch={access === 'granted' ? { isOn: isTorchOn, set: setTorchOn } : undefined}
+      />
+    </>
+  );
+
+  return (
+    // A camera's picture is dark under its shade, whatever the theme.
+    <ThemeContext value={hasCamera ? themeFor('dark', theme.hand) : theme}>
+      <Page backdrop={camera} header={header} footer={footer}>
+        {hasCamera ? (
+          <Viewfinder isSweeping={isShown && !isPaused} />
+        ) : (
+          <CameraObstacle access={access} onRetry={() => setFailed(false)} />
+        )}
+      </Page>
+    </ThemeContext>
+  );
+}
