@@ -10,7 +10,7 @@ interface Props {
   /** A note at the far end of the title. */
   aside?: string;
   /** Makes the whole card one control. */
-  action?: { label: string; role?: 'button' | 'link'; onPress: () => void };
+  action?: { label: string; role?: 'button' | 'link'; disabled?: boolean; onPress: () => void };
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }

@@ -12,11 +12,15 @@ interface Props {
   onPress: () => void;
   detail?: string;
   tone?: 'text' | 'danger';
+  busy?: boolean;
 }
 
-export function MenuRow({ label, icon, onPress, detail, tone = 'text' }: Props): ReactElement {
+export function MenuRow({ label, icon, onPress, detail, tone = 'text', busy }: Props): ReactElement {
   return (
-    <Card action={{ label: detail ? `${label}, ${detail}` : label, onPress }} style={styles.row}>
+    <Card
+      action={{ label: detail ? `${label}, ${detail}` : label, onPress, disabled: busy }}
+      style={styles.row}
+    >
       <Icon name={icon} tone={tone === 'text' ? 'good' : tone} />
       <View style={styles.texts}>
         <Txt variant="label" tone={tone}>

@@ -12,7 +12,7 @@ import { Txt } from './Txt';
 
 interface Props {
   line: ProductLine;
-  onPress: () => void;
+  onPress?: () => void;
   onLongPress?: () => void;
   /** Replaces the name that a screen reader gives the row. */
   label?: string;
@@ -20,6 +20,8 @@ interface Props {
   flag?: string;
   quantity?: number;
   struck?: boolean;
+  /** Drawn at the end of the row, as part of its own target. */
+  mark?: ReactNode;
   /** Controls of their own, on the thumb's side. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function ProductRow({
   flag,
   quantity = 1,
   struck,
+  mark,
   children,
   ...press
 }: Props): ReactElement {
@@ -48,7 +51,12 @@ export function ProductRow({
 
   return (
     <View style={styles.row}>
-      <Touchable {...press} label={label ?? spoken.filter(Boolean).join(', ')} style={styles.main}>
+      <Touchable
+        {...press}
+        role={press.onPress ? 'button' : 'group'}
+        label={label ?? spoken.filter(Boolean).join(', ')}
+        style={[styles.main, Boolean(children) && styles.besideControls]}
+      >
         <View style={struck && styles.faded}>
           <Thumbnail photoUri={line.photoUri} kind={line.kind} size={52} />
           {grade && (
@@ -74,6 +82,7 @@ export function ProductRow({
             </View>
           )}
         </View>
+        {mark}
       </Touchable>
       {children}
     </View>
@@ -89,7 +98,8 @@ function makeStyles({ colors, thumbward }: Theme) {
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
-    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 10, paddingRight: 2 },
+    main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 10 },
+    besideControls: thumbward === 'row' ? { paddingRight: 0 } : { paddingLeft: 4 },
     grade: {
       position: 'absolute',
       right: -8,

@@ -33,3 +33,8 @@ export function useProductSummary(barcode: string): ProductSummary | null {
 export function useProductLine(barcode: string): ProductLine {
   return useLineOf()(barcode, useProductSummary(barcode));
 }
+
+/** A list's line that is no product. */
+export function textLine(text: string): ProductLine {
+  return { name: text, detail: '', kind: 'text', photoUri: null, grade: null, recalled: false };
+}

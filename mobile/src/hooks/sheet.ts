@@ -1,6 +1,5 @@
-import type { Recall, RecallFeedState } from '@scanner/domain';
-import { isRecallActive } from '@scanner/domain';
-import { useQuery } from '@tanstack/react-query';
+import { isRecallActive, type Recall, type RecallFeedState } from '@scanner/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { savedSheetKey } from '../services/shopper/sheets';
@@ -26,10 +25,10 @@ interface SheetState {
 }
 
 /** The phone's copy, with no request. */
-export function useSavedSheet(barcode: string): SavedSheet | null {
+export function useSavedSheet(barcode: string | undefined): SavedSheet | null {
   const { sheets } = useShopper();
-  const queryFn = (): Promise<SavedSheet | null> => sheets.read(barcode);
-  return useQuery({ queryKey: savedSheetKey(barcode), queryFn, staleTime: Infinity }).data ?? null;
+  const queryFn = barcode === undefined ? skipToken : (): Promise<SavedSheet | null> => sheets.read(barcode);
+  return useQuery({ queryKey: savedSheetKey(barcode ?? ''), queryFn, staleTime: Infinity }).data ?? null;
 }
 
 /** The phone's copy at once, refreshed behind the screen. */

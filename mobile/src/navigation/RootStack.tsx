@@ -3,7 +3,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { APP_NAME } from '@scanner/domain';
 import { type ReactElement, useMemo } from 'react';
 
+import { AddToListScreen } from '../screens/lists/AddToListScreen';
+import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
+import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
+import { RateScreen } from '../screens/rate/RateScreen';
+import { RecallScreen } from '../screens/recall/RecallScreen';
+import { SourcesScreen } from '../screens/settings/SourcesScreen';
+import { ShareScreen } from '../screens/share/ShareScreen';
 import { useTheme } from '../theme';
 import type { Routes } from '../types/routes';
 import { LINKS } from './links';
@@ -41,6 +48,13 @@ export function RootStack(): ReactElement {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="Rate" component={RateScreen} getId={byParams} />
+        <Stack.Screen name="Recall" component={RecallScreen} getId={byParams} />
+        <Stack.Screen name="AddToList" component={AddToListScreen} />
+        <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} getId={byParams} />
+        <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Product" component={ProductScreen} getId={byParams} />
       </Stack.Navigator>
     </NavigationContainer>

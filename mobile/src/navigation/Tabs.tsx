@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { HistoryTab } from '../screens/history/HistoryTab';
 import { InboxTab } from '../screens/inbox/InboxTab';
+import { ListsTab } from '../screens/lists/ListsTab';
 import { ScannerTab } from '../screens/scanner/ScannerTab';
+import { SettingsTab } from '../screens/settings/SettingsTab';
 import type { TabRoutes } from '../types/routes';
 import { TabBar } from './TabBar';
 
@@ -12,7 +15,10 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
       <Tab.Screen name="Scan" component={ScannerTab} />
+      <Tab.Screen name="Lists" component={ListsTab} />
+      <Tab.Screen name="History" component={HistoryTab} />
       <Tab.Screen name="Inbox" component={InboxTab} />
+      <Tab.Screen name="Settings" component={SettingsTab} />
     </Tab.Navigator>
   );
 }

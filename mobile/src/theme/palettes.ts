@@ -60,6 +60,8 @@ export const PALETTES: Record<'dark' | 'light', Palette> = {
   },
 };
 
+export const MEDAL_COLORS = { bronze: '#e39a5c', silver: '#c9cedb', gold: '#ffd23f', platinum: '#b8f1ff' };
+
 export type Tone = keyof Palette;
 
 /** A faint wash of a colour, behind text of that colour. */

@@ -1,14 +1,8 @@
-import { isRecallActive, type Recall } from '@scanner/domain';
+import { isRecallActive, lotsOf, type Recall } from '@scanner/domain';
 
 import type { RecallNotice } from './tables';
 
-/** A notice as people see it. For one product, the lots that belong to the notice's other products are left out. */
+/** A notice as people see it, for one product or for all. */
 export function presentRecall(notice: RecallNotice, now: Date, barcode?: string): Recall {
-  return {
-    ...notice,
-    active: isRecallActive(notice.endDate, now),
-    lots: notice.lots.filter(
-      (lot) => barcode === undefined || lot.barcode === null || lot.barcode === barcode,
-    ),
-  };
+  return { ...notice, active: isRecallActive(notice.endDate, now), lots: lotsOf(notice, barcode) };
 }

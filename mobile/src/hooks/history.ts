@@ -1,0 +1,52 @@
+import { api, type ProductSummary } from '@scanner/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { request } from '../services/api/request';
+import type { Waiting } from '../types/loading';
+import { groupByDay, type HistorySlot, newestFirst } from '../utils/groupByDay';
+import { inBackground } from '../utils/tasks';
+import { useShopper } from './phone';
+import { useRows } from './rows';
+import { waitingOf } from './waiting';
+
+const PAGE_SIZE = 100;
+
+/** With the scans that still wait to be sent. It never falls. */
+export const useScanCount = (): number =>
+  useStore(useShopper().history.tally.value, (tally) => tally.scanCount);
+
+/** Newest first, under a heading for each of the phone's days. */
+export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null; showMore: () => void } {
+  const { history, upkeep } = useShopper();
+  const rows = useRows(history);
+  const [count, setCount] = useState(PAGE_SIZE);
+  const scans = useMemo(() => rows && newestFirst(rows.values()), [rows]);
+  const today = new Date().toDateString();
+  const slots = useMemo(
+    () => scans && groupByDay(scans.slice(0, count), new Date(today)),
+    [scans, count, today],
+  );
+
+  // Rows that hold only a barcode get their product.
+  const isLoaded = rows !== null;
+  useEffect(() => {
+    if (isLoaded && isShown) inBackground(upkeep.stockUp());
+  }, [isLoaded, isShown, upkeep]);
+
+  return { slots, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
+}
+
+/** Refreshed each time that it comes into view. */
+export function useLatestProducts(isShown: boolean): {
+  products: ProductSummary[] | undefined;
+  waiting: Waiting;
+} {
+  const query = useQuery({
+    queryKey: ['latest'],
+    queryFn: async () => (await request(api.getLatest, {})).items,
+    enabled: isShown,
+  });
+  return { products: query.data, waiting: waitingOf(query) };
+}

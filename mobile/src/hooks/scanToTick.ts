@@ -1,0 +1,61 @@
+import { LIMITS, type ListName } from '@scanner/domain';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { haptics } from '../services/device/beeps';
+import { inBackground } from '../utils/tasks';
+import { useShopper } from './phone';
+import { useToast } from './toast';
+
+interface ScanToTick {
+  /** The last one scanned. */
+  barcode: string | null;
+  /** It is recalled, and the shopper has not said what to do. */
+  isWarning: boolean;
+  scan: (barcode: string) => void;
+  answerWarning: (isTaken: boolean) => void;
+  addAndTick: () => void;
+}
+
+export function useScanToTick(list: ListName): ScanToTick {
+  const { t } = useTranslation();
+  const { lists, activeRecalls } = useShopper();
+  const toast = useToast();
+  const [last, setLast] = useState<{ barcode: string; isAnswered: boolean } | null>(null);
+  // The index also learns from the sheet that the scan fetches, so a recall newer than the phone's list still warns.
+  const isWarning = useStore(
+    activeRecalls.index,
+    (index) => last?.isAnswered === false && index.isRecalled(last.barcode),
+  );
+  useEffect(() => {
+    if (isWarning) haptics.warn();
+  }, [isWarning]);
+
+  const setTicked = (key: string, ticked: boolean): Promise<void> =>
+    lists.update({ list, key }, () => ({ ticked }));
+
+  async function scan(barcode: string): Promise<void> {
+    setLast({ barcode, isAnswered: false });
+    await activeRecalls.load();
+    if (!activeRecalls.index.getState().isRecalled(barcode)) await setTicked(barcode, true);
+  }
+
+  async function addAndTick(barcode: string): Promise<void> {
+    const { overflow } = await lists.add(list, [{ barcode }]);
+    if (overflow > 0) toast({ text: t('lists.full', { max: LIMITS.listItems }), isWarning: true });
+    await setTicked(barcode, true);
+  }
+
+  return {
+    barcode: last?.barcode ?? null,
+    isWarning,
+    scan: (barcode) => inBackground(scan(barcode)),
+    addAndTick: () => last && inBackground(addAndTick(last.barcode)),
+    answerWarning(isTaken) {
+      if (!last) return;
+      setLast(isTaken ? { ...last, isAnswered: true } : null);
+      inBackground(setTicked(last.barcode, isTaken));
+    },
+  };
+}

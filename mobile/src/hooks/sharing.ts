@@ -1,0 +1,89 @@
+import { api, LIMITS, type ListName, type RequestOf, type Share, type SharedItem } from '@scanner/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { isRefusal } from '../services/api/failures';
+import { request } from '../services/api/request';
+import { shareText } from '../services/device/shareDialog';
+import type { Waiting } from '../types/loading';
+import { joinDetails } from '../utils/productText';
+import { useIsOnline, useShopper } from './phone';
+import { useToast } from './toast';
+import { waitingOf } from './waiting';
+
+/** Short, because the shopper is waiting for the dialog and the text alone will do. */
+const LINK_TIMEOUT_MS = 4000;
+
+interface Outgoing {
+  text: string;
+  subject: RequestOf<typeof api.createShare>['body'];
+}
+
+/** Opens the system's share dialog with the text and a link, or the text alone when no link can be made. */
+export function useShare(onDone?: () => void): { share: (outgoing: Outgoing) => void; isSharing: boolean } {
+  const { t } = useTranslation();
+  const { call } = useShopper();
+  const isOnline = useIsOnline();
+  const toast = useToast();
+
+  const { mutate, isPending } = useMutation({
+    async mutationFn({ text, subject }: Outgoing) {
+      const link =
+        isOnline &&
+        (await call(api.createShare, { body: subject }, { timeoutMs: LINK_TIMEOUT_MS }).catch(() => null));
+      return shareText(link ? `${text}\n${link.url}` : text);
+    },
+    onSuccess: (outcome) => outcome === 'copied' && toast({ text: t('share.copied') }),
+    onSettled: onDone,
+    onError: () => toast({ text: t('common.failed') }),
+  });
+  return { share: mutate, isSharing: isPending };
+}
+
+type IncomingShare =
+  { kind: 'found'; share: Share } | { kind: 'expired' | 'unknown' } | { kind: 'waiting'; waiting: Waiting };
+
+export function useIncomingShare(token: string): IncomingShare {
+  const query = useQuery({
+    queryKey: ['share', token],
+    queryFn: () => request(api.getShare, { params: { token } }),
+    gcTime: 0,
+  });
+  if (isRefusal(query.error, 'share_expired')) return { kind: 'expired' };
+  if (isRefusal(query.error, 'share_unknown')) return { kind: 'unknown' };
+  return query.data ? { kind: 'found', share: query.data } : { kind: 'waiting', waiting: waitingOf(query) };
+}
+
+interface Saving {
+  list: ListName;
+  items: SharedItem[];
+}
+
+/** Adds a share's items to a list, skipping those that are on it already. */
+export function useSaveShare(onSaved: () => void): { save: (saving: Saving) => void; isSaving: boolean } {
+  const { t } = useTranslation();
+  const { lists, sheets } = useShopper();
+  const toast = useToast();
+
+  const { mutate, isPending } = useMutation({
+    async mutationFn({ list, items }: Saving) {
+      await sheets.learn(items.flatMap((item) => item.product ?? []));
+      return lists.add(
+        list,
+        items.map(({ barcode, text, quantity }) =>
+          barcode === null ? { text: text ?? '', quantity } : { barcode, quantity },
+        ),
+      );
+    },
+    onSuccess({ added, duplicates, overflow }) {
+      const text = joinDetails(
+        t('share.saved', { count: added }),
+        duplicates > 0 && t('share.skipped', { count: duplicates }),
+        overflow > 0 && t('lists.full', { max: LIMITS.listItems }),
+      );
+      toast({ text, isWarning: overflow > 0 });
+      onSaved();
+    },
+  });
+  return { save: mutate, isSaving: isPending };
+}

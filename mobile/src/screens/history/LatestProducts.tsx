@@ -1,0 +1,38 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Explanation } from '../../components/Explanation';
+import { ProductRow } from '../../components/ProductRow';
+import { RowList } from '../../components/RowList';
+import { WaitingView } from '../../components/WaitingView';
+import { useLatestProducts } from '../../hooks/history';
+import { useLineOf } from '../../hooks/productLine';
+
+export function LatestProducts(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const lineOf = useLineOf();
+  const { products, waiting } = useLatestProducts(useIsFocused());
+  if (!products) return <WaitingView {...waiting} />;
+
+  return (
+    <RowList
+      data={products}
+      keyExtractor={(product) => product.barcode}
+      renderItem={({ item }) => (
+        <ProductRow
+          line={lineOf(item.barcode, item)}
+          onPress={() => navigation.navigate('Product', { barcode: item.barcode })}
+        />
+      )}
+      ListEmptyComponent={
+        <Explanation
+          icon="map-outline"
+          title={t('history.latestEmpty')}
+          body={t('history.latestEmptyHint')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ScanEvent } from '@scanner/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Confirmation } from '../../components/Confirmation';
+import { Explanation } from '../../components/Explanation';
+import { GroupHeading } from '../../components/GroupHeading';
+import { IconButton } from '../../components/IconButton';
+import { ProductRow } from '../../components/ProductRow';
+import { RowList } from '../../components/RowList';
+import { useHistoryPages } from '../../hooks/history';
+import { useShopper } from '../../hooks/phone';
+import { useProductLine } from '../../hooks/productLine';
+import { useFormats } from '../../i18n/formats';
+import { joinDetails } from '../../utils/productText';
+import { inBackground } from '../../utils/tasks';
+import { MedalCard } from './MedalCard';
+
+export function OwnScans(): ReactElement | null {
+  const { t } = useTranslation();
+  const { history } = useShopper();
+  const { slots, showMore } = useHistoryPages(useIsFocused());
+  const [doomed, setDoomed] = useState<ScanEvent | 'all' | null>(null);
+  if (!slots) return null;
+
+  return (
+    <>
+      <RowList
+        data={slots}
+        keyExtractor={(slot) => (slot.kind === 'scan' ? slot.scan.id : `day ${slot.daysAgo}`)}
+        getItemType={(slot) => slot.kind}
+        renderItem={({ item, index }) =>
+          item.kind === 'scan' ? (
+            <ScanRow scan={item.scan} onDelete={setDoomed} />
+          ) : (
+            <DayHeading {...item}>
+              {index === 0 && (
+                <Button label={t('history.deleteAll')} variant="plain" onPress={() => setDoomed('all')} />
+              )}
+            </DayHeading>
+          )
+        }
+        onEndReached={showMore}
+        ListHeaderComponent={MedalCard}
+        ListEmptyComponent={
+          <Explanation icon="time-outline" title={t('history.empty')} body={t('history.emptyHint')} />
+        }
+      />
+      {doomed && (
+        <Confirmation
+          title={t(doomed === 'all' ? 'history.deleteAll' : 'history.deleteOne')}
+          warning={t('history.deleteWarning')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => inBackground(doomed === 'all' ? history.clear() : history.forget(doomed))}
+          onClose={() => setDoomed(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function DayHeading({
+  at,
+  daysAgo,
+  children,
+}: {
+  at: string;
+  daysAgo: number;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <GroupHeading title={[t('common.today'), t('common.yesterday')][daysAgo] ?? formats.longDate(at)}>
+      {children}
+    </GroupHeading>
+  );
+}
+
+function ScanRow({ scan, onDelete }: { scan: ScanEvent; onDelete: (scan: ScanEvent) => void }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const navigation = useNavigation();
+  const { barcode, scannedAt } = scan;
+  const line = useProductLine(barcode);
+
+  return (
+    <ProductRow
+      line={{ ...line, detail: joinDetails(formats.time(scannedAt), line.detail) }}
+      onPress={() => navigation.navigate('Product', { barcode })}
+    >
+      <IconButton
+        label={t('history.deleteNamed', { name: line.name })}
+        icon="trash-outline"
+        variant="bare"
+        onPress={() => onDelete(scan)}
+      />
+    </ProductRow>
+  );
+}

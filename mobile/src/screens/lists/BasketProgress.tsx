@@ -1,0 +1,55 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ListName } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { KeepAwake } from '../../components/KeepAwake';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Txt } from '../../components/Txt';
+import { useListActions } from '../../hooks/listActions';
+import { useBasket } from '../../hooks/lists';
+
+interface Props {
+  list: ListName;
+}
+
+/** Its height never depends on the ticks, or the rows below would move under the finger. */
+export function BasketProgress({ list }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { ticked, total } = useBasket(list);
+  const { clearTicked } = useListActions();
+  const isShopping = useIsFocused() && ticked > 0 && ticked < total;
+
+  return (
+    <View style={styles.block}>
+      <View style={styles.line}>
+        <Txt
+          variant="tag"
+          tone="muted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          aria-live="polite"
+          style={styles.count}
+        >
+          {t('lists.progress', { ticked, total })}
+        </Txt>
+        <Button
+          label={t('lists.clearTicked')}
+          variant="plain"
+          disabled={ticked === 0}
+          onPress={() => clearTicked(list)}
+        />
+      </View>
+      <ProgressBar fraction={ticked / total} />
+      {isShopping && <KeepAwake />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { marginTop: -8 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  count: { flexGrow: 1, flexBasis: 150 },
+});

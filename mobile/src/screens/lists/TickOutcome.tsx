@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ListName } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { ProductRow } from '../../components/ProductRow';
+import { useListEntry } from '../../hooks/lists';
+import { useLineOf } from '../../hooks/productLine';
+import { useSheet } from '../../hooks/sheet';
+
+interface Props {
+  list: ListName;
+  barcode: string;
+  onAdd: () => void;
+}
+
+/** What the last scan did to the list. */
+export function TickOutcome({ list, barcode, onAdd }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const entry = useListEntry(list, barcode);
+  const line = useLineOf()(barcode, useSheet(barcode).sheet?.product);
+
+  return (
+    <>
+      <View aria-live="polite">
+        <ProductRow
+          line={entry ? line : { ...line, detail: t('lists.notListed') }}
+          quantity={entry?.quantity}
+          flag={entry?.ticked ? t('lists.ticked') : undefined}
+          mark={entry?.ticked && <Icon name="checkmark-circle" size={34} tone="good" />}
+          onPress={() => navigation.navigate('Product', { barcode })}
+        />
+      </View>
+      {!entry && <Button label={t('lists.addAndTick')} icon="add" onPress={onAdd} />}
+    </>
+  );
+}

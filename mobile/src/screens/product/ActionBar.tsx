@@ -1,0 +1,130 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ListName, printedBarcode, type Product } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Frost } from '../../components/Frost';
+import { Icon, type IconName } from '../../components/Icon';
+import { Touchable } from '../../components/Touchable';
+import { Txt } from '../../components/Txt';
+import { useListActions } from '../../hooks/listActions';
+import { useListEntry } from '../../hooks/lists';
+import { RADIUS, type Theme, useStyles } from '../../theme';
+
+const LIST_BUTTONS = {
+  favourite: { text: 'lists.favouriteAction', off: 'heart-outline', on: 'heart' },
+  repurchase: { text: 'lists.repurchase', off: 'repeat', on: 'checkmark-circle' },
+} as const;
+
+interface Props {
+  barcode: string;
+  product: Product | null;
+}
+
+export function ActionBar({ barcode, product }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
+  const navigation = useNavigation();
+  const name = product?.name ?? printedBarcode(barcode);
+
+  return (
+    <Frost style={styles.bar}>
+      <View style={styles.actions}>
+        {product && (
+          <>
+            <Action
+              icon="chatbubble-outline"
+              text={t('sheet.message')}
+              label={t('sheet.messageMaker')}
+              onPress={() => navigation.navigate('Conversation', { barcode })}
+            />
+            <Action
+              icon="star-outline"
+              text={t('sheet.rate')}
+              onPress={() => navigation.navigate('Rate', { barcode })}
+            />
+          </>
+        )}
+        <ListAction list="favourite" barcode={barcode} name={name} />
+        <ListAction list="repurchase" barcode={barcode} name={name} />
+      </View>
+      <Touchable
+        label={t('sheet.scanAnother')}
+        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Scan' }))}
+        style={styles.scan}
+      >
+        <Icon name="scan" size={24} tone="onFill" />
+      </Touchable>
+    </Frost>
+  );
+}
+
+function ListAction({
+  list,
+  barcode,
+  name,
+}: {
+  list: ListName;
+  barcode: string;
+  name: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { add } = useListActions();
+  const isListed = useListEntry(list, barcode) !== undefined;
+  const { text, on, off } = LIST_BUTTONS[list];
+  return (
+    <Action
+      icon={isListed ? on : off}
+      text={t(text)}
+      label={isListed ? `${t(text)}, ${t('lists.already')}` : undefined}
+      isOn={isListed}
+      onPress={() => add(list, { barcode }, name)}
+    />
+  );
+}
+
+interface ActionProps {
+  icon: IconName;
+  text: string;
+  label?: string;
+  isOn?: boolean;
+  onPress: () => void;
+}
+
+function Action({ icon, text, label = text, isOn, onPress }: ActionProps): ReactElement {
+  const styles = useStyles(makeStyles);
+  const tone = isOn ? 'good' : 'text';
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.action}>
+      <Icon name={icon} tone={tone} />
+      <Txt variant="barLabel" tone={tone} maxFontSizeMultiplier={1.5} centered>
+        {text}
+      </Txt>
+    </Touchable>
+  );
+}
+
+function makeStyles({ colors, thumbward }: Theme) {
+  return StyleSheet.create({
+    bar: { flexDirection: thumbward, alignItems: 'center', marginHorizontal: -6, padding: 5 },
+    // Long words and large text wrap onto a second line, so that every action stays in reach.
+    actions: { flex: 1, flexDirection: thumbward, flexWrap: 'wrap', paddingHorizontal: 4 },
+    action: {
+      flexGrow: 1,
+      minHeight: 52,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      paddingHorizontal: 2,
+    },
+    scan: {
+      width: 52,
+      height: 52,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.action,
+    },
+  });
+}

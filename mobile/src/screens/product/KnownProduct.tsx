@@ -1,0 +1,61 @@
+import { type Product, readStoreUrl } from '@scanner/domain';
+import { memo, type ReactElement, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StoreCard } from '../../components/StoreCard';
+import { Txt } from '../../components/Txt';
+import { useOpenStore } from '../../hooks/outside';
+import { useFormats } from '../../i18n/formats';
+import { joinDetails } from '../../utils/productText';
+import { AllergenCard } from './AllergenCard';
+import { IdentityCard } from './IdentityCard';
+import { IngredientCard } from './IngredientCard';
+import { NutritionCard } from './NutritionCard';
+import { ScoreCards } from './ScoreCards';
+import { AdditiveCard, LabelCard } from './TagCards';
+
+interface Props {
+  product: Product;
+}
+
+export const KnownProduct = memo(function KnownProduct({ product }: Props): ReactElement {
+  // What lies below the first screenful is drawn just after it, so the grade is readable sooner.
+  const isSettled = useDeferredValue(true, false);
+  return (
+    <>
+      <IdentityCard product={product} />
+      <ScoreCards product={product} />
+      <Store product={product} />
+      <AllergenCard product={product} />
+      {isSettled && (
+        <>
+          <IngredientCard product={product} />
+          {product.kind === 'food' && <NutritionCard nutrition={product.nutrition} />}
+          {product.kind === 'food' && <AdditiveCard additives={product.additives} />}
+          <LabelCard labels={product.labels} />
+          <Source product={product} />
+        </>
+      )}
+    </>
+  );
+});
+
+function Store({ product }: Props): ReactElement | null {
+  const openStore = useOpenStore();
+  const link = readStoreUrl(product.storeUrl ?? '');
+  return link.ok ? (
+    <StoreCard makerName={product.makerName} host={link.host} onPress={() => openStore(link.url)} />
+  ) : null;
+}
+
+function Source({ product: { credits, dataUpdatedOn } }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  if (credits.length === 0) return null;
+  const source = credits.map((credit) => t(`credit.${credit}`)).join(', ');
+  return (
+    <Txt variant="detail" tone="muted" centered>
+      {joinDetails(t('sheet.source', { source }), dataUpdatedOn && formats.day(dataUpdatedOn))}
+    </Txt>
+  );
+}

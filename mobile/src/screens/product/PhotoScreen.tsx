@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Page } from '../../components/Page';
+import { TitleBar } from '../../components/TitleBar';
+import { WaitingView } from '../../components/WaitingView';
+import { useLineOf } from '../../hooks/productLine';
+import { useSheet } from '../../hooks/sheet';
+import type { ScreenProps } from '../../types/routes';
+
+export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>): ReactElement {
+  const { t } = useTranslation();
+  const { sheet, waiting } = useSheet(params.barcode);
+  const { name, photoUri } = useLineOf()(params.barcode, sheet?.product);
+
+  return (
+    <Page fixed header={<TitleBar hasBack title={name} />}>
+      {sheet ? (
+        <Image
+          accessible
+          accessibilityLabel={t('sheet.photoOf', { name })}
+          source={photoUri}
+          contentFit="contain"
+          cachePolicy="memory-disk"
+          style={styles.photo}
+        />
+      ) : (
+        <WaitingView {...waiting} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { flex: 1, marginBottom: 68 } });

@@ -1,0 +1,37 @@
+import { barcodeUse } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Explanation } from '../../components/Explanation';
+import { useQueuedName } from '../../hooks/submissions';
+import { SubmissionForm } from './SubmissionForm';
+
+interface Props {
+  barcode: string;
+}
+
+export function UnknownProduct({ barcode }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = useQueuedName(barcode);
+  const use = barcodeUse(barcode);
+
+  if (use === 'shopLabel' || use === 'publication') {
+    const icon = use === 'shopLabel' ? 'pricetag-outline' : 'book-outline';
+    return <Explanation icon={icon} title={t(`unknown.${use}Title`)} body={t(`unknown.${use}Body`)} />;
+  }
+  if (name !== undefined) {
+    return (
+      <Explanation
+        icon="time-outline"
+        title={t('unknown.queuedTitle')}
+        body={t('unknown.queuedBody', { name })}
+      />
+    );
+  }
+  return (
+    <>
+      <Explanation icon="help" title={t('unknown.title')} body={t('unknown.invite')} />
+      <SubmissionForm barcode={barcode} />
+    </>
+  );
+}

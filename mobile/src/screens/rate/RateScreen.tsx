@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { type Criteria, type Criterion, type Product, type ProductKind } from '@scanner/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Explanation } from '../../components/Explanation';
+import { Page } from '../../components/Page';
+import { TitleBar } from '../../components/TitleBar';
+import { Txt } from '../../components/Txt';
+import { WaitingView } from '../../components/WaitingView';
+import { useShopper } from '../../hooks/phone';
+import { useOwnRating } from '../../hooks/ratings';
+import { useSheet } from '../../hooks/sheet';
+import { useToast } from '../../hooks/toast';
+import type { ScreenProps } from '../../types/routes';
+import { inBackground } from '../../utils/tasks';
+import { StarPicker } from './StarPicker';
+
+/** All seven for each kind, those that suit it first. */
+const ORDERS: Record<ProductKind, Criterion[]> = {
+  food: ['taste', 'price', 'texture', 'packaging', 'ecology', 'scent', 'efficacy'],
+  beauty: ['efficacy', 'scent', 'texture', 'price', 'packaging', 'ecology', 'taste'],
+};
+
+export function RateScreen({ route: { params } }: ScreenProps<'Rate'>): ReactElement {
+  const { t } = useTranslation();
+  const { sheet, waiting } = useSheet(params.barcode);
+  const saved = useOwnRating(params.barcode);
+  if (sheet?.product && saved !== undefined) return <RatingForm product={sheet.product} saved={saved} />;
+
+  return (
+    <Page header={<TitleBar hasBack title={t('rate.title')} />}>
+      {sheet?.product === null ? (
+        <Explanation icon="help" title={t('unknown.title')} />
+      ) : (
+        <WaitingView {...waiting} />
+      )}
+    </Page>
+  );
+}
+
+function RatingForm({ product, saved }: { product: Product; saved: Criteria | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { ratings } = useShopper();
+  const toast = useToast();
+  const [criteria, setCriteria] = useState(saved ?? {});
+  const [isLeaving, setLeaving] = useState(false);
+
+  function choose(criterion: Criterion, stars: number | undefined): void {
+    setCriteria(({ [criterion]: _replaced, ...others }) =>
+      stars ? { ...others, [criterion]: stars } : others,
+    );
+  }
+
+  async function finish(change: Promise<void>, text: string): Promise<void> {
+    setLeaving(true);
+    await change.finally(() => setLeaving(false));
+    toast({ text });
+    navigation.goBack();
+  }
+
+  const buttons = (
+    <ButtonRow>
+      {saved && (
+        <Button
+          label={t('rate.delete')}
+          variant="outline"
+          disabled={isLeaving}
+          onPress={() => inBackground(finish(ratings.withdraw(product.barcode), t('rate.deleted')))}
+        />
+      )}
+      <Button
+        label={t('common.save')}
+        disabled={isLeaving || Object.keys(criteria).length === 0}
+        onPress={() => inBackground(finish(ratings.save(product.barcode, criteria), t('rate.saved')))}
+      />
+    </ButtonRow>
+  );
+  return (
+    <Page header={<TitleBar hasBack title={t('rate.title')} subtitle={product.name} />} footer={buttons}>
+      <Txt tone="muted">{t('rate.hint')}</Txt>
+      {ORDERS[product.kind].map((criterion) => (
+        <StarPicker
+          key={criterion}
+          criterion={t(`rate.${criterion}`)}
+          stars={criteria[criterion]}
+          onChange={(stars) => choose(criterion, stars)}
+        />
+      ))}
+    </Page>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Txt } from '../../components/Txt';
+import { usePhone, usePreferences } from '../../hooks/phone';
+import { openSystemSettings } from '../../hooks/scanning';
+import { useToast } from '../../hooks/toast';
+import { type Theme, useStyles, useTheme } from '../../theme';
+import { inBackground } from '../../utils/tasks';
+
+export function NotificationSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
+  const { colors } = useTheme();
+  const { setNotifications } = usePhone();
+  const { notificationsOn } = usePreferences();
+  const toast = useToast();
+
+  async function set(isWanted: boolean): Promise<void> {
+    if (await setNotifications(isWanted)) return;
+    toast({
+      text: t('settings.notificationsRefused'),
+      action: { label: t('scanner.openSettings'), onPress: () => inBackground(openSystemSettings()) },
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Txt variant="label" style={styles.name}>
+          {t('settings.notifications')}
+        </Txt>
+        <Switch
+          aria-label={t('settings.notifications')}
+          value={notificationsOn}
+          trackColor={{ true: colors.selected, false: colors.muted }}
+          hitSlop={12}
+          onValueChange={(isWanted) => inBackground(set(isWanted))}
+        />
+      </View>
+      <Txt variant="detail" tone="muted">
+        {t('settings.notificationsHint')}
+      </Txt>
+    </Card>
+  );
+}
+
+function makeStyles({ thumbward }: Theme) {
+  return StyleSheet.create({
+    card: { marginTop: 8 },
+    line: { flexDirection: thumbward, alignItems: 'center', gap: 14 },
+    name: { flex: 1 },
+  });
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirmation } from '../../components/Confirmation';
+import { MenuRow } from '../../components/MenuRow';
+import { Page } from '../../components/Page';
+import { TitleBar } from '../../components/TitleBar';
+import { useIsOnline, usePhone } from '../../hooks/phone';
+import { useToast } from '../../hooks/toast';
+import { NotificationSwitch } from './NotificationSwitch';
+import { BeepChoice, HandChoice, LanguageChoice, LogoChoice, ThemeChoice } from './PreferenceChoices';
+
+export function SettingsTab(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page header={<TitleBar title={t('tabs.Settings')} />}>
+      <LanguageChoice />
+      <HandChoice />
+      <ThemeChoice />
+      <LogoChoice />
+      <BeepChoice />
+      <NotificationSwitch />
+      <MenuRow
+        label={t('maker.title')}
+        icon="storefront-outline"
+        onPress={() => navigation.navigate('Maker')}
+      />
+      <MenuRow
+        label={t('settings.sources')}
+        icon="library-outline"
+        onPress={() => navigation.navigate('Sources')}
+      />
+      <DeleteMyData />
+    </Page>
+  );
+}
+
+function DeleteMyData(): ReactElement {
+  const { t } = useTranslation();
+  const { deleteMyData } = usePhone();
+  const isOnline = useIsOnline();
+  const toast = useToast();
+  const [isAsking, setAsking] = useState(false);
+
+  function erase(): void {
+    deleteMyData().then(
+      () => toast({ text: t(isOnline ? 'settings.deleted' : 'settings.deletedOffline') }),
+      () => toast({ text: t('common.failed'), isWarning: true }),
+    );
+  }
+
+  return (
+    <>
+      <MenuRow
+        label={t('settings.deleteData')}
+        icon="trash-outline"
+        tone="danger"
+        onPress={() => setAsking(true)}
+      />
+      {isAsking && (
+        <Confirmation
+          title={t('settings.deleteData')}
+          warning={t('settings.deleteWarning')}
+          confirmLabel={t('settings.deleteConfirm')}
+          onConfirm={erase}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
