@@ -23,8 +23,7 @@ export function createQueryClient(): QueryClient {
 export function persistQueries(queryClient: QueryClient, shelf: Shelf): () => void {
   let saved = '';
   const [stop, restored] = persistQueryClient({
-    // The persister brings its own copy of the core, whose class differs only by its private brand.
-    queryClient: queryClient as unknown as Parameters<typeof persistQueryClient>[0]['queryClient'],
+    queryClient,
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
