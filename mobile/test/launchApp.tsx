@@ -16,9 +16,8 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 
 import { App } from '../App';
-import { createPhone } from '../src/services/phone';
 import { backend } from './backend';
-import { killApp, onKill, storePreferences } from './process';
+import { startProcess } from './process';
 
 // By default queries tell screens from a timer, which would fire after `settle`, or never with fake timers.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
@@ -33,20 +32,11 @@ export async function settle(action = undefined) {
 }
 
 export async function launchApp({ preferences = undefined, gateway = undefined } = {}) {
-  await killApp();
-  const app = createPhone(gateway);
-  storePreferences(app.preferences.getState(), preferences);
-  const view = render(<App phone={app} />);
-  onKill(async (runOut) => {
-    view.unmount();
-    await act(runOut);
-  });
+  const started = await startProcess(
+    { preferences, gateway, wrap: act },
+    (app) => render(<App phone={app} />).unmount,
+  );
   await settle();
   await settle();
-  return {
-    app,
-    get shopper() {
-      return app.shopper.getState();
-    },
-  };
+  return started;
 }

@@ -1,18 +1,22 @@
 /** The app's process: one at a time, and none after a test. `launchApp` and `startServices` start theirs here. */
+import { createPhone } from '../src/services/phone';
+import { photoFiles } from '../src/services/storage/photoFiles';
 import { backend } from './backend';
 import { phone } from './phone';
 
-let stopRunning;
+let running;
 
 /** As the system kills it: whatever was under way gets no further, and what it had stored by then stays. */
 export async function killApp() {
-  const stop = stopRunning;
-  if (!stop) return;
-  stopRunning = undefined;
+  if (!running) return;
+  const { app, close, wrap } = running;
+  running = undefined;
   const left = { storage: new Map(phone.storage), keychain: new Map(phone.keychain) };
   const { isOffline } = backend;
   backend.isOffline = true;
-  await stop(async () => {
+  close();
+  await wrap(async () => {
+    for (const side of [app.shopper, app.maker.desk]) side.getState()?.stop();
     backend.cutConnections();
     await backend.quiet();
   });
@@ -21,18 +25,31 @@ export async function killApp() {
   Object.assign(phone, left);
 }
 
-/** `stop` ends the app's timers, then awaits its argument, which lets the work under way run out. */
-export function onKill(stop) {
-  stopRunning = stop;
-}
-
-/** Stores preferences over those that the phone has, as if chosen in an earlier run. */
-export function storePreferences(defaults, choice) {
+/** Over those that the phone has, as if chosen in an earlier run. */
+function storePreferences(defaults, choice) {
   const key = 'device/preferences';
-  const stored = phone.storage.has(key) ? JSON.parse(phone.storage.get(key)).data : undefined;
+  const stored = phone.storage.get(key);
   if (stored && !choice) return;
-  const data = { ...(stored ?? { ...defaults, onboarded: true }), ...choice };
+  const data = { ...(stored ? JSON.parse(stored).data : { ...defaults, onboarded: true }), ...choice };
   phone.storage.set(key, JSON.stringify({ v: 1, data }));
 }
 
-afterEach(killApp);
+/** `open` starts the app, and returns what closes it. */
+export async function startProcess({ preferences, gateway, wrap = (work) => work() }, open) {
+  await killApp();
+  const app = createPhone(gateway);
+  storePreferences(app.preferences.getState(), preferences);
+  running = { app, wrap, close: await open(app) };
+  return {
+    app,
+    get shopper() {
+      return app.shopper.getState();
+    },
+  };
+}
+
+afterEach(async () => {
+  await killApp();
+  // It remembers the files of a disk that the next test will not have.
+  await photoFiles.wipe();
+});

@@ -1,5 +1,5 @@
 import { userSettings } from '@scanner/domain';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { i18n } from '../i18n';
@@ -58,7 +58,7 @@ export function createPhone(gateway?: PushGateway): Phone {
     createShopper({ report: notices.emit, preferences: preferences.value.getState, gateway });
 
   const shopper = createStore(newShopper);
-  const status = createStore(() => ({ isOnline: true, isInFront: AppState.currentState !== 'background' }));
+  const status = createStore(() => ({ isOnline: true, isInFront: false }));
   const maker = createMakerSession(notices.emit);
   const camera = createCameraGate();
   const erasure = createErasure();
@@ -76,6 +76,14 @@ export function createPhone(gateway?: PushGateway): Phone {
     const isAwake = isOnline && isInFront;
     for (const side of [shopper.getState(), maker.desk.getState()]) side?.[isAwake ? 'wake' : 'sleep']();
     if (isAwake) erasure.tellServer();
+    else erasure.pause();
+  }
+
+  function noteAppState(state: AppStateStatus): void {
+    // iOS is "inactive" under its own prompts and dialogs, which is not leaving the app.
+    const isInFront = state !== 'background';
+    if (isInFront !== status.getState().isInFront) status.setState({ isInFront });
+    if (state === 'active') inBackground(camera.check());
   }
 
   async function prefer(choice: Partial<Preferences>): Promise<void> {
@@ -101,24 +109,22 @@ export function createPhone(gateway?: PushGateway): Phone {
     }),
 
     run() {
+      // Read now: the background check may have started this process long before it had a screen.
+      noteAppState(AppState.currentState === 'background' ? 'background' : 'active');
+      const appState = AppState.addEventListener('change', noteAppState);
       const stopNetwork = watchNetwork((isOnline) => {
         if (isOnline !== status.getState().isOnline) status.setState({ isOnline });
       });
-      const appState = AppState.addEventListener('change', (state) => {
-        // iOS is "inactive" under its own prompts and dialogs, which is not leaving the app.
-        if (state === 'inactive') return;
-        status.setState({ isInFront: state === 'active' });
-        if (state === 'active') inBackground(camera.check());
-      });
       const stopFollowing = status.subscribe(follow);
-      inBackground(camera.check());
       inBackground(shopper.getState().activeRecalls.load());
       follow();
 
+      // Only to sleep: Android keeps the process when it closes the screen, and may open another on it.
       return () => {
-        for (const stop of [stopFollowing, stopNetwork, erasure.stop]) stop();
+        status.setState({ isInFront: false });
+        stopFollowing();
+        stopNetwork();
         appState.remove();
-        for (const side of [shopper.getState(), maker.desk.getState()]) side?.stop();
       };
     },
 

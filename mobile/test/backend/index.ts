@@ -143,6 +143,11 @@ export const backend = {
       return usual(request);
     }),
 
+  reset() {
+    Object.assign(backend, newState());
+    resetStore();
+  },
+
   /** Resolves once the app has stopped making requests. It waits for no timer, so it works with fake ones too. */
   async quiet() {
     for (let turns = 0; turns < QUIET_TURNS; turns++) {
@@ -234,10 +239,7 @@ beforeAll(() => {
   Object.defineProperty(globalThis, 'WebSocket', { value: socketClass(backend), configurable: true });
 });
 
-beforeEach(() => {
-  Object.assign(backend, newState());
-  resetStore();
-});
+beforeEach(backend.reset);
 
 afterEach(() => {
   backend.cutConnections();

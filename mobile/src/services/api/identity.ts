@@ -63,11 +63,15 @@ export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Ident
   return {
     token,
     async call(endpoint, input, options) {
-      const first = await token();
+      const first = await token().catch((error: unknown) => {
+        // A locked keychain or a full phone must not keep the shopper from reading a sheet.
+        if (endpoint.access !== 'visitor' || error instanceof Unreachable) throw error;
+        return undefined;
+      });
       try {
         return await request(endpoint, input, { ...options, token: first });
       } catch (error) {
-        if (!isRefusal(error, 'unauthorized')) throw error;
+        if (first === undefined || !isRefusal(error, 'unauthorized')) throw error;
         reject(first);
         return request(endpoint, input, { ...options, token: await token() });
       }

@@ -20,21 +20,29 @@ export type Call = <E extends Endpoint>(
   options?: RequestOptions,
 ) => Promise<ReplyOf<E>>;
 
-/** One exchange. `reply` is undefined after a 304. */
+interface Exchange<E extends Endpoint> {
+  /** Undefined after a 304. */
+  reply: ReplyOf<E> | undefined;
+  etag: string | null;
+}
+
 export async function exchange<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
   { token, timeoutMs = TIMEOUT_MS, etag }: RequestOptions = {},
-): Promise<{ reply: ReplyOf<E> | undefined; etag: string | null }> {
+): Promise<Exchange<E>> {
   const { body, ...address } = input as { body?: unknown; params?: unknown; query?: unknown };
   const abort = new AbortController();
   const timer = setTimeout(() => abort.abort(), timeoutMs);
+  // On Android, Expo's fetch never settles the read of a body that was cut off or aborted.
+  const timeout = new Promise<never>((_, reject) => abort.signal.addEventListener('abort', reject));
 
-  try {
+  async function attempt(): Promise<Exchange<E>> {
     const response = await fetch(SERVER_URL + addressOf(endpoint, address), {
       method: endpoint.method,
       headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
+        // The system's HTTP cache would keep a copy of the reply, out of reach of "Delete my data".
+        ...(token && { authorization: `Bearer ${token}`, 'cache-control': 'no-store' }),
         ...(etag && { 'if-none-match': etag }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },
@@ -43,6 +51,10 @@ export async function exchange<E extends Endpoint>(
       signal: abort.signal,
     });
     return { reply: await readReply(endpoint, response), etag: response.headers.get('etag') };
+  }
+
+  try {
+    return await Promise.race([attempt(), timeout]);
   } catch (error) {
     throw error instanceof ApiError ? error : new Unreachable(endpoint.path, { cause: error });
   } finally {

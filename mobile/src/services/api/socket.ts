@@ -22,6 +22,8 @@ export interface Credentials {
 
 export interface Socket {
   frames: Signal<ServerFrame>;
+  /** The line dropped, or could not be opened. It is tried again, ever more slowly. */
+  outages: Signal<void>;
   /** Connects now, without waiting out a backoff, and stays connected. */
   connect: () => void;
   disconnect: () => void;
@@ -46,6 +48,7 @@ function parseFrame(data: unknown): ServerFrame | undefined {
 export function createSocket(credentials: Credentials): Socket {
   const frames = createSignal<ServerFrame>();
   const drops = createSignal();
+  const outages = createSignal();
   let line: Line | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -66,6 +69,7 @@ export function createSocket(credentials: Credentials): Socket {
   function retry(): void {
     disconnect();
     schedule(connect, backoffMs(++failures));
+    outages.emit();
   }
 
   function ping(): void {
@@ -102,6 +106,7 @@ export function createSocket(credentials: Credentials): Socket {
 
   return {
     frames,
+    outages,
     connect,
     disconnect,
     ask: (frame, pick) =>

@@ -1,8 +1,6 @@
 import type { Alert } from '@scanner/domain';
 
 import { createSignal, type Unsubscribe } from '../../utils/signal';
-import { inBackground } from '../../utils/tasks';
-import type { Socket } from '../api/socket';
 import { newId } from '../device/ids';
 import type { Alerts } from '../shopper/alerts';
 import { notifications } from './notifications';
@@ -14,12 +12,8 @@ export interface PushGateway {
   onAlert: (handler: (alert: Alert) => void) => Unsubscribe;
 }
 
-/** No push vendor: alerts come over the socket while the app is open, and from each poll of the API. */
-export function createServerGateway(socket: Socket, alerts: Alerts): PushGateway {
-  socket.frames.listen(({ type }) => {
-    if (type === 'alert.new' || type === 'ready') inBackground(alerts.refresh());
-  });
-
+/** No push vendor: it passes on the alerts that the socket's frames and the polls of the API bring in. */
+export function createServerGateway(alerts: Alerts): PushGateway {
   return {
     register: async () => ((await notifications.ask()) ? `direct:${newId()}` : null),
     onAlert: (handler) => alerts.rows.subscribe((rows) => rows?.forEach((alert) => handler(alert))),

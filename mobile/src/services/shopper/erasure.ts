@@ -17,14 +17,15 @@ export interface Erasure {
   wasInterrupted: () => Promise<boolean>;
   /** Repeats `DELETE /me` until the server confirms. */
   tellServer: () => void;
-  stop: () => void;
+  /** No more retries until the next `tellServer`. */
+  pause: () => void;
 }
 
 export function createErasure(): Erasure {
   const enqueue = createQueue();
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
-  let isStopped = false;
+  let isPaused = false;
 
   const doomedTokens = async (): Promise<string[]> =>
     z.array(z.string()).parse(JSON.parse((await secrets.get(TOKENS_TO_ERASE)) ?? '[]'));
@@ -41,6 +42,8 @@ export function createErasure(): Erasure {
     clearTimeout(retry);
     try {
       for (const token of await doomedTokens()) {
+        // The phone is not wiped yet. Told now, the server would answer 401 to it, and be sent everything again.
+        if (token === (await secrets.get(SHOPPER_TOKEN))) continue;
         await request(api.deleteMe, {}, { token }).catch((error: unknown) => {
           // The server no longer knows the token, which is what was asked.
           if (!isRefusal(error, 'unauthorized')) throw error;
@@ -49,10 +52,14 @@ export function createErasure(): Erasure {
       }
       failures = 0;
     } catch {
-      if (!isStopped) retry = setTimeout(tellServer, backoffMs(++failures));
+      if (!isPaused) retry = setTimeout(tellServer, backoffMs(++failures));
     }
   });
-  const tellServer = (): void => inBackground(deleteUsers());
+
+  function tellServer(): void {
+    isPaused = false;
+    inBackground(deleteUsers());
+  }
 
   return {
     async erase(shopper) {
@@ -67,8 +74,8 @@ export function createErasure(): Erasure {
       return tokens.length > 0 && tokens.includes((await secrets.get(SHOPPER_TOKEN)) ?? '');
     },
     tellServer,
-    stop() {
-      isStopped = true;
+    pause() {
+      isPaused = true;
       clearTimeout(retry);
     },
   };

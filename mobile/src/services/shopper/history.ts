@@ -104,7 +104,7 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
     },
 
     everything() {
-      const { scanCount } = tally.value.getState();
+      const scanCount = Math.max(tally.value.getState().scanCount, mirror.current().size);
       if (scanCount === 0) return [];
       const batches = inBatches(scans(), LIMITS.scansPerPage);
       return (batches.length > 0 ? batches : [[]]).map((items) => ({

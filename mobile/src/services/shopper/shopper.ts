@@ -74,7 +74,7 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
   const alerts = createAlerts(context);
   const upkeep = createSheetUpkeep(sheets, lists, history);
   const chat = createShopperChat({ ...context, side: 'user', socket }, sheets);
-  const push = gateway ?? createServerGateway(socket, alerts);
+  const push = gateway ?? createServerGateway(alerts);
   const announcer = announceAlerts(push, shelf, () => preferences().notificationsOn);
   const stopPersisting = persistQueries(queryClient, shelf);
 
@@ -102,38 +102,41 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
     }
   });
 
-  socket.frames.listen(({ type }) => {
-    if (type === 'ready') outbox.flush();
-    if (type === 'ready' || type === 'alert.new') inBackground(activeRecalls.refresh());
-    if (type === 'ready') inBackground(refreshAll());
-  });
+  let isStopped = false;
+  let isStale = true;
 
-  const refreshAll = coalesce(async () => {
-    await Promise.allSettled([
+  const refreshIfStale = coalesce(async () => {
+    if (!isStale) return;
+    isStale = false;
+    const outcomes = await Promise.allSettled([
+      activeRecalls.refresh(),
       lists.refresh().then(upkeep.stockUp),
       ratings.refresh(),
       call(api.getMe, {}).then((me) => history.catchUp(me.scanCount)),
     ]);
+    if (outcomes.some(({ status }) => status === 'rejected')) isStale = true;
     await upkeep.trim();
   });
 
-  let isStopped = false;
+  const pollRecalls = (): void => inBackground(Promise.all([alerts.refresh(), activeRecalls.refresh()]));
+
+  socket.frames.listen(({ type }) => {
+    if (type === 'alert.new') pollRecalls();
+    if (type !== 'ready') return;
+    outbox.flush();
+    // Asked only now, so that no alert can fall between the answer and the first frame.
+    inBackground(alerts.refresh());
+    inBackground(refreshIfStale());
+  });
+  // On a network that lets no socket through, each failed try is a poll.
+  socket.outages.listen(() => {
+    isStale = true;
+    pollRecalls();
+  });
 
   return {
-    ...{
-      outbox,
-      call,
-      queryClient,
-      sheets,
-      upkeep,
-      activeRecalls,
-      lists,
-      history,
-      ratings,
-      alerts,
-      chat,
-      push,
-    },
+    ...{ outbox, call, queryClient, sheets, upkeep, activeRecalls },
+    ...{ lists, history, ratings, alerts, chat, push },
     submitProduct: createSubmissions(context, sheets),
     load: () => Promise.all([outbox.load(), history.tally.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),
@@ -142,8 +145,8 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
       if (isStopped) return;
       outbox.flush();
       socket.connect();
-      // The same as on the socket's "ready", for networks that let no socket through.
-      for (const refresh of [activeRecalls.refresh, alerts.refresh, refreshAll]) inBackground(refresh());
+      isStale = true;
+      inBackground(refreshIfStale());
       inBackground(queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' }));
     },
     sleep: socket.disconnect,

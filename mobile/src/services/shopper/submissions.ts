@@ -39,6 +39,11 @@ export function createSubmissions({ outbox, call }: ShopperContext, sheets: Shee
   return async (barcode, fields, photoUri) => {
     const photoFile = photoUri && `${newId()}.jpg`;
     if (photoFile) await photoFiles.queue(photoFile, photoUri);
-    await outbox.add(() => [{ kind: 'product.submit', barcode, ...fields, photoFile }]);
+    try {
+      await outbox.add(() => [{ kind: 'product.submit', barcode, ...fields, photoFile }]);
+    } catch (error) {
+      if (photoFile) await photoFiles.dropQueued(photoFile);
+      throw error;
+    }
   };
 }

@@ -12,24 +12,36 @@ function ready(directory: Directory): Directory {
   return directory;
 }
 
+/** The listed photos' addresses by name. Rows ask as they are drawn, and each look at the disk blocks the screen. */
+let kept: Map<string, string> | undefined;
+
+function readKept(): Map<string, string> {
+  const directory = folder('listed');
+  return new Map(directory.exists ? directory.list().map((file) => [file.name, file.uri]) : []);
+}
+
 export const photoFiles = {
-  uriOf(photoUrl: string): string {
-    const file = new File(folder('listed'), fileName(photoUrl));
-    return file.exists ? file.uri : SERVER_URL + photoUrl;
-  },
+  uriOf: (photoUrl: string): string => (kept ??= readKept()).get(fileName(photoUrl)) ?? SERVER_URL + photoUrl,
 
   /** Keeps exactly these photos as files, so that a list has its pictures in a shop with no signal. */
   async keepOnly(photoUrls: string[]): Promise<void> {
-    const directory = ready(folder('listed'));
+    const files = (kept ??= readKept());
     const missing = new Map(photoUrls.map((photoUrl) => [fileName(photoUrl), photoUrl]));
-    for (const file of directory.list()) if (!missing.delete(file.name)) file.delete();
+    for (const [name, uri] of files) {
+      if (missing.delete(name)) continue;
+      files.delete(name);
+      new File(uri).delete();
+    }
 
     for (const [name, photoUrl] of missing) {
+      // Wiped meanwhile.
+      if (files !== kept) return;
       try {
         // Android writes as it downloads, so a broken download must not have the final name.
-        const partial = new File(directory, `${name}.part`);
+        const partial = new File(ready(folder('listed')), `${name}.part`);
         await File.downloadFileAsync(SERVER_URL + photoUrl, partial, { idempotent: true });
         partial.rename(name);
+        files.set(name, partial.uri);
       } catch {
         // The next refresh tries this one again.
       }
@@ -52,6 +64,7 @@ export const photoFiles = {
   },
 
   async wipe(): Promise<void> {
+    kept = undefined;
     const photos = new Directory(Paths.document, 'photos');
     if (photos.exists) photos.delete();
     await Image.clearDiskCache();

@@ -2,8 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import type { Notice } from '../../types/notice';
+import { inBatches } from '../../utils/tasks';
 
 const FORMAT_VERSION = 1;
+/** `multiGet` compares each key with all the others, so its time grows with their square. */
+const KEYS_PER_READ = 250;
 const envelope = z.object({ v: z.literal(FORMAT_VERSION), data: z.unknown() });
 
 /** A key with its new value; undefined removes it. */
@@ -40,8 +43,10 @@ export function openShelf(owner: string, report: (notice: Notice) => void): Shel
     schema: z.ZodType<Value>,
   ): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
-    if (keys.length === 0) return values;
-    for (const [key, raw] of await AsyncStorage.multiGet(keys.map((name) => prefix + name))) {
+    const pairs: (readonly [string, string | null])[] = [];
+    for (const batch of inBatches(keys, KEYS_PER_READ))
+      pairs.push(...(await AsyncStorage.multiGet(batch.map((name) => prefix + name))));
+    for (const [key, raw] of pairs) {
       if (raw === null) continue;
       try {
         values.set(key.slice(prefix.length), schema.parse(envelope.parse(JSON.parse(raw)).data));

@@ -5,15 +5,15 @@ import type { Change, ChangeKind, ChangeOf } from '../../types/change';
 import { coalesce, createQueue } from '../../utils/tasks';
 import { applyEdits, createCollection, editsToward, type LazyRows, type Rows } from '../storage/collection';
 import type { Edit, Shelf } from '../storage/shelf';
-import type { Outbox } from './outbox';
+import type { Outbox, OutboxEntry } from './outbox';
 
-const REFRESH_ATTEMPTS = 3;
+type Effect<Row, Kind extends ChangeKind> = (change: ChangeOf<Kind>, rows: Rows<Row>) => Edit<Row>[];
 
 interface MirrorPlan<Row> {
   folder: string;
   schema: z.ZodType<Row>;
   /** What each kind of change does to the rows. One that takes no `rows` is recorded without loading them. */
-  effects: { [Kind in ChangeKind]?: (change: ChangeOf<Kind>, rows: Rows<Row>) => Edit<Row>[] };
+  effects: { [Kind in ChangeKind]?: Effect<Row, Kind> };
   fetch: () => Promise<Rows<Row>>;
 }
 
@@ -25,32 +25,39 @@ export interface Mirror<Row> extends LazyRows<Row> {
 
 /** The server's rows as last known, with the outbox's waiting changes laid over them. */
 export function createMirror<Row>(shelf: Shelf, outbox: Outbox, plan: MirrorPlan<Row>): Mirror<Row> {
-  type Effect = (change: Change, rows: Rows<Row>) => Edit<Row>[];
-  const effectOf = (change: Change): Effect | undefined => plan.effects[change.kind] as Effect | undefined;
+  const effectOf = <Kind extends ChangeKind>(kind: Kind): Effect<Row, Kind> | undefined => plan.effects[kind];
+
+  function withChanges(base: Rows<Row>, changes: Change[]): Rows<Row> {
+    const next = new Map(base);
+    for (const change of changes) applyEdits(next, effectOf(change.kind)?.(change, next) ?? []);
+    return next;
+  }
+  const ownChanges = (entries: readonly OutboxEntry[]): Change[] =>
+    entries.map((entry) => entry.change).filter((change) => effectOf(change.kind));
 
   const confirmed = createCollection(shelf, plan.folder, plan.schema);
   const rows = createStore<Rows<Row> | null>(() => null);
   const enqueue = createQueue();
-  let deliveries = 0;
+  let deliveredDuringFetch: Change[] | null = null;
 
   function layOver(): void {
     const base = confirmed.rows.getState();
     if (!base) return;
-    const next = new Map(base);
-    for (const { change } of outbox.waiting.getState())
-      applyEdits(next, effectOf(change)?.(change, next) ?? []);
-
+    const next = withChanges(base, ownChanges(outbox.waiting.getState()));
     const shown = rows.getState();
     if (shown?.size === next.size && [...next].every(([key, row]) => shown.get(key) === row)) return;
     rows.setState(next, true);
   }
   confirmed.rows.subscribe(layOver);
-  outbox.waiting.subscribe(layOver);
+  // A tick must not cost a copy of all history.
+  outbox.waiting.subscribe(
+    (now, before) => ownChanges(now).length !== ownChanges(before).length && layOver(),
+  );
 
   outbox.onDelivered(async (change) => {
-    const effect = effectOf(change);
+    const effect = effectOf(change.kind);
     if (!effect) return;
-    deliveries++;
+    deliveredDuringFetch?.push(change);
     await enqueue(async () =>
       confirmed.write(effect(change, effect.length > 1 ? await confirmed.load() : new Map())),
     );
@@ -63,12 +70,13 @@ export function createMirror<Row>(shelf: Shelf, outbox: Outbox, plan: MirrorPlan
     current,
     load: () => outbox.load().then(() => confirmed.load().then(current)),
     refresh: coalesce(async () => {
-      for (let attempt = 0; attempt < REFRESH_ATTEMPTS; attempt++) {
-        const before = deliveries;
-        const fetched = await plan.fetch();
+      const delivered: Change[] = (deliveredDuringFetch = []);
+      try {
         // A change that left the outbox meanwhile may be missing from this answer, and nothing covers it any more.
-        if (deliveries !== before) continue;
-        return enqueue(async () => confirmed.write(editsToward(await confirmed.load(), fetched)));
+        const fetched = withChanges(await plan.fetch(), delivered);
+        await enqueue(async () => confirmed.write(editsToward(await confirmed.load(), fetched)));
+      } finally {
+        deliveredDuringFetch = null;
       }
     }),
   };

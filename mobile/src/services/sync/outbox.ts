@@ -28,6 +28,8 @@ export interface Courier<Sent extends Change> {
   send: (change: Sent, revision: number) => Promise<unknown>;
 }
 
+type Couriers<Kinds extends ChangeKind> = { [Kind in Kinds]?: Courier<ChangeOf<Kind>> };
+
 export interface Outbox {
   waiting: StoreApi<readonly OutboxEntry[]>;
   refused: Collection<RefusedChange>;
@@ -48,7 +50,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
   const waiting = createStore<readonly OutboxEntry[]>(() => []);
   const limitedLanes = createStore<readonly string[]>(() => []);
   const refused = createCollection(shelf, 'refused', refusedChange);
-  const couriers = new Map<ChangeKind, Courier<Change>>();
+  const couriers: Couriers<ChangeKind> = {};
   const recorders: ((change: Change) => Promise<void>)[] = [];
   const lanes = new Map<string, { wake?: () => void }>();
   const enqueue = createQueue();
@@ -56,8 +58,9 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
   let state: 'idle' | 'sending' | 'stopped' = 'idle';
   let flushes = 0;
 
-  const laneOf = (entry: OutboxEntry): string =>
-    couriers.get(entry.change.kind)?.lane?.(entry.change) ?? 'main';
+  const courierOf = <Kind extends ChangeKind>(kind: Kind): Courier<ChangeOf<Kind>> | undefined =>
+    couriers[kind];
+  const laneOf = ({ change }: OutboxEntry): string => courierOf(change.kind)?.lane?.(change) ?? 'main';
 
   const load = untilDone(async () => {
     const [saved, last] = await Promise.all([
@@ -72,7 +75,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
 
   async function deliver(entry: OutboxEntry): Promise<void> {
     const { change, revision } = entry;
-    const courier = couriers.get(change.kind);
+    const courier = courierOf(change.kind);
     if (!courier) throw new Error(`Nothing sends ${change.kind}.`);
     try {
       await courier.send(change, revision);
@@ -140,7 +143,10 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
         waiting.setState((earlier) => [...earlier, ...entries], true);
         openLanes();
       }),
-    route: (kind, courier) => void couriers.set(kind, courier as unknown as Courier<Change>),
+    route(kind, courier) {
+      const ofThisKind: Couriers<typeof kind> = couriers;
+      ofThisKind[kind] = courier;
+    },
     onDelivered: (record) => void recorders.push(record),
     flush() {
       if (state === 'stopped') return;
