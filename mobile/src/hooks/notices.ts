@@ -1,3 +1,4 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
 import { LIMITS, printedBarcode } from '@scanner/domain';
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
@@ -5,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { notifications } from '../services/push/notifications';
 import type { Change, RefusedChange } from '../types/change';
+import type { RecallNotification } from '../types/notice';
 import type { Routes } from '../types/routes';
 import { inBackground } from '../utils/tasks';
-import { useLatestCallback } from './latestCallback';
 import { usePhone, useShopper } from './phone';
 import { useRows } from './rows';
 import { useToast } from './toast';
@@ -29,32 +30,34 @@ function reasonOf(error: string, t: TFunction): string {
 const describeRefusal = ({ change, error }: RefusedChange, t: TFunction): string =>
   `${t('problem.refused', { what: subjectOf(change, t) })}. ${reasonOf(error, t)}`;
 
-/** Tells the shopper what happened behind the screen. */
-export function useNotices(openRecall: (recall: Routes['Recall']) => void): void {
+/** Tells the shopper what happened behind the screen. `navigation` is null until it can take a notification's tap. */
+export function useNotices(navigation: NavigationContainerRef<Routes> | null): void {
   const { t } = useTranslation();
   const { notices } = usePhone();
   const toast = useToast();
-  const open = useLatestCallback(({ recallId, barcode }: { recallId: string; barcode: string }) =>
-    openRecall({ id: recallId, barcode }),
-  );
 
   useEffect(() => {
+    if (!navigation) return;
+    const open = ({ recallId, barcode }: Pick<RecallNotification, 'recallId' | 'barcode'>): void =>
+      navigation.navigate('Recall', { id: recallId, barcode });
+
     const stops = [
       notices.listen((notice) => {
         const text = notice.kind === 'refused' ? describeRefusal(notice, t) : t(`problem.${notice.kind}`);
         toast({ text, isWarning: true });
       }),
-      notifications.onBanner((banner) =>
-        toast({
-          text: banner.title,
-          isWarning: true,
-          action: { label: t('recall.view'), onPress: () => open(banner) },
-        }),
-      ),
+      notifications.onBanner((banner) => {
+        // That product's sheet has a banner of its own, which this one would cover.
+        const route = navigation.getCurrentRoute();
+        if (route?.name === 'Product' && (route.params as Routes['Product']).barcode === banner.barcode)
+          return;
+        const action = { label: t('recall.view'), onPress: () => open(banner) };
+        toast({ text: banner.title, isWarning: true, action });
+      }),
       notifications.onOpen(open),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [notices, open, t, toast]);
+  }, [navigation, notices, t, toast]);
 }
 
 /** What the server turned down for good. Each stays until the shopper dismisses it. */

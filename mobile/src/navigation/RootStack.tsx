@@ -1,8 +1,14 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  type RouteProp,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { APP_NAME } from '@scanner/domain';
-import { type ReactElement, useMemo } from 'react';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
 
+import { useNotices } from '../hooks/notices';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
 import { PhotoScreen } from '../screens/product/PhotoScreen';
@@ -25,11 +31,24 @@ declare module '@react-navigation/core' {
   interface RootNavigator extends RootStackType {}
 }
 
-/** Another product's link opens a screen of its own, never one that holds this product's draft. */
-const byParams = ({ params }: { params?: object }): string => JSON.stringify(params);
+/** A link can change the parameters of the screen in view: nothing typed for one product may stay for another. */
+function anewForEachSubject({
+  route,
+  children,
+}: {
+  route: RouteProp<Routes>;
+  children: ReactElement;
+}): ReactElement {
+  return (
+    <Fragment key={route.name === 'Tabs' ? route.name : JSON.stringify(route.params)}>{children}</Fragment>
+  );
+}
 
 export function RootStack(): ReactElement {
   const { scheme, colors } = useTheme();
+  const navigation = useNavigationContainerRef<Routes>();
+  const [isReady, setReady] = useState(false);
+  useNotices(isReady ? navigation : null);
   const theme = useMemo(
     () => ({
       ...DarkTheme,
@@ -40,22 +59,29 @@ export function RootStack(): ReactElement {
   );
 
   return (
-    <NavigationContainer linking={LINKS} theme={theme} documentTitle={{ formatter: () => APP_NAME }}>
+    <NavigationContainer
+      ref={navigation}
+      onReady={() => setReady(true)}
+      linking={LINKS}
+      theme={theme}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={anewForEachSubject}
         layout={({ state, children }) => (
           <Threshold destination={state.routes[state.index]?.name}>{children}</Threshold>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
-        <Stack.Screen name="Rate" component={RateScreen} getId={byParams} />
-        <Stack.Screen name="Recall" component={RecallScreen} getId={byParams} />
+        <Stack.Screen name="Rate" component={RateScreen} />
+        <Stack.Screen name="Recall" component={RecallScreen} />
         <Stack.Screen name="AddToList" component={AddToListScreen} />
         <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />
-        <Stack.Screen name="Share" component={ShareScreen} getId={byParams} />
+        <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
-        <Stack.Screen name="Product" component={ProductScreen} getId={byParams} />
+        <Stack.Screen name="Product" component={ProductScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

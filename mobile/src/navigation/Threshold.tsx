@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { useNotices } from '../hooks/notices';
 import { usePreferences } from '../hooks/phone';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { Routes } from '../types/routes';
@@ -14,9 +12,6 @@ interface Props {
 /** Onboarding stands in front of the screens, inside the navigator, so the link that opened the app waits behind it. */
 export function Threshold({ destination, children }: Props): ReactElement {
   const { onboarded } = usePreferences();
-  const navigation = useNavigation();
-  useNotices((recall) => navigation.navigate('Recall', recall));
-
   const isMakerAtWork = destination === 'Maker' || destination === 'MakerThread';
   return onboarded || isMakerAtWork ? (
     <>{children}</>

@@ -28,7 +28,7 @@ export function BasketProgress({ list }: Props): ReactElement {
         <Txt
           variant="tag"
           tone="muted"
-          numberOfLines={1}
+          numberOfLines={2}
           adjustsFontSizeToFit
           aria-live="polite"
           style={styles.count}
@@ -51,5 +51,5 @@ export function BasketProgress({ list }: Props): ReactElement {
 const styles = StyleSheet.create({
   block: { marginTop: -8 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  count: { flexGrow: 1, flexBasis: 150 },
+  count: { flexGrow: 1, flexBasis: 100 },
 });

@@ -1,11 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import { LIST_NAMES } from '@scanner/domain';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Explanation } from '../../components/Explanation';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
@@ -14,12 +11,12 @@ import { useListSizes } from '../../hooks/lists';
 import type { TabRoutes } from '../../types/routes';
 import { joinDetails } from '../../utils/productText';
 import { BasketProgress } from './BasketProgress';
+import { ListButtons } from './ListButtons';
 import { ListRows } from './ListRows';
 import { ListTitle } from './ListTitle';
 
-export function ListsTab({ route, navigation: tab }: BottomTabScreenProps<TabRoutes, 'Lists'>): ReactElement {
+export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Lists'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const sizes = useListSizes();
   const list = route.params?.list ?? 'repurchase';
   const isEmpty = sizes[list] === 0;
@@ -42,7 +39,7 @@ export function ListsTab({ route, navigation: tab }: BottomTabScreenProps<TabRou
         nameOf={(name) => joinDetails(t(`lists.${name}`), String(sizes[name]))}
         onSelect={(name) => {
           setSearch(null);
-          tab.setParams({ list: name });
+          navigation.setParams({ list: name });
         }}
       />
       {search !== null && !isEmpty && (
@@ -50,25 +47,6 @@ export function ListsTab({ route, navigation: tab }: BottomTabScreenProps<TabRou
       )}
       {!isEmpty && <BasketProgress list={list} />}
     </>
-  );
-  const footer = (
-    <ButtonRow>
-      <Button
-        label={t('lists.add')}
-        icon="add"
-        variant="outline"
-        onPress={() => navigation.navigate('AddToList', { list })}
-      />
-      {isEmpty ? (
-        <Button label={t('lists.openScanner')} icon="scan" onPress={() => tab.navigate('Scan')} />
-      ) : (
-        <Button
-          label={t('lists.scanToTick')}
-          icon="scan"
-          onPress={() => navigation.navigate('ScanToTick', { list })}
-        />
-      )}
-    </ButtonRow>
   );
   const whenNone = isEmpty ? (
     <Explanation
@@ -81,7 +59,7 @@ export function ListsTab({ route, navigation: tab }: BottomTabScreenProps<TabRou
   );
 
   return (
-    <Page fixed header={header} footer={footer}>
+    <Page fixed header={header} footer={<ListButtons list={list} isEmpty={isEmpty} />}>
       <ListRows key={list} list={list} search={settledSearch} whenNone={whenNone} />
     </Page>
   );

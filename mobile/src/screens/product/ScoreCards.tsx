@@ -64,10 +64,11 @@ function NutriScoreCard({ product: { nutriScore, nutriScoreApplies, nova } }: Pr
   );
 }
 
-function CommunityCard({ product: { barcode, scoreAvg, voteCount } }: Props): ReactElement {
+function CommunityCard({ product: { barcode, kind, scoreAvg, voteCount } }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
+  const isAlone = kind === 'beauty';
   const own = useOwnRating(barcode);
   const verdict =
     scoreAvg === null ? t('sheet.notEnoughVotes') : t('sheet.outOfFive', { score: formats.score(scoreAvg) });
@@ -82,7 +83,7 @@ function CommunityCard({ product: { barcode, scoreAvg, voteCount } }: Props): Re
         label: `${verdict}, ${votes}. ${ownLine}`,
         onPress: () => navigation.navigate('Rate', { barcode }),
       }}
-      style={styles.card}
+      style={isAlone ? styles.wideCard : styles.card}
     >
       <View style={styles.score}>
         {scoreAvg === null ? (
@@ -94,14 +95,14 @@ function CommunityCard({ product: { barcode, scoreAvg, voteCount } }: Props): Re
           </>
         )}
       </View>
-      <Txt variant="label" centered>
-        {scoreAvg === null ? verdict : t('sheet.community')}
-      </Txt>
-      <View>
-        <Txt variant="detail" tone="muted" centered>
+      <View style={styles.texts}>
+        <Txt variant="label" centered={!isAlone} style={styles.title}>
+          {scoreAvg === null ? verdict : t('sheet.community')}
+        </Txt>
+        <Txt variant="detail" tone="muted" centered={!isAlone}>
           {votes}
         </Txt>
-        <Txt variant="detail" tone="good" centered>
+        <Txt variant="detail" tone="good" centered={!isAlone}>
           {ownLine}
         </Txt>
       </View>
@@ -113,6 +114,9 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.cards },
   cell: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, alignItems: 'center', gap: 4, paddingHorizontal: 10 },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: 18, paddingVertical: 12 },
+  texts: { flexShrink: 1 },
+  title: { marginBottom: 4 },
   stack: { alignItems: 'center', gap: 4 },
   score: { minHeight: 64, alignItems: 'center', justifyContent: 'center' },
 });

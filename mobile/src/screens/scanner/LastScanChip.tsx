@@ -29,8 +29,8 @@ export function LastScanChip({ barcode, onPress }: Props): ReactElement {
         onPress={onPress}
         style={styles.chip}
       >
-        <Thumbnail photoUri={photoUri} kind={kind} size={36} />
-        <Txt variant="label" numberOfLines={1} style={styles.name}>
+        {kind && <Thumbnail photoUri={photoUri} kind={kind} size={36} />}
+        <Txt variant="label" numberOfLines={2} style={styles.name}>
           {name}
         </Txt>
         {recalled ? (
@@ -44,6 +44,13 @@ export function LastScanChip({ barcode, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8, paddingHorizontal: 14 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 52,
+    paddingVertical: 6,
+    paddingHorizontal: 14,
+  },
   name: { flex: 1 },
 });

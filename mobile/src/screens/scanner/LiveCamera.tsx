@@ -45,10 +45,6 @@ export function LiveCamera({ gate, isPaused, isTorchOn, onScan, onFailure }: Pro
         onBarcodeScanned={onRead}
         onMountError={onFailure}
       />
-      <View style={[StyleSheet.absoluteFill, styles.shade]} />
     </View>
   );
 }
-
-// Text stays readable over a bright shelf.
-const styles = StyleSheet.create({ shade: { backgroundColor: 'rgba(27,19,48,0.55)' } });

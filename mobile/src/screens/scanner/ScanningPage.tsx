@@ -43,14 +43,19 @@ export function ScanningPage({ header, onScan, isPaused = false, children }: Pro
     onScan(barcode);
   }
 
-  const camera = access === 'granted' && isShown && (
-    <LiveCamera
-      gate={gate}
-      isPaused={isPaused}
-      isTorchOn={isTorchOn}
-      onScan={scan}
-      onFailure={() => setFailed(true)}
-    />
+  const backdrop = hasCamera && (
+    <>
+      {access === 'granted' && isShown && (
+        <LiveCamera
+          gate={gate}
+          isPaused={isPaused}
+          isTorchOn={isTorchOn}
+          onScan={scan}
+          onFailure={() => setFailed(true)}
+        />
+      )}
+      <Viewfinder isSweeping={isShown && !isPaused} />
+    </>
   );
   const footer = (
     <>
@@ -65,12 +70,8 @@ export function ScanningPage({ header, onScan, isPaused = false, children }: Pro
   return (
     // A camera's picture is dark under its shade, whatever the theme.
     <ThemeContext value={hasCamera ? themeFor('dark', theme.hand) : theme}>
-      <Page backdrop={camera} header={header} footer={footer}>
-        {hasCamera ? (
-          <Viewfinder isSweeping={isShown && !isPaused} />
-        ) : (
-          <CameraObstacle access={access} onRetry={() => setFailed(false)} />
-        )}
+      <Page backdrop={backdrop} header={header} footer={footer}>
+        {!hasCamera && <CameraObstacle access={access} onRetry={() => setFailed(false)} />}
       </Page>
     </ThemeContext>
   );

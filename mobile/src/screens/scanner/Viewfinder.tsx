@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { Txt } from '../../components/Txt';
-import { RADIUS, type Theme, useStyles } from '../../theme';
+import { RADIUS, SPACE, type Theme, useStyles } from '../../theme';
 
 const HEIGHT = 160;
 const TRAVEL = HEIGHT / 2 - 24;
@@ -43,7 +43,16 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
 
 function makeStyles({ colors }: Theme) {
   return StyleSheet.create({
-    stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 18 },
+    stage: {
+      ...StyleSheet.absoluteFill,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 18,
+      padding: SPACE.screen,
+      paddingBottom: 110,
+      overflow: 'hidden',
+      pointerEvents: 'none',
+    },
     frame: {
       width: 264,
       height: HEIGHT,
@@ -51,6 +60,8 @@ function makeStyles({ colors }: Theme) {
       borderRadius: RADIUS.card + 4,
       borderWidth: 3,
       borderColor: colors.selected,
+      // Shades all that lies outside the frame, so that text stays readable over a bright shelf.
+      boxShadow: `0 0 0 2000px ${colors.ground}b3`,
     },
     line: { height: 3, marginHorizontal: 16, borderRadius: 2, backgroundColor: colors.selected },
   });
