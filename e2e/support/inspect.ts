@@ -32,3 +32,20 @@ export async function inspect(page, name) {
   expect.soft(serious, `axe on ${name}`).toEqual([]);
   expect.soft(await page.evaluate(findCutText), `cut text on ${name}`).toEqual([]);
 }
+
+/** What a phone's text size setting does, which a browser has no switch for. Icons keep their size. */
+export function enlargeText(page, factor) {
+  return page.evaluate((times) => {
+    const texts = [...document.querySelectorAll('[dir=auto]')].filter(
+      (text) => !text.closest('[aria-hidden=true]'),
+    );
+    const sizes = texts.map((text) =>
+      ['fontSize', 'lineHeight'].map((name) => parseFloat(getComputedStyle(text)[name])),
+    );
+    texts.forEach(({ style }, index) => {
+      [style.fontSize, style.lineHeight] = sizes[index].map((size) =>
+        size ? `${size * times}px` : 'normal',
+      );
+    });
+  }, factor);
+}

@@ -9,6 +9,7 @@ import fr from './locales/fr.json';
 import it from './locales/it.json';
 import nl from './locales/nl.json';
 import pt from './locales/pt.json';
+import { declareLanguage } from './pageLanguage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -30,6 +31,7 @@ export const NATIVE_NAMES: Record<Language, string> = {
 };
 
 export const i18n = createInstance();
+i18n.on('languageChanged', declareLanguage);
 
 void i18n.use(initReactI18next).init({
   resources: Object.fromEntries(
