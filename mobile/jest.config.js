@@ -13,6 +13,7 @@ const TO_COMPILE = [
   '@react-native',
   '@react-navigation',
   '@scure',
+  '@sentry',
   '@shopify/flash-list',
   'expo',
   'hpke',

@@ -1,4 +1,4 @@
-import { api } from '@scanner/domain';
+import { api, type ReplyOf } from '@scanner/domain';
 import { z } from 'zod';
 
 import { untilDone } from '../../utils/tasks';
@@ -63,17 +63,20 @@ export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Ident
   return {
     token,
     async call(endpoint, input, options) {
+      // A reply that comes after "Delete my data" must start no more work.
+      const send = (token: string | undefined): Promise<ReplyOf<typeof endpoint>> =>
+        request(endpoint, input, { ...options, token }).finally(assertOpen);
       const first = await token().catch((error: unknown) => {
         // A locked keychain or a full phone must not keep the shopper from reading a sheet.
         if (endpoint.access !== 'visitor' || error instanceof Unreachable) throw error;
         return undefined;
       });
       try {
-        return await request(endpoint, input, { ...options, token: first });
+        return await send(first);
       } catch (error) {
         if (first === undefined || !isRefusal(error, 'unauthorized')) throw error;
         reject(first);
-        return request(endpoint, input, { ...options, token: await token() });
+        return send(await token());
       }
     },
     close() {

@@ -7,7 +7,11 @@ import { exchange, LONG_TIMEOUT_MS } from '../api/request';
 import { createSavedValue } from '../storage/savedValue';
 import type { Shelf } from '../storage/shelf';
 
-const savedList = activeRecalls.extend({ etag: z.string().nullable() });
+const savedList = activeRecalls.extend({
+  etag: z.string().nullable(),
+  /** Barcodes of an older list, whose saved sheets have yet to catch up. */
+  former: z.array(z.string()).default([]),
+});
 type SavedList = z.infer<typeof savedList>;
 
 const NO_LIST: SavedList = {
@@ -16,6 +20,7 @@ const NO_LIST: SavedList = {
   recallsCheckedAt: null,
   recallsAreSamples: false,
   etag: null,
+  former: [],
 };
 
 export interface RecallIndex extends RecallFeedState {
@@ -74,9 +79,11 @@ export function createActiveRecallList(
       );
       if (!reply) return;
       // The ETag is kept only once the saved sheets have caught up, so that a break in between is made good.
-      await saved.update(() => ({ ...reply, etag: null }));
-      await afterChange(new Set([...old.barcodes, ...reply.barcodes]));
-      await saved.update((list) => ({ ...list, etag }));
+      const current = new Set(reply.barcodes);
+      const former = [...old.former, ...old.barcodes].filter((barcode) => !current.has(barcode));
+      await saved.update(() => ({ ...reply, etag: null, former }));
+      await afterChange(new Set([...former, ...current]));
+      await saved.update((list) => ({ ...list, etag, former: [] }));
     }),
 
     learn: (sheets) =>

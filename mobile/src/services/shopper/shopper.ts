@@ -153,7 +153,8 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
 
     async checkRecalls() {
       outbox.flush();
-      await alerts.load();
+      // A scan made offline raises its alert only once the server has it.
+      await outbox.tried();
       await alerts.refresh();
       await announcer.settled();
       await activeRecalls.refresh();

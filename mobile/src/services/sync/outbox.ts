@@ -10,12 +10,14 @@ import {
   refusedChange,
 } from '../../types/change';
 import type { Notice } from '../../types/notice';
+import { createSignal } from '../../utils/signal';
 import { backoffMs, createQueue, inBackground, untilDone } from '../../utils/tasks';
 import { ApiError, isFinal } from '../api/failures';
 import { type Collection, createCollection } from '../storage/collection';
 import type { Edit, Shelf } from '../storage/shelf';
 
 const LAST_REVISION = 'lastRevision';
+const MAIN_LANE = 'main';
 
 export interface OutboxEntry {
   revision: number;
@@ -43,6 +45,8 @@ export interface Outbox {
   onDelivered: (record: (change: Change) => Promise<void>) => void;
   /** Starts sending, and cuts short any backoff. */
   flush: () => void;
+  /** Resolves once the main lane is empty, or has failed once more. */
+  tried: () => Promise<void>;
   stop: () => void;
 }
 
@@ -53,6 +57,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
   const couriers: Couriers<ChangeKind> = {};
   const recorders: ((change: Change) => Promise<void>)[] = [];
   const lanes = new Map<string, { wake?: () => void }>();
+  const halts = createSignal<string>();
   const enqueue = createQueue();
   let lastRevision = 0;
   let state: 'idle' | 'sending' | 'stopped' = 'idle';
@@ -60,7 +65,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
 
   const courierOf = <Kind extends ChangeKind>(kind: Kind): Courier<ChangeOf<Kind>> | undefined =>
     couriers[kind];
-  const laneOf = ({ change }: OutboxEntry): string => courierOf(change.kind)?.lane?.(change) ?? 'main';
+  const laneOf = ({ change }: OutboxEntry): string => courierOf(change.kind)?.lane?.(change) ?? MAIN_LANE;
 
   const load = untilDone(async () => {
     const [saved, last] = await Promise.all([
@@ -99,6 +104,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
         resolve();
       };
       lanes.set(name, { wake });
+      halts.emit(name);
     });
     if (limitSeconds) limitedLanes.setState((names) => names.filter((other) => other !== name), true);
   }
@@ -118,6 +124,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
       }
     }
     lanes.delete(name);
+    halts.emit(name);
   }
 
   function openLanes(): void {
@@ -155,6 +162,15 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
       lanes.forEach((lane) => lane.wake?.());
       openLanes();
     },
+    tried: () =>
+      new Promise((resolve) => {
+        if (!lanes.has(MAIN_LANE)) return resolve();
+        const stopListening = halts.listen((name) => {
+          if (name !== MAIN_LANE) return;
+          stopListening();
+          resolve();
+        });
+      }),
     stop() {
       state = 'stopped';
       lanes.forEach((lane) => lane.wake?.());

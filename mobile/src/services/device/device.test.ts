@@ -1,0 +1,64 @@
+import NetInfo from '@react-native-community/netinfo';
+import { setAudioModeAsync } from 'expo-audio';
+
+import { phone } from '../../../test/phone';
+import { soundBeep } from './beeps';
+import { createCameraGate } from './camera';
+import { watchNetwork } from './network';
+import { pickPhoto } from './photoPicker';
+import { phoneLanguage } from './region';
+import { shareCsv } from './shareDialog';
+
+test.each([
+  ['undetermined', 'granted', 'unasked', 'granted'],
+  ['denied', 'blocked', 'denied', 'blocked'],
+  ['blocked', 'granted', 'blocked', 'blocked'],
+])(
+  'a camera permission that is %s, answered with %s, goes from %s to %s',
+  async (state, answer, ...wanted) => {
+    phone.permissions.camera = state;
+    phone.answers.camera = answer;
+    const { access, check, ask } = createCameraGate();
+    expect([await check().then(access.getState), await ask().then(access.getState)]).toEqual(wanted);
+  },
+);
+
+test('a beep obeys the silent switch and mixes with music; "silent" plays nothing', async () => {
+  for (const beep of ['soft', 'silent', 'soft', 'chime']) soundBeep(beep);
+  await Promise.resolve();
+  expect(phone.sounds).toEqual(['soft.wav', 'soft.wav', 'chime.wav']);
+  expect(setAudioModeAsync.mock.calls).toEqual([
+    [{ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }],
+  ]);
+});
+
+test('the network is watched without probing any address', () => {
+  const seen = [];
+  const stop = watchNetwork((isOnline) => seen.push(isOnline));
+  phone.setOnline(false);
+  stop();
+  expect(seen).toEqual([true, false]);
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+test('a photo comes as a JPEG; the library needs no permission, the camera does', async () => {
+  phone.permissions.camera = 'blocked';
+  expect(await pickPhoto('camera')).toEqual({ kind: 'denied' });
+  expect(await pickPhoto('library')).toEqual({ kind: 'picked', uri: expect.stringMatching(/\.jpeg$/) });
+  phone.pickedPhoto = null;
+  expect(await pickPhoto('library')).toEqual({ kind: 'cancelled' });
+});
+
+test('a list can be sent as a file twice', async () => {
+  await shareCsv('list.csv', 'a longer first list');
+  await shareCsv('list.csv', 'second');
+  expect(phone.sharedFiles.at(-1)).toMatchObject({ text: 'second', mimeType: 'text/csv' });
+});
+
+test.each([
+  ['pt-BR', 'pt'],
+  ['ja-JP', 'en'],
+])('a phone in %s starts in %s', (locale, language) => {
+  phone.locale = locale;
+  expect(phoneLanguage()).toBe(language);
+});

@@ -1,0 +1,31 @@
+import { createScanGate } from './scanGate';
+
+const [A, B, SHORT] = ['9521234000013', '9521234000020', '95212340'];
+
+/** What comes of reads 500 ms apart; null is a moment with no code in view. */
+function film(gate, reads, start = 0) {
+  return reads.flatMap((raw, index) => {
+    const verdict = raw && gate.read(raw, start + index * 500);
+    return !verdict || verdict.kind === 'ignored'
+      ? []
+      : (verdict.barcode?.replace(/^0+/, '') ?? verdict.kind);
+  });
+}
+
+test.each([
+  ['a code held for 20 s counts once', Array(40).fill(A), [A]],
+  ['another code counts at once, and two in view count once each', [A, B, A, B, A], [A, B]],
+  ['a code counts again once it has left the view', [A, null, null, A, ...Array(5).fill(null), A], [A, A]],
+  ['a short code read once is ignored', [SHORT, A], [A]],
+  ['a short code needs two reads in a row', [SHORT, SHORT, SHORT], [SHORT]],
+  ['two spellings of a UPC-A are one code', ['012345006784', '0012345006784'], ['12345006784']],
+  ['a wrong check digit is reported once', ['9521234000014', '9521234000014'], ['unreadable']],
+])('%s', (_, reads, scans) => expect(film(createScanGate(), reads)).toEqual(scans));
+
+test('a code still in view after going back from its sheet does not open it again', () => {
+  const gate = createScanGate();
+  film(gate, [A]);
+  gate.pause();
+  gate.resume(60_000);
+  expect(film(gate, [A, A, B], 61_000)).toEqual([B]);
+});
