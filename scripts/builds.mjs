@@ -1,7 +1,7 @@
 import { rmSync } from 'node:fs';
 import { copyFile, mkdir, mkdtemp, readdir, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
@@ -18,8 +18,8 @@ async function bundleServer() {
   const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
   await build({
     absWorkingDir: inRoot(),
-    entryPoints: ['server/src/cli.ts'],
-    outfile: SERVER_BUNDLE,
+    entryPoints: { cli: 'server/src/cli.ts', cleaningThread: 'server/src/catalogue/cleaning/thread.ts' },
+    outdir: dirname(SERVER_BUNDLE),
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -5,4 +5,6 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 
 export const MIGRATIONS_DIR = inServer('migrations');
 export const SAMPLES_DIR = inServer('samples');
+/** A thread cannot load TypeScript, so this is a bundle even when the sources run. */
+export const CLEANING_THREAD = inServer('dist/cleaningThread.js');
 export const WEB_BUILD_DIR = inServer('../mobile/dist/web');

@@ -4,11 +4,11 @@ import { join } from 'node:path';
 
 import { PGlite } from '@electric-sql/pglite';
 
+import { buildIfNeeded } from '../../scripts/builds.mjs';
 import { adoptPglite } from '../src/database/embedded';
 
 /** Starting PGlite from a migrated image is several times quicker than making a cluster for each file. */
-export default async function makeDatabaseImage(project) {
-  if (process.env.TEST_DATABASE_URL) return;
+async function makeDatabaseImage(project) {
   const folder = await mkdtemp(join(tmpdir(), 'scanner-image-'));
   const client = await PGlite.create();
   const database = await adoptPglite(client);
@@ -17,4 +17,10 @@ export default async function makeDatabaseImage(project) {
   await database.close();
   project.provide('databaseImage', join(folder, 'image.tar'));
   return () => rm(folder, { recursive: true });
+}
+
+export default async function setUp(project) {
+  // The import's threads run from the bundle.
+  await buildIfNeeded(['server']);
+  if (!process.env.TEST_DATABASE_URL) return makeDatabaseImage(project);
 }

@@ -1,13 +1,15 @@
 import type { DataCredit, ProductKind } from '@scanner/domain';
 
 import type { Database } from '../database/database';
-import { readBarcode } from './cleaning/barcodes';
-import { comesFromOpenData, toFacts } from './cleaning/toFacts';
+import type { Batch, CleanBatch } from './cleaning/batch';
+import { cleanInParallel } from './cleaning/inParallel';
 import type { OnProgress } from './files/lines';
 import { openProductFile, type ProductFile } from './files/productFile';
 import { importPhotos, listPhotos, type PhotoReport } from './photoFolder';
-import { mergeProducts, type StagedProduct } from './staging';
+import { mergeProducts } from './staging';
 import { type Problem, Tally } from './tally';
+
+const ROWS_A_BATCH = 250;
 
 export interface ImportOptions {
   /** For rows that do not say. */
@@ -31,32 +33,14 @@ export interface ProductReport {
   photos?: PhotoReport;
 }
 
-async function* cleanRows(
+async function* batchesOf(
   { isExport, rows }: ProductFile,
   { kind, credit = 'maker' }: ImportOptions,
-  skipped: Tally,
-  leftOut: Tally,
-): AsyncGenerator<StagedProduct> {
-  let line = 0;
-  const warn = (cause: string): void => leftOut.add(cause, line);
-  for await (const row of rows) {
-    line = row.line;
-    if ('fault' in row) {
-      skipped.add(row.fault, line);
-      continue;
-    }
-    const { cells } = row;
-    const code = readBarcode(cells.barcode);
-    if ('fault' in code) {
-      skipped.add(code.fault, line);
-      continue;
-    }
-    const isOpen = isExport || comesFromOpenData(cells);
-    const facts = toFacts(cells, { isOpen, kind, credit, warn });
-    const enrolsMaker = cells.maker !== undefined && facts.makerName !== undefined;
-    if (facts.name) yield { line, barcode: code.barcode, isOpen, enrolsMaker, facts };
-    else skipped.add('no name', line);
-  }
+): AsyncGenerator<Batch> {
+  const waiting: Batch['rows'] = [];
+  const batch = (): Batch => ({ isExport, kind, credit, rows: waiting.splice(0) });
+  for await (const row of rows) if (waiting.push(row) === ROWS_A_BATCH) yield batch();
+  if (waiting.length > 0) yield batch();
 }
 
 /** Loads a catalogue file whole or, if it cannot be read to its end, not at all. A bad row is only counted. */
@@ -70,8 +54,17 @@ export async function importProducts(
   let unusedColumns: string[] = [];
 
   const source = await openProductFile(file, (header) => (unusedColumns = header.unused), options.onProgress);
+
+  async function* talliedBatches(): AsyncGenerator<CleanBatch> {
+    for await (const batch of cleanInParallel(batchesOf(source, options))) {
+      for (const problem of batch.skipped) skipped.add(...problem);
+      for (const problem of batch.leftOut) leftOut.add(...problem);
+      yield batch;
+    }
+  }
+
   const { repeated, ...counts } = await database.withSession((session) =>
-    mergeProducts(session, cleanRows(source, options, skipped, leftOut)),
+    mergeProducts(session, talliedBatches()),
   );
   return {
     isExport: source.isExport,

@@ -2,19 +2,8 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { type Db, rowsOf, type Session } from '../database/database';
 import { lockLinks, MAKER_RULES, makerOf, relinkProducts } from '../makers/linking';
-import type { ProductFacts } from '../products/facts';
+import type { CleanBatch } from './cleaning/batch';
 import { MAX_PLACES, type Problem } from './tally';
-
-const BATCH_CHARACTERS = 500_000;
-
-export interface StagedProduct {
-  line: number;
-  barcode: string;
-  isOpen: boolean;
-  /** The row names its maker in a spreadsheet's own column, which enrols that maker. */
-  enrolsMaker: boolean;
-  facts: ProductFacts;
-}
 
 export interface Merge {
   added: number;
@@ -23,32 +12,22 @@ export interface Merge {
   repeated: Problem;
 }
 
-/** JSON holds no raw tab or newline, so only its backslashes need escaping for COPY. */
-function copyLine({ line, barcode, isOpen, enrolsMaker, facts }: StagedProduct): string {
-  return `${line}\t${barcode}\t${isOpen}\t${enrolsMaker}\t${JSON.stringify(facts).replaceAll('\\', '\\\\')}\n`;
-}
-
 /** The database takes in one batch while the next is being read. */
-async function copyAll(session: Session, products: AsyncIterable<StagedProduct>): Promise<number> {
-  let count = 0;
-  let batch = '';
+async function copyAll(session: Session, batches: AsyncIterable<CleanBatch>): Promise<number> {
+  let total = 0;
   let copying = Promise.resolve();
   try {
-    for await (const product of products) {
-      count++;
-      batch += copyLine(product);
-      if (batch.length < BATCH_CHARACTERS) continue;
+    for await (const { staged, count } of batches) {
+      total += count;
       await copying;
-      copying = session.copyInto('staged_products', batch);
+      copying = session.copyInto('staged_products', staged);
       // Its failure is thrown where it is next awaited.
       copying.catch(() => undefined);
-      batch = '';
     }
   } finally {
     await copying;
   }
-  if (batch) await session.copyInto('staged_products', batch);
-  return count;
+  return total;
 }
 
 /** Keeps one row a barcode: the most recently edited, else the last. */
@@ -107,6 +86,7 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
     sql`delete from products p using staged_products s
       where p.barcode = s.barcode and p.status = 'pending'`,
   );
+  // Most rows of a later export are as stored, which is quicker to see than the outcome of their merge.
   const updated = await countOf(
     db,
     sql`update products p
@@ -114,6 +94,7 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
         maker_id = ${makerOf(sql`p.barcode`, MERGED_SUPPLIED, MERGED_OPEN)}
       from staged_products s
       where p.barcode = s.barcode and p.status = 'verified'
+        and (not s.is_open or s.facts is distinct from p.open_facts)
         and (${MERGED_OPEN}, ${MERGED_SUPPLIED}) is distinct from (p.open_facts, p.supplied_facts)`,
   );
   // No `not exists` here: on an empty catalogue it would rescan the growing table for every row.
@@ -130,17 +111,14 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
 }
 
 /** Reads every row into a temporary table, then changes the catalogue in one transaction. */
-export async function mergeProducts(
-  session: Session,
-  products: AsyncIterable<StagedProduct>,
-): Promise<Merge> {
+export async function mergeProducts(session: Session, batches: AsyncIterable<CleanBatch>): Promise<Merge> {
   const { db } = session;
   await db.execute(
     sql`create temporary table staged_products (
       line int, barcode text, is_open boolean, enrols_maker boolean, facts jsonb)`,
   );
   try {
-    const count = await copyAll(session, products);
+    const count = await copyAll(session, batches);
     // With stale statistics on either table, the merge can be planned as a quadratic loop.
     await db.execute(sql`analyze staged_products (line, barcode, enrols_maker), products (barcode, status)`);
     const repeated = await dropRepeats(db);
