@@ -4,12 +4,12 @@ import { raiseAlertsForNewNotices } from '../alerts/matching';
 import { type Database, rowsOf, type Session } from '../database/database';
 import { hashToken } from '../http/tokens';
 import type { Clock } from '../parts';
+import { MINUTE_MS, shifted } from '../time';
 import { feedRecords } from './feed/records';
 import { feedBytes, FeedError } from './feed/source';
 import { type FeedRecord, readFeedRecord, updateFeedRecord } from './queries';
 import { type RecallCounts, storeNotices } from './storing';
 
-const MINUTE_MS = 60_000;
 const REFRESH_MINUTES = 6 * 60;
 const FIRST_RETRY_MINUTES = 5;
 const LONGEST_RETRY_MINUTES = 60;
@@ -38,6 +38,8 @@ interface ReadOptions {
   acceptShorter?: boolean;
   /** Ends the read without recording anything. */
   stopSignal?: AbortSignal;
+  /** Slower, to leave the process free for requests. */
+  paced?: boolean;
   timeoutMs?: number;
 }
 
@@ -47,14 +49,15 @@ async function load(
   location: string,
   options: ReadOptions = {},
 ): Promise<RecallCounts> {
-  const { stopSignal, timeoutMs = READ_TIMEOUT_MINUTES * MINUTE_MS } = options;
+  const { stopSignal, paced, timeoutMs = READ_TIMEOUT_MINUTES * MINUTE_MS } = options;
   const reading = new AbortController();
   const abort = (): void => reading.abort();
   const deadline = setTimeout(abort, timeoutMs);
   stopSignal?.addEventListener('abort', abort);
   try {
     stopSignal?.throwIfAborted();
-    const counts = await storeNotices(session, clock(), feedRecords(feedBytes(location, reading.signal)));
+    const records = feedRecords(feedBytes(location, reading.signal), paced);
+    const counts = await storeNotices(session, clock(), records);
     await raiseAlertsForNewNotices(session.db, clock());
     return counts;
   } finally {
@@ -76,7 +79,7 @@ async function readFeed(
     updateFeedRecord(session.db, {
       ...changes,
       locationHash: hashToken(feed.location),
-      nextReadAt: new Date(clock().getTime() + waitMinutes * MINUTE_MS),
+      nextReadAt: shifted(clock(), waitMinutes * MINUTE_MS),
     });
 
   async function discount(problem: string, counts: RecallCounts | null): Promise<FeedOutcome> {
@@ -145,6 +148,6 @@ export async function importFeedIfDue(
       sql`select pg_try_advisory_lock(${RECALLS_LOCK}) as taken`,
     );
     if (!lock?.taken || !isDue(await readFeedRecord(session.db))) return null;
-    return readFeed(session, clock, feed, { stopSignal });
+    return readFeed(session, clock, feed, { stopSignal, paced: true });
   });
 }

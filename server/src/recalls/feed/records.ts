@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 
 import { JSONParser } from '@streamparser/json';
 
@@ -6,9 +6,13 @@ import { FeedError } from './source';
 
 /** Parsing the whole feed at once would hold up every request; a slice is about two notices. */
 const SLICE_BYTES = 4 * 1024;
+const REST_MS = 1;
 
-/** The records of a JSON array, of `{ "results": [...] }` or of one bare notice, as they arrive. */
-export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<unknown> {
+/**
+ * The records of a JSON array, of `{ "results": [...] }` or of one bare notice, as they arrive. `paced` rests
+ * after each slice: with a mere yield, every step of every request would still wait for one.
+ */
+export async function* feedRecords(bytes: AsyncIterable<Uint8Array>, paced = false): AsyncGenerator<unknown> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parser = new JSONParser();
   const parsed: unknown[] = [];
@@ -30,7 +34,7 @@ export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGener
     try {
       parser.write(text);
     } catch (error) {
-      const [cause] = (error as Error).message.replace(/[\p{Cc}\p{Cs}]/gu, ' ').split(' in state');
+      const [cause] = (error as Error).message.replace(/[\p{Cc}\p{Cs}]/gu, ' ').split(/ in state| at chunk/);
       throw new FeedError(`The feed is not JSON: ${cause}.`);
     }
   }
@@ -40,7 +44,7 @@ export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGener
     for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
       parse(chunk.subarray(start, start + SLICE_BYTES));
       yield* parsed.splice(0);
-      await setImmediate();
+      if (paced) await setTimeout(REST_MS);
     }
   }
   if (size > 0 && !parser.isEnded) throw new FeedError('The feed was cut off: its JSON does not end.');
