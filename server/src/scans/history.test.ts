@@ -25,9 +25,9 @@ test('a replayed scan counts once, whatever the spelling of its code', async () 
 
 test('the 5-second rule goes by scan times, in either order of arrival', async () => {
   expect(await send(scanOf(A, ago(60_000)))).toBe(1);
-  expect(await send(scanOf(A, ago(55_001)))).toBe(1);
-  expect(await send(scanOf(A, ago(64_999)))).toBe(1);
-  expect(await send(scanOf(A, ago(55_000)))).toBe(2);
+  expect(await send(scanOf(A, ago(55_000)))).toBe(1);
+  expect(await send(scanOf(A, ago(65_000)))).toBe(1);
+  expect(await send(scanOf(A, ago(54_999)))).toBe(2);
   expect(await send(scanOf(B, ago(55_000)))).toBe(3);
   server.advance(HOUR_MS);
   expect(await send(scanOf(B, ago(HOUR_MS + 54_000)))).toBe(3);

@@ -21,7 +21,7 @@ function toRow(userId: string, scan: ScanEvent, now: Date): typeof scans.$inferI
 
 async function isRepeat(tx: Db, userId: string, scan: ScanEvent): Promise<boolean> {
   const phoneTime = sql`extract(epoch from ${scans.scannedAt}) * 1000 + ${scans.aheadMs}`;
-  const isClose = sql`abs(${phoneTime} - ${Date.parse(scan.scannedAt)}) < ${LIMITS.repeatScanMs}`;
+  const isClose = sql`abs(${phoneTime} - ${Date.parse(scan.scannedAt)}) <= ${LIMITS.repeatScanMs}`;
   return (
     (await tx.$count(scans, and(eq(scans.barcode, scan.barcode), eq(scans.userId, userId), isClose))) > 0
   );
