@@ -115,8 +115,8 @@ test('bad values are named with their lines, take nothing away and stop nothing'
   });
 });
 
-test('a products file is not taken for makers', async () => {
-  await expect(loadMakers(`ean;nom\n${A};Miel`)).rejects.toThrow('import products');
+test.each(['ean', 'code', 'GTIN'])('a products file headed %s is not taken for makers', async (heading) => {
+  await expect(loadMakers(`${heading};nom\n${A};Miel`)).rejects.toThrow('import products');
   expect(await server.db.$count(makers)).toBe(0);
 });
 

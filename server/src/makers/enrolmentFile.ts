@@ -5,6 +5,7 @@ import { readStoreLink } from '../catalogue/cleaning/storeLink';
 import { looseKey, shortText, splitList } from '../catalogue/cleaning/text';
 import type { Cells } from '../catalogue/files/columns';
 import { readLines } from '../catalogue/files/lines';
+import { PRODUCT_HEADINGS } from '../catalogue/files/productFields';
 import { readSpreadsheet } from '../catalogue/files/spreadsheet';
 import type { Tally } from '../catalogue/tally';
 import { OperatorError } from '../operatorError';
@@ -17,7 +18,7 @@ const HEADINGS = {
   brands: ['brands', 'marques', 'brand', 'marque'],
   prefixes: ['prefixes', 'prefix', 'préfixe', 'préfixes gs1', 'préfixe gs1', 'gs1 prefixes'],
   /** Only to recognise a products file, whose every product would otherwise become a maker. */
-  barcode: ['barcode', 'code-barres', 'ean'],
+  barcode: PRODUCT_HEADINGS.barcode,
 } as const;
 
 const EMPTY_LIST = /^(none|aucune?)$/i;
@@ -99,7 +100,7 @@ export async function readMakerFile(
       unusedColumns = unused;
       if (columns.some(([field]) => field === 'barcode')) {
         throw new OperatorError(
-          'This file lists barcodes: load it with "import products". Nothing was imported.',
+          'This file has a column of codes, as products do. Load it with "import products", or remove that column. Nothing was imported.',
         );
       }
     },
