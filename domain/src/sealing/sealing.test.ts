@@ -69,7 +69,13 @@ test('a new key is what the server accepts, with a code in eight groups', () => 
 
 test('a recovery code works as people type it, and no other does', async () => {
   const { published, privateKey } = await generateMakerKey('A0B1-C0D1-EFGH');
-  for (const typed of ['a0b1c0d1efgh', ' A0B1 C0D1\nEFGH ', 'AOBI-CoDl-EFGH']) {
+  for (const typed of [
+    'a0b1c0d1efgh',
+    ' A0B1 C0D1\nEFGH ',
+    'AOBI-CoDl-EFGH',
+    'A0B1–C0D1—EFGH',
+    'A0B1‑C0D1−EFGH',
+  ]) {
     expect(recoverMakerKey(published, typed)).toBe(privateKey);
   }
   for (const typed of ['', 'A0B1-C0D1-EFGJ']) expect(recoverMakerKey(published, typed)).toBeNull();
