@@ -63,10 +63,10 @@ export async function renewAlerts(db: Db, now: Date, recallIds: string[]): Promi
   );
 }
 
-/** Removes the alerts of those barcodes, or of any, that are now in neither history nor lists. */
-export async function dropUnwatchedAlerts(db: Db, userId: string, barcodes?: string[]): Promise<void> {
+/** Removes the alerts of those barcodes that are now in neither history nor lists. */
+export async function dropUnwatchedAlerts(db: Db, userId: string, barcodes: string[]): Promise<void> {
   await db.execute(sql`
     delete from alerts
-    where user_id = ${userId} ${barcodes && sql`and barcode = any(${arrayOf(barcodes)})`}
+    where user_id = ${userId} and barcode = any(${arrayOf(barcodes)})
       and not exists (select from ${WATCHED} w where w.user_id = ${userId} and w.barcode = alerts.barcode)`);
 }

@@ -5,9 +5,11 @@ import { Command } from 'commander';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { fileOf, folderOf, picture } from '../../test/catalogue';
+import { feedFile, feedRecord } from '../../test/feed';
 import { A, B, testServer } from '../../test/server';
 import { makerCommands } from '../makers/commands';
 import { pendingCommands } from '../products/commands';
+import { recallCommands } from '../recalls/commands';
 import { catalogueCommands } from './commands';
 
 const server = testServer();
@@ -25,7 +27,7 @@ async function run(...args) {
   const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);
   const program = new Command().exitOverride();
   const cli = { program, importCommand: program.command('import') };
-  for (const register of [catalogueCommands, makerCommands, pendingCommands]) register(cli);
+  for (const register of [catalogueCommands, recallCommands, makerCommands, pendingCommands]) register(cli);
   await program.parseAsync(args, { from: 'user' });
   return log.mock.lastCall[0];
 }
@@ -43,6 +45,16 @@ test('import products closes with its counts, and fails only when nothing loaded
   expect(process.exitCode).toBeUndefined();
   await run('import', 'products', await fileOf('ean;nom\n'));
   expect(process.exitCode).toBe(1);
+});
+
+test('import recalls closes with its counts', async () => {
+  const file = await feedFile([feedRecord('1', [A]), feedRecord('2', ['09521234000014']), {}]);
+  expect((await run('import', 'recalls', file)).split('\n')).toEqual([
+    'Notices: 2 added, 0 updated, 0 unchanged.',
+    'Notices that name no valid barcode, kept: 1',
+    'Invalid codes, skipped: 1',
+    'Records with no numero_fiche, skipped: 1',
+  ]);
 });
 
 test('makers are enrolled, listed, revoked and restored', async () => {

@@ -2,18 +2,15 @@ import { productKind } from '@scanner/domain';
 import { Option } from 'commander';
 
 import type { Cli } from '../cli/cli';
+import { countLine, print } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
 import { type ImportOptions, importProducts, type ProductReport } from './importProducts';
 import type { PhotoReport } from './photoFolder';
-import { formatCount, print, problemLines, totalOf, unusedColumnLines, withProgressBar } from './terminal';
+import { problemLines, totalOf, unusedColumnLines } from './problemLines';
+import { withProgressBar } from './progressBar';
 
 /** Nobody corrects an export line by line, so a few examples do. */
 const EXPORT_LINES_SHOWN = 3;
-
-function countLine(title: string, counts: Record<string, number>): string {
-  const parts = Object.entries(counts).map(([outcome, count]) => `${formatCount(count)} ${outcome}`);
-  return `${title}: ${parts.join(', ')}.`;
-}
 
 function photoLines({ stored, unchanged, skipped }: PhotoReport): string[] {
   return [

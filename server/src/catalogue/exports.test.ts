@@ -12,7 +12,7 @@ import { OperatorError } from '../operatorError';
 import { products } from '../products/tables';
 import { MAX_LINE_MEGABYTES, NOT_UTF8, TOO_LONG } from './files/lines';
 import { importProducts } from './importProducts';
-import { totalOf } from './terminal';
+import { totalOf } from './problemLines';
 
 const server = testServer();
 const { loadProducts, sheetOf } = operatorOf(server);
@@ -166,6 +166,23 @@ test('a file of several batches loads whole, and reports its progress', async ()
   expect(report).toMatchObject({ added: 3000, skipped: [] });
   expect(shares[0]).toBeLessThan(0.5);
   expect(shares.at(-1)).toBe(1);
+});
+
+test('across batches and threads, faults keep their lines and the last of two rows wins', async () => {
+  const records = manyRecords();
+  const nameless = [7, 300, 900, 1700, 2999];
+  for (const line of nameless) records[line - 1].product_name = '';
+  records[1199].nutriments = { salt_100g: 'peu' };
+  records[2499].code = records[499].code;
+
+  const report = await loadProducts(jsonLines(...records));
+  expect(report.added).toBe(2994);
+  expect(byCause(report.skipped)).toEqual({
+    'no name': nameless,
+    'same barcode as another row, which was used instead': [500],
+  });
+  expect(byCause(report.leftOut)).toEqual({ 'salt: not a plain number': [1200] });
+  expect(await sheetOf(records[499].code)).toMatchObject({ name: '2499', ingredients: 'é'.repeat(400) });
 });
 
 test('a download that was cut short changes nothing, and the next import works', async () => {

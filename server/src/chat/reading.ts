@@ -3,23 +3,8 @@ import { and, eq, gt, lt } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { publish } from '../socket/events';
-import {
-  OTHER,
-  presentMessage,
-  READ_SEQ,
-  recipientAt,
-  type Side,
-  type ThreadRow,
-  threadsOf,
-  threadUnknown,
-} from './sides';
+import { OTHER, ownThread, presentMessage, READ_SEQ, recipientAt, type Side } from './sides';
 import { messages, threads } from './tables';
-
-async function ownThread(db: Db, side: Side, threadId: string): Promise<ThreadRow> {
-  const [thread] = await db.select().from(threads).where(threadsOf(side, threadId));
-  if (!thread) throw threadUnknown();
-  return thread;
-}
 
 export async function messagesAfter(db: Db, side: Side, threadId: string, after: number): Promise<Message[]> {
   const thread = await ownThread(db, side, threadId);

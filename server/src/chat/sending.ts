@@ -4,35 +4,23 @@ import { type ClientFrame, LIMITS, type Message } from '@scanner/domain';
 import { and, desc, eq, gt } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { Refusal, unauthorized } from '../http/refusal';
+import { Refusal } from '../http/refusal';
 import { makers } from '../makers/tables';
 import { publish } from '../socket/events';
-import { users } from '../users/tables';
+import { HOUR_MS, shifted } from '../time';
+import { lockShopper } from '../users/lock';
 import {
   keyChanged,
+  lockThread,
   OTHER,
   presentMessage,
   recipientAt,
   type Side,
   type ThreadRow,
-  threadsOf,
-  threadUnknown,
 } from './sides';
 import { messages, threads } from './tables';
 
-const HOUR_MS = 60 * 60 * 1000;
-
 export type SendFrame = Extract<ClientFrame, { type: 'message.send' }>;
-
-/** One message of a shopper at a time, across threads and processes, keeps their count exact. */
-async function lockShopper(db: Db, userId: string): Promise<void> {
-  const locked = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (locked.length === 0) throw unauthorized();
-}
 
 async function checkKey(db: Db, thread: ThreadRow): Promise<void> {
   const [maker] = await db.select().from(makers).where(eq(makers.id, thread.makerId));
@@ -41,7 +29,7 @@ async function checkKey(db: Db, thread: ThreadRow): Promise<void> {
 
 /** Counts the stored messages of the last hour, so that neither a resend nor a refusal uses any quota. */
 async function checkQuota(db: Db, now: Date, userId: string): Promise<void> {
-  const hourAgo = new Date(now.getTime() - HOUR_MS);
+  const hourAgo = shifted(now, -HOUR_MS);
   const [oldestCounted] = await db
     .select({ sentAt: messages.sentAt })
     .from(threads)
@@ -71,9 +59,9 @@ export function sendMessage(
   const { threadId, clientId, ciphertext } = frame;
 
   return db.transaction(async (tx) => {
+    // One message of a shopper at a time, across threads and processes, keeps their count exact.
     if (sender === 'user') await lockShopper(tx, side.id);
-    const [thread] = await tx.select().from(threads).where(threadsOf(side, threadId)).for('no key update');
-    if (!thread) throw threadUnknown();
+    const thread = await lockThread(tx, side, threadId);
 
     const [stored] = await tx
       .select()

@@ -1,6 +1,7 @@
 import type { Message, Sender } from '@scanner/domain';
 import { and, eq, type SQL } from 'drizzle-orm';
 
+import type { Db } from '../database/database';
 import { Refusal } from '../http/refusal';
 import type { Recipient } from '../socket/events';
 import { type messages, threads } from './tables';
@@ -32,6 +33,20 @@ export function threadsOf({ sender, id }: Side, threadId?: string): SQL | undefi
   );
 }
 
+/** Someone else's thread gets the same answer as one that does not exist. */
+function found([thread]: ThreadRow[]): ThreadRow {
+  if (!thread) throw new Refusal(404, 'thread_unknown', 'You have no thread with this id.');
+  return thread;
+}
+
+export async function ownThread(db: Db, side: Side, threadId: string): Promise<ThreadRow> {
+  return found(await db.select().from(threads).where(threadsOf(side, threadId)));
+}
+
+export async function lockThread(tx: Db, side: Side, threadId: string): Promise<ThreadRow> {
+  return found(await tx.select().from(threads).where(threadsOf(side, threadId)).for('no key update'));
+}
+
 export function presentMessage(row: typeof messages.$inferSelect, thread: ThreadRow): Message {
   const isRead = row.seq <= thread[READ_SEQ[OTHER[row.sender]]];
   const { id, threadId, seq, clientId, sender, ciphertext, sentAt } = row;
@@ -46,10 +61,6 @@ export function presentMessage(row: typeof messages.$inferSelect, thread: Thread
     state: isRead ? 'read' : 'sent',
   };
 }
-
-/** Someone else's thread gets the same answer as one that does not exist. */
-export const threadUnknown = (): Refusal =>
-  new Refusal(404, 'thread_unknown', 'You have no thread with this id.');
 
 export const keyChanged = (): Refusal =>
   new Refusal(

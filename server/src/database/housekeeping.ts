@@ -16,7 +16,7 @@ import type { Db } from './database';
 const TOMBSTONE_DAYS = 180;
 
 /** Removes what has run out. Any number of processes can run this at once. */
-export async function sweep(db: Db, now: Date): Promise<void> {
+async function sweep(db: Db, now: Date): Promise<void> {
   const longAgo = shifted(now, -TOMBSTONE_DAYS * DAY_MS);
   const chores = [
     db.delete(rateWindows).where(lt(rateWindows.endsAt, now)),

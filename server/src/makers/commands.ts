@@ -1,12 +1,6 @@
-import {
-  formatCount,
-  print,
-  problemLines,
-  tableLines,
-  totalOf,
-  unusedColumnLines,
-} from '../catalogue/terminal';
+import { problemLines, totalOf, unusedColumnLines } from '../catalogue/problemLines';
 import type { Cli } from '../cli/cli';
+import { countLine, formatCount, print, tableLines } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
 import { importMakers, type MakerReport } from './enrolment';
 import {
@@ -32,7 +26,7 @@ function makerLines(makers: MakerListing[]): string[] {
 function reportLines({ makers, skipped, leftOut, unusedColumns }: MakerReport): string[] {
   return [
     ...makerLines(makers),
-    `Makers: ${formatCount(makers.length)} enrolled, ${formatCount(totalOf(skipped))} skipped.`,
+    countLine('Makers', { enrolled: makers.length, skipped: totalOf(skipped) }),
     ...problemLines('Skipped', skipped),
     ...problemLines('Values left out', leftOut),
     ...unusedColumnLines(unusedColumns),

@@ -8,7 +8,7 @@ import { pageUrlOf, presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
 import { products } from '../products/tables';
 
-export const PRODUCTS_PER_PAGE = 50;
+const PRODUCTS_PER_PAGE = 50;
 
 /** Those of `barcodes` that are this maker's, in the same order. */
 export async function ownProducts(db: Db, makerId: string, barcodes: string[]): Promise<MakerProduct[]> {

@@ -3,8 +3,8 @@ import { resolve } from 'node:path';
 
 import { printedBarcode, toBarcodeKey } from '@scanner/domain';
 
-import { print, tableLines } from '../catalogue/terminal';
 import type { Cli } from '../cli/cli';
+import { print, tableLines } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
 import type { Db } from '../database/database';
 import { OperatorError } from '../operatorError';

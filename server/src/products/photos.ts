@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import type { Db } from '../database/database';
 import { photos, products } from './tables';
 
-export const MAX_PHOTO_PIXELS = 50_000_000;
+const MAX_PHOTO_PIXELS = 50_000_000;
 const LONG_SIDE = 900;
 const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 

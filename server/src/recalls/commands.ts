@@ -1,4 +1,5 @@
 import type { Cli } from '../cli/cli';
+import { countLine, formatCount, print } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
 import { OperatorError } from '../operatorError';
 import { importFeed, importRecallFile } from './importing';
@@ -6,20 +7,27 @@ import type { RecallCounts } from './storing';
 
 const clock = (): Date => new Date();
 
+const REMARKS = [
+  ['withoutBarcode', 'Notices that name no valid barcode, kept'],
+  ['badCodes', 'Invalid codes, skipped'],
+  ['badDates', 'Dates that are not YYYY-MM-DD, skipped (such a recall stays active)'],
+  ['unreadable', 'Records with no numero_fiche, skipped'],
+] as const;
+
 function printCounts(counts: RecallCounts): void {
-  const { notices, added, updated, withoutBarcode, badCodes, badDates, unreadable } = counts;
-  console.log(`Notices: ${added} added, ${updated} updated, ${notices - added - updated} unchanged.`);
-  if (withoutBarcode > 0) console.log(`Notices that name no valid barcode, kept: ${withoutBarcode}`);
-  if (badCodes > 0) console.log(`Invalid codes, skipped: ${badCodes}`);
-  if (badDates > 0)
-    console.log(`Dates that are not YYYY-MM-DD, skipped (such a recall stays active): ${badDates}`);
-  if (unreadable > 0) console.log(`Records with no numero_fiche, skipped: ${unreadable}`);
+  const { notices, added, updated } = counts;
+  print([
+    countLine('Notices', { added, updated, unchanged: notices - added - updated }),
+    ...REMARKS.filter(([name]) => counts[name] > 0).map(
+      ([name, remark]) => `${remark}: ${formatCount(counts[name])}`,
+    ),
+  ]);
 }
 
 export function recallCommands({ importCommand }: Cli): void {
   importCommand
     .command('recalls')
-    .description('load the recall feed now, or add the notices of a file')
+    .description('Load the recall feed now, or add the notices of a file')
     .argument('[file]', 'RappelConso JSON; without it, RECALL_FEED is read (default: the official feed)')
     .option('--accept-shorter', 'count this read of RECALL_FEED as a check even if the feed has shrunk')
     .action((file: string | undefined, options: { acceptShorter?: boolean }) =>

@@ -11,13 +11,6 @@ export function isActive(endDate: SQLWrapper, now: Date): SQL<boolean> {
   return sql`(${endDate} is null or ${endDate} >= ${parisDay(now)}::date)`;
 }
 
-/** A column that any query can select beside its own, as long as `barcode` names its table. */
-export function underActiveRecall(barcode: SQLWrapper, now: Date): SQL<boolean> {
-  return sql`exists (
-    select from recall_barcodes named join recalls notice on notice.id = named.recall_id
-    where named.barcode = ${barcode} and ${isActive(sql`notice.end_date`, now)})`;
-}
-
 /** Undefined until a feed or a file has been tried. */
 export async function readFeedRecord(db: Db): Promise<FeedRecord | undefined> {
   return (await db.select().from(recallFeed))[0];

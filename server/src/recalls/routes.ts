@@ -1,14 +1,13 @@
 import { api } from '@scanner/domain';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
+import Negotiator from 'negotiator';
 
 import { Refusal } from '../http/refusal';
 import { route } from '../http/route';
 import { cacheActiveList } from './activeList';
 import { presentRecall } from './present';
 import { recalls } from './tables';
-
-const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 export function recallRoutes(app: FastifyInstance): void {
   const { database, clock } = app.parts;
@@ -20,7 +19,7 @@ export function recallRoutes(app: FastifyInstance): void {
     if (headers['if-none-match']?.includes(etag)) return reply.status(304).send();
 
     reply.type('application/json; charset=utf-8');
-    if (!ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '')) return reply.send(json);
+    if (!new Negotiator({ headers }).encoding(['gzip'])) return reply.send(json);
     return reply.header('content-encoding', 'gzip').send(gzipped);
   });
 

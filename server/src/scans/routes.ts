@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { dropUnwatchedAlerts, raiseAlertsFor } from '../alerts/matching';
 import { route } from '../http/route';
 import { withShopperLocked } from '../users/lock';
-import { eraseScans, readHistory, tallyScan, restoreHistory } from './history';
+import { eraseScans, readHistory, restoreHistory, tallyScan } from './history';
 import { latestProducts } from './latest';
 import { scans } from './tables';
 
