@@ -13,6 +13,7 @@ const newPhone = () => ({
   launchNotification: null,
   /** The bytes that the picker returns; null cancels. */
   pickedPhoto: 'a photo',
+  pickedPhotoSize: { width: 3024, height: 4032 },
   keychainLocked: false,
   storageFull: false,
 

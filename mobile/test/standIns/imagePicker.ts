@@ -10,7 +10,7 @@ export async function launchImageLibraryAsync() {
   if (phone.pickedPhoto === null) return { canceled: true, assets: null };
   const file = new File(Paths.cache, `${crypto.randomUUID()}.heic`);
   file.write(phone.pickedPhoto);
-  return { canceled: false, assets: [{ uri: file.uri, width: 3024, height: 4032 }] };
+  return { canceled: false, assets: [{ uri: file.uri, ...phone.pickedPhotoSize }] };
 }
 
 export async function launchCameraAsync() {

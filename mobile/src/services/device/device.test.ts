@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { setAudioModeAsync } from 'expo-audio';
+import { ImageManipulator } from 'expo-image-manipulator';
 
 import { phone } from '../../../test/phone';
 import { soundBeep } from './beeps';
@@ -47,6 +48,22 @@ test('a photo comes as a JPEG; the library needs no permission, the camera does'
   expect(await pickPhoto('library')).toEqual({ kind: 'picked', uri: expect.stringMatching(/\.jpeg$/) });
   phone.pickedPhoto = null;
   expect(await pickPhoto('library')).toEqual({ kind: 'cancelled' });
+});
+
+test.each([
+  [{ width: 4032, height: 3024 }, [[{ width: 1200 }]]],
+  [{ width: 800, height: 1200 }, []],
+  [{ width: 0, height: 0 }, [[{ height: 1200 }]]],
+])('a photo of %j is resized with %j', async (size, resizes) => {
+  phone.pickedPhotoSize = size;
+  const { manipulate } = ImageManipulator;
+  const resize = jest.fn();
+  jest
+    .spyOn(ImageManipulator, 'manipulate')
+    .mockImplementationOnce((uri) => ({ ...manipulate(uri), resize }));
+  await pickPhoto('library');
+  jest.mocked(ImageManipulator.manipulate).mockRestore();
+  expect(resize.mock.calls).toEqual(resizes);
 });
 
 test('a list can be sent as a file twice', async () => {

@@ -14,7 +14,9 @@ export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   if (!asset) return { kind: 'cancelled' };
 
   const editor = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > LONG_SIDE) {
+  const longSide = Math.max(asset.width, asset.height);
+  // The size is 0 when the system does not know it.
+  if (longSide === 0 || longSide > LONG_SIDE) {
     editor.resize(asset.width > asset.height ? { width: LONG_SIDE } : { height: LONG_SIDE });
   }
   const image = await editor.renderAsync();
