@@ -9,6 +9,10 @@ export const savedThread = thread.extend({
 });
 export type SavedThread = z.infer<typeof savedThread>;
 
+/** Where a maker's device stands with the chat key. `unavailable`: none could be made or read just now. */
+export type KeyState =
+  { kind: 'checking' | 'unavailable' | 'locked' | 'ready' } | { kind: 'new'; recoveryCode: string };
+
 export interface Bubble {
   clientId: string;
   isMine: boolean;
@@ -16,4 +20,10 @@ export interface Bubble {
   text: string | null;
   at: string;
   state: 'pending' | 'sent' | 'read' | 'refused';
+}
+
+/** A shopper's threads about one product. */
+export interface ThreadGroup {
+  latest: SavedThread;
+  isUnread: boolean;
 }

@@ -1,11 +1,11 @@
-import type { Sender } from '@scanner/domain';
-import { sealMessage, unsealMessage } from '@scanner/domain/sealing';
+import type { Message, Sender } from '@scanner/domain';
 
 import type { Change, ChangeOf } from '../../types/change';
 import type { Bubble, SavedThread } from '../../types/chat';
 import type { Unsubscribe } from '../../utils/signal';
 import { ApiError } from '../api/failures';
 import { newId } from '../device/ids';
+import { sealing } from './sealing';
 import type { ChatContext, ThreadBook } from './threads';
 
 export type OutgoingMessage = ChangeOf<'message.send'>;
@@ -18,6 +18,7 @@ export const chatLane = (barcode: string): string => `chat/${barcode}`;
 
 /** What shopper and maker do alike: seal, send, and read threads as bubbles. */
 export interface Conversations {
+  seal: (thread: SavedThread, clientId: string, text: string) => Promise<Sealed>;
   /** Seals the text and puts it in the outbox. */
   write: (thread: SavedThread, text: string) => Promise<void>;
   /** Sends over the socket, and resolves once the server has stored the message. */
@@ -28,6 +29,20 @@ export interface Conversations {
   watch: (listener: () => void) => Unsubscribe;
 }
 
+/** By time across threads, but by number inside each, whatever the servers' clocks say. */
+function inReadingOrder(messages: Message[]): Message[] {
+  const latest = new Map<string, number>();
+  return [...messages]
+    .sort((one, other) => one.seq - other.seq)
+    .map((message) => {
+      const time = Math.max(Date.parse(message.sentAt), latest.get(message.threadId) ?? 0);
+      latest.set(message.threadId, time);
+      return { message, time };
+    })
+    .sort((one, other) => one.time - other.time || one.message.seq - other.message.seq)
+    .map(({ message }) => message);
+}
+
 export function createConversations(
   { side, outbox, socket }: ChatContext,
   book: ThreadBook,
@@ -35,12 +50,19 @@ export function createConversations(
 ): Conversations {
   const opened = new Map<string, string>();
 
+  async function seal(thread: SavedThread, clientId: string, text: string): Promise<Sealed> {
+    const key = await keyOf(thread);
+    if (key === null) throw new Error('This device has no key for the thread.');
+    const address = { threadId: thread.id, clientId };
+    return { ...address, ciphertext: sealing().sealMessage(key, { ...address, sender: side }, text) };
+  }
+
   async function unseal({ threadId, clientId, ciphertext }: Sealed, sender: Sender): Promise<string | null> {
     const cacheKey = `${threadId} ${sender} ${clientId} ${ciphertext}`;
     const thread = (await book.threads.load()).get(threadId);
     if (thread && !opened.has(cacheKey)) {
       const key = await keyOf(thread);
-      const text = key && unsealMessage(key, { threadId, sender, clientId }, ciphertext);
+      const text = key && sealing().unsealMessage(key, { threadId, sender, clientId }, ciphertext);
       if (text !== null) opened.set(cacheKey, text);
     }
     return opened.get(cacheKey) ?? null;
@@ -66,16 +88,13 @@ export function createConversations(
   }
 
   return {
+    seal,
     unseal,
 
     async write(thread, text) {
-      const key = await keyOf(thread);
-      if (key === null) throw new Error('This device has no key for the thread.');
-      const { id: threadId, barcode } = thread;
-      const clientId = newId();
-      const ciphertext = sealMessage(key, { threadId, sender: side, clientId }, text);
+      const sealed = await seal(thread, newId(), text);
       const writtenAt = new Date().toISOString();
-      await outbox.add(() => [{ kind: 'message.send', threadId, barcode, clientId, ciphertext, writtenAt }]);
+      await outbox.add(() => [{ kind: 'message.send', ...sealed, barcode: thread.barcode, writtenAt }]);
     },
 
     async transmit({ threadId, clientId, ciphertext }) {
@@ -93,12 +112,9 @@ export function createConversations(
       const [threads, refused] = await Promise.all([book.threads.load(), outbox.refused.load()]);
       // Taken before the stored messages, so that one moving from here to there is never in neither.
       const waiting = outbox.waiting.getState().map((entry) => entry.change);
-      const stored = [...(await book.messages.load()).values()]
-        .filter((one) => threadIds.includes(one.threadId))
-        .sort(
-          (one, other) =>
-            threadIds.indexOf(one.threadId) - threadIds.indexOf(other.threadId) || one.seq - other.seq,
-        );
+      const stored = inReadingOrder(
+        [...(await book.messages.load()).values()].filter((one) => threadIds.includes(one.threadId)),
+      );
 
       const sent = await Promise.all(
         stored.map(async (one): Promise<Bubble> => ({

@@ -1,5 +1,4 @@
 import { api, type Product } from '@scanner/domain';
-import { sealMessage, startThreadKey } from '@scanner/domain/sealing';
 
 import type { SavedThread } from '../../types/chat';
 import { createQueue } from '../../utils/tasks';
@@ -8,6 +7,7 @@ import { newId } from '../device/ids';
 import type { Sheets } from '../shopper/sheets';
 import { secrets } from '../storage/secrets';
 import { chatLane, type Conversations, createConversations, type OutgoingMessage } from './conversations';
+import { sealing } from './sealing';
 import { type ChatContext, createThreadBook, type ThreadBook } from './threads';
 
 const secretName = (threadId: string): string => `thread.${threadId}`;
@@ -44,7 +44,7 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
         if (fits && thread.stage !== 'closed' && (await keyOf(thread))) return thread;
       }
       const id = newId();
-      const { threadKey, encapsulation } = await startThreadKey(makerKey.publicKey, id);
+      const { threadKey, encapsulation } = await sealing().startThreadKey(makerKey.publicKey, id);
       await secrets.set(secretName(id), threadKey);
       const thread: SavedThread = {
         ...{ id, barcode, productName: name, makerId: maker.id, makerName: maker.name },
@@ -85,12 +85,7 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
       if (text === null || !product || product.makerId !== original?.makerId)
         throw new ApiError(409, 'maker_changed');
       const thread = await threadWith(product);
-      const ciphertext = sealMessage(
-        (await keyOf(thread)) ?? '',
-        { threadId: thread.id, sender: 'user', clientId },
-        text,
-      );
-      if (!(await sendInto(thread, { ...message, threadId: thread.id, ciphertext }))) {
+      if (!(await sendInto(thread, { ...message, ...(await conversations.seal(thread, clientId, text)) }))) {
         throw new Unreachable('The key changed again.');
       }
     },

@@ -28,10 +28,9 @@ export interface ThreadBook {
   messages: Collection<Message>;
   revise: (id: string, revision: (thread: SavedThread) => Partial<SavedThread>) => Promise<void>;
   keep: (message: Message) => Promise<void>;
-  /** Fetches what this device has missed of one thread. */
-  catchUp: (threadId: string) => Promise<void>;
   refresh: () => Promise<void>;
-  markSeen: (threadId: string) => Promise<void>;
+  /** For a thread on screen: fetches what this device has missed of it, then marks it read. */
+  read: (threadId: string) => Promise<void>;
 }
 
 const messageKey = (threadId: string, seq: number): string => `${threadId}/${seq}`;
@@ -99,15 +98,24 @@ export function createThreadBook({ side, shelf, outbox, socket, call }: ChatCont
     if (side === 'user') for (const { id } of items) await catchUp(id);
   });
 
+  let isBehind = false;
+
+  async function resync(): Promise<void> {
+    isBehind = false;
+    await refresh().catch(() => (isBehind = true));
+  }
+
   async function receive(frame: ServerFrame): Promise<void> {
-    if (frame.type === 'ready') await refresh();
+    if (frame.type === 'ready') isBehind = true;
     if (frame.type === 'message.new') {
+      if (!(await threads.load()).has(frame.message.threadId)) isBehind = true;
       await keep(frame.message);
-      if (!(await threads.load()).has(frame.message.threadId)) await refresh();
     }
     if (frame.type === 'message.state' && frame.state === 'read') {
       await revise(frame.threadId, ({ readUpTo }) => ({ readUpTo: Math.max(readUpTo, frame.seq) }));
     }
+    // Any frame, if only the next pong, repeats a resync that failed.
+    if (isBehind) await resync();
   }
   socket.frames.listen((frame) => inBackground(receive(frame)));
 
@@ -121,10 +129,10 @@ export function createThreadBook({ side, shelf, outbox, socket, call }: ChatCont
     messages,
     revise,
     keep,
-    catchUp,
     refresh,
-    async markSeen(threadId) {
+    async read(threadId) {
       const thread = (await threads.load()).get(threadId);
+      await catchUp(threadId);
       if (!thread?.unread) return;
       await outbox.add(() => [{ kind: 'thread.read', threadId, seq: thread.lastSeq }]);
       await revise(threadId, ({ lastSeq, unread }) => ({

@@ -1,27 +1,31 @@
 import { api, type MakerAccount, makerAccount } from '@scanner/domain';
-import { joinThreadKey } from '@scanner/domain/sealing';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { SavedThread } from '../../types/chat';
 import type { Notice } from '../../types/notice';
-import { inBackground } from '../../utils/tasks';
+import { coalesce, inBackground } from '../../utils/tasks';
 import { isRefusal } from '../api/failures';
 import { type Call, request } from '../api/request';
 import { createSocket } from '../api/socket';
 import { chatLane, type Conversations, createConversations } from '../chat/conversations';
+import { sealing } from '../chat/sealing';
 import { createThreadBook, type ThreadBook } from '../chat/threads';
+import { createQueryClient } from '../shopper/queryCache';
 import { createSavedValue, type SavedValue } from '../storage/savedValue';
 import { openShelf } from '../storage/shelf';
-import { createOutbox, type Outbox } from '../sync/outbox';
+import { createOutbox } from '../sync/outbox';
 import { createKeyring, type Keyring } from './keyring';
 
 /** One signed-in representative's console. It shares nothing with the shopper on the same device. */
 export interface MakerDesk {
   call: Call;
-  outbox: Outbox;
+  queryClient: QueryClient;
   account: SavedValue<MakerAccount>;
   keyring: Keyring;
   book: ThreadBook;
   conversations: Conversations;
+  /** Null removes the link. */
+  setStore: (storeUrl: string | null) => Promise<void>;
   wake: () => void;
   sleep: () => void;
   stop: () => void;
@@ -47,10 +51,11 @@ export function createMakerDesk({ token, maker, report, onSignedOut }: DeskSurro
       throw error;
     });
 
-  async function refreshAccount(): Promise<void> {
+  // One at a time, so that a late answer never replaces a newer one.
+  const refreshAccount = coalesce(async () => {
     const fresh = await call(api.getMaker, {});
     await account.update(() => fresh);
-  }
+  });
 
   const socket = createSocket({
     token: () => Promise.resolve(token),
@@ -63,23 +68,33 @@ export function createMakerDesk({ token, maker, report, onSignedOut }: DeskSurro
   // Deriving a thread's key takes tens of milliseconds on a phone, so it is done once.
   const threadKeys = new Map<string, Promise<string | null>>();
   async function keyOf(thread: SavedThread): Promise<string | null> {
-    const privateKey = await keyring.privateKey(thread.keyVersion);
-    if (privateKey === null) return null;
-    const key = threadKeys.get(thread.id) ?? joinThreadKey(privateKey, thread);
+    const privateKey = keyring.privateKeys.getState()[thread.keyVersion];
+    if (!privateKey) return null;
+    const key = threadKeys.get(thread.id) ?? sealing().joinThreadKey(privateKey, thread);
     threadKeys.set(thread.id, key);
     return key;
   }
 
   const conversations = createConversations(context, book, keyOf);
   outbox.route('message.send', { lane: ({ barcode }) => chatLane(barcode), send: conversations.transmit });
-  socket.frames.listen(({ type }) => type === 'ready' && outbox.flush());
+  socket.frames.listen(({ type }) => {
+    if (type !== 'ready') return;
+    outbox.flush();
+    inBackground(keyring.inspect());
+  });
 
   return {
-    ...{ call, outbox, account, keyring, book, conversations },
+    ...{ call, account, keyring, book, conversations },
+    queryClient: createQueryClient(),
+    async setStore(typed) {
+      const { storeUrl } = await call(api.putMakerStore, { body: { storeUrl: typed } });
+      await account.update((current) => ({ ...current, storeUrl }));
+      inBackground(refreshAccount());
+    },
     wake() {
       socket.connect();
       inBackground(outbox.load().then(outbox.flush));
-      inBackground(refreshAccount().finally(keyring.inspect));
+      inBackground(keyring.inspect());
     },
     sleep: socket.disconnect,
     stop() {

@@ -1,29 +1,39 @@
 import { api, type MakerAccount, makerKeyInput } from '@scanner/domain';
-import { generateMakerKey, recoverMakerKey } from '@scanner/domain/sealing';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { coalesce } from '../../utils/tasks';
+import type { KeyState } from '../../types/chat';
+import { coalesce, createQueue } from '../../utils/tasks';
 import { isRefusal } from '../api/failures';
 import type { Call } from '../api/request';
+import { sealing } from '../chat/sealing';
 import type { SavedValue } from '../storage/savedValue';
 import { secrets } from '../storage/secrets';
 
-/** Stored before the key is published, so that a lost reply or a crash cannot lose the recovery code. */
-const draftKey = z.object({ published: makerKeyInput, privateKey: z.string(), recoveryCode: z.string() });
-
-export type KeyState =
-  { kind: 'checking' | 'unpublished' | 'locked' | 'ready' } | { kind: 'new'; recoveryCode: string };
+const savedRing = z.object({
+  /** By version: a device that held a key before a reset still reads that key's threads. */
+  privateKeys: z.record(z.string(), z.string()).default({}),
+  /** Stored before the key is published, so that a lost reply or a crash cannot lose the recovery code. */
+  draft: z
+    .object({
+      published: makerKeyInput,
+      privateKey: z.string(),
+      recoveryCode: z.string(),
+      wasAccepted: z.boolean().optional(),
+    })
+    .optional(),
+});
+type Ring = z.infer<typeof savedRing>;
 
 export interface Keyring {
   state: StoreApi<KeyState>;
-  /** Works out the state, and makes the maker's key if it has none. */
+  privateKeys: StoreApi<Ring['privateKeys']>;
+  /** Works out the state, checks it with the server, and makes the maker's key if it has none. */
   inspect: () => Promise<void>;
   /** The representative has put the recovery code somewhere safe; the device forgets it. */
   acknowledge: () => Promise<void>;
   /** False when the code is not this key's. */
   unlock: (recoveryCode: string) => Promise<boolean>;
-  privateKey: (version: number) => Promise<string | null>;
   forget: () => Promise<void>;
 }
 
@@ -34,16 +44,28 @@ export function createKeyring(
   refreshAccount: () => Promise<void>,
 ): Keyring {
   const state = createStore<KeyState>(() => ({ kind: 'checking' }));
-  const draftName = `maker.${makerId}.draft`;
-  const keyName = (version: number): string => `maker.${makerId}.key.${version}`;
+  const privateKeys = createStore<Ring['privateKeys']>(() => ({}));
+  const secretName = `maker.${makerId}.keys`;
+  const enqueue = createQueue();
+  let isForgotten = false;
 
-  async function readDraft(): Promise<z.infer<typeof draftKey> | null> {
-    return draftKey.nullable().parse(JSON.parse((await secrets.get(draftName)) ?? 'null'));
-  }
+  const read = async (): Promise<Ring> => savedRing.parse(JSON.parse((await secrets.get(secretName)) ?? '{}'));
+
+  const edit = (change: (ring: Ring) => Partial<Ring>): Promise<void> =>
+    enqueue(async () => {
+      if (isForgotten) throw new Error('The representative has signed out.');
+      const ring = await read();
+      await secrets.set(secretName, JSON.stringify({ ...ring, ...change(ring) }));
+    });
+
+  const hold = (version: number, privateKey: string): Promise<void> =>
+    edit((ring) => ({ privateKeys: { ...ring.privateKeys, [version]: privateKey } }));
 
   async function publish(): Promise<void> {
-    const draft = (await readDraft()) ?? (await generateMakerKey());
-    await secrets.set(draftName, JSON.stringify(draft));
+    const saved = (await read()).draft;
+    // A key that the operator has reset must never come back.
+    const draft = saved && !saved.wasAccepted ? saved : await sealing().generateMakerKey();
+    await edit(() => ({ draft }));
     await call(api.createMakerKey, { body: draft.published }).catch((error: unknown) => {
       // A colleague was quicker.
       if (!isRefusal(error, 'key_exists')) throw error;
@@ -51,39 +73,52 @@ export function createKeyring(
     await refreshAccount();
   }
 
-  async function currentState(): Promise<KeyState> {
-    if (!(await account.load()).key) await publish().catch(() => undefined);
-    const { key } = await account.load();
-    if (!key) return { kind: 'unpublished' };
-
-    const draft = await readDraft();
-    if (draft?.published.publicKey === key.publicKey) {
-      await secrets.set(keyName(key.version), draft.privateKey);
-      return { kind: 'new', recoveryCode: draft.recoveryCode };
+  /** From what the device holds, with no request. */
+  async function settle(): Promise<void> {
+    const [{ key }, { draft }] = await Promise.all([account.load(), read()]);
+    const isOwnDraft = key && draft?.published.publicKey === key.publicKey;
+    if (isOwnDraft) {
+      await hold(key.version, draft.privateKey);
+      await edit((ring) => ({ draft: ring.draft && { ...ring.draft, wasAccepted: true } }));
     }
-    if (draft) await secrets.remove(draftName);
-    return { kind: (await secrets.get(keyName(key.version))) === null ? 'locked' : 'ready' };
+    const held = (await read()).privateKeys;
+    privateKeys.setState(held, true);
+    if (isOwnDraft) state.setState({ kind: 'new', recoveryCode: draft.recoveryCode }, true);
+    else if (key) state.setState({ kind: key.version in held ? 'ready' : 'locked' }, true);
+    else state.setState({ kind: 'checking' }, true);
   }
 
-  const inspect = coalesce(async () => state.setState(await currentState(), true));
+  const inspect = coalesce(async () => {
+    try {
+      await settle();
+      await refreshAccount();
+      if (!(await account.load()).key) await publish();
+      await settle();
+    } catch {
+      if (state.getState().kind === 'checking') state.setState({ kind: 'unavailable' }, true);
+    }
+  });
 
   return {
     state,
+    privateKeys,
     inspect,
-    acknowledge: () => secrets.remove(draftName).then(inspect),
+    acknowledge: () => edit(() => ({ draft: undefined })).then(settle),
     async unlock(recoveryCode) {
       const { key } = await account.load();
-      const privateKey = key && recoverMakerKey(key, recoveryCode);
+      const privateKey = key && sealing().recoverMakerKey(key, recoveryCode);
       if (!key || !privateKey) return false;
-      await secrets.set(keyName(key.version), privateKey);
-      await inspect();
+      await hold(key.version, privateKey);
+      await settle();
       return true;
     },
-    privateKey: (version) => secrets.get(keyName(version)),
-    async forget() {
-      const { key } = await account.load();
-      // A code that nobody has noted yet stays, or the key would be lost to everyone.
-      for (let version = 1; version <= (key?.version ?? 0); version++) await secrets.remove(keyName(version));
+    forget() {
+      isForgotten = true;
+      return enqueue(async () => {
+        const { draft } = await read();
+        // A code that nobody has noted yet stays, or the key would be lost to everyone.
+        await (draft ? secrets.set(secretName, JSON.stringify({ draft })) : secrets.remove(secretName));
+      });
     },
   };
 }

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ParseKeys } from 'i18next';
+import { type Control, type FieldError, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { ApiError, isRefusal, Unreachable } from '../services/api/failures';
+
+interface Values {
+  text: string;
+}
+
+interface Rules<Parsed> {
+  schema: z.ZodType<Parsed, string>;
+  /** Says why the schema refuses a text. */
+  explain: (typed: string) => string;
+  /** Resolves with false when the text turns out to be wrong. */
+  submit: (parsed: Parsed) => Promise<unknown>;
+  /** What the field shows until it is edited. */
+  saved?: string;
+}
+
+export interface TextForm {
+  typed: string;
+  hasDraft: boolean;
+  isBusy: boolean;
+  submit: () => void;
+  /** For a `BoundField`. */
+  field: { control: Control<Values>; name: 'text'; explain: (error: FieldError) => string };
+}
+
+function failureText(error: unknown): ParseKeys {
+  if (error instanceof Unreachable) return 'common.noConnection';
+  if (isRefusal(error, 'code_invalid')) return 'maker.codeInvalid';
+  if (isRefusal(error, 'mail_unavailable')) return 'maker.noMail';
+  return error instanceof ApiError && error.status === 429 ? 'common.tooMany' : 'common.failedHint';
+}
+
+/** A form of one field. A failure is shown beside the text, which stays; after a success it shows `saved` again. */
+export function useTextForm<Parsed>({ schema, explain, submit, saved = '' }: Rules<Parsed>): TextForm {
+  const { t } = useTranslation();
+  const { control, formState, getValues, handleSubmit, setError, reset, setValue } = useForm<Values>({
+    resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
+    values: { text: saved },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const typed = useWatch({ control, name: 'text' });
+
+  const send = handleSubmit(async ({ text }) => {
+    try {
+      if ((await submit(schema.parse(text))) === false) return setError('text', { type: 'wrong' });
+    } catch (error) {
+      return setError('text', { type: 'failure', message: t(failureText(error)) });
+    }
+    const meanwhile = getValues('text');
+    reset(undefined, { keepDirtyValues: false });
+    if (meanwhile !== text) setValue('text', meanwhile.replace(text, ''), { shouldDirty: true });
+  });
+
+  return {
+    typed,
+    hasDraft: typed.trim() !== saved,
+    isBusy: formState.isSubmitting,
+    submit: () => void (formState.isSubmitting || send()),
+    field: {
+      control,
+      name: 'text',
+      explain: ({ type, message = '' }) => (type === 'failure' ? message : explain(typed)),
+    },
+  };
+}

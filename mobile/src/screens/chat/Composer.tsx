@@ -1,0 +1,39 @@
+import { LIMITS, messageText } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BoundField } from '../../components/BoundField';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { IconButton } from '../../components/IconButton';
+import { useTextForm } from '../../hooks/textForm';
+
+interface Props {
+  /** Null when nothing can be sent. The box then goes away, unless it holds a draft. */
+  write: ((text: string) => Promise<void>) | null;
+}
+
+export function Composer({ write }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { field, hasDraft, isBusy, submit, typed } = useTextForm({
+    schema: messageText,
+    explain: (text) =>
+      t('chat.length', { length: text.trim().length, max: LIMITS.messageLength }),
+    submit: (text) => write?.(text) ?? Promise.reject(new Error('There is no key to seal with.')),
+  });
+  if (!write && typed === '') return null;
+
+  return (
+    <>
+      <BoundField {...field} label={t('chat.field')} icon="lock-closed-outline" multiline>
+        <IconButton
+      label={t('common.send')}
+      icon="arrow-up"
+      variant="action"
+      disabled={!write || !hasDraft || isBusy}
+      onPress={submit}
+    />
+      </BoundField>
+      <DiscardGuard hasDraft={hasDraft} />
+    </>
+  );
+}

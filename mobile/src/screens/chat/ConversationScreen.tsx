@@ -1,0 +1,47 @@
+import { LIMITS } from '@scanner/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Explanation } from '../../components/Explanation';
+import { Note } from '../../components/Note';
+import { Page } from '../../components/Page';
+import { TitleBar } from '../../components/TitleBar';
+import { WaitingView } from '../../components/WaitingView';
+import { useConversation } from '../../hooks/chat';
+import { useSheet } from '../../hooks/sheet';
+import type { ScreenProps } from '../../types/routes';
+import { makerOf } from '../../utils/productText';
+import { Composer } from './Composer';
+import { Transcript } from './Transcript';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const { t } = useTranslation();
+  const { barcode } = route.params;
+  const { sheet, waiting } = useSheet(barcode);
+  const product = sheet?.product ?? null;
+  const { isLoaded, latest, bubbles, isLimited, write } = useConversation(barcode, product);
+  const maker = makerOf(product) || latest?.makerName || t('sheet.messageMaker');
+
+  function preamble(): ReactElement {
+    if (write) return <Note icon="shield-checkmark-outline" tone="muted" text={t('chat.intro')} />;
+    if (!isLoaded || !sheet) return <WaitingView {...waiting} />;
+    return <Explanation icon="chatbubble-outline" title={t('chat.notJoined')} body={t('chat.notJoinedHint')} />;
+  }
+
+  return (
+    <Page
+      fixed
+      header={<TitleBar hasBack title={maker} subtitle={product?.name ?? latest?.productName} />}
+      footer={
+        <>
+          {isLimited && <Note icon="time-outline" text={t('chat.limit', { max: LIMITS.messagesPerHour })} />}
+          <Composer write={write} />
+        </>
+      }
+    >
+      <Transcript bubbles={bubbles} correspondent={maker}>
+        {preamble()}
+      </Transcript>
+    </Page>
+  );
+}

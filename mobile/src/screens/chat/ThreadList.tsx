@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Explanation } from '../../components/Explanation';
+import { ProductRow } from '../../components/ProductRow';
+import { RowList } from '../../components/RowList';
+import { useThreadGroups } from '../../hooks/chat';
+import { useProductLine } from '../../hooks/productLine';
+import { useFormats } from '../../i18n/formats';
+import type { ThreadGroup } from '../../types/chat';
+import { joinDetails } from '../../utils/productText';
+
+/** The shopper's conversations, for a `fixed` page. */
+export function ThreadList(): ReactElement | null {
+  const { t } = useTranslation();
+  const groups = useThreadGroups();
+  return (
+    groups && (
+      <RowList
+        data={groups}
+        keyExtractor={({ latest }) => latest.barcode}
+        renderItem={({ item }) => <ThreadRow {...item} />}
+        ListEmptyComponent={
+          <Explanation icon="chatbubble-outline" title={t('inbox.noThreads')} body={t('inbox.noThreadsHint')} />
+        }
+      />
+    )
+  );
+}
+
+function ThreadRow({ latest: { barcode, productName, makerName, lastAt }, isUnread }: ThreadGroup): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const line = useProductLine(barcode);
+  const detail = joinDetails(makerName, useFormats().dateAndTime(lastAt));
+  return (
+    <ProductRow
+      line={{ ...line, name: productName || line.name, detail }}
+      flag={isUnread ? t('inbox.new') : undefined}
+      onPress={() => navigation.navigate('Conversation', { barcode })}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { BoundField } from '../../components/BoundField';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Card } from '../../components/Card';
+import { Txt } from '../../components/Txt';
+import { WaitingView } from '../../components/WaitingView';
+import { useDesk, useKeyState } from '../../hooks/maker';
+import { useIsOnline } from '../../hooks/phone';
+import { useTextForm } from '../../hooks/textForm';
+import { useCopy } from '../../hooks/toast';
+import { RADIUS, type Theme, useStyles } from '../../theme';
+import { inBackground } from '../../utils/tasks';
+
+/** What stands between this device and the maker's messages. */
+export function KeyStep(): ReactElement {
+  const { keyring } = useDesk();
+  const key = useKeyState();
+  const failure = useIsOnline() ? 'failed' : 'offline';
+  if (key.kind === 'new') return <RecoveryCode code={key.recoveryCode} />;
+  if (key.kind === 'locked') return <Unlock />;
+  return (
+    <WaitingView
+      state={key.kind === 'unavailable' ? failure : 'loading'}
+      retry={() => inBackground(keyring.inspect())}
+    />
+  );
+}
+
+function RecoveryCode({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(makeStyles);
+  const { keyring } = useDesk();
+  const copy = useCopy();
+  return (
+    <Card title={t('maker.recoveryTitle')}>
+      <Txt tone="muted">{t('maker.recoveryBody')}</Txt>
+      <Txt selectable centered variant="code" style={styles.code}>
+        {code}
+      </Txt>
+      <ButtonRow>
+        <Button label={t('maker.copyCode')} icon="copy-outline" variant="outline" onPress={() => copy(code)} />
+        <Button label={t('maker.recoveryKept')} onPress={() => inBackground(keyring.acknowledge())} />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+function Unlock(): ReactElement {
+  const { t } = useTranslation();
+  const { field, isBusy, submit } = useTextForm({
+    schema: z.string(),
+    explain: () => t('maker.recoveryInvalid'),
+    submit: useDesk().keyring.unlock,
+  });
+  return (
+    <Card>
+      <Txt tone="muted">{t('maker.lockedBody')}</Txt>
+      <BoundField
+        {...field}
+        label={t('maker.recoveryCode')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Button label={t('maker.unlock')} icon="key-outline" busy={isBusy} onPress={submit} />
+    </Card>
+  );
+}
+
+function makeStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    code: {
+      padding: 16,
+      fontSize: 17,
+      lineHeight: 28,
+      borderRadius: RADIUS.input,
+      backgroundColor: colors.raised,
+    },
+  });
+}

@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirmation } from '../../components/Confirmation';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { IconButton } from '../../components/IconButton';
+import { Page } from '../../components/Page';
+import { Segments } from '../../components/Segments';
+import { TitleBar } from '../../components/TitleBar';
+import { useThreads } from '../../hooks/chat';
+import { useAccountCheck, useDesk, useKeyState, useMakerAccount } from '../../hooks/maker';
+import { useLinkForm } from '../../hooks/makerLinks';
+import { usePhone } from '../../hooks/phone';
+import { joinDetails } from '../../utils/productText';
+import { inBackground } from '../../utils/tasks';
+import { CustomerThreads } from './CustomerThreads';
+import { KeyStep } from './KeyStep';
+import { LinkEditor } from './LinkEditor';
+import { OwnProducts } from './OwnProducts';
+import { SignedIn } from './SignedIn';
+
+const SECTIONS = ['store', 'products', 'messages'] as const;
+type Section = (typeof SECTIONS)[number];
+
+export function MakerScreen(): ReactElement {
+  return (
+    <SignedIn>
+      <Console />
+    </SignedIn>
+  );
+}
+
+function Console(): ReactElement {
+  const { t } = useTranslation();
+  const { book, setStore } = useDesk();
+  const { name, email, storeUrl } = useMakerAccount();
+  const [section, setSection] = useState<Section>('store');
+  useAccountCheck(section);
+  // Held here, so that a look at another section keeps what was typed.
+  const storeForm = useLinkForm(storeUrl, setStore);
+  const threads = useThreads(book) ?? [];
+  const unread = threads.filter((thread) => thread.unread > 0).length;
+
+  const key = useKeyState().kind;
+  // A new recovery code comes before everything else. The links need no key.
+  const view = key === 'new' || (section === 'messages' && key !== 'ready') ? 'key' : section;
+  const names: Record<Section, string> = {
+    store: t('maker.store'),
+    products: t('maker.products'),
+    messages: joinDetails(t('inbox.messages'), unread > 0 && String(unread)),
+  };
+
+  const header = (
+    <>
+      <TitleBar hasBack title={name} subtitle={email}>
+        <SignOut />
+      </TitleBar>
+      {key !== 'new' && (
+        <Segments
+          kind="tabs"
+          label={t('maker.title')}
+          values={SECTIONS}
+          selected={section}
+          nameOf={(value) => names[value]}
+          onSelect={setSection}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page header={header} fixed={view === 'products' || view === 'messages'}>
+      {view === 'key' && <KeyStep />}
+      {view === 'store' && <LinkEditor form={storeForm} label={t('maker.storeUrl')} hint={t('maker.storeHint')} />}
+      {view === 'products' && <OwnProducts />}
+      {view === 'messages' && <CustomerThreads threads={threads} />}
+      <DiscardGuard hasDraft={storeForm.hasDraft} />
+    </Page>
+  );
+}
+
+function SignOut(): ReactElement {
+  const { t } = useTranslation();
+  const { maker } = usePhone();
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <IconButton label={t('maker.signOut')} icon="log-out-outline" onPress={() => setAsking(true)} />
+      {isAsking && (
+        <Confirmation
+          title={t('maker.signOut')}
+          warning={t('maker.signOutWarning')}
+          confirmLabel={t('maker.signOut')}
+          onConfirm={() => inBackground(maker.signOut())}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { type MakerProduct, printedBarcode } from '@scanner/domain';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Confirmation } from '../../components/Confirmation';
+import { Drawer } from '../../components/Drawer';
+import { useMakerAccount } from '../../hooks/maker';
+import { useLinkForm } from '../../hooks/makerLinks';
+import { LinkEditor } from './LinkEditor';
+
+interface Props {
+  product: MakerProduct;
+  save: (pageUrl: string | null) => Promise<void>;
+  onClose: () => void;
+}
+
+export function PageLinkDrawer({ product, save, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { storeUrl } = useMakerAccount();
+  const [isLeaving, setLeaving] = useState(false);
+  const form = useLinkForm(product.pageUrl, (url) => save(url).then(onClose));
+
+  return (
+    <Drawer
+      title={product.name || printedBarcode(product.barcode)}
+      onClose={form.hasDraft ? () => setLeaving(true) : onClose}
+    >
+      <LinkEditor form={form} label={t('maker.pageUrl')} hint={t('maker.pageHint')} fallback={storeUrl} />
+      {isLeaving && (
+        <Confirmation
+          title={t('problem.discardTitle')}
+          warning={t('problem.discardBody')}
+          confirmLabel={t('problem.discard')}
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </Drawer>
+  );
+}
