@@ -72,11 +72,15 @@ export async function startDemo(folder) {
   };
 }
 
+async function query(databaseUrl, text) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  return (await client.query(text).finally(() => client.end())).rows;
+}
+
 async function newDatabase(postgresUrl) {
   const name = `journey_${crypto.randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(postgresUrl);
-  await client.connect();
-  await client.query(`create database ${name}`).finally(() => client.end());
+  await query(postgresUrl, `create database ${name}`);
   return new URL(name, postgresUrl).href;
 }
 
@@ -86,16 +90,27 @@ export async function startProduction(folder, postgresUrl) {
   const notices = JSON.parse(await readFile(SAMPLE_FILES.recalls, 'utf8'));
   await writeFile(RECALL_FEED, JSON.stringify(notices));
   const { mails, ...mailbox } = await openMailbox();
-  const server = await launch('serve', folder, {
+  const settings = {
     DATABASE_URL: await newDatabase(postgresUrl),
     RECALL_FEED,
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'scanner@scanner.example',
-  });
+  };
+  const server = await launch('serve', folder, settings);
+  const twins = [];
   return {
     ...server,
     mails,
-    close: () => server.stop().then(mailbox.close),
+    close: () => Promise.all([server, ...twins].map((one) => one.stop())).then(mailbox.close),
+
+    /** Another process on the same database, for `openPhone({ at })`. */
+    async startTwin() {
+      twins.push(await launch('serve', folder, settings));
+      return twins.at(-1);
+    },
+
+    /** Resolves with the statement's rows. */
+    sql: (text) => query(settings.DATABASE_URL, text),
 
     /** The sample makers and products, without the demo's votes, scans and chat key. */
     async importSamples() {

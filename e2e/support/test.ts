@@ -44,8 +44,8 @@ export const test = base.extend({
 
   openPhone: async ({ server, folder }, use) => {
     const phones = [];
-    await use(async (options) => {
-      const phone = await startPhone(server.url, join(folder, `${crypto.randomUUID()}.y4m`), options);
+    await use(async ({ at = server, ...options } = {}) => {
+      const phone = await startPhone(at.url, join(folder, `${crypto.randomUUID()}.y4m`), options);
       phones.push(phone);
       return phone;
     });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Tag } from './Tag';
 import { Txt } from './Txt';
 
 interface Props {
@@ -11,14 +12,16 @@ interface Props {
   icon: IconName;
   onPress: () => void;
   detail?: string;
+  /** A tag at the far end, such as "New". */
+  flag?: string;
   tone?: 'text' | 'danger';
   busy?: boolean;
 }
 
-export function MenuRow({ label, icon, onPress, detail, tone = 'text', busy }: Props): ReactElement {
+export function MenuRow({ label, icon, onPress, detail, flag, tone = 'text', busy }: Props): ReactElement {
   return (
     <Card
-      action={{ label: detail ? `${label}, ${detail}` : label, onPress, disabled: busy }}
+      action={{ label: [flag, label, detail].filter(Boolean).join(', '), onPress, disabled: busy }}
       style={styles.row}
     >
       <Icon name={icon} tone={tone === 'text' ? 'good' : tone} />
@@ -32,6 +35,7 @@ export function MenuRow({ label, icon, onPress, detail, tone = 'text', busy }: P
           </Txt>
         )}
       </View>
+      {flag && <Tag text={flag} tone="good" />}
     </Card>
   );
 }

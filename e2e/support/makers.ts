@@ -1,0 +1,32 @@
+import { expect } from '@playwright/test';
+
+export const AT_A_DESK = { path: '/app/maker', viewport: { width: 1280, height: 800 }, hasTouch: false };
+
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+
+export const openSection = (page, name) => page.getByRole('tab', { name }).last().click();
+
+export async function askForCode(server, page, email) {
+  await page.getByLabel('Work e-mail').fill(email);
+  return server.signInCode(() => press(page, 'Send me a code'));
+}
+
+export async function signIn(server, page, email) {
+  const code = await askForCode(server, page, email);
+  await page.getByLabel('8-digit code').fill(code);
+  await press(page, 'Sign in');
+}
+
+/** At the maker's first sign-in, or the first after a key reset. */
+export async function noteRecoveryCode(page) {
+  const code = await page.getByText(/^(\w{4}-){7}\w{4}$/).textContent();
+  await press(page, 'I have kept it');
+  await expect(page.getByRole('tab', { name: 'Store' })).toBeVisible();
+  return code;
+}
+
+export async function unlock(page, recoveryCode) {
+  await openSection(page, 'Messages');
+  await page.getByLabel('Recovery code').fill(recoveryCode);
+  await press(page, 'Unlock messages');
+}
