@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { generateMakerKey, joinThreadKey, sealMessage } from '@scanner/domain/sealing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { A, aProduct, backend } from '../../../test/backend';
+import { launchApp, settle } from '../../../test/launchApp';
+import { phone } from '../../../test/phone';
+
+const maker = { id: randomUUID(), name: 'Rucher des Collines' };
+const box = () => screen.getByLabelText('Your message');
+const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
+const type = (text) => settle(() => fireEvent.changeText(box(), text));
+const say = (text) => type(text).then(() => press('Send'));
+
+let key, thread, messages;
+
+function store(fields) {
+  const sentAt = new Date().toISOString();
+  messages.push({ id: randomUUID(), threadId: thread.id, seq: ++thread.lastSeq, sentAt, state: 'sent', ...fields });
+  return messages.at(-1);
+}
+
+async function makerAnswers(text) {
+  const envelope = { threadId: thread.id, sender: 'maker', clientId: randomUUID() };
+  thread.unread++;
+  return store({ ...envelope, ciphertext: sealMessage(await joinThreadKey(key.privateKey, thread), envelope, text) });
+}
+
+beforeEach(async () => {
+  [key, thread, messages] = [await generateMakerKey(), null, []];
+  backend.addProducts(aProduct(A, { maker, makerId: maker.id, makerKey: { version: 1, ...key.published } }));
+  backend.override('createThread', ({ body }) => {
+    const counters = { lastAt: new Date().toISOString(), lastSeq: 0, unread: 0, readUpTo: 0 };
+    return (thread = { ...body, ...counters, productName: 'Miel', makerName: maker.name });
+  });
+  backend.override('getThreads', () => ({ items: thread ? [thread] : [] }));
+  backend.override('getMessages', ({ query }) => ({ items: messages.slice(query.after) }));
+  backend.override('readThread', () => void (thread.unread = 0));
+  backend.onFrame = (frame, reply) =>
+    reply({ ...frame, type: 'message.state', state: 'sent', message: store({ ...frame, sender: 'user' }) });
+
+  phone.launchUrl = `productscanner://product/${A}/messages`;
+  await launchApp();
+});
+
+test('a message over 1,000 characters stays in the box, and one of 1,000 is sent', async () => {
+  await say('é'.repeat(1001));
+  expect(screen.getByText('A message has 1 to 1000 characters. This one has 1001.')).toBeOnTheScreen();
+  expect(box()).toHaveDisplayValue('é'.repeat(1001));
+
+  await say('é'.repeat(1000));
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
+  expect(box()).toHaveDisplayValue('');
+});
+
+test('a message that cannot be stored stays in the box, and leaving asks first', async () => {
+  phone.keychainLocked = true;
+  await say('Bonjour');
+  expect(screen.getByText('Nothing was lost. Try again in a moment.')).toBeOnTheScreen();
+  await press('Back');
+  await press('Cancel');
+
+  phone.keychainLocked = false;
+  await press('Send');
+  expect(screen.getByText('Bonjour')).toBeOnTheScreen();
+  expect(messages).toHaveLength(1);
+});
+
+test('what is typed while a message is being sealed stays in the box', async () => {
+  await type('Bonjour.');
+  await settle(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    fireEvent.changeText(box(), 'Bonjour. Et');
+  });
+  expect(screen.getByText('Bonjour.')).toBeOnTheScreen();
+  expect(box()).toHaveDisplayValue(' Et');
+});
+
+test('a message is never sealed again for another maker, and its text stays in view', async () => {
+  const other = { id: randomUUID(), name: 'Autre' };
+  backend.addProducts(aProduct(A, { maker: other, makerId: other.id, makerKey: { version: 1, ...key.published } }));
+  backend.refuse('createThread', 409, 'key_changed');
+  await say('Pour le rucher');
+  expect(screen.getByText('Pour le rucher')).toBeOnTheScreen();
+  expect(screen.getByText('Not sent')).toBeOnTheScreen();
+  expect(backend.requestsTo('createThread')).toHaveLength(1);
+});
+
+test('a reply whose frame was missed appears, even when the first resync fails', async () => {
+  await say('Bonjour');
+  await makerAnswers('Merci');
+  backend.refuse('getThreads', 503, 'unavailable');
+  await settle(() => backend.push({ type: 'ready' }));
+  expect(screen.queryByText('Merci')).toBeNull();
+
+  backend.override('getThreads', () => ({ items: [thread] }));
+  await settle(() => backend.push({ type: 'pong' }));
+  expect(screen.getByText('Merci')).toBeOnTheScreen();
+  expect(backend.requestsTo('readThread').map(({ body }) => body.seq)).toEqual([2]);
+});
+
+test('a reply that arrives on another screen stays unread', async () => {
+  await say('Bonjour');
+  await press('Back');
+  const message = await makerAnswers('Merci');
+  await settle(() => backend.push({ type: 'message.new', message }));
+  expect(screen.getByLabelText('Inbox, 1 unread')).toBeOnTheScreen();
+  expect(backend.requestsTo('readThread')).toEqual([]);
+});

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+
+import { generateMakerKey, recoverMakerKey } from '@scanner/domain/sealing';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { A, aProduct, B, backend, Refusal } from '../../../test/backend';
+import { launchApp, settle } from '../../../test/launchApp';
+import { phone } from '../../../test/phone';
+
+const press = (name, role = 'button') => settle(() => fireEvent.press(screen.getByRole(role, { name })));
+const type = (label, text) => settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+const shownCode = () => screen.getByText(/^(\w{4}-){7}\w{4}$/).props.children;
+
+let maker;
+
+async function askForCode() {
+  await launchApp();
+  await type('Work e-mail', maker.email);
+  await press('Send me a code');
+}
+
+async function signIn() {
+  await askForCode();
+  await type('8-digit code', '1234 5678');
+  await press('Sign in');
+}
+
+beforeEach(() => {
+  maker = { id: randomUUID(), name: 'Rucher', email: 'anne@miel.example', storeUrl: null, productCount: 2, key: null };
+  let version = 0;
+  backend.makerTokens.add('maker-token');
+  backend.override('makerLogin', () => undefined);
+  backend.override('makerVerify', () => ({ token: 'maker-token', maker }));
+  backend.override('getMaker', () => maker);
+  backend.override('getMakerThreads', () => ({ items: [] }));
+  backend.override('putMakerStore', ({ body }) => Object.assign(maker, body));
+  backend.override('createMakerKey', ({ body }) => {
+    if ((maker.key ??= { ...body, version: ++version }).publicKey === body.publicKey) return maker.key;
+    throw new Refusal(409, 'key_exists');
+  });
+  phone.launchUrl = 'productscanner://maker';
+});
+
+test.each([
+  [503, 'mail_unavailable', 'This server cannot send e-mail. Tell its operator.'],
+  [429, 'rate_limited', 'Too many tries. Wait a little.'],
+])('sign-in explains %i %s, and keeps the address', async (status, code, text) => {
+  backend.refuse('makerLogin', status, code);
+  await askForCode();
+  expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(maker.email);
+});
+
+describe('the first key', () => {
+  test('keeps its recovery code when the reply is lost and the app restarts', async () => {
+    backend.loseReply('createMakerKey');
+    await signIn();
+    await launchApp();
+    expect(recoverMakerKey(maker.key, shownCode())).not.toBeNull();
+  });
+
+  test('is not published again after a reset, even if its code was never noted', async () => {
+    await signIn();
+    const [first, firstCode] = [maker.key, shownCode()];
+    maker.key = null;
+    await launchApp();
+    expect(maker.key.publicKey).not.toBe(first.publicKey);
+    expect(shownCode()).not.toBe(firstCode);
+  });
+});
+
+describe('the links, on a device that lacks the chat key', () => {
+  beforeEach(async () => {
+    maker.key = { ...(await generateMakerKey()).published, version: 1 };
+    await signIn();
+  });
+
+  test('an address outlasts a failed save and a look at another section', async () => {
+    await type('Store address', 'Miel.example');
+    await press('Try it');
+    expect(phone.openedPages).toEqual(['https://miel.example/']);
+
+    await settle(backend.goOffline);
+    await press('Save');
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    await settle(backend.goOnline);
+    await press('Messages', 'tab');
+    await press('Store', 'tab');
+    await press('Save');
+    expect(maker.storeUrl).toBe('https://miel.example/');
+    expect(screen.getByLabelText('Store address')).toHaveDisplayValue(maker.storeUrl);
+  });
+
+  test("a colleague's change shows, unless it would replace what is being typed", async () => {
+    const changeElsewhere = (storeUrl) => {
+      maker.storeUrl = storeUrl;
+      return settle(() => backend.push({ type: 'ready' }));
+    };
+    await changeElsewhere('https://un.example/');
+    expect(screen.getByLabelText('Store address')).toHaveDisplayValue('https://un.example/');
+    await type('Store address', 'deux.exa');
+    await changeElsewhere('https://trois.example/');
+    expect(screen.getByLabelText('Store address')).toHaveDisplayValue('deux.exa');
+  });
+
+  test('products come page by page with their score, and closing an edit asks first', async () => {
+    const honey = aProduct(A, { name: 'Miel', scoreAvg: 4.2, voteCount: 17, pageUrl: null });
+    backend.override('getMakerProducts', ({ query }) =>
+      query.cursor
+        ? { items: [aProduct(B, { name: 'Nougat', pageUrl: null })], next: null }
+        : { items: [honey], next: 'more' },
+    );
+    await press('Products', 'tab');
+    await settle(() => fireEvent(screen.getByText('Miel'), 'endReached'));
+    expect(screen.getByText('Nougat')).toBeOnTheScreen();
+
+    await press(/4\.2 out of 5 · 17 votes/);
+    await type('Product page address', 'miel.example/pot');
+    await press('Close');
+    await press('Cancel');
+    expect(screen.getByLabelText('Product page address')).toHaveDisplayValue('miel.example/pot');
+  });
+});
