@@ -175,7 +175,9 @@ test.describe('in production', () => {
         .filter((reply) => reply.includes('encapsulation'))
         .map((reply) => JSON.parse(reply).items)
         .find((items) => items.length === 2);
-      const common = Object.keys(one).filter((name) => typeof one[name] === 'string' && one[name] === other[name]);
+      const common = Object.keys(one).filter(
+        (name) => typeof one[name] === 'string' && one[name] === other[name],
+      );
       expect(common).toEqual(['makerId', 'makerName']);
     });
 
@@ -194,7 +196,10 @@ test.describe('in production', () => {
     });
   });
 
-  test('after a key reset, a shopper still writes, and the new key reads it', async ({ server, openPhone }) => {
+  test('after a key reset, a shopper still writes, and the new key reads it', async ({
+    server,
+    openPhone,
+  }) => {
     const { page: desk } = await openPhone(AT_A_DESK);
     const lostCode = await firstSignIn(server, desk);
     const { page, setOffline } = await openShopper(openPhone, SHORTBREAD);
@@ -214,13 +219,14 @@ test.describe('in production', () => {
     expect(await firstSignIn(server, newDesk)).not.toBe(lostCode);
     await setOffline(false);
     await expect(customers(newDesk)).toHaveCount(2);
-    await customers(newDesk).first().click();
+    const [earlier, current] = await server.sql('select right(id::text, 4) as tag from threads order by key_version');
+    await customers(newDesk).filter({ hasText: `#${current.tag}` }).click();
     await expect(bubbles(newDesk)).toHaveText([/^With the old key/, /^While there is no key/]);
     await say(newDesk, ANSWER);
     await expect(bubbles(page)).toHaveText([/^Before/, /^With the old.*Read$/, /^While.*Read$/, /^Nous/]);
 
     await press(newDesk, 'Back');
-    await customers(newDesk).filter({ hasText: 'New' }).click();
+    await customers(newDesk).filter({ hasText: `#${earlier.tag}` }).click();
     await expect(bubbles(newDesk)).toContainText([UNREADABLE]);
     await expect(newDesk.getByText('encrypted for an earlier key')).toBeVisible();
     await expect(box(newDesk)).toBeHidden();

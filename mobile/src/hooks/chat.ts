@@ -1,5 +1,5 @@
-import type { Product } from '@scanner/domain';
 import { useIsFocused } from '@react-navigation/native';
+import type { Product } from '@scanner/domain';
 import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';

@@ -1,6 +1,7 @@
 import { useUnreadAlertCount } from './alerts';
+import { useUnreadThreadCount } from './chat';
 
 /** What waits in each part of the Inbox. */
 export function useUnreadCounts(): { recalls: number; messages: number } {
-  return { recalls: useUnreadAlertCount(), messages: 0 };
+  return { recalls: useUnreadAlertCount(), messages: useUnreadThreadCount() };
 }

@@ -39,7 +39,7 @@ function failureText(error: unknown): ParseKeys {
 /** A form of one field. A failure is shown beside the text, which stays; after a success it shows `saved` again. */
 export function useTextForm<Parsed>({ schema, explain, submit, saved = '' }: Rules<Parsed>): TextForm {
   const { t } = useTranslation();
-  const { control, formState, getValues, handleSubmit, setError, reset, setValue } = useForm<Values>({
+  const { control, formState, getValues, handleSubmit, setError, reset } = useForm<Values>({
     resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
     values: { text: saved },
     resetOptions: { keepDirtyValues: true },
@@ -52,9 +52,8 @@ export function useTextForm<Parsed>({ schema, explain, submit, saved = '' }: Rul
     } catch (error) {
       return setError('text', { type: 'failure', message: t(failureText(error)) });
     }
-    const meanwhile = getValues('text');
-    reset(undefined, { keepDirtyValues: false });
-    if (meanwhile !== text) setValue('text', meanwhile.replace(text, ''), { shouldDirty: true });
+    // More may have been typed meanwhile.
+    if (getValues('text') === text) reset(undefined, { keepDirtyValues: false });
   });
 
   return {

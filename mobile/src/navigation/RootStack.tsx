@@ -9,8 +9,11 @@ import { APP_NAME } from '@scanner/domain';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 
 import { useNotices } from '../hooks/notices';
+import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
+import { MakerScreen } from '../screens/maker/MakerScreen';
+import { MakerThreadScreen } from '../screens/maker/MakerThreadScreen';
 import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
 import { RateScreen } from '../screens/rate/RateScreen';
@@ -82,6 +85,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
+        <Stack.Screen name="Conversation" component={ConversationScreen} />
+        <Stack.Screen name="Maker" component={MakerScreen} />
+        <Stack.Screen name="MakerThread" component={MakerThreadScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

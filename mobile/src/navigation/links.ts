@@ -1,4 +1,4 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { APP_PATH, APP_SCHEME, LIST_NAMES, type ListName, toBarcodeKey } from '@scanner/domain';
 
 import { SERVER_URL } from '../config/serverAddress';
@@ -42,6 +42,12 @@ export const LINKS: LinkingOptions<Routes> = {
       MakerThread: 'maker/threads/:id',
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(inApp(path), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(inApp(path), config);
+    // A browser's address bar would show this path as it is, without the prefix, and a reload would miss the app.
+    const focused: { path?: string } | undefined = state && findFocusedRoute(state);
+    delete focused?.path;
+    return state;
+  },
   getPathFromState: (state, config) => APP_PATH + getPathFromState(state, config),
 };

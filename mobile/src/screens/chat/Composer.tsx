@@ -16,8 +16,7 @@ export function Composer({ write }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { field, hasDraft, isBusy, submit, typed } = useTextForm({
     schema: messageText,
-    explain: (text) =>
-      t('chat.length', { length: text.trim().length, max: LIMITS.messageLength }),
+    explain: (text) => t('chat.length', { length: text.trim().length, max: LIMITS.messageLength }),
     submit: (text) => write?.(text) ?? Promise.reject(new Error('There is no key to seal with.')),
   });
   if (!write && typed === '') return null;
@@ -26,12 +25,12 @@ export function Composer({ write }: Props): ReactElement | null {
     <>
       <BoundField {...field} label={t('chat.field')} icon="lock-closed-outline" multiline>
         <IconButton
-      label={t('common.send')}
-      icon="arrow-up"
-      variant="action"
-      disabled={!write || !hasDraft || isBusy}
-      onPress={submit}
-    />
+          label={t('common.send')}
+          icon="arrow-up"
+          variant="action"
+          disabled={!write || !hasDraft || isBusy}
+          onPress={submit}
+        />
       </BoundField>
       <DiscardGuard hasDraft={hasDraft} />
     </>

@@ -6,6 +6,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { A, aProduct, backend } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
+import { secrets } from '../../services/storage/secrets';
 
 const maker = { id: randomUUID(), name: 'Rucher des Collines' };
 const box = () => screen.getByLabelText('Your message');
@@ -17,14 +18,24 @@ let key, thread, messages;
 
 function store(fields) {
   const sentAt = new Date().toISOString();
-  messages.push({ id: randomUUID(), threadId: thread.id, seq: ++thread.lastSeq, sentAt, state: 'sent', ...fields });
+  messages.push({
+    id: randomUUID(),
+    threadId: thread.id,
+    seq: ++thread.lastSeq,
+    sentAt,
+    state: 'sent',
+    ...fields,
+  });
   return messages.at(-1);
 }
 
 async function makerAnswers(text) {
   const envelope = { threadId: thread.id, sender: 'maker', clientId: randomUUID() };
   thread.unread++;
-  return store({ ...envelope, ciphertext: sealMessage(await joinThreadKey(key.privateKey, thread), envelope, text) });
+  return store({
+    ...envelope,
+    ciphertext: sealMessage(await joinThreadKey(key.privateKey, thread), envelope, text),
+  });
 }
 
 beforeEach(async () => {
@@ -68,18 +79,20 @@ test('a message that cannot be stored stays in the box, and leaving asks first',
 });
 
 test('what is typed while a message is being sealed stays in the box', async () => {
-  await type('Bonjour.');
-  await settle(() => {
-    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
-    fireEvent.changeText(box(), 'Bonjour. Et');
+  jest.spyOn(secrets, 'set').mockImplementationOnce(async (name, value) => {
+    fireEvent.changeText(box(), 'Et');
+    phone.keychain.set(name, value);
   });
+  await say('Bonjour.');
   expect(screen.getByText('Bonjour.')).toBeOnTheScreen();
-  expect(box()).toHaveDisplayValue(' Et');
+  expect(box()).toHaveDisplayValue('Et');
 });
 
 test('a message is never sealed again for another maker, and its text stays in view', async () => {
   const other = { id: randomUUID(), name: 'Autre' };
-  backend.addProducts(aProduct(A, { maker: other, makerId: other.id, makerKey: { version: 1, ...key.published } }));
+  backend.addProducts(
+    aProduct(A, { maker: other, makerId: other.id, makerKey: { version: 1, ...key.published } }),
+  );
   backend.refuse('createThread', 409, 'key_changed');
   await say('Pour le rucher');
   expect(screen.getByText('Pour le rucher')).toBeOnTheScreen();

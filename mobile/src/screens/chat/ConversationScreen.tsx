@@ -25,7 +25,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   function preamble(): ReactElement {
     if (write) return <Note icon="shield-checkmark-outline" tone="muted" text={t('chat.intro')} />;
     if (!isLoaded || !sheet) return <WaitingView {...waiting} />;
-    return <Explanation icon="chatbubble-outline" title={t('chat.notJoined')} body={t('chat.notJoinedHint')} />;
+    return (
+      <Explanation icon="chatbubble-outline" title={t('chat.notJoined')} body={t('chat.notJoinedHint')} />
+    );
   }
 
   return (

@@ -22,14 +22,21 @@ export function ThreadList(): ReactElement | null {
         keyExtractor={({ latest }) => latest.barcode}
         renderItem={({ item }) => <ThreadRow {...item} />}
         ListEmptyComponent={
-          <Explanation icon="chatbubble-outline" title={t('inbox.noThreads')} body={t('inbox.noThreadsHint')} />
+          <Explanation
+            icon="chatbubble-outline"
+            title={t('inbox.noThreads')}
+            body={t('inbox.noThreadsHint')}
+          />
         }
       />
     )
   );
 }
 
-function ThreadRow({ latest: { barcode, productName, makerName, lastAt }, isUnread }: ThreadGroup): ReactElement {
+function ThreadRow({
+  latest: { barcode, productName, makerName, lastAt },
+  isUnread,
+}: ThreadGroup): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const line = useProductLine(barcode);

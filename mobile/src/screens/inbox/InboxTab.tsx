@@ -6,6 +6,7 @@ import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { useUnreadCounts } from '../../hooks/inbox';
 import { joinDetails } from '../../utils/productText';
+import { ThreadList } from '../chat/ThreadList';
 import { AlertList } from './AlertList';
 
 const PARTS = ['recalls', 'messages'] as const;
@@ -30,7 +31,7 @@ export function InboxTab(): ReactElement {
   );
   return (
     <Page fixed header={header}>
-      {part === 'recalls' && <AlertList />}
+      {part === 'recalls' ? <AlertList /> : <ThreadList />}
     </Page>
   );
 }

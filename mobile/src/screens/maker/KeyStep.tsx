@@ -43,7 +43,12 @@ function RecoveryCode({ code }: { code: string }): ReactElement {
         {code}
       </Txt>
       <ButtonRow>
-        <Button label={t('maker.copyCode')} icon="copy-outline" variant="outline" onPress={() => copy(code)} />
+        <Button
+          label={t('maker.copyCode')}
+          icon="copy-outline"
+          variant="outline"
+          onPress={() => copy(code)}
+        />
         <Button label={t('maker.recoveryKept')} onPress={() => inBackground(keyring.acknowledge())} />
       </ButtonRow>
     </Card>

@@ -42,7 +42,13 @@ export function LinkEditor({ form, label, hint, fallback }: Props): ReactElement
         onSubmitEditing={form.submit}
       />
       <ButtonRow>
-        <Button label={t('maker.tryIt')} icon="open-outline" variant="outline" disabled={!link?.ok} onPress={tryIt} />
+        <Button
+          label={t('maker.tryIt')}
+          icon="open-outline"
+          variant="outline"
+          disabled={!link?.ok}
+          onPress={tryIt}
+        />
         <Button label={t('common.save')} disabled={!form.hasDraft} busy={form.isBusy} onPress={form.submit} />
       </ButtonRow>
       <GroupHeading title={t('maker.preview')} />

@@ -26,7 +26,14 @@ async function signIn() {
 }
 
 beforeEach(() => {
-  maker = { id: randomUUID(), name: 'Rucher', email: 'anne@miel.example', storeUrl: null, productCount: 2, key: null };
+  maker = {
+    id: randomUUID(),
+    name: 'Rucher',
+    email: 'anne@miel.example',
+    storeUrl: null,
+    productCount: 2,
+    key: null,
+  };
   let version = 0;
   backend.makerTokens.add('maker-token');
   backend.override('makerLogin', () => undefined);

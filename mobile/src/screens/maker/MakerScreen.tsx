@@ -71,7 +71,9 @@ function Console(): ReactElement {
   return (
     <Page header={header} fixed={view === 'products' || view === 'messages'}>
       {view === 'key' && <KeyStep />}
-      {view === 'store' && <LinkEditor form={storeForm} label={t('maker.storeUrl')} hint={t('maker.storeHint')} />}
+      {view === 'store' && (
+        <LinkEditor form={storeForm} label={t('maker.storeUrl')} hint={t('maker.storeHint')} />
+      )}
       {view === 'products' && <OwnProducts />}
       {view === 'messages' && <CustomerThreads threads={threads} />}
       <DiscardGuard hasDraft={storeForm.hasDraft} />

@@ -44,7 +44,11 @@ function CustomerThread({ id }: { id: string }): ReactElement {
   }
   return (
     <Page header={header}>
-      {threads && !thread ? <Explanation icon="chatbubble-outline" title={t('maker.threadGone')} /> : <KeyStep />}
+      {threads && !thread ? (
+        <Explanation icon="chatbubble-outline" title={t('maker.threadGone')} />
+      ) : (
+        <KeyStep />
+      )}
     </Page>
   );
 }

@@ -31,7 +31,12 @@ export function OwnProducts(): ReactElement {
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('maker.search')} maxLength={LIMITS.nameLength} value={typed} onChangeText={setTyped} />
+        <SearchField
+          label={t('maker.search')}
+          maxLength={LIMITS.nameLength}
+          value={typed}
+          onChangeText={setTyped}
+        />
       </View>
       <RowList
         data={products}
@@ -42,7 +47,11 @@ export function OwnProducts(): ReactElement {
         ListFooterComponent={waiting && <WaitingView {...waiting} />}
       />
       {edited && (
-        <PageLinkDrawer product={edited} save={(url) => setPage(edited.barcode, url)} onClose={() => setEdited(null)} />
+        <PageLinkDrawer
+          product={edited}
+          save={(url) => setPage(edited.barcode, url)}
+          onClose={() => setEdited(null)}
+        />
       )}
     </>
   );

@@ -49,7 +49,8 @@ export function createKeyring(
   const enqueue = createQueue();
   let isForgotten = false;
 
-  const read = async (): Promise<Ring> => savedRing.parse(JSON.parse((await secrets.get(secretName)) ?? '{}'));
+  const read = async (): Promise<Ring> =>
+    savedRing.parse(JSON.parse((await secrets.get(secretName)) ?? '{}'));
 
   const edit = (change: (ring: Ring) => Partial<Ring>): Promise<void> =>
     enqueue(async () => {
