@@ -1,6 +1,6 @@
 import { LIMITS } from '@scanner/domain';
 
-import { expectAccessible } from '../support/access';
+import { inspect } from '../support/inspect';
 import { AT_A_DESK, noteRecoveryCode, openSection, press, signIn, unlock } from '../support/makers';
 import { expect, test } from '../support/test';
 
@@ -37,7 +37,7 @@ test('check 6: a message written in airplane mode is pending, survives a restart
   await expect(bubbles(page)).toContainText([QUESTION]);
   await page.reload();
   await expect(bubbles(page)).toContainText(['Pending']);
-  await expectAccessible(page);
+  await inspect(page, 'chat-pending');
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('couvercle');
 
   await setOffline(false);
@@ -56,10 +56,10 @@ test('check 7: the maker answers an anonymous customer, who sees the reply withi
   await signIn(server, desk, EMAIL);
   await unlock(desk, 'not the code');
   await expect(desk.getByRole('alert')).toHaveText('This is not the right recovery code');
-  await expectAccessible(desk);
+  await inspect(desk, 'maker-locked');
   await unlock(desk, server.recoveryCode.toLowerCase());
   await expect(customers(desk)).toHaveAccessibleName(/^New, Customer #\w{4}, Sablés aux noisettes/);
-  await expectAccessible(desk);
+  await inspect(desk, 'maker-threads');
   await customers(desk).click();
   await expect(bubbles(desk)).toContainText([QUESTION]);
   await expect(bubbles(page)).toContainText(['Read']);
@@ -67,12 +67,12 @@ test('check 7: the maker answers an anonymous customer, who sees the reply withi
   await say(desk, ANSWER);
   await expect(bubbles(page)).toContainText([QUESTION, ANSWER], { timeout: 5000 });
   await expect(bubbles(desk)).toContainText([QUESTION, 'Read']);
-  await expectAccessible(desk);
+  await inspect(desk, 'maker-thread');
 
   await page.goto('/app/inbox');
   await say(desk, 'Merci !');
   await openSection(page, 'Messages · 1');
-  await expectAccessible(page);
+  await inspect(page, 'inbox-threads');
   await page.getByRole('button', { name: /^New, Sablés aux noisettes.*Biscuiterie Kervélan/ }).click();
   await expect(bubbles(page)).toContainText([QUESTION, ANSWER, 'Merci !']);
   await press(page, 'Back');
@@ -86,7 +86,7 @@ test('a maker who has not joined takes no message, and past the limit the text i
   await press(page, 'Message maker');
   await expect(page.getByText('This maker has not joined yet')).toBeVisible();
   await expect(box(page)).toBeHidden();
-  await expectAccessible(page);
+  await inspect(page, 'chat-not-joined');
 
   await page.goto(`/app/product/${SHORTBREAD}/messages`);
   for (let number = 1; number <= LIMITS.messagesPerHour; number++) await say(page, `Message ${number}`);
@@ -192,7 +192,7 @@ test.describe('in production', () => {
       await unlock(phone, recoveryCode);
       await customers(phone).filter({ hasText: 'Sablés' }).click();
       await expect(bubbles(phone)).toContainText([QUESTION, UNREADABLE, UNREADABLE, ANSWER]);
-      await expectAccessible(phone);
+      await inspect(phone, 'maker-unreadable');
     });
   });
 
@@ -219,14 +219,20 @@ test.describe('in production', () => {
     expect(await firstSignIn(server, newDesk)).not.toBe(lostCode);
     await setOffline(false);
     await expect(customers(newDesk)).toHaveCount(2);
-    const [earlier, current] = await server.sql('select right(id::text, 4) as tag from threads order by key_version');
-    await customers(newDesk).filter({ hasText: `#${current.tag}` }).click();
+    const [earlier, current] = await server.sql(
+      'select right(id::text, 4) as tag from threads order by key_version',
+    );
+    await customers(newDesk)
+      .filter({ hasText: `#${current.tag}` })
+      .click();
     await expect(bubbles(newDesk)).toHaveText([/^With the old key/, /^While there is no key/]);
     await say(newDesk, ANSWER);
     await expect(bubbles(page)).toHaveText([/^Before/, /^With the old.*Read$/, /^While.*Read$/, /^Nous/]);
 
     await press(newDesk, 'Back');
-    await customers(newDesk).filter({ hasText: `#${earlier.tag}` }).click();
+    await customers(newDesk)
+      .filter({ hasText: `#${earlier.tag}` })
+      .click();
     await expect(bubbles(newDesk)).toContainText([UNREADABLE]);
     await expect(newDesk.getByText('encrypted for an earlier key')).toBeVisible();
     await expect(box(newDesk)).toBeHidden();

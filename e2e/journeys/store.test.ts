@@ -1,4 +1,4 @@
-import { expectAccessible } from '../support/access';
+import { inspect } from '../support/inspect';
 import { askForCode, AT_A_DESK, noteRecoveryCode, openSection, press, signIn } from '../support/makers';
 import { expect, test } from '../support/test';
 
@@ -48,7 +48,7 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
       await expect(desk.getByRole('alert')).toContainText(reason);
       await expect(desk.getByLabel('Store address')).toHaveValue(typed);
     }
-    await expectAccessible(desk);
+    await inspect(desk, 'maker-link-refused');
     expect(await savedStore()).toBe('https://ancien.example/');
   });
 
@@ -62,7 +62,7 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
     await expect.poll(() => maker.openedPages).toEqual([STORE]);
     await press(desk, 'Save');
     await expect(desk.getByLabel('Store address')).toHaveValue(STORE);
-    await expectAccessible(desk);
+    await inspect(desk, 'maker-store');
 
     const told = () => server.mails.filter(({ text }) => text.includes(STORE)).map(({ to }) => to);
     await expect.poll(() => told().sort()).toEqual([ANNE, LUC]);
@@ -74,12 +74,12 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
     const rows = desk.getByRole('button', { name: 'Not enough votes' });
     await openSection(desk, 'Products');
     await expect(rows).toHaveText([/Miel de châtaignier/, /Pain d'épices/]);
-    await expectAccessible(desk);
+    await inspect(desk, 'maker-products');
     await desk.getByLabel('Search by name or barcode').fill('chataignier');
     await expect(rows).toHaveCount(1);
     await rows.click();
     await expect(storeCard(desk)).toContainText('www.miel.example');
-    await expectAccessible(desk);
+    await inspect(desk, 'maker-product-page');
     await saveLink(desk, 'Product page address', 'Pots.Miel.example/châtaignier');
     await expect(rows).toContainText('Own page');
   });
@@ -118,17 +118,17 @@ test('a session outlasts a restart, and ends at sign-out or at once on revocatio
 }) => {
   const { page } = await openPhone({ path: '/app/maker' });
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'maker-email');
   const code = await askForCode(server, page, ' Anne@Miel.example ');
   await page.getByLabel('8-digit code').fill(code === '00000000' ? '11111111' : '00000000');
   await press(page, 'Sign in');
   await expect(page.getByRole('alert')).toHaveText('This code is wrong or has expired');
-  await expectAccessible(page);
+  await inspect(page, 'maker-code');
   await page.getByLabel('8-digit code').fill(code);
   await page.keyboard.press('Enter');
 
   await expect(page.getByText('Keep this recovery code')).toBeVisible();
-  await expectAccessible(page);
+  await inspect(page, 'maker-recovery');
   await page.reload();
   await noteRecoveryCode(page);
 

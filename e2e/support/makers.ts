@@ -1,10 +1,11 @@
-import { expect } from '@playwright/test';
+import { button, tab } from './shopper';
+import { expect } from './test';
 
 export const AT_A_DESK = { path: '/app/maker', viewport: { width: 1280, height: 800 }, hasTouch: false };
 
-export const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+export const press = (page, name) => button(page, name).click();
 
-export const openSection = (page, name) => page.getByRole('tab', { name }).last().click();
+export const openSection = (page, name) => tab(page, name).click();
 
 export async function askForCode(server, page, email) {
   await page.getByLabel('Work e-mail').fill(email);

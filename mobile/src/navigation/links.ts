@@ -1,4 +1,9 @@
-import { findFocusedRoute, getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { APP_PATH, APP_SCHEME, LIST_NAMES, type ListName, toBarcodeKey } from '@scanner/domain';
 
 import { SERVER_URL } from '../config/serverAddress';
