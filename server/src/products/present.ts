@@ -23,9 +23,9 @@ export interface ProductRecord {
 }
 
 function nutritionOf(facts: ProductFacts): Nutrition | null {
-  const values = NUTRIENTS.filter((name) => facts[name] !== undefined).map((name) => [name, facts[name]]);
-  if (values.length === 0) return null;
-  return { per: facts.nutritionPer ?? '100g', values: Object.fromEntries(values) as Nutrition['values'] };
+  const values: Nutrition['values'] = {};
+  for (const name of NUTRIENTS) if (facts[name] !== undefined) values[name] = facts[name];
+  return Object.keys(values).length > 0 ? { per: facts.nutritionPer ?? '100g', values } : null;
 }
 
 export function photoPath(barcode: string, digest: string): string {
@@ -39,7 +39,7 @@ export function pageUrlOf({ page, supplied }: ProductRecord): string | null {
 /** `viewerId` is the shopper asking: until approval, only its sender sees a submission's photo. */
 export function presentProduct(record: ProductRecord, viewerId?: string | null): Product {
   const { barcode, open, supplied, status, maker, score, photoDigest } = record;
-  const facts = { ...open, ...supplied };
+  const facts = open && supplied ? { ...open, ...supplied } : (open ?? supplied ?? {});
   const kind = facts.kind ?? 'food';
   const grade = kind === 'food' ? facts.nutriScore : 'notApplicable';
   const showsPhoto = photoDigest !== null && (status === 'verified' || record.submittedBy === viewerId);

@@ -35,7 +35,9 @@ const sheetColumns = {
     select json_agg(r.notice order by r.notice ->> 'startDate' desc, r.id desc)
     from recall_barcodes b join recalls r on r.id = b.recall_id where b.barcode = asked.barcode)`,
   feed: sql<{ checkedAt: string | null; samples: boolean } | null>`(
-    select json_build_object('checkedAt', checked_at, 'samples', samples) from recall_feed)`,
+    select json_build_object(
+      'checkedAt', to_char(checked_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), 'samples', samples)
+    from recall_feed)`,
   viewerId: sql<string | null>`(select id from users where token_hash = ${sql.placeholder('tokenHash')})`,
 };
 
@@ -72,7 +74,7 @@ export function prepareSheetReader(db: Db): SheetReader {
         barcode,
         product: record && presentProduct(record, viewerId),
         recalls: (notices ?? []).map((notice) => presentRecall(notice, now, barcode)),
-        recallsCheckedAt: feed?.checkedAt ? new Date(feed.checkedAt).toISOString() : null,
+        recallsCheckedAt: feed?.checkedAt ?? null,
         recallsAreSamples: feed?.samples ?? false,
       })),
     };

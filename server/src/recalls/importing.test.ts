@@ -71,6 +71,7 @@ test('a full read counts as a check, and keeps the notices that it lacks', async
     recallsAgeSeconds: 90,
     recallsProblem: null,
   });
+  expect((await sheet(A)).recallsCheckedAt).toBe('2027-01-06T10:00:00.000Z');
   expect(await stored()).toHaveLength(251);
 });
 
