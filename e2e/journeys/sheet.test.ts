@@ -114,6 +114,7 @@ test('in German at twice the text size on a small phone, a recalled sheet keeps 
   await button(page, 'Jetzt scannen').click();
   await expect(shown(page, 'Salz')).toBeVisible();
   await enlargeText(page, 2);
+  await expect(shown(page, 'Salz')).toBeVisible();
   await inspect(page, 'de-DE-large-text');
 
   for (const name of ['Nachkaufen', 'Favorit', 'Bewerten'])
@@ -121,4 +122,7 @@ test('in German at twice the text size on a small phone, a recalled sheet keeps 
   await expect(page.getByRole('button', { name: 'Rückruf' })).toBeInViewport();
   await page.getByRole('heading', { name: 'Sablés' }).scrollIntoViewIfNeeded();
   await inspect(page, 'de-DE-large-text-cards');
+  await shown(page, 'Salz').scrollIntoViewIfNeeded();
+  await expect(shown(page, 'Salz')).toBeInViewport();
+  await inspect(page, 'de-DE-large-text-end');
 });

@@ -4,16 +4,18 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { expect } from './test';
 
-/** The texts in view that are clipped, or that reach past the screen's sides. */
+/** The texts in view that are clipped, or that reach out of what holds them. */
 function findCutText() {
-  const isCut = (element) => {
-    const { left, right, width } = element.getBoundingClientRect();
-    if (width === 0 || element.closest('[aria-hidden=true]')) return false;
-    return left < -1 || right > window.innerWidth + 1 || element.scrollWidth > element.clientWidth + 1;
+  const isCut = (text) => {
+    const [own, holder] = [text, text.parentElement].map((element) => element.getBoundingClientRect());
+    if (own.width === 0 || text.closest('[aria-hidden=true]')) return false;
+    const isClamped =
+      getComputedStyle(text).webkitLineClamp !== 'none' && text.scrollHeight > text.clientHeight + 2;
+    const overflows =
+      own.left < Math.max(holder.left, 0) - 1 || own.right > Math.min(holder.right, window.innerWidth) + 1;
+    return isClamped || overflows || text.scrollWidth > text.clientWidth + 1;
   };
-  return [...document.querySelectorAll('div[dir=auto], h1, h2')]
-    .filter(isCut)
-    .map((element) => element.textContent);
+  return [...document.querySelectorAll('[dir=auto]')].filter(isCut).map((text) => text.textContent);
 }
 
 /** Checks the screen in view with axe and for cut text. With SCREENSHOTS set to a folder, saves its picture there. */
@@ -33,19 +35,18 @@ export async function inspect(page, name) {
   expect.soft(await page.evaluate(findCutText), `cut text on ${name}`).toEqual([]);
 }
 
-/** What a phone's text size setting does, which a browser has no switch for. Icons keep their size. */
-export function enlargeText(page, factor) {
-  return page.evaluate((times) => {
-    const texts = [...document.querySelectorAll('[dir=auto]')].filter(
-      (text) => !text.closest('[aria-hidden=true]'),
-    );
-    const sizes = texts.map((text) =>
-      ['fontSize', 'lineHeight'].map((name) => parseFloat(getComputedStyle(text)[name])),
-    );
-    texts.forEach(({ style }, index) => {
-      [style.fontSize, style.lineHeight] = sizes[index].map((size) =>
-        size ? `${size * times}px` : 'normal',
-      );
+/** A phone's text size setting, which a browser lacks: the app is told the scale, and all text but icons grows by it. */
+export async function enlargeText(page, factor) {
+  await page.route('**/index-*.js', async (route) => {
+    const script = await (await route.fetch()).text();
+    expect(script).toContain('fontScale:1');
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: script.replaceAll('fontScale:1', `fontScale:${factor}`),
     });
-  }, factor);
+  });
+  await page.reload();
+  await page.addStyleTag({
+    content: `[dir=auto]:not([aria-hidden=true], [aria-hidden=true] *) { zoom: ${factor} }`,
+  });
 }

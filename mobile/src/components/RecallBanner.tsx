@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
 const LOTS_SHOWN = 3;
+/** Some notices put a whole paragraph there. The recall's own screen has all of it. */
+const LONGEST_LOT = 140;
 
 interface Props {
   /** Null when the phone knows only that the barcode is recalled. */
@@ -43,7 +45,12 @@ export function RecallBanner({ recall, onPress }: Props): ReactElement {
         </Txt>
         {danger !== '' && <Txt tone="onRecall">{danger}</Txt>}
         {shown.map((lot) => (
-          <Txt key={lot} variant="code" tone="onRecall" numberOfLines={4}>
+          <Txt
+            key={lot}
+            variant="code"
+            tone="onRecall"
+            numberOfLines={lot.length > LONGEST_LOT ? 4 : undefined}
+          >
             {lot}
           </Txt>
         ))}

@@ -1,18 +1,24 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme';
 import { useBottomClearance } from './bottomClearance';
 
 interface Props<Item> extends FlashListProps<Item> {
+  renderItem: ListRenderItem<Item>;
   /** The page's footer already keeps the list clear of the bottom. */
   aboveFooter?: boolean;
 }
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
-export function RowList<Item>({ aboveFooter, ...list }: Props<Item>): ReactElement {
+export function RowList<Item>({ aboveFooter, renderItem, ...list }: Props<Item>): ReactElement {
+  // When the data shrinks during its first layout, FlashList asks once more for the rows that are gone.
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    (row) => (row.item === undefined ? null : renderItem(row)),
+    [renderItem],
+  );
   const clearance = useBottomClearance();
   return (
     <FlashList
@@ -25,6 +31,7 @@ export function RowList<Item>({ aboveFooter, ...list }: Props<Item>): ReactEleme
         paddingBottom: aboveFooter ? SPACE.rows : clearance,
       }}
       {...list}
+      renderItem={renderRow}
     />
   );
 }

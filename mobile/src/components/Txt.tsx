@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type Tone, TYPE, useTheme } from '../theme';
 
@@ -14,12 +14,12 @@ export function Txt({ variant = 'body', tone = 'text', centered, style, ...text 
   return (
     <Text
       {...text}
-      style={[
-        TYPE[variant],
-        { color: colors[tone], flexShrink: 1 },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[TYPE[variant], styles.fitting, { color: colors[tone] }, centered && styles.centered, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fitting: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { APP_NAME } from '@scanner/domain';
-import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { useNotices } from '../hooks/notices';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
@@ -22,6 +22,7 @@ import { SourcesScreen } from '../screens/settings/SourcesScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
 import { useTheme } from '../theme';
 import type { Routes } from '../types/routes';
+import { CrashFence } from './CrashFence';
 import { LINKS } from './links';
 import { Tabs } from './Tabs';
 import { Threshold } from './Threshold';
@@ -35,17 +36,8 @@ declare module '@react-navigation/core' {
 }
 
 /** A link can change the parameters of the screen in view: nothing typed for one product may stay for another. */
-function anewForEachSubject({
-  route,
-  children,
-}: {
-  route: RouteProp<Routes>;
-  children: ReactElement;
-}): ReactElement {
-  return (
-    <Fragment key={route.name === 'Tabs' ? route.name : JSON.stringify(route.params)}>{children}</Fragment>
-  );
-}
+const keyOf = ({ name, params }: RouteProp<Routes>): string =>
+  name === 'Tabs' ? name : JSON.stringify(params);
 
 export function RootStack(): ReactElement {
   const { scheme, colors } = useTheme();
@@ -71,7 +63,7 @@ export function RootStack(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={anewForEachSubject}
+        screenLayout={({ route, children }) => <CrashFence key={keyOf(route)}>{children}</CrashFence>}
         layout={({ state, children }) => (
           <Threshold destination={state.routes[state.index]?.name}>{children}</Threshold>
         )}

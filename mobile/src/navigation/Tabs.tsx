@@ -7,13 +7,18 @@ import { ListsTab } from '../screens/lists/ListsTab';
 import { ScannerTab } from '../screens/scanner/ScannerTab';
 import { SettingsTab } from '../screens/settings/SettingsTab';
 import type { TabRoutes } from '../types/routes';
+import { CrashFence } from './CrashFence';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(bar) => <TabBar {...bar} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CrashFence>{children}</CrashFence>}
+      tabBar={(bar) => <TabBar {...bar} />}
+    >
       <Tab.Screen name="Scan" component={ScannerTab} />
       <Tab.Screen name="Lists" component={ListsTab} />
       <Tab.Screen name="History" component={HistoryTab} />

@@ -1,9 +1,4 @@
-import {
-  findFocusedRoute,
-  getPathFromState,
-  getStateFromPath,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { APP_PATH, APP_SCHEME, LIST_NAMES, type ListName, toBarcodeKey } from '@scanner/domain';
 
 import { SERVER_URL } from '../config/serverAddress';
@@ -16,13 +11,16 @@ const parse = {
   list: (name: string): ListName => (isOneOf(LIST_NAMES, name) ? name : 'repurchase'),
 };
 
-/** A share's public address leads into the app, and the web build's own prefix means nothing to it. */
-const inApp = (path: string): string =>
-  path.replace(/^\/?app(\/|(?=\?)|$)/, '/').replace(/^\/?s\//, '/share/');
+/** Links in our scheme lack the web build's prefix, and a share's public address leads into the app. */
+function underAppPath(link: string): string {
+  const path = link.replace(/^\/?/, '/').replace(/^\/s\//, '/share/');
+  return path.split(/[/?]/)[1] === APP_PATH.slice(1) ? path : APP_PATH + path;
+}
 
 export const LINKS: LinkingOptions<Routes> = {
   prefixes: [`${APP_SCHEME}://`, SERVER_URL],
   config: {
+    path: APP_PATH.slice(1),
     initialRouteName: 'Tabs',
     screens: {
       Tabs: {
@@ -47,12 +45,5 @@ export const LINKS: LinkingOptions<Routes> = {
       MakerThread: 'maker/threads/:id',
     },
   },
-  getStateFromPath(path, config) {
-    const state = getStateFromPath(inApp(path), config);
-    // A browser's address bar would show this path as it is, without the prefix, and a reload would miss the app.
-    const focused: { path?: string } | undefined = state && findFocusedRoute(state);
-    delete focused?.path;
-    return state;
-  },
-  getPathFromState: (state, config) => APP_PATH + getPathFromState(state, config),
+  getStateFromPath: (path, config) => getStateFromPath(underAppPath(path), config),
 };

@@ -15,10 +15,16 @@ function anonymous({ event_id, timestamp, platform, level, release, exception }:
   return { type: undefined, event_id, timestamp, platform, level, release, exception: { values } };
 }
 
+let capture: ((error: unknown) => unknown) | undefined;
+
+/** For an error that the app caught to keep running, which Sentry would otherwise never see. */
+export const reportCrash = (error: unknown): void => void capture?.(error);
+
 /** Off, and not even loaded, without a DSN. */
 export async function startCrashReports(dsn: string | undefined): Promise<void> {
   if (!dsn) return;
   const Sentry = await import('@sentry/react-native');
+  capture = Sentry.captureException;
   Sentry.init({
     dsn,
     // The native side adds an installation id, and its reports skip `beforeSend`.

@@ -30,7 +30,9 @@ export function SheetHeader({ barcode, product }: Props): ReactElement {
   return (
     <TitleBar hasBack>
       <Touchable label={t('sheet.copyCode', { code })} onPress={() => copy(code)} style={styles.chip}>
-        <Txt variant="code">{code}</Txt>
+        <Txt variant="code" maxFontSizeMultiplier={1.2}>
+          {code}
+        </Txt>
         <Icon name="copy-outline" size={16} tone="muted" />
       </Touchable>
       <IconButton
