@@ -98,7 +98,7 @@ export const routes = {
     const isRepeat = [...user.scans.values()].some(
       ({ barcode, scannedAt }) =>
         barcode === scan.barcode &&
-        Math.abs(Date.parse(scannedAt) - Date.parse(scan.scannedAt)) < LIMITS.repeatScanMs,
+        Math.abs(Date.parse(scannedAt) - Date.parse(scan.scannedAt)) <= LIMITS.repeatScanMs,
     );
     if (isRepeat || user.seenScanIds.has(scan.id)) return user;
     keepScan(user, scan);
