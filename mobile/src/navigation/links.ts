@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { APP_PATH, APP_SCHEME, LIST_NAMES, type ListName, toBarcodeKey } from '@scanner/domain';
 
 import { SERVER_URL } from '../config/serverAddress';
@@ -46,4 +46,8 @@ export const LINKS: LinkingOptions<Routes> = {
     },
   },
   getStateFromPath: (path, config) => getStateFromPath(underAppPath(path), config),
+  getPathFromState(state, config) {
+    const path = getPathFromState(state, config);
+    return path === APP_PATH ? `${APP_PATH}/` : path;
+  },
 };

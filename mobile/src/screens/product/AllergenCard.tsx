@@ -25,6 +25,11 @@ export function AllergenCard({ product: { kind, allergens, traces } }: Props): R
         <Txt tone="muted">{t('sheet.readThePack')}</Txt>
       )}
       {traces.length > 0 && <AllergenLine label={t('sheet.mayContain')} ids={traces} tone="caution" />}
+      {allergens.length > 0 && (
+        <Txt variant="detail" tone="muted">
+          {t('sheet.asDeclared')}
+        </Txt>
+      )}
     </Card>
   );
 }

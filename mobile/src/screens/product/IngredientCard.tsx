@@ -16,7 +16,7 @@ export function IngredientCard({ product: { kind, ingredients, ingredientMarks }
   const { t } = useTranslation();
   const items = kind === 'beauty' ? splitIngredients(ingredients ?? '') : [];
 
-  if (items.length > 0) {
+  if (items.length > 1) {
     return (
       <Card title={t('sheet.inLabelOrder')}>
         <View role="list">

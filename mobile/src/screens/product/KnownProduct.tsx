@@ -6,7 +6,6 @@ import { StoreCard } from '../../components/StoreCard';
 import { Txt } from '../../components/Txt';
 import { useOpenStore } from '../../hooks/outside';
 import { useFormats } from '../../i18n/formats';
-import { joinDetails } from '../../utils/productText';
 import { AllergenCard } from './AllergenCard';
 import { IdentityCard } from './IdentityCard';
 import { IngredientCard } from './IngredientCard';
@@ -55,7 +54,8 @@ function Source({ product: { credits, dataUpdatedOn } }: Props): ReactElement | 
   const source = credits.map((credit) => t(`credit.${credit}`)).join(', ');
   return (
     <Txt variant="detail" tone="muted" centered>
-      {joinDetails(t('sheet.source', { source }), dataUpdatedOn && formats.day(dataUpdatedOn))}
+      {t('sheet.source', { source })}
+      {dataUpdatedOn && `\n${formats.day(dataUpdatedOn)}`}
     </Txt>
   );
 }

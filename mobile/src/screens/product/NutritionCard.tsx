@@ -8,7 +8,7 @@ import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
 import { TableRow } from './TableRow';
 
-const PARTS_OF_ANOTHER = ['saturates', 'sugars'];
+const WHOLES = { saturates: 'fat', sugars: 'carbohydrate' } as const;
 
 interface Props {
   nutrition: Nutrition | null;
@@ -20,23 +20,27 @@ export function NutritionCard({ nutrition }: Props): ReactElement | null {
   const rows = NUTRIENTS.flatMap((name) => {
     const value = nutrition?.values[name];
     if (value === undefined) return [];
-    const isEnergy = name === 'energyKcal';
-    return {
-      name,
-      amount: isEnergy ? `${formats.amount(Math.round(value))} kcal` : `${formats.amount(value)} g`,
-    };
+    const amount =
+      name === 'energyKcal' ? `${formats.amount(Math.round(value))} kcal` : `${formats.amount(value)} g`;
+    if (name !== 'saturates' && name !== 'sugars')
+      return { name: t(`nutrient.${name}`), amount, isPart: false };
+    // Without its whole above it, "of which sugars" would seem a part of another row.
+    const isPart = nutrition?.values[WHOLES[name]] !== undefined;
+    return { name: t(isPart ? `nutrient.${name}` : `nutrient.${name}Alone`), amount, isPart };
   });
   if (!nutrition || rows.length === 0) return null;
 
   return (
     <Card title={t('sheet.nutrition')} aside={t(`sheet.per${nutrition.per}`)}>
       <View role="list">
-        {rows.map(({ name, amount }, index) => (
+        {rows.map(({ name, amount, isPart }, index) => (
           <TableRow key={name} isFirst={index === 0}>
-            <Txt tone="muted" style={[styles.name, PARTS_OF_ANOTHER.includes(name) && styles.indented]}>
-              {t(`nutrient.${name}`)}
+            <Txt tone="muted" style={isPart && styles.indented}>
+              {name}
             </Txt>
-            <Txt variant="code">{amount}</Txt>
+            <Txt variant="code" style={styles.amount}>
+              {amount}
+            </Txt>
           </TableRow>
         ))}
       </View>
@@ -44,4 +48,4 @@ export function NutritionCard({ nutrition }: Props): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 1 }, indented: { paddingLeft: 12 } });
+const styles = StyleSheet.create({ amount: { marginLeft: 'auto' }, indented: { paddingLeft: 12 } });

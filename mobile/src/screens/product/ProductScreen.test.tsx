@@ -54,7 +54,9 @@ test('a zero is shown, an absent nutrient is not, and numbers follow the languag
   );
   const rows = screen.getAllByRole('listitem');
   expect(rows).toHaveLength(3);
-  [/45 kcal$/, /10,3 g$/, /^Sel0 g$/].forEach((row, index) => expect(rows[index]).toHaveTextContent(row));
+  [/45 kcal$/, /^Sucres10,3 g$/, /^Sel0 g$/].forEach((row, index) =>
+    expect(rows[index]).toHaveTextContent(row),
+  );
   expect(text('pour 100 ml')).toBeOnTheScreen();
 });
 

@@ -20,7 +20,13 @@ export function TableRow({ isFirst, children }: Props): ReactElement {
 
 function makeStyles({ colors }: Theme) {
   return StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'baseline', gap: 10, paddingVertical: 6 },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: 10,
+      paddingVertical: 6,
+    },
     ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   });
 }
