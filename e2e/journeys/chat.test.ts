@@ -236,6 +236,9 @@ test.describe('in production', () => {
     await expect(bubbles(newDesk)).toContainText([UNREADABLE]);
     await expect(newDesk.getByText('encrypted for an earlier key')).toBeVisible();
     await expect(box(newDesk)).toBeHidden();
+    await press(newDesk, 'Back');
+    await expect(customers(newDesk).filter({ hasText: 'New' })).toHaveCount(0);
+    await expect(bubbles(page).first()).toHaveText(/^Before.*Sent$/);
   });
 
   test('across two server processes, cut sockets lose, double and reorder nothing', async ({

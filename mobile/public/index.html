@@ -24,6 +24,10 @@
       #root {
         display: flex;
       }
+      /* Grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       noscript {
         display: block;
         padding: 20px;

@@ -13,7 +13,6 @@ import { useRows } from './rows';
 
 /** The shopper's chat, or a maker's. */
 interface ChatSide {
-  book: ThreadBook;
   conversations: Conversations;
   queryClient: QueryClient;
 }
@@ -28,7 +27,7 @@ export function useThreads(book: ThreadBook): SavedThread[] | null {
 }
 
 /** The threads as one conversation. They are marked read for as long as it is in view. */
-export function useBubbles({ book, conversations, queryClient }: ChatSide, threads: SavedThread[]): Bubble[] {
+export function useBubbles({ conversations, queryClient }: ChatSide, threads: SavedThread[]): Bubble[] {
   const [bubbles, setBubbles] = useState<Bubble[]>([]);
   const threadIds = threads.map(({ id }) => id).join();
 
@@ -50,7 +49,7 @@ export function useBubbles({ book, conversations, queryClient }: ChatSide, threa
   useQuery(
     {
       queryKey: ['reading', threads.map(({ id, lastSeq, unread }) => [id, lastSeq, unread])],
-      queryFn: () => Promise.all(threads.map(({ id }) => book.read(id))),
+      queryFn: () => Promise.all(threads.map(conversations.read)),
       enabled: useIsFocused() && isInFront,
       retry: true,
       gcTime: 0,

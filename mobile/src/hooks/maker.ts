@@ -1,6 +1,6 @@
 import { api, type MakerAccount, type MakerProduct } from '@scanner/domain';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { MakerDesk } from '../services/maker/desk';
@@ -29,10 +29,10 @@ export const useMakerAccount = (): MakerAccount => useStore(useDesk().account.va
 
 export const useKeyState = (): KeyState => useStore(useDesk().keyring.state);
 
-/** No frame tells of a key reset or of a colleague's edit, so the account is checked whenever `view` changes. */
-export function useAccountCheck(view: string): void {
-  const { keyring } = useDesk();
-  useEffect(() => inBackground(keyring.inspect()), [keyring, view]);
+/** No frame tells of a key reset or of a colleague's work, so the server is asked whenever `view` changes. */
+export function useDeskRefresh(view: string): void {
+  const { keyring, book } = useDesk();
+  useEffect(() => inBackground(Promise.all([keyring.inspect(), book.refresh()])), [keyring, book, view]);
 }
 
 export const useHoldsKeyOf = (thread: SavedThread | undefined): boolean =>
@@ -47,8 +47,16 @@ interface OwnProducts {
   setPage: (barcode: string, pageUrl: string | null) => Promise<void>;
 }
 
-export function useOwnProducts(search: string): OwnProducts {
+const TYPING_PAUSE_MS = 200;
+
+export function useOwnProducts(typed: string): OwnProducts {
   const { call, queryClient } = useDesk();
+  const [search, setSearch] = useState(typed);
+  useEffect(() => {
+    const pause = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [typed]);
+
   const query = useInfiniteQuery(
     {
       queryKey: ['products', search],
@@ -67,19 +75,8 @@ export function useOwnProducts(search: string): OwnProducts {
     waiting: !data || isError || isFetchingNextPage ? waitingOf(query) : null,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
     async setPage(barcode, pageUrl) {
-      const saved = await call(api.putProductPage, { params: { barcode }, body: { pageUrl } });
-      await queryClient.cancelQueries({ queryKey: ['products'] });
-      queryClient.setQueriesData<typeof data>(
-        { queryKey: ['products'] },
-        (shown) =>
-          shown && {
-            ...shown,
-            pages: shown.pages.map((page) => ({
-              ...page,
-              items: page.items.map((item) => (item.barcode === barcode ? saved : item)),
-            })),
-          },
-      );
+      await call(api.putProductPage, { params: { barcode }, body: { pageUrl } });
+      await queryClient.invalidateQueries({ queryKey: ['products'] });
     },
   };
 }

@@ -9,7 +9,6 @@ import { useThreadGroups } from '../../hooks/chat';
 import { useProductLine } from '../../hooks/productLine';
 import { useFormats } from '../../i18n/formats';
 import type { ThreadGroup } from '../../types/chat';
-import { joinDetails } from '../../utils/productText';
 
 /** The shopper's conversations, for a `fixed` page. */
 export function ThreadList(): ReactElement | null {
@@ -40,7 +39,7 @@ function ThreadRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const line = useProductLine(barcode);
-  const detail = joinDetails(makerName, useFormats().dateAndTime(lastAt));
+  const detail = `${makerName}\n${useFormats().dateAndTime(lastAt)}`;
   return (
     <ProductRow
       line={{ ...line, name: productName || line.name, detail }}

@@ -8,7 +8,6 @@ import { MenuRow } from '../../components/MenuRow';
 import { RowList } from '../../components/RowList';
 import { useFormats } from '../../i18n/formats';
 import type { SavedThread } from '../../types/chat';
-import { joinDetails } from '../../utils/productText';
 
 interface Props {
   threads: SavedThread[];
@@ -26,7 +25,7 @@ export function CustomerThreads({ threads }: Props): ReactElement {
         <MenuRow
           icon={unread > 0 ? 'chatbubble' : 'chatbubble-outline'}
           label={t('chat.customer', { tag: customerTag(id) })}
-          detail={joinDetails(productName, formats.dateAndTime(lastAt))}
+          detail={`${productName}\n${formats.dateAndTime(lastAt)}`}
           flag={unread > 0 ? t('inbox.new') : undefined}
           onPress={() => navigation.navigate('MakerThread', { id })}
         />

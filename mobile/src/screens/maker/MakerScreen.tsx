@@ -8,7 +8,7 @@ import { Page } from '../../components/Page';
 import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { useThreads } from '../../hooks/chat';
-import { useAccountCheck, useDesk, useKeyState, useMakerAccount } from '../../hooks/maker';
+import { useDesk, useDeskRefresh, useKeyState, useMakerAccount } from '../../hooks/maker';
 import { useLinkForm } from '../../hooks/makerLinks';
 import { usePhone } from '../../hooks/phone';
 import { joinDetails } from '../../utils/productText';
@@ -35,7 +35,7 @@ function Console(): ReactElement {
   const { book, setStore } = useDesk();
   const { name, email, storeUrl } = useMakerAccount();
   const [section, setSection] = useState<Section>('store');
-  useAccountCheck(section);
+  useDeskRefresh(section);
   // Held here, so that a look at another section keeps what was typed.
   const storeForm = useLinkForm(storeUrl, setStore);
   const threads = useThreads(book) ?? [];

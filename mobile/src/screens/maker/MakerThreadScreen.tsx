@@ -7,7 +7,7 @@ import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { useBubbles, useThreads } from '../../hooks/chat';
-import { useAccountCheck, useDesk, useHoldsKeyOf, useKeyState } from '../../hooks/maker';
+import { useDesk, useDeskRefresh, useHoldsKeyOf, useKeyState } from '../../hooks/maker';
 import type { SavedThread } from '../../types/chat';
 import type { ScreenProps } from '../../types/routes';
 import { Composer } from '../chat/Composer';
@@ -26,7 +26,7 @@ export function MakerThreadScreen({ route }: ScreenProps<'MakerThread'>): ReactE
 function CustomerThread({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const desk = useDesk();
-  useAccountCheck(id);
+  useDeskRefresh(id);
   const threads = useThreads(desk.book);
   const thread = threads?.find((candidate) => candidate.id === id);
   const holdsKey = useHoldsKeyOf(thread);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Explanation } from '../../components/Explanation';
+import { IconButton } from '../../components/IconButton';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
 import { SearchField } from '../../components/SearchField';
@@ -60,8 +61,8 @@ export function OwnProducts(): ReactElement {
 function OwnProduct({ product, onPress }: { product: MakerProduct; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const lineOf = useLineOf();
   const { barcode, format, scoreAvg, voteCount, pageUrl } = product;
+  const line = useLineOf()(barcode, product);
   const score =
     scoreAvg === null ? t('sheet.notEnoughVotes') : t('sheet.outOfFive', { score: formats.score(scoreAvg) });
   const detail = [
@@ -70,11 +71,14 @@ function OwnProduct({ product, onPress }: { product: MakerProduct; onPress: () =
   ].join('\n');
 
   return (
-    <ProductRow
-      line={{ ...lineOf(barcode, product), detail }}
-      flag={pageUrl ? t('maker.ownPage') : undefined}
-      onPress={onPress}
-    />
+    <ProductRow line={{ ...line, detail }} flag={pageUrl ? t('maker.ownPage') : undefined} onPress={onPress}>
+      <IconButton
+        label={t('common.options', { name: line.name })}
+        icon="link"
+        variant="bare"
+        onPress={onPress}
+      />
+    </ProductRow>
   );
 }
 

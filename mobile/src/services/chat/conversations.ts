@@ -24,6 +24,8 @@ export interface Conversations {
   /** Sends over the socket, and resolves once the server has stored the message. */
   transmit: (sealed: Sealed) => Promise<void>;
   unseal: (sealed: Sealed, sender: Sender) => Promise<string | null>;
+  /** For a thread on screen. Without its key, the sender is not told that it was read. */
+  read: (thread: SavedThread) => Promise<void>;
   bubbles: (threadIds: string[]) => Promise<Bubble[]>;
   /** Calls back whenever `bubbles` may answer differently. */
   watch: (listener: () => void) => Unsubscribe;
@@ -90,6 +92,7 @@ export function createConversations(
   return {
     seal,
     unseal,
+    read: async (thread) => book.see(thread.id, { tellsSender: (await keyOf(thread)) !== null }),
 
     async write(thread, text) {
       const sealed = await seal(thread, newId(), text);

@@ -29,8 +29,8 @@ export interface ThreadBook {
   revise: (id: string, revision: (thread: SavedThread) => Partial<SavedThread>) => Promise<void>;
   keep: (message: Message) => Promise<void>;
   refresh: () => Promise<void>;
-  /** For a thread on screen: fetches what this device has missed of it, then marks it read. */
-  read: (threadId: string) => Promise<void>;
+  /** Fetches what this device has missed of a thread, then marks it seen. */
+  see: (threadId: string, options: { tellsSender: boolean }) => Promise<void>;
 }
 
 const messageKey = (threadId: string, seq: number): string => `${threadId}/${seq}`;
@@ -130,11 +130,11 @@ export function createThreadBook({ side, shelf, outbox, socket, call }: ChatCont
     revise,
     keep,
     refresh,
-    async read(threadId) {
+    async see(threadId, { tellsSender }) {
       const thread = (await threads.load()).get(threadId);
       await catchUp(threadId);
       if (!thread?.unread) return;
-      await outbox.add(() => [{ kind: 'thread.read', threadId, seq: thread.lastSeq }]);
+      if (tellsSender) await outbox.add(() => [{ kind: 'thread.read', threadId, seq: thread.lastSeq }]);
       await revise(threadId, ({ lastSeq, unread }) => ({
         seenSeq: thread.lastSeq,
         unread: lastSeq > thread.lastSeq ? unread : 0,
