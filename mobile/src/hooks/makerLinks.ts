@@ -2,7 +2,7 @@ import { readStoreUrl } from '@scanner/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type TextForm, useTextForm } from './textForm';
+import { type OneFieldForm, useOneFieldForm } from './oneFieldForm';
 import { useToast } from './toast';
 
 /** An https address, or null for an empty field. */
@@ -14,10 +14,10 @@ const linkInput = z.string().transform((typed, context) => {
   return z.NEVER;
 });
 
-export function useLinkForm(saved: string | null, save: (url: string | null) => Promise<void>): TextForm {
+export function useLinkForm(saved: string | null, save: (url: string | null) => Promise<void>): OneFieldForm {
   const { t } = useTranslation();
   const toast = useToast();
-  return useTextForm({
+  return useOneFieldForm({
     schema: linkInput,
     saved: saved ?? '',
     explain(typed) {

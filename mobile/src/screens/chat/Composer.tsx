@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BoundField } from '../../components/BoundField';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { IconButton } from '../../components/IconButton';
-import { useTextForm } from '../../hooks/textForm';
+import { useOneFieldForm } from '../../hooks/oneFieldForm';
 
 interface Props {
   /** Null when nothing can be sent. The box then goes away, unless it holds a draft. */
@@ -14,7 +14,7 @@ interface Props {
 
 export function Composer({ write }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const { field, hasDraft, isBusy, submit, typed } = useTextForm({
+  const { field, hasDraft, isBusy, submit, typed } = useOneFieldForm({
     schema: messageText,
     explain: (text) => t('chat.length', { length: text.trim().length, max: LIMITS.messageLength }),
     submit: (text) => write?.(text) ?? Promise.reject(new Error('There is no key to seal with.')),

@@ -10,8 +10,8 @@ import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
 import { WaitingView } from '../../components/WaitingView';
 import { useDesk, useKeyState } from '../../hooks/maker';
+import { useOneFieldForm } from '../../hooks/oneFieldForm';
 import { useIsOnline } from '../../hooks/phone';
-import { useTextForm } from '../../hooks/textForm';
 import { useCopy } from '../../hooks/toast';
 import { RADIUS, type Theme, useStyles } from '../../theme';
 import { inBackground } from '../../utils/tasks';
@@ -57,7 +57,7 @@ function RecoveryCode({ code }: { code: string }): ReactElement {
 
 function Unlock(): ReactElement {
   const { t } = useTranslation();
-  const { field, isBusy, submit } = useTextForm({
+  const { field, isBusy, submit } = useOneFieldForm({
     schema: z.string(),
     explain: () => t('maker.recoveryInvalid'),
     submit: useDesk().keyring.unlock,

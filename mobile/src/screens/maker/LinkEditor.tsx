@@ -9,11 +9,11 @@ import { GroupHeading } from '../../components/GroupHeading';
 import { Note } from '../../components/Note';
 import { StoreCard } from '../../components/StoreCard';
 import { useMakerAccount } from '../../hooks/maker';
+import type { OneFieldForm } from '../../hooks/oneFieldForm';
 import { useOpenStore } from '../../hooks/outside';
-import type { TextForm } from '../../hooks/textForm';
 
 interface Props {
-  form: TextForm;
+  form: OneFieldForm;
   label: string;
   hint: string;
   /** Where shoppers go when the field is empty. */

@@ -6,8 +6,8 @@ import { BoundField } from '../../components/BoundField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
+import { useOneFieldForm } from '../../hooks/oneFieldForm';
 import { usePhone, usePreferences } from '../../hooks/phone';
-import { useTextForm } from '../../hooks/textForm';
 
 export function SignIn(): ReactElement {
   const [sent, setSent] = useState({ email: '', awaitsCode: false });
@@ -22,7 +22,7 @@ function EmailStep({ email, onSent }: { email: string; onSent: (email: string) =
   const { t } = useTranslation();
   const { maker } = usePhone();
   const { language } = usePreferences();
-  const { field, isBusy, submit } = useTextForm({
+  const { field, isBusy, submit } = useOneFieldForm({
     schema: emailAddress,
     saved: email,
     explain: () => t('maker.emailInvalid'),
@@ -50,7 +50,7 @@ function EmailStep({ email, onSent }: { email: string; onSent: (email: string) =
 function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }): ReactElement {
   const { t } = useTranslation();
   const { maker } = usePhone();
-  const { field, isBusy, submit } = useTextForm({
+  const { field, isBusy, submit } = useOneFieldForm({
     schema: signInCode,
     explain: () => t('maker.codeInvalid'),
     submit: (code) => maker.signIn(email, code),

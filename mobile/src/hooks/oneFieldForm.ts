@@ -20,7 +20,7 @@ interface Rules<Parsed> {
   saved?: string;
 }
 
-export interface TextForm {
+export interface OneFieldForm {
   typed: string;
   hasDraft: boolean;
   isBusy: boolean;
@@ -37,7 +37,12 @@ function failureText(error: unknown): ParseKeys {
 }
 
 /** A form of one field. A failure is shown beside the text, which stays; after a success it shows `saved` again. */
-export function useTextForm<Parsed>({ schema, explain, submit, saved = '' }: Rules<Parsed>): TextForm {
+export function useOneFieldForm<Parsed>({
+  schema,
+  explain,
+  submit,
+  saved = '',
+}: Rules<Parsed>): OneFieldForm {
   const { t } = useTranslation();
   const { control, formState, getValues, handleSubmit, setError, reset } = useForm<Values>({
     resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
