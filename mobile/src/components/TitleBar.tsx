@@ -7,6 +7,9 @@ import { TOUCH_TARGET } from '../theme';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
 
+/** The bar never scrolls away, and must leave room for a keyboard and the content. */
+const MAX_TEXT_SCALE = 1.4;
+
 interface Props {
   title?: string;
   subtitle?: string;
@@ -25,11 +28,16 @@ export function TitleBar({ title, subtitle, hasBack, children }: Props): ReactEl
       )}
       {title !== undefined && (
         <View style={styles.titles}>
-          <Txt variant={hasBack ? 'heading' : 'title'} role="heading" aria-level={1}>
+          <Txt
+            variant={hasBack ? 'heading' : 'title'}
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
             {title}
           </Txt>
           {subtitle && (
-            <Txt variant="detail" tone="muted">
+            <Txt variant="detail" tone="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {subtitle}
             </Txt>
           )}

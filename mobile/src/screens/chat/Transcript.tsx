@@ -15,7 +15,9 @@ interface Props {
 /** Keeps its end in view when a message arrives or the keyboard opens. */
 export function Transcript({ bubbles, correspondent, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const showEnd = (): void => scroller.current?.scrollToEnd({ animated: false });
+  const showEnd = (): void => {
+    if (bubbles.length > 0) scroller.current?.scrollToEnd({ animated: false });
+  };
 
   return (
     <ScrollView
