@@ -25,7 +25,26 @@ test.each([
 test('a code still in view after going back from its sheet does not open it again', () => {
   const gate = createScanGate();
   film(gate, [A]);
-  gate.pause();
+  gate.pause(50);
   gate.resume(60_000);
   expect(film(gate, [A, A, B], 61_000)).toEqual([B]);
+});
+
+test('a code that left the view before the camera went off counts as soon as it is back on', () => {
+  const gate = createScanGate();
+  film(gate, [A]);
+  gate.pause(10_000);
+  gate.resume(60_000);
+  expect(film(gate, [A], 60_100)).toEqual([A]);
+});
+
+test('short looks between other scans add up to having left the view', () => {
+  const gate = createScanGate();
+  const scans = [A, B, '9521234000037', A].flatMap((code, turn) => {
+    gate.resume(turn * 10_000);
+    const opened = film(gate, [code], turn * 10_000 + 900);
+    gate.pause(turn * 10_000 + 950);
+    return opened;
+  });
+  expect(scans.at(-1)).toBe(A);
 });

@@ -10,7 +10,7 @@ export type GateVerdict =
 export interface ScanGate {
   read: (raw: string, now: number) => GateVerdict;
   /** While the camera is off, nobody can tell that a code has left the view, so time stands still. */
-  pause: () => void;
+  pause: (now: number) => void;
   resume: (now: number) => void;
 }
 
@@ -18,16 +18,18 @@ export interface ScanGate {
 export function createScanGate(): ScanGate {
   const lastSeen = new Map<string, number>();
   let previous: { code: string; at: number } | null = null;
-  let isPaused = false;
+  let pausedAt: number | null = null;
+  let timeOff = 0;
 
   function resume(now: number): void {
-    if (isPaused) lastSeen.forEach((_, code) => lastSeen.set(code, now));
-    isPaused = false;
+    timeOff += now - (pausedAt ?? now);
+    pausedAt = null;
   }
 
   return {
-    read(raw, now) {
-      resume(now);
+    read(raw, clock) {
+      resume(clock);
+      const now = clock - timeOff;
       lastSeen.forEach((at, code) => now - at > LEFT_VIEW_MS && lastSeen.delete(code));
 
       const barcode = toBarcodeKey(raw);
@@ -44,8 +46,8 @@ export function createScanGate(): ScanGate {
       if (isHeld) return { kind: 'ignored' };
       return barcode === null ? { kind: 'unreadable' } : { kind: 'accepted', barcode };
     },
-    pause() {
-      isPaused = true;
+    pause(now) {
+      pausedAt ??= now;
     },
     resume,
   };

@@ -24,11 +24,11 @@ export function LiveCamera({ gate, isPaused, isTorchOn, onScan, onFailure }: Pro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  useEffect(() => gate.pause, [gate]);
+  useEffect(() => () => gate.pause(Date.now()), [gate]);
 
   const onRead = useLatestCallback(({ data }: { data: string }) => {
     // A read can arrive after the one that opened a sheet, before this has been unmounted.
-    if (isPaused || !navigation.isFocused()) return gate.pause();
+    if (isPaused || !navigation.isFocused()) return gate.pause(Date.now());
     const verdict = gate.read(data, Date.now());
     if (verdict.kind === 'accepted') onScan(verdict.barcode);
     if (verdict.kind === 'unreadable') toast({ text: t('scanner.unreadable') });
