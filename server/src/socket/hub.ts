@@ -4,6 +4,9 @@ import type { Listener } from '../database/database';
 import type { Representative, Shopper } from '../http/callers';
 import type { SocketEvent } from './events';
 
+/** One recall can alert thousands of shoppers at once, and requests must get through meanwhile. */
+const EVENTS_A_TURN = 50;
+
 /** An authenticated socket of this process. */
 export interface Member {
   deliver(frame: ServerFrame, fromSocket?: string): void;
@@ -18,6 +21,7 @@ const addressesOf = (holder: object): string[] => Object.entries(holder).map((fi
 /** Hands the events of every process to the sockets of this one. */
 export class Hub implements Listener {
   private readonly byAddress = new Map<string, Set<Member>>();
+  private readonly waiting: string[] = [];
 
   /** Returns the way to leave. */
   join(caller: Shopper | Representative, member: Member): () => void {
@@ -35,9 +39,7 @@ export class Hub implements Listener {
   }
 
   onNotice(payload: string): void {
-    const event = JSON.parse(payload) as SocketEvent;
-    if ('drop' in event) for (const member of this.membersAt(event.drop)) member.drop();
-    else for (const member of this.membersAt(event.to)) member.deliver(event.frame, event.fromSocket);
+    if (this.waiting.push(payload) === 1) setImmediate(() => this.handOver());
   }
 
   /** A revocation may be among the lost events. One member at a time spares a database that has just come back. */
@@ -46,6 +48,15 @@ export class Hub implements Listener {
     void (async () => {
       for (const member of everyone) await member.resync();
     })();
+  }
+
+  private handOver(): void {
+    for (const payload of this.waiting.splice(0, EVENTS_A_TURN)) {
+      const event = JSON.parse(payload) as SocketEvent;
+      if ('drop' in event) for (const member of this.membersAt(event.drop)) member.drop();
+      else for (const member of this.membersAt(event.to)) member.deliver(event.frame, event.fromSocket);
+    }
+    if (this.waiting.length > 0) setImmediate(() => this.handOver());
   }
 
   /** The members that have every address of `holder`. */
