@@ -18,7 +18,11 @@ async function bundleServer() {
   const { dependencies } = JSON.parse(await readFile(inRoot('package.json'), 'utf8'));
   await build({
     absWorkingDir: inRoot(),
-    entryPoints: { cli: 'server/src/cli.ts', cleaningThread: 'server/src/catalogue/cleaning/thread.ts' },
+    entryPoints: {
+      cli: 'server/src/cli.ts',
+      cleaningThread: 'server/src/catalogue/cleaning/thread.ts',
+      feedThread: 'server/src/recalls/feed/thread.ts',
+    },
     outdir: dirname(SERVER_BUNDLE),
     bundle: true,
     platform: 'node',

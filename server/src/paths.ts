@@ -5,6 +5,8 @@ const inServer = (path: string): string => fileURLToPath(new URL(`../${path}`, i
 
 export const MIGRATIONS_DIR = inServer('migrations');
 export const SAMPLES_DIR = inServer('samples');
-/** A thread cannot load TypeScript, so this is a bundle even when the sources run. */
-export const CLEANING_THREAD = inServer('dist/cleaningThread.js');
 export const WEB_BUILD_DIR = inServer('../mobile/dist/web');
+
+// A thread cannot load TypeScript, so these are bundles even when the sources run.
+export const CLEANING_THREAD = inServer('dist/cleaningThread.js');
+export const FEED_THREAD = inServer('dist/feedThread.js');

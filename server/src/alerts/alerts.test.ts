@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { POSTGRES_URL } from '../../test/database';
-import { feedRecord, importRecords } from '../../test/feed';
+import { feedFile, feedRecord, importRecords } from '../../test/feed';
 import { A, B, C, testServer } from '../../test/server';
 import { connect, drain, secondProcess } from '../../test/socket';
 import { storeNotices } from '../recalls/storing';
@@ -127,7 +127,9 @@ test("nobody reads another shopper's alert", async () => {
 test('a notice stored just before a crash is matched by the next read', async () => {
   const shopper = await server.newShopper();
   await scan(shopper, A);
-  await server.database.withSession((session) => storeNotices(session, server.now, [feedRecord('1', [A])]));
+  const file = await feedFile([feedRecord('1', [A])]);
+  const { signal } = new AbortController();
+  await server.database.withSession((session) => storeNotices(session, server.now, file, signal));
   expect(await importRecords(server, feedRecord('1', [A]))).toMatchObject({ added: 0, updated: 0 });
   expect(await alertsOf(shopper)).toHaveLength(1);
 });

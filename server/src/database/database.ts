@@ -8,7 +8,7 @@ export type Db = PgDatabase<PgQueryResultHKT>;
 export interface Session {
   db: Db;
   /** COPY in text format. `target` is a table with its columns; call it outside `db.transaction`. */
-  copyInto(target: string, rows: string | Uint8Array): Promise<void>;
+  copyInto(target: string, rows: Uint8Array): Promise<void>;
 }
 
 export interface Listener {

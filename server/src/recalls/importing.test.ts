@@ -7,6 +7,8 @@ import { expect, test } from 'vitest';
 
 import { feedFile, feedRecord, feedServer, importRecords } from '../../test/feed';
 import { A, B, C, testServer } from '../../test/server';
+import { FeedError } from './feed/source';
+import { stageFeed } from './feed/staging';
 import { importFeed, importRecallFile } from './importing';
 import { presentRecall } from './present';
 import { recalls } from './tables';
@@ -162,17 +164,16 @@ test('records with any field malformed are stored as valid notices', async () =>
   for (const { notice } of await stored()) recall.parse(presentRecall(notice, server.now));
 });
 
-test('a damaged download is either read or reported', async () => {
-  const feed = await feedServer([]);
+test('a damaged download is either read or refused with a printable cause', async () => {
   const whole = Buffer.from(JSON.stringify(numbered(2)));
   const place = fc.nat(whole.length);
-  const damage = fc.asyncProperty(place, place, fc.uint8Array({ maxLength: 4 }), async (from, to, bytes) => {
-    feed.answer = (response) =>
-      response.end(Buffer.concat([whole.subarray(0, from), bytes, whole.subarray(to)]));
-    const { counts, problem } = await read(feed);
-    expect(counts ?? problem).not.toBeNull();
-  });
-  await fc.assert(damage, { seed: 8, numRuns: 60 });
+  const damage = fc.asyncProperty(place, place, fc.uint8Array({ maxLength: 4 }), (from, to, bytes) =>
+    stageFeed([whole.subarray(0, from), bytes, whole.subarray(to)], () => undefined).then(
+      ({ notices }) => notices > 0,
+      (error) => error instanceof FeedError && !/[\p{Cc}\p{Cs}]/u.test(error.message),
+    ),
+  );
+  await fc.assert(damage, { seed: 8, numRuns: 1000 });
 });
 
 test.skipIf(!existsSync(REAL_FILES))('real files import (needs ../shared/data/recalls)', async () => {

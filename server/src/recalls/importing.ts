@@ -5,8 +5,7 @@ import { type Database, rowsOf, type Session } from '../database/database';
 import { hashToken } from '../http/tokens';
 import type { Clock } from '../parts';
 import { MINUTE_MS, shifted } from '../time';
-import { feedRecords } from './feed/records';
-import { feedBytes, FeedError } from './feed/source';
+import { FeedError } from './feed/source';
 import { type FeedRecord, readFeedRecord, updateFeedRecord } from './queries';
 import { type RecallCounts, storeNotices } from './storing';
 
@@ -38,8 +37,6 @@ interface ReadOptions {
   acceptShorter?: boolean;
   /** Ends the read without recording anything. */
   stopSignal?: AbortSignal;
-  /** Slower, to leave the process free for requests. */
-  paced?: boolean;
   timeoutMs?: number;
 }
 
@@ -49,15 +46,14 @@ async function load(
   location: string,
   options: ReadOptions = {},
 ): Promise<RecallCounts> {
-  const { stopSignal, paced, timeoutMs = READ_TIMEOUT_MINUTES * MINUTE_MS } = options;
+  const { stopSignal, timeoutMs = READ_TIMEOUT_MINUTES * MINUTE_MS } = options;
   const reading = new AbortController();
   const abort = (): void => reading.abort();
   const deadline = setTimeout(abort, timeoutMs);
   stopSignal?.addEventListener('abort', abort);
   try {
     stopSignal?.throwIfAborted();
-    const records = feedRecords(feedBytes(location, reading.signal), paced);
-    const counts = await storeNotices(session, clock(), records);
+    const counts = await storeNotices(session, clock(), location, reading.signal);
     await raiseAlertsForNewNotices(session.db, clock());
     return counts;
   } finally {
@@ -148,6 +144,6 @@ export async function importFeedIfDue(
       sql`select pg_try_advisory_lock(${RECALLS_LOCK}) as taken`,
     );
     if (!lock?.taken || !isDue(await readFeedRecord(session.db))) return null;
-    return readFeed(session, clock, feed, { stopSignal, paced: true });
+    return readFeed(session, clock, feed, { stopSignal });
   });
 }

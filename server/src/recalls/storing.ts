@@ -5,56 +5,16 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { renewAlerts } from '../alerts/matching';
 import { type Db, rowsOf, type Session } from '../database/database';
-import { readNotice } from './feed/notice';
-import { FeedError } from './feed/source';
+import { stageInThread } from './feed/inThread';
+import type { FeedCounts } from './feed/staging';
 import { updateFeedRecord } from './queries';
-
-const ROWS_PER_COPY = 100;
-
-interface Staged {
-  /** Distinct notices in the feed. */
-  notices: number;
-  withoutBarcode: number;
-  badCodes: number;
-  badDates: number;
-  /** Records with no `numero_fiche`. */
-  unreadable: number;
-}
 
 interface Applied {
   added: number;
   updated: number;
 }
 
-export type RecallCounts = Staged & Applied;
-
-async function stage(session: Session, records: AsyncIterable<unknown>): Promise<Staged> {
-  const hasBarcode = new Map<string, boolean>();
-  const rows: string[] = [];
-  const copyRows = (): Promise<void> =>
-    session.copyInto('feed_notices (id, version, notice)', rows.splice(0).join(''));
-  const escaped = (text: string): string => text.replaceAll('\\', '\\\\');
-  const skipped = { badCodes: 0, badDates: 0, unreadable: 0 };
-
-  for await (const record of records) {
-    const entry = readNotice(record);
-    if (entry === null) {
-      skipped.unreadable++;
-      continue;
-    }
-    const { notice, version } = entry;
-    skipped.badCodes += entry.badCodes;
-    skipped.badDates += entry.badDates;
-    hasBarcode.set(notice.id, notice.barcodes.length > 0);
-    rows.push(escaped(`${notice.id}\t${version}\t${JSON.stringify(notice)}\n`));
-    if (rows.length === ROWS_PER_COPY) await copyRows();
-  }
-  if (hasBarcode.size === 0) throw new FeedError('The feed holds no notice: no record has a numero_fiche.');
-  if (rows.length > 0) await copyRows();
-
-  const withoutBarcode = [...hasBarcode.values()].filter((has) => !has).length;
-  return { notices: hasBarcode.size, withoutBarcode, ...skipped };
-}
+export type RecallCounts = FeedCounts & Applied;
 
 /** What shoppers must hear about again when it changes. Compared with `@>`, its order does not count. */
 const substanceOf = (notice: SQL): SQL =>
@@ -106,14 +66,17 @@ async function apply(db: Db, now: Date): Promise<Applied> {
 export async function storeNotices(
   session: Session,
   now: Date,
-  records: AsyncIterable<unknown>,
+  location: string,
+  signal: AbortSignal,
 ): Promise<RecallCounts> {
   const { db } = session;
   await db.execute(
     sql`create temporary table feed_notices (place serial, id text, version integer, notice jsonb)`,
   );
   try {
-    const staged = await stage(session, records);
+    const staged = await stageInThread(location, signal, (rows) =>
+      session.copyInto('feed_notices (id, version, notice)', rows),
+    );
     return { ...staged, ...(await db.transaction((tx) => apply(tx, now))) };
   } finally {
     await db.execute(sql`drop table feed_notices`);

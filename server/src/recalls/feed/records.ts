@@ -1,18 +1,9 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { JSONParser } from '@streamparser/json';
 
 import { FeedError } from './source';
 
-/** Parsing the whole feed at once would hold up every request; a slice is about two notices. */
-const SLICE_BYTES = 4 * 1024;
-const REST_MS = 1;
-
-/**
- * The records of a JSON array, of `{ "results": [...] }` or of one bare notice, as they arrive. `paced` rests
- * after each slice: with a mere yield, every step of every request would still wait for one.
- */
-export async function* feedRecords(bytes: AsyncIterable<Uint8Array>, paced = false): AsyncGenerator<unknown> {
+/** The records of a JSON array, of `{ "results": [...] }` or of one bare notice, as they arrive. */
+export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<unknown> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
   const parser = new JSONParser();
   const parsed: unknown[] = [];
@@ -24,10 +15,10 @@ export async function* feedRecords(bytes: AsyncIterable<Uint8Array>, paced = fal
     else if (stack.length === 0 && value instanceof Object && 'numero_fiche' in value) parsed.push(value);
   };
 
-  function parse(slice: Uint8Array): void {
+  function parse(chunk: Uint8Array): void {
     let text: string;
     try {
-      text = decoder.decode(slice, { stream: true });
+      text = decoder.decode(chunk, { stream: true });
     } catch {
       throw new FeedError('The feed is not UTF-8 text. Save it as UTF-8 JSON, uncompressed.');
     }
@@ -41,11 +32,8 @@ export async function* feedRecords(bytes: AsyncIterable<Uint8Array>, paced = fal
 
   for await (const chunk of bytes) {
     size += chunk.length;
-    for (let start = 0; start < chunk.length; start += SLICE_BYTES) {
-      parse(chunk.subarray(start, start + SLICE_BYTES));
-      yield* parsed.splice(0);
-      if (paced) await setTimeout(REST_MS);
-    }
+    parse(chunk);
+    yield* parsed.splice(0);
   }
   if (size > 0 && !parser.isEnded) throw new FeedError('The feed was cut off: its JSON does not end.');
 }

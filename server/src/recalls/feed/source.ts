@@ -15,20 +15,20 @@ export function isFile(location: string): boolean {
   return location !== 'official' && !/^https?:\/\//i.test(location);
 }
 
-async function download(location: string, signal: AbortSignal): Promise<AsyncIterable<Uint8Array>> {
-  const { ok, status, body } = await fetch(location === 'official' ? OFFICIAL_FEED : location, { signal });
+async function download(location: string): Promise<AsyncIterable<Uint8Array>> {
+  const { ok, status, body } = await fetch(location === 'official' ? OFFICIAL_FEED : location);
   if (ok && body) return body;
   await body?.cancel();
   throw new FeedError(`The feed answered with HTTP ${status}.`);
 }
 
 /** The bytes of a file, of a URL, or of the `official` feed. */
-export async function* feedBytes(location: string, signal: AbortSignal): AsyncGenerator<Uint8Array> {
+export async function* feedBytes(location: string): AsyncGenerator<Uint8Array> {
   let size = 0;
   try {
     const chunks: AsyncIterable<Uint8Array> = isFile(location)
-      ? createReadStream(location, { signal })
-      : await download(location, signal);
+      ? createReadStream(location)
+      : await download(location);
     for await (const chunk of chunks) {
       size += chunk.length;
       if (size > MAX_MEGABYTES * 1e6) throw new FeedError(`The feed is larger than ${MAX_MEGABYTES} MB.`);
@@ -36,7 +36,6 @@ export async function* feedBytes(location: string, signal: AbortSignal): AsyncGe
     }
   } catch (error) {
     if (error instanceof FeedError) throw error;
-    if (signal.aborted) throw new FeedError('The feed was too slow.');
     const { code, cause } = error as { code?: string; cause?: { code?: string } };
     if (code === 'ENOENT') throw new FeedError('The feed file does not exist.');
     const outcome = size > 0 ? 'was cut off' : 'could not be read';
