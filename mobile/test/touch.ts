@@ -1,11 +1,12 @@
 /** What a finger does to the app that `launchApp` started. Each waits for the app to come to rest. */
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../src/components/Touchable';
 import { launchApp, settle } from './launchApp';
 import { phone } from './phone';
 
 export const press = (name, role = 'button') =>
-  settle(() => fireEvent.press(screen.getByRole(role, { name })));
+  settle(() => fireEvent.press(screen.getByRole(role === 'tab' ? TAB_ROLE : role, { name })));
 
 export const fill = (label, text) => settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 

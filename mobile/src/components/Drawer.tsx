@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -16,11 +17,13 @@ interface Props {
 }
 
 /** A sheet that rises from the bottom. It is open for as long as it is mounted. */
-export function Drawer({ title, onClose, children }: Props): ReactElement {
+export function Drawer({ title, onClose, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { top } = useSafeAreaInsets();
   const bottom = useBottomMargin();
+  // It would cover a screen that opens over its own, as from a notification. It comes back with its own.
+  if (!useIsFocused()) return null;
 
   return (
     <Modal

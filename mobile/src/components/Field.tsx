@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, type Theme, useStyles, useTheme } from '../theme';
+import { useAnnouncement } from './announce';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -20,6 +21,7 @@ export function Field({ label, icon, hint, error, children, onBlur, ...input }: 
   const styles = useStyles(makeStyles);
   const { colors, scheme } = useTheme();
   const [isFocused, setFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>

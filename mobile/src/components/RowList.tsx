@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../theme';
 import { useBottomClearance } from './bottomClearance';
@@ -24,6 +24,7 @@ export function RowList<Item>({ aboveFooter, renderItem, ...list }: Props<Item>)
     <FlashList
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       // On by default, it would hide a row added at the top, and jump when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

@@ -6,11 +6,14 @@ import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-
 import { COLUMN_WIDTH, RADIUS, SPACE, type Theme, useStyles } from '../theme';
 import type { ToastMessage } from '../types/notice';
 import type { Signal } from '../utils/signal';
+import { useKeyboardHeight } from './bottomClearance';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 7000;
+/** Clear of the tab bar and a row of buttons, or of Android's own bar under the keyboard. */
+const [ABOVE_BARS, ABOVE_KEYBOARD] = [148, 64];
 
 // Without its second argument, the library never hides a toast.
 const useGluestackToast = createToastHook(View, View);
@@ -56,10 +59,19 @@ function Presenter({ messages }: Pick<Props, 'messages'>): null {
 function Pill({ text, action, isWarning, onDone }: ToastMessage & { onDone: () => void }): ReactElement {
   const styles = useStyles(makeStyles);
   const maxWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
+  const keyboardHeight = useKeyboardHeight();
+  const marginBottom = keyboardHeight > 0 ? keyboardHeight + ABOVE_KEYBOARD : ABOVE_BARS;
   const tone = isWarning ? 'onFill' : 'ground';
 
   return (
-    <View role="alert" style={[styles.pill, isWarning ? styles.warning : styles.confirmation, { maxWidth }]}>
+    <View
+      role="alert"
+      style={[
+        styles.pill,
+        isWarning ? styles.warning : [styles.confirmation, { marginBottom }],
+        { maxWidth },
+      ]}
+    >
       <View style={styles.text}>
         <Txt tone={tone}>{text}</Txt>
       </View>
@@ -92,8 +104,7 @@ function makeStyles({ colors, thumbward }: Theme) {
       boxShadow: '0 6px 20px rgba(12,8,24,0.3)',
       pointerEvents: 'box-none',
     },
-    // Above the tab bar and a row of buttons.
-    confirmation: { marginBottom: 148, backgroundColor: colors.text },
+    confirmation: { backgroundColor: colors.text },
     warning: { marginTop: 64, backgroundColor: colors.notice },
     text: { flexShrink: 1, paddingVertical: 12, pointerEvents: 'none' },
     action: { justifyContent: 'center' },

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { TOUCH_TARGET } from '../theme';
+
+/** iOS has no trait for a tab, and would read it as plain text. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface Props extends Omit<PressableProps, 'style'> {
   /** What a screen reader says. No control can be made without it. */
@@ -14,7 +24,7 @@ export function Touchable({ label, role = 'button', style, disabled, ...pressabl
   return (
     <Pressable
       {...pressable}
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}

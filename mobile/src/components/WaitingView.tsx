@@ -17,7 +17,8 @@ export function WaitingView({ state, retry, offlineHint }: Props): ReactElement 
   if (state === 'loading') {
     return (
       <ActivityIndicator
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         size="large"
         color={colors.good}
         style={styles.spinner}

@@ -1,17 +1,27 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export const TAB_BAR_HEIGHT = 64;
 const MARGIN = 12;
 
-function watchKeyboard(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+/** The moment at which `KeyboardAvoidingView` moves, so that nothing jumps after it. */
+const MOMENT = Platform.OS === 'ios' ? 'Will' : 'Did';
+
+/** Zero when it is closed. */
+export function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(() => Keyboard.metrics?.()?.height ?? 0);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(`keyboard${MOMENT}Show`, ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener(`keyboard${MOMENT}Hide`, () => setHeight(0)),
+      // A screen that opens while the keyboard is closing has missed the event above.
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return height;
 }
 
 /** The distance between a floating bar and the bottom edge. */
@@ -23,6 +33,6 @@ export function useBottomMargin(): number {
 export function useBottomClearance(): number {
   const margin = useBottomMargin();
   const isInTab = use(BottomTabBarHeightContext) !== undefined;
-  if (useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible())) return MARGIN;
+  if (useKeyboardHeight() > 0) return MARGIN;
   return isInTab ? margin + TAB_BAR_HEIGHT + MARGIN : margin;
 }

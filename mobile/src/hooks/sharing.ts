@@ -26,16 +26,23 @@ export function useShare(onDone?: () => void): { share: (outgoing: Outgoing) => 
   const isOnline = useIsOnline();
   const toast = useToast();
 
+  async function openDialog(message: string): Promise<void> {
+    try {
+      if ((await shareText(message)) === 'copied') toast({ text: t('share.copied') });
+    } catch {
+      toast({ text: t('common.failed') });
+    }
+    onDone?.();
+  }
+
   const { mutate, isPending } = useMutation({
     async mutationFn({ text, subject }: Outgoing) {
       const link =
         isOnline &&
         (await call(api.createShare, { body: subject }, { timeoutMs: LINK_TIMEOUT_MS }).catch(() => null));
-      return shareText(link ? `${text}\n${link.url}` : text);
+      // Not awaited: iOS may never say that its dialog has closed.
+      void openDialog(link ? `${text}\n${link.url}` : text);
     },
-    onSuccess: (outcome) => outcome === 'copied' && toast({ text: t('share.copied') }),
-    onSettled: onDone,
-    onError: () => toast({ text: t('common.failed') }),
   });
   return { share: mutate, isSharing: isPending };
 }

@@ -4,6 +4,7 @@ import { A, aRecall, B, backend } from '../../test/backend';
 import { launchApp, settle } from '../../test/launchApp';
 import { phone } from '../../test/phone';
 import { launchAt, pass, press, show } from '../../test/touch';
+import { TAB_ROLE } from '../components/Touchable';
 import * as medalCard from '../screens/history/MedalCard';
 
 const text = (content) => screen.queryByText(content);
@@ -36,12 +37,12 @@ test('check 5: a recall of a scanned product is notified once, and its tap opens
   await scanThenRecall();
   await launchApp();
   expect(phone.notifications).toMatchObject([{ content: { title: 'Recall: Miel de lavande' } }]);
-  expect(screen.getByRole('tab', { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Inbox, 1 unread' })).toBeOnTheScreen();
 
   await settle(() => phone.tapNotification());
   expect(screen.getByRole('button', { name: 'Open the official sheet' })).toBeOnTheScreen();
   await press('Back');
-  expect(screen.getByRole('tab', { name: 'Inbox' })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Inbox' })).toBeOnTheScreen();
 });
 
 test('a notification that starts the app opens its recall, even with no signal', async () => {
@@ -57,7 +58,7 @@ test('a notification that starts the app opens its recall, even with no signal',
 
 test('with notifications turned off, the alert reaches only the Inbox', async () => {
   await launchAt('settings');
-  await settle(() => fireEvent(screen.getByRole('switch'), 'valueChange', false));
+  await settle(() => fireEvent(screen.getByLabelText('Recall notifications'), 'valueChange', false));
   await press('Scan', 'tab');
   await scanThenRecall();
   expect(phone.notifications).toEqual([]);
@@ -75,7 +76,7 @@ test('a universal link survives onboarding, with no camera prompt, and its list 
   expect(phone.permissions.camera).toBe('undetermined');
 
   await press('Save to my lists');
-  expect(screen.getByRole('tab', { name: 'Favourites · 2', selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Favourites · 2', selected: true })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ail, quantity 3' })).toBeOnTheScreen();
 });
 

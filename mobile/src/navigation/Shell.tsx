@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { Page } from '../components/Page';
+import { SystemBars } from '../components/SystemBars';
 import { Toasts } from '../components/Toasts';
 import { WaitingView } from '../components/WaitingView';
 import { usePreferences, useShopper, useStartUp } from '../hooks/phone';
@@ -27,7 +27,7 @@ export function Shell({ canDrawText }: Props): ReactElement | null {
 
   return (
     <ThemeContext value={themeFor(scheme, handedness)}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <SystemBars followsSystem={theme === 'system'} />
       <QueryClientProvider client={queryClient}>
         <Toasts messages={toasts}>
           {waiting ? (

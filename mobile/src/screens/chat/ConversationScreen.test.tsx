@@ -6,12 +6,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { A, aProduct, backend } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
+import { fill, press } from '../../../test/touch';
 import { secrets } from '../../services/storage/secrets';
 
 const maker = { id: randomUUID(), name: 'Rucher des Collines' };
 const box = () => screen.getByLabelText('Your message');
-const press = (name) => settle(() => fireEvent.press(screen.getByRole('button', { name })));
-const type = (text) => settle(() => fireEvent.changeText(box(), text));
+const type = (text) => fill('Your message', text);
 const say = (text) => type(text).then(() => press('Send'));
 
 let key, thread, messages;

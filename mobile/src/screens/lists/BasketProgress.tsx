@@ -30,7 +30,7 @@ export function BasketProgress({ list }: Props): ReactElement {
           tone="muted"
           numberOfLines={2}
           adjustsFontSizeToFit
-          aria-live="polite"
+
           style={styles.count}
         >
           {t('lists.progress', { ticked, total })}

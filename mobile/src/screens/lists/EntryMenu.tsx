@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '../../components/announce';
 import { Card } from '../../components/Card';
 import { Drawer } from '../../components/Drawer';
 import { IconButton } from '../../components/IconButton';
@@ -34,6 +35,7 @@ export function EntryMenu({ list, entryKey, onClose }: Props): ReactElement | nu
   const entry = useListEntry(list, entryKey);
   const product = useProductSummary(entryKey);
   const { name, recalled } = useEntryLine(entry);
+  useAnnouncement(entry && t('lists.quantityIs', { quantity: entry.quantity }));
   if (!entry) return null;
 
   const { barcode, quantity } = entry;
@@ -58,7 +60,7 @@ export function EntryMenu({ list, entryKey, onClose }: Props): ReactElement | nu
           disabled={quantity === 1}
           onPress={() => actions.addToQuantity(entry, -1)}
         />
-        <Txt variant="heading" aria-live="polite" centered style={styles.quantity}>
+        <Txt variant="heading" centered style={styles.quantity}>
           {quantity}
         </Txt>
         <IconButton

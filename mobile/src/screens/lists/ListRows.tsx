@@ -15,12 +15,13 @@ interface Props {
   list: ListName;
   search: string;
   whenNone: ReactElement;
+  aboveFooter: boolean;
 }
 
 const keyOf = (slot: ListSlot): string => (slot.kind === 'entry' ? slot.key : `maker ${slot.name}`);
 const kindOf = (slot: ListSlot): string => slot.kind;
 
-export function ListRows({ list, search, whenNone }: Props): ReactElement | null {
+export function ListRows({ list, search, whenNone, aboveFooter }: Props): ReactElement | null {
   const slots = useListSlots(list, search);
   const [menuKey, setMenuKey] = useState<string | null>(null);
   const renderItem = useCallback(
@@ -37,7 +38,7 @@ export function ListRows({ list, search, whenNone }: Props): ReactElement | null
     slots && (
       <>
         <RowList
-          aboveFooter
+          aboveFooter={aboveFooter}
           data={slots}
           keyExtractor={keyOf}
           getItemType={kindOf}

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 
 import { A, aProduct, aRecall, B, backend, barcodeNumber, C } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
@@ -213,4 +213,22 @@ test('a change that the server refuses waits in the Inbox until it is dismissed'
   expect(screen.getByText('Not saved: Ail. This list is full: 1000 items at most')).toBeOnTheScreen();
   await press('Dismiss');
   expect(screen.queryByText(/^Not saved/)).toBeNull();
+});
+
+test('with the keyboard open, a search has the screen to itself and a toast stays above the keys', async () => {
+  await openList(lines(8));
+  await press('Search this list', 'switch');
+  await settle(() =>
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
+      endCoordinates: { height: 300, screenY: 500 },
+    }),
+  );
+  await fill('Search this list', 'item 3');
+  expect(names()).toEqual(['Item 3']);
+  expect(screen.queryByText(/in basket$|^Scan to tick$|^Favourites/)).toBeNull();
+
+  await press('Options for Item 3');
+  await press('Remove');
+  const pill = screen.root.findAll(({ props }) => props.role === 'alert').at(-1);
+  expect(StyleSheet.flatten(pill.props.style).marginBottom).toBeGreaterThan(300);
 });

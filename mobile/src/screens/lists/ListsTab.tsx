@@ -3,6 +3,7 @@ import { LIST_NAMES } from '@scanner/domain';
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useKeyboardHeight } from '../../components/bottomClearance';
 import { Explanation } from '../../components/Explanation';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
@@ -21,31 +22,32 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
   const list = route.params?.list ?? 'repurchase';
   const isEmpty = sizes[list] === 0;
   const [search, setSearch] = useState<string | null>(null);
-  const settledSearch = useDeferredValue(isEmpty ? '' : (search ?? ''));
+  const isSearching = search !== null;
+  const settledSearch = useDeferredValue(search ?? '');
+  // The keyboard leaves little room, and the results need all of it.
+  const isTyping = useKeyboardHeight() > 0;
 
   const header = (
     <>
       <ListTitle
         list={list}
         size={sizes[list]}
-        isSearching={search !== null}
+        isSearching={isSearching}
         onSearch={(isOn) => setSearch(isOn ? '' : null)}
       />
-      <Segments
-        kind="tabs"
-        label={t('tabs.Lists')}
-        values={LIST_NAMES}
-        selected={list}
-        nameOf={(name) => joinDetails(t(`lists.${name}`), String(sizes[name]))}
-        onSelect={(name) => {
-          setSearch(null);
-          navigation.setParams({ list: name });
-        }}
-      />
-      {search !== null && !isEmpty && (
+      {isSearching ? (
         <SearchField autoFocus label={t('lists.search')} value={search} onChangeText={setSearch} />
+      ) : (
+        <Segments
+          kind="tabs"
+          label={t('tabs.Lists')}
+          values={LIST_NAMES}
+          selected={list}
+          nameOf={(name) => joinDetails(t(`lists.${name}`), String(sizes[name]))}
+          onSelect={(name) => navigation.setParams({ list: name })}
+        />
       )}
-      {!isEmpty && <BasketProgress list={list} />}
+      {!isEmpty && !isTyping && <BasketProgress list={list} />}
     </>
   );
   const whenNone = isEmpty ? (
@@ -59,8 +61,14 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
   );
 
   return (
-    <Page fixed header={header} footer={<ListButtons list={list} isEmpty={isEmpty} />}>
-      <ListRows key={list} list={list} search={settledSearch} whenNone={whenNone} />
+    <Page fixed header={header} footer={!isSearching && <ListButtons list={list} isEmpty={isEmpty} />}>
+      <ListRows
+        key={list}
+        list={list}
+        search={settledSearch}
+        whenNone={whenNone}
+        aboveFooter={!isSearching}
+      />
     </Page>
   );
 }

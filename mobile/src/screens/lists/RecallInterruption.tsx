@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,12 +13,10 @@ interface Props {
   onAnswer: (isTaken: boolean) => void;
 }
 
-export function RecallInterruption({ barcode, onAnswer }: Props): ReactElement | null {
+export function RecallInterruption({ barcode, onAnswer }: Props): ReactElement {
   const { t } = useTranslation();
   const { sheet, recalls, waiting } = useSheet(barcode);
   const { name } = useLineOf()(barcode, sheet?.product);
-  // A drawer would cover the recall's own screen. It comes back with this one.
-  if (!useIsFocused()) return null;
 
   return (
     <Drawer title={name} onClose={() => onAnswer(false)}>

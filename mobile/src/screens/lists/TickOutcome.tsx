@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ListName } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { useAnnouncement } from '../../components/announce';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProductRow } from '../../components/ProductRow';
@@ -24,17 +24,19 @@ export function TickOutcome({ list, barcode, onAdd }: Props): ReactElement {
   const entry = useListEntry(list, barcode);
   const line = useLineOf()(barcode, useSheet(barcode).sheet?.product);
 
+  const outcome = entry ? entry.ticked && t('lists.ticked') : t('lists.notListed');
+  useAnnouncement(outcome ? `${outcome}, ${line.name}` : undefined);
+
   return (
     <>
-      <View aria-live="polite">
-        <ProductRow
-          line={entry ? line : { ...line, detail: t('lists.notListed') }}
-          quantity={entry?.quantity}
-          flag={entry?.ticked ? t('lists.ticked') : undefined}
-          mark={entry?.ticked && <Icon name="checkmark-circle" size={34} tone="good" />}
-          onPress={() => navigation.navigate('Product', { barcode })}
-        />
-      </View>
+      <ProductRow
+        line={entry ? line : { ...line, detail: t('lists.notListed') }}
+        quantity={entry?.quantity}
+        flag={entry?.ticked ? t('lists.ticked') : undefined}
+        mark={entry?.ticked && <Icon name="checkmark-circle" size={34} tone="good" />}
+        onPress={() => navigation.navigate('Product', { barcode })}
+      />
+
       {!entry && <Button label={t('lists.addAndTick')} icon="add" onPress={onAdd} />}
     </>
   );

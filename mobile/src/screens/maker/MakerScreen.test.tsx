@@ -6,22 +6,21 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { A, aProduct, B, backend, Refusal } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
+import { fill, press } from '../../../test/touch';
 
-const press = (name, role = 'button') => settle(() => fireEvent.press(screen.getByRole(role, { name })));
-const type = (label, text) => settle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 const shownCode = () => screen.getByText(/^(\w{4}-){7}\w{4}$/).props.children;
 
 let maker;
 
 async function askForCode() {
   await launchApp();
-  await type('Work e-mail', maker.email);
+  await fill('Work e-mail', maker.email);
   await press('Send me a code');
 }
 
 async function signIn() {
   await askForCode();
-  await type('8-digit code', '1234 5678');
+  await fill('8-digit code', '1234 5678');
   await press('Sign in');
 }
 
@@ -83,7 +82,7 @@ describe('the links, on a device that lacks the chat key', () => {
   });
 
   test('an address outlasts a failed save and a look at another section', async () => {
-    await type('Store address', 'Miel.example');
+    await fill('Store address', 'Miel.example');
     await press('Try it');
     expect(phone.openedPages).toEqual(['https://miel.example/']);
 
@@ -105,7 +104,7 @@ describe('the links, on a device that lacks the chat key', () => {
     };
     await changeElsewhere('https://un.example/');
     expect(screen.getByLabelText('Store address')).toHaveDisplayValue('https://un.example/');
-    await type('Store address', 'deux.exa');
+    await fill('Store address', 'deux.exa');
     await changeElsewhere('https://trois.example/');
     expect(screen.getByLabelText('Store address')).toHaveDisplayValue('deux.exa');
   });
@@ -122,7 +121,7 @@ describe('the links, on a device that lacks the chat key', () => {
     expect(screen.getByText('Nougat')).toBeOnTheScreen();
 
     await press(/4\.2 out of 5 · 17 votes/);
-    await type('Product page address', 'miel.example/pot');
+    await fill('Product page address', 'miel.example/pot');
     await press('Close');
     await press('Cancel');
     expect(screen.getByLabelText('Product page address')).toHaveDisplayValue('miel.example/pot');

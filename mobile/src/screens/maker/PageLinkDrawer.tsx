@@ -2,7 +2,7 @@ import { type MakerProduct, printedBarcode } from '@scanner/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Confirmation } from '../../components/Confirmation';
+import { Question } from '../../components/Confirmation';
 import { Drawer } from '../../components/Drawer';
 import { useMakerAccount } from '../../hooks/maker';
 import { useLinkForm } from '../../hooks/makerLinks';
@@ -22,18 +22,19 @@ export function PageLinkDrawer({ product, save, onClose }: Props): ReactElement 
 
   return (
     <Drawer
-      title={product.name || printedBarcode(product.barcode)}
-      onClose={form.hasDraft ? () => setLeaving(true) : onClose}
+      title={isLeaving ? t('problem.discardTitle') : product.name || printedBarcode(product.barcode)}
+      onClose={form.hasDraft ? () => setLeaving(!isLeaving) : onClose}
     >
-      <LinkEditor form={form} label={t('maker.pageUrl')} hint={t('maker.pageHint')} fallback={storeUrl} />
-      {isLeaving && (
-        <Confirmation
-          title={t('problem.discardTitle')}
+      {/* Asked in this drawer: iOS can be left frozen when two close at once. */}
+      {isLeaving ? (
+        <Question
           warning={t('problem.discardBody')}
           confirmLabel={t('problem.discard')}
           onConfirm={onClose}
-          onClose={() => setLeaving(false)}
+          onCancel={() => setLeaving(false)}
         />
+      ) : (
+        <LinkEditor form={form} label={t('maker.pageUrl')} hint={t('maker.pageHint')} fallback={storeUrl} />
       )}
     </Drawer>
   );

@@ -65,7 +65,6 @@ function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <Button label={t('maker.signIn')} busy={isBusy} onPress={submit} />

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../components/announce';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -16,6 +17,9 @@ interface Props {
 export function PhotoField({ uri, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [problem, setProblem] = useState<'photoDenied' | 'photoFailed' | null>(null);
+
+  const complaint = problem ? t(`unknown.${problem}`) : undefined;
+  useAnnouncement(complaint);
 
   function pick(source: PhotoSource): void {
     pickPhoto(source).then(
@@ -56,9 +60,9 @@ export function PhotoField({ uri, onChange }: Props): ReactElement {
           onPress={() => pick('camera')}
         />
       </ButtonRow>
-      {problem && (
+      {complaint && (
         <Txt variant="detail" tone="danger" role="alert">
-          {t(`unknown.${problem}`)}
+          {complaint}
         </Txt>
       )}
     </>

@@ -34,7 +34,7 @@ export function CodeField({ onCode, torch }: Props): ReactElement {
       label={t('scanner.typeCode')}
       icon="barcode-outline"
       inputMode="numeric"
-      enterKeyHint="go"
+
       autoComplete="off"
       submitBehavior="submit"
       value={typed}

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { Txt } from '../../components/Txt';
-import { RADIUS, SPACE, type Theme, useStyles } from '../../theme';
+import { PALETTES, SPACE } from '../../theme';
 
-const HEIGHT = 160;
-const TRAVEL = HEIGHT / 2 - 24;
+const { ground, selected } = PALETTES.dark;
+const [WIDTH, HEIGHT, CORNER] = [264, 160, 24];
+const TRAVEL = HEIGHT / 2 - CORNER;
 
 const SWEEP: CSSAnimationProperties = {
   animationName: {
@@ -20,17 +22,38 @@ const SWEEP: CSSAnimationProperties = {
   animationTimingFunction: 'ease-in-out',
 };
 
+function frameAt(left: number, top: number): string {
+  const turn = (x: number, y: number): string => `a${CORNER},${CORNER} 0 0 1 ${x * CORNER},${y * CORNER}`;
+  const [across, down] = [WIDTH - 2 * CORNER, HEIGHT - 2 * CORNER];
+  return `M${left + CORNER},${top}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h-${across}${turn(-1, -1)}v-${down}${turn(1, -1)}z`;
+}
+
 interface Props {
   isSweeping: boolean;
 }
 
+/** A clear frame in a shade, which keeps text readable over a bright shelf. */
 export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(makeStyles);
+  const { width, height } = useWindowDimensions();
   const isStill = useReducedMotion() || !isSweeping;
+  // Above the middle, clear of the controls at the bottom.
+  const top = height * 0.4 - HEIGHT / 2;
+  const frame = frameAt((width - WIDTH) / 2, top);
 
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, { paddingTop: top }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width="100%" height="100%">
+          <Path
+            d={`M0,0H${width}V${2 * height}H0z${frame}`}
+            fill={ground}
+            fillOpacity={0.7}
+            fillRule="evenodd"
+          />
+          <Path d={frame} fill="none" stroke={selected} strokeWidth={3} />
+        </Svg>
+      </View>
       <View aria-hidden style={styles.frame}>
         <Animated.View style={[styles.line, !isStill && SWEEP]} />
       </View>
@@ -41,28 +64,14 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
   );
 }
 
-function makeStyles({ colors }: Theme) {
-  return StyleSheet.create({
-    stage: {
-      ...StyleSheet.absoluteFill,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 18,
-      padding: SPACE.screen,
-      paddingBottom: 110,
-      overflow: 'hidden',
-      pointerEvents: 'none',
-    },
-    frame: {
-      width: 264,
-      height: HEIGHT,
-      justifyContent: 'center',
-      borderRadius: RADIUS.card + 4,
-      borderWidth: 3,
-      borderColor: colors.selected,
-      // Shades all that lies outside the frame, so that text stays readable over a bright shelf.
-      boxShadow: `0 0 0 2000px ${colors.ground}b3`,
-    },
-    line: { height: 3, marginHorizontal: 16, borderRadius: 2, backgroundColor: colors.selected },
-  });
-}
+const styles = StyleSheet.create({
+  stage: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    gap: 18,
+    paddingHorizontal: SPACE.screen,
+    pointerEvents: 'none',
+  },
+  frame: { width: WIDTH, height: HEIGHT, justifyContent: 'center' },
+  line: { height: 3, marginHorizontal: 16, borderRadius: 2, backgroundColor: selected },
+});

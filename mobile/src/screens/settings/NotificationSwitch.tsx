@@ -33,7 +33,7 @@ export function NotificationSwitch(): ReactElement {
           {t('settings.notifications')}
         </Txt>
         <Switch
-          aria-label={t('settings.notifications')}
+          accessibilityLabel={t('settings.notifications')}
           value={notificationsOn}
           trackColor={{ true: colors.selected, false: colors.muted }}
           hitSlop={12}

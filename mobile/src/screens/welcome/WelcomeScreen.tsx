@@ -1,7 +1,7 @@
 import { APP_NAME } from '@scanner/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
@@ -20,6 +20,16 @@ export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
   const { t } = useTranslation();
   const phone = usePhone();
   const { logo } = usePreferences();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    // Left to the navigator, the back button would close the screen that a link has waiting behind this one.
+    const leaving = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => leaving.remove();
+  }, []);
 
   async function start(): Promise<void> {
     await phone.prefer({ onboarded: true });

@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { openSettings } from 'expo-linking';
 
 /** Resolves false where an app cannot open the settings, and the person must be told the way. */
-export const openSystemSettings = (): Promise<boolean> => Linking.openSettings().then(() => true);
+export const openSystemSettings = (): Promise<boolean> => openSettings().then(() => true);

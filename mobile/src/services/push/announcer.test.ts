@@ -147,7 +147,7 @@ describe('the background check', () => {
     phone.setAppState('background');
     await recall(A);
     expect(await runWithNoScreen()).toEqual([BackgroundTaskResult.Success]);
-    expect(titles()).toEqual([expect.stringMatching(/^Rappel\s: Miel de lavande$/)]);
+    expect(titles()).toEqual([expect.stringMatching(/^Produit rappelé\s: Miel de lavande$/)]);
     expect(backend.sockets.size).toBe(0);
   });
 

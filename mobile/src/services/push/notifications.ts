@@ -20,7 +20,7 @@ Notifications.setNotificationHandler({
 /** Android 13 shows its permission prompt only once a channel exists. iOS ignores this. */
 const openChannel = (): Promise<unknown> =>
   Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: i18n.t('inbox.recalls'),
+    name: i18n.t('settings.notifications'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 
