@@ -36,7 +36,10 @@ export async function openPostgres(connectionString: string): Promise<Database> 
     keepAlive: true,
     application_name: 'product-scanner',
   };
-  const pool = new pg.Pool(config).on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  // Idle connections stay: a burst would otherwise wait for new ones, and for their statements to be planned.
+  const pool = new pg.Pool({ ...config, idleTimeoutMillis: 0 })
+    .on('error', ignore)
+    .on('connect', (client) => client.on('error', ignore));
 
   // Each session has a connection of its own, so that closing it drops its locks and temporary tables.
   async function withClient<Result>(work: (client: pg.Client) => Promise<Result>): Promise<Result> {
