@@ -10,6 +10,7 @@ import { mergeProducts } from './staging';
 import { type Problem, Tally } from './tally';
 
 const ROWS_A_BATCH = 250;
+const CHARACTERS_A_BATCH = 1_000_000;
 
 export interface ImportOptions {
   /** For rows that do not say. */
@@ -38,9 +39,14 @@ async function* batchesOf(
   { kind, credit = 'maker' }: ImportOptions,
 ): AsyncGenerator<Batch> {
   const waiting: Batch['rows'] = [];
-  const batch = (): Batch => ({ isExport, kind, credit, rows: waiting.splice(0) });
-  for await (const row of rows) if (waiting.push(row) === ROWS_A_BATCH) yield batch();
-  if (waiting.length > 0) yield batch();
+  let characters = 0;
+  for await (const row of rows) {
+    if ('cells' in row) for (const cell of Object.values(row.cells)) characters += cell?.length ?? 0;
+    if (waiting.push(row) < ROWS_A_BATCH && characters < CHARACTERS_A_BATCH) continue;
+    yield { isExport, kind, credit, rows: waiting.splice(0) };
+    characters = 0;
+  }
+  if (waiting.length > 0) yield { isExport, kind, credit, rows: waiting };
 }
 
 /** Loads a catalogue file whole or, if it cannot be read to its end, not at all. A bad row is only counted. */

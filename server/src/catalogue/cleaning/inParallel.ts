@@ -7,6 +7,8 @@ import { type Batch, type CleanBatch, cleanBatch } from './batch';
 /** Cleaning a row takes about twice as long as reading it, so more threads would only wait. */
 const THREADS = 2;
 const MAX_BATCHES_UNDER_WAY = 8;
+/** Far above need. Without a limit, V8 lets garbage pile up to four times what is in use. */
+const HEAP_MEGABYTES = 192;
 
 interface Thread {
   worker: Worker;
@@ -14,7 +16,7 @@ interface Thread {
 }
 
 function startThread(): Thread {
-  const worker = new Worker(CLEANING_THREAD);
+  const worker = new Worker(CLEANING_THREAD, { resourceLimits: { maxOldGenerationSizeMb: HEAP_MEGABYTES } });
   return { worker, answers: on(worker, 'message') };
 }
 
