@@ -1,20 +1,12 @@
 import de from '../../mobile/src/i18n/locales/de.json' with { type: 'json' };
 import en from '../../mobile/src/i18n/locales/en.json' with { type: 'json' };
 import { inspect } from '../support/inspect';
-import { button, fillList, SAMPLES, shown, tab, tokenOf } from '../support/shopper';
+import { button, fillList, SAMPLE_LIST, SAMPLES, shown, tab, tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';
 
 const LOOKS = [
   { texts: en, locale: 'en-GB', theme: 'dark', hand: 'right', width: 390, height: 844 },
   { texts: de, locale: 'de-DE', theme: 'light', hand: 'left', width: 320, height: 640 },
-];
-
-const LIST = [
-  { barcode: SAMPLES.biscuits },
-  { barcode: SAMPLES.compote, ticked: true, quantity: 2 },
-  { text: 'Bananes', quantity: 6 },
-  { barcode: SAMPLES.shampoo, ticked: true },
-  { barcode: SAMPLES.honey },
 ];
 
 for (const { texts, locale, theme, hand, ...viewport } of LOOKS) {
@@ -82,7 +74,7 @@ for (const { texts, locale, theme, hand, ...viewport } of LOOKS) {
     await tab(page, texts.tabs.Inbox).click();
     await see('inbox', texts.inbox.new);
 
-    for (const list of ['repurchase', 'favourite']) await fillList(server, page, list, LIST);
+    for (const list of ['repurchase', 'favourite']) await fillList(server, page, list, SAMPLE_LIST);
     await page.goto('/app/lists');
     await see('lists', 'Bananes');
     await press(texts.common.options.replace('{{name}}', 'Sablés aux noisettes'));
@@ -104,7 +96,7 @@ for (const { texts, locale, theme, hand, ...viewport } of LOOKS) {
     await page.getByRole('radio', { name: texts.lists.byMaker }).click();
     await see('favourites', 'Rucher Montalbe');
 
-    const body = { kind: 'list', items: LIST };
+    const body = { kind: 'list', items: SAMPLE_LIST };
     const { token } = await server.call('POST', '/shares', { token: await tokenOf(page), body });
     await page.goto(`/app/share/${token}`);
     await see('shared-list', 'Bananes');

@@ -14,6 +14,14 @@ export const SAMPLES = {
   unknownRecalled: '9521234000990',
 };
 
+export const SAMPLE_LIST = [
+  { barcode: SAMPLES.biscuits },
+  { barcode: SAMPLES.compote, ticked: true, quantity: 2 },
+  { text: 'Bananes', quantity: 6 },
+  { barcode: SAMPLES.shampoo, ticked: true },
+  { barcode: SAMPLES.honey },
+];
+
 /** The sample catalogue has 30 products, from 1; later numbers are unknown codes. */
 export function sampleBarcode(number) {
   const body = `9521234${String(number).padStart(5, '0')}`;

@@ -12,6 +12,8 @@
  */
 import '../src/services/device/polyfills';
 
+import { setTimeout as nextTimers } from 'node:timers/promises';
+
 import { notifyManager } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 
@@ -27,8 +29,8 @@ export async function settle(action = undefined) {
     await action?.();
     await backend.quiet();
   });
-  // React runs the effects of the last render as `act` ends, and they may start more work.
-  await act(backend.quiet);
+  // React runs the effects of the last render as `act` ends, and they may start more work or ask for a frame.
+  await act(() => nextTimers().then(backend.quiet));
 }
 
 export async function launchApp({ preferences = undefined, gateway = undefined } = {}) {

@@ -20,7 +20,7 @@ export const useScanCount = (): number =>
 /** Newest first, under a heading for each of the phone's days. */
 export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null; showMore: () => void } {
   const { history, upkeep } = useShopper();
-  const rows = useRows(history);
+  const rows = useRows(history, isShown);
   const [count, setCount] = useState(PAGE_SIZE);
   const scans = useMemo(() => rows && newestFirst(rows.values()), [rows]);
   const today = new Date().toDateString();

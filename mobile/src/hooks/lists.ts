@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ListName } from '@scanner/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -38,7 +39,7 @@ export function useListSlots(list: ListName, search: string): ListSlot[] | null 
   const { lists, sheets } = useShopper();
   const { listOrder: order } = usePreferences();
   const { compare } = useFormats();
-  const summaries = useRows(sheets.summaries);
+  const summaries = useRows(sheets.summaries, useIsFocused());
   const ids = useFromRows(lists, (rows) => rows && entriesOf(rows, list).map(entryId));
 
   return useMemo(() => {

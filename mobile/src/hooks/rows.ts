@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import type { LazyRows, Rows } from '../services/storage/collection';
+import type { Unsubscribe } from '../utils/signal';
 import { inBackground } from '../utils/tasks';
 
 /** A part of the rows, so that a change to another part draws nothing again. `pick` gets null until they are read. */
@@ -14,9 +15,12 @@ export function useFromRows<Row, Part>(
   return useStore(rows, useShallow(pick));
 }
 
-export function useRows<Row>({ rows, load }: LazyRows<Row>): Rows<Row> | null {
+const unwatched = (): Unsubscribe => () => undefined;
+
+/** A screen that is out of sight can stop watching, so that it costs the one in front nothing. */
+export function useRows<Row>({ rows, load }: LazyRows<Row>, isWatching = true): Rows<Row> | null {
   useEffect(() => inBackground(load()), [load]);
-  return useStore(rows);
+  return useSyncExternalStore(isWatching ? rows.subscribe : unwatched, rows.getState);
 }
 
 export function useRow<Row>(source: LazyRows<Row>, key: string): Row | undefined {

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { isRecallActive, type Recall, type RecallFeedState } from '@scanner/domain';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { type FetchQueryOptions, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { savedSheetKey } from '../services/shopper/sheets';
+import { savedSheetKey, type Sheets } from '../services/shopper/sheets';
 import type { Waiting } from '../types/loading';
 import type { SavedSheet } from '../types/sheet';
 import { useShopper } from './phone';
@@ -24,11 +25,24 @@ interface SheetState {
   waiting: Waiting;
 }
 
+function savedSheetQuery(sheets: Sheets, barcode: string): FetchQueryOptions<SavedSheet | null> {
+  return { queryKey: savedSheetKey(barcode), queryFn: () => sheets.read(barcode), staleTime: Infinity };
+}
+
 /** The phone's copy, with no request. */
 export function useSavedSheet(barcode: string | undefined): SavedSheet | null {
-  const { sheets } = useShopper();
-  const queryFn = barcode === undefined ? skipToken : (): Promise<SavedSheet | null> => sheets.read(barcode);
-  return useQuery({ queryKey: savedSheetKey(barcode ?? ''), queryFn, staleTime: Infinity }).data ?? null;
+  const query = savedSheetQuery(useShopper().sheets, barcode ?? '');
+  return useQuery({ ...query, enabled: barcode !== undefined }).data ?? null;
+}
+
+/** Reads the phone's copy first, so that a saved sheet is drawn whole in its first frame. */
+export function useOpenSheet(): (barcode: string) => void {
+  const { sheets, queryClient } = useShopper();
+  const navigation = useNavigation();
+  return (barcode) =>
+    void queryClient
+      .prefetchQuery(savedSheetQuery(sheets, barcode))
+      .then(() => navigation.navigate('Product', { barcode }));
 }
 
 /** The phone's copy at once, refreshed behind the screen. */

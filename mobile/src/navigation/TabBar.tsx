@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
@@ -23,7 +23,9 @@ const ICONS = {
 const INSET = 4;
 const SPRING = { damping: 22, stiffness: 260, mass: 1 };
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+type Props = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
+export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const bottom = useBottomMargin();
@@ -82,7 +84,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       </Frost>
     </View>
   );
-}
+});
 
 function makeStyles({ colors }: Theme) {
   return StyleSheet.create({

@@ -17,7 +17,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <CrashFence>{children}</CrashFence>}
-      tabBar={(bar) => <TabBar {...bar} />}
+      tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
     >
       <Tab.Screen name="Scan" component={ScannerTab} />
       <Tab.Screen name="Lists" component={ListsTab} />

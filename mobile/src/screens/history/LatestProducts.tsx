@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,10 +8,11 @@ import { RowList } from '../../components/RowList';
 import { WaitingView } from '../../components/WaitingView';
 import { useLatestProducts } from '../../hooks/history';
 import { useLineOf } from '../../hooks/productLine';
+import { useOpenSheet } from '../../hooks/sheet';
 
 export function LatestProducts(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const lineOf = useLineOf();
   const { products, waiting } = useLatestProducts(useIsFocused());
   if (!products) return <WaitingView {...waiting} />;
@@ -21,10 +22,7 @@ export function LatestProducts(): ReactElement {
       data={products}
       keyExtractor={(product) => product.barcode}
       renderItem={({ item }) => (
-        <ProductRow
-          line={lineOf(item.barcode, item)}
-          onPress={() => navigation.navigate('Product', { barcode: item.barcode })}
-        />
+        <ProductRow line={lineOf(item.barcode, item)} onPress={() => openSheet(item.barcode)} />
       )}
       ListEmptyComponent={
         <Explanation

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import type { ScanEvent } from '@scanner/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { RowList } from '../../components/RowList';
 import { useHistoryPages } from '../../hooks/history';
 import { useShopper } from '../../hooks/phone';
 import { useProductLine } from '../../hooks/productLine';
+import { useOpenSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
 import { joinDetails } from '../../utils/productText';
 import { inBackground } from '../../utils/tasks';
@@ -82,14 +83,14 @@ function DayHeading({
 function ScanRow({ scan, onDelete }: { scan: ScanEvent; onDelete: (scan: ScanEvent) => void }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const { barcode, scannedAt } = scan;
   const line = useProductLine(barcode);
 
   return (
     <ProductRow
       line={{ ...line, detail: joinDetails(formats.time(scannedAt), line.detail) }}
-      onPress={() => navigation.navigate('Product', { barcode })}
+      onPress={() => openSheet(barcode)}
     >
       <IconButton
         label={t('history.deleteNamed', { name: line.name })}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { LIMITS, type ListName, readStoreUrl } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { useEntryLine, useListEntry } from '../../hooks/lists';
 import { useOpenStore } from '../../hooks/outside';
 import { useIsOnline } from '../../hooks/phone';
 import { useProductSummary } from '../../hooks/productLine';
+import { useOpenSheet } from '../../hooks/sheet';
 import { RADIUS } from '../../theme';
 import { inBackground } from '../../utils/tasks';
 
@@ -28,7 +28,7 @@ interface Props {
 
 export function EntryMenu({ list, entryKey, onClose }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const actions = useListActions();
   const openStore = useOpenStore();
   const isOnline = useIsOnline();
@@ -79,7 +79,7 @@ export function EntryMenu({ list, entryKey, onClose }: Props): ReactElement | nu
           icon="reader-outline"
           onPress={() => {
             onClose();
-            navigation.navigate('Product', { barcode });
+            openSheet(barcode);
           }}
         />
       )}

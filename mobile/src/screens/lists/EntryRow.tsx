@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ListName } from '@scanner/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { ProductRow } from '../../components/ProductRow';
 import { Touchable } from '../../components/Touchable';
 import { useListActions } from '../../hooks/listActions';
 import { useEntryLine, useListEntry } from '../../hooks/lists';
+import { useOpenSheet } from '../../hooks/sheet';
 import { type Theme, useStyles } from '../../theme';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -23,7 +23,7 @@ interface Props {
 export const EntryRow = memo(function EntryRow({ list, entryKey, onMenu }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const actions = useListActions();
   const entry = useListEntry(list, entryKey);
   const line = useEntryLine(entry);
@@ -40,7 +40,7 @@ export const EntryRow = memo(function EntryRow({ list, entryKey, onMenu }: Props
         line={line}
         quantity={quantity}
         struck={ticked}
-        onPress={barcode === null ? openMenu : () => navigation.navigate('Product', { barcode })}
+        onPress={barcode === null ? openMenu : () => openSheet(barcode)}
         onLongPress={openMenu}
       >
         <View style={styles.buttons}>

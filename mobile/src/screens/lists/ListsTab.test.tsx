@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, StyleSheet } from 'react-native';
 
 import { A, aProduct, aRecall, B, backend, barcodeNumber, C } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
@@ -218,12 +218,10 @@ test('a change that the server refuses waits in the Inbox until it is dismissed'
 test('with the keyboard open, a search has the screen to itself and a toast stays above the keys', async () => {
   await openList(lines(8));
   await press('Search this list', 'switch');
-  await settle(() =>
-    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', {
-      endCoordinates: { height: 300, screenY: 500 },
-    }),
-  );
-  await fill('Search this list', 'item 3');
+  const keyboard = { endCoordinates: { height: 300, screenY: 500 } };
+  for (const event of ['keyboardWillShow', 'keyboardDidShow'])
+    await settle(() => DeviceEventEmitter.emit(event, keyboard));
+  await settle(() => fireEvent.changeText(screen.getByPlaceholderText('Search this list'), 'item 3'));
   expect(names()).toEqual(['Item 3']);
   expect(screen.queryByText(/in basket$|^Scan to tick$|^Favourites/)).toBeNull();
 

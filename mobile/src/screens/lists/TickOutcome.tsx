@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ListName } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +8,7 @@ import { Icon } from '../../components/Icon';
 import { ProductRow } from '../../components/ProductRow';
 import { useListEntry } from '../../hooks/lists';
 import { useLineOf } from '../../hooks/productLine';
-import { useSheet } from '../../hooks/sheet';
+import { useOpenSheet, useSheet } from '../../hooks/sheet';
 
 interface Props {
   list: ListName;
@@ -20,7 +19,7 @@ interface Props {
 /** What the last scan did to the list. */
 export function TickOutcome({ list, barcode, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const entry = useListEntry(list, barcode);
   const line = useLineOf()(barcode, useSheet(barcode).sheet?.product);
 
@@ -34,7 +33,7 @@ export function TickOutcome({ list, barcode, onAdd }: Props): ReactElement {
         quantity={entry?.quantity}
         flag={entry?.ticked ? t('lists.ticked') : undefined}
         mark={entry?.ticked && <Icon name="checkmark-circle" size={34} tone="good" />}
-        onPress={() => navigation.navigate('Product', { barcode })}
+        onPress={() => openSheet(barcode)}
       />
 
       {!entry && <Button label={t('lists.addAndTick')} icon="add" onPress={onAdd} />}

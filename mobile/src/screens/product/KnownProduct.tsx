@@ -1,7 +1,8 @@
 import { type Product, readStoreUrl } from '@scanner/domain';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { StoreCard } from '../../components/StoreCard';
 import { Txt } from '../../components/Txt';
 import { useOpenStore } from '../../hooks/outside';
@@ -18,23 +19,18 @@ interface Props {
 }
 
 export const KnownProduct = memo(function KnownProduct({ product }: Props): ReactElement {
-  // What lies below the first screenful is drawn just after it, so the grade is readable sooner.
-  const isSettled = useDeferredValue(true, false);
   return (
     <>
       <IdentityCard product={product} />
       <ScoreCards product={product} />
-      <Store product={product} />
-      <AllergenCard product={product} />
-      {isSettled && (
-        <>
-          <IngredientCard product={product} />
-          {product.kind === 'food' && <NutritionCard nutrition={product.nutrition} />}
-          {product.kind === 'food' && <AdditiveCard additives={product.additives} />}
-          <LabelCard labels={product.labels} />
-          <Source product={product} />
-        </>
-      )}
+      <AfterFirstFrame>
+        <Store product={product} /> <AllergenCard product={product} />
+        <IngredientCard product={product} />
+        {product.kind === 'food' && <NutritionCard nutrition={product.nutrition} />}
+        {product.kind === 'food' && <AdditiveCard additives={product.additives} />}
+        <LabelCard labels={product.labels} />
+        <Source product={product} />
+      </AfterFirstFrame>
     </>
   );
 });

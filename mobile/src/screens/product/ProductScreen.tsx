@@ -2,6 +2,7 @@ import { barcodeUse, toBarcodeKey } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { Explanation } from '../../components/Explanation';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
@@ -40,7 +41,11 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
   return (
     <Page
       header={<SheetHeader barcode={barcode} product={product} />}
-      footer={<ActionBar barcode={barcode} product={product} />}
+      footer={
+        <AfterFirstFrame>
+          <ActionBar barcode={barcode} product={product} />
+        </AfterFirstFrame>
+      }
     >
       <RecallNotices barcode={barcode} recalls={recalls} onRetry={waiting.retry} />
       {sheet && isStale && (
@@ -52,7 +57,11 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
       {isReusedCode && <Note icon="information-circle-outline" text={t('sheet.shopCode')} />}
       {!sheet && <WaitingView {...waiting} offlineHint={t('sheet.offlineHint')} />}
       {sheet && (product ? <KnownProduct product={product} /> : <UnknownProduct barcode={barcode} />)}
-      {(sheet || waiting.state !== 'loading') && <RecallFreshnessLine feed={recalls.feed} />}
+      {(sheet || waiting.state !== 'loading') && (
+        <AfterFirstFrame>
+          <RecallFreshnessLine feed={recalls.feed} />
+        </AfterFirstFrame>
+      )}
     </Page>
   );
 }

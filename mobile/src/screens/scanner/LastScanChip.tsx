@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,14 +9,17 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
 import { useLineOf } from '../../hooks/productLine';
-import { useSavedSheet } from '../../hooks/sheet';
+import { useLastBarcode } from '../../hooks/scanning';
+import { useOpenSheet, useSavedSheet } from '../../hooks/sheet';
 
-interface Props {
-  barcode: string;
-  onPress: () => void;
+export function LastScanChip(): ReactElement | null {
+  // The scan's sheet is drawn first.
+  const barcode = useDeferredValue(useLastBarcode());
+  return barcode === null ? null : <Chip barcode={barcode} />;
 }
 
-export function LastScanChip({ barcode, onPress }: Props): ReactElement {
+const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement {
+  const openSheet = useOpenSheet();
   const { t } = useTranslation();
   // One sheet, where a row would read every saved summary and slow the start.
   const { name, photoUri, kind, grade, recalled } = useLineOf()(barcode, useSavedSheet(barcode)?.product);
@@ -26,7 +29,7 @@ export function LastScanChip({ barcode, onPress }: Props): ReactElement {
     <Frost>
       <Touchable
         label={recalled ? `${label}, ${t('recall.tag')}` : label}
-        onPress={onPress}
+        onPress={() => openSheet(barcode)}
         style={styles.chip}
       >
         {kind && <Thumbnail photoUri={photoUri} kind={kind} size={36} />}
@@ -41,7 +44,7 @@ export function LastScanChip({ barcode, onPress }: Props): ReactElement {
       </Touchable>
     </Frost>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

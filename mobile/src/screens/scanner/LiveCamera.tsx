@@ -11,20 +11,32 @@ import type { ScanGate } from '../../utils/scanGate';
 
 const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a'] };
 
-interface Props {
+export interface LiveCameraProps {
   gate: ScanGate;
   isPaused: boolean;
   isTorchOn: boolean;
   onScan: (barcode: string) => void;
   onFailure: () => void;
+  onStop: () => void;
 }
 
 /** The camera is on for exactly as long as this is mounted. */
-export function LiveCamera({ gate, isPaused, isTorchOn, onScan, onFailure }: Props): ReactElement {
+export function LiveCamera({
+  gate,
+  isPaused,
+  isTorchOn,
+  onScan,
+  onFailure,
+  onStop,
+}: LiveCameraProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  useEffect(() => () => gate.pause(Date.now()), [gate]);
+  const stop = useLatestCallback<void>(() => {
+    gate.pause(Date.now());
+    onStop();
+  });
+  useEffect(() => stop, [stop]);
 
   const onRead = useLatestCallback(({ data }: { data: string }) => {
     // A read can arrive after the one that opened a sheet, before this has been unmounted.

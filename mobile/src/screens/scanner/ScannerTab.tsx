@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { APP_NAME } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,15 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../components/Logo';
 import { Txt } from '../../components/Txt';
 import { usePreferences } from '../../hooks/phone';
-import { useLastBarcode } from '../../hooks/scanning';
+import { useOpenSheet } from '../../hooks/sheet';
 import { LastScanChip } from './LastScanChip';
 import { ScanningPage } from './ScanningPage';
 
 export function ScannerTab(): ReactElement {
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const { logo } = usePreferences();
-  const lastBarcode = useLastBarcode();
-  const open = (barcode: string): void => navigation.navigate('Product', { barcode });
 
   const brand = (
     <View style={styles.brand}>
@@ -25,8 +22,8 @@ export function ScannerTab(): ReactElement {
     </View>
   );
   return (
-    <ScanningPage header={brand} onScan={open}>
-      {lastBarcode && <LastScanChip barcode={lastBarcode} onPress={() => open(lastBarcode)} />}
+    <ScanningPage header={brand} onScan={openSheet}>
+      <LastScanChip />
     </ScanningPage>
   );
 }

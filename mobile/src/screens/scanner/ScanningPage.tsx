@@ -1,15 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Page } from '../../components/Page';
-import { useIsInFront } from '../../hooks/phone';
 import { useCameraAccess, useRecordScan } from '../../hooks/scanning';
 import { ThemeContext, themeFor, useTheme } from '../../theme';
-import { createScanGate } from '../../utils/scanGate';
+import { CameraBackdrop } from './CameraBackdrop';
 import { CameraObstacle } from './CameraObstacle';
 import { CodeField } from './CodeField';
-import { LiveCamera } from './LiveCamera';
-import { Viewfinder } from './Viewfinder';
 
 interface Props {
   header: ReactNode;
@@ -26,14 +22,8 @@ export function ScanningPage({ header, onScan, isPaused = false, children }: Pro
   const theme = useTheme();
   const recordScan = useRecordScan();
   const permitted = useCameraAccess();
-  const isFocused = useIsFocused();
-  const isShown = useIsInFront() && isFocused;
-  // It outlives the camera, so that a code still in view on return is not scanned again.
-  const [gate] = useState(createScanGate);
   const [isTorchOn, setTorchOn] = useState(false);
   const [hasFailed, setFailed] = useState(false);
-  if (!isShown && isTorchOn) setTorchOn(false);
-  if (!isShown && hasFailed) setFailed(false);
 
   const access = hasFailed ? 'broken' : permitted;
   const hasCamera = access === 'granted' || access === 'checking';
@@ -44,18 +34,14 @@ export function ScanningPage({ header, onScan, isPaused = false, children }: Pro
   }
 
   const backdrop = hasCamera && (
-    <>
-      {access === 'granted' && isShown && (
-        <LiveCamera
-          gate={gate}
-          isPaused={isPaused}
-          isTorchOn={isTorchOn}
-          onScan={scan}
-          onFailure={() => setFailed(true)}
-        />
-      )}
-      <Viewfinder isSweeping={isShown && !isPaused} />
-    </>
+    <CameraBackdrop
+      isAllowed={access === 'granted'}
+      isPaused={isPaused}
+      isTorchOn={isTorchOn}
+      onScan={scan}
+      onFailure={() => setFailed(true)}
+      onStop={() => setTorchOn(false)}
+    />
   );
   const footer = (
     <>

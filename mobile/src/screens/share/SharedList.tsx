@@ -11,6 +11,7 @@ import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { textLine, useLineOf } from '../../hooks/productLine';
 import { useSaveShare } from '../../hooks/sharing';
+import { useOpenSheet } from '../../hooks/sheet';
 
 interface Props {
   share: Share;
@@ -49,14 +50,14 @@ function SharedRow({
 }: {
   item: SharedItem;
 }): ReactElement {
-  const navigation = useNavigation();
+  const openSheet = useOpenSheet();
   const lineOf = useLineOf();
   if (barcode === null) return <ProductRow line={textLine(text ?? '')} quantity={quantity} />;
   return (
     <ProductRow
       line={{ ...lineOf(barcode, product), recalled }}
       quantity={quantity}
-      onPress={() => navigation.navigate('Product', { barcode })}
+      onPress={() => openSheet(barcode)}
     />
   );
 }

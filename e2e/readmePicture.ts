@@ -1,0 +1,66 @@
+// Draws docs/screens.png from the demo: npx tsx e2e/readmePicture.ts
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import sharp from 'sharp';
+
+import { inRoot } from '../scripts/workspace.mjs';
+import { startPhone } from './support/phone';
+import seedDemo from './support/seedDemo';
+import { startDemo } from './support/servers';
+import { button, fillList, SAMPLE_LIST, SAMPLES, shown, start, tab, typeCode } from './support/shopper';
+
+const [WIDTH, HEIGHT, GAP] = [390, 844, 24];
+
+const folder = await mkdtemp(join(tmpdir(), 'scanner-picture-'));
+const removeSeed = await seedDemo();
+const server = await startDemo(folder);
+const { page, holdUp, close } = await startPhone(server.url, join(folder, 'camera.y4m'));
+const shots = [];
+
+async function shoot(text) {
+  await shown(page, text).first().waitFor();
+  await page.waitForTimeout(1000);
+  shots.push(await page.screenshot());
+}
+
+await start(page);
+await holdUp(SAMPLES.honey);
+await button(page, 'Scan another product').click();
+await shoot('Miel de châtaignier');
+await holdUp();
+await typeCode(page, SAMPLES.biscuits);
+await shoot('Allergens');
+await fillList(server, page, 'repurchase', SAMPLE_LIST);
+await page.goto('/app/lists');
+await shoot('Bananes');
+await tab(page, 'Settings').click();
+for (const name of ['Light', 'Left-handed']) await page.getByRole('radio', { name }).click();
+await tab(page, 'Scan').click();
+await typeCode(page, SAMPLES.shampoo);
+await shoot('Aqua');
+await Promise.all([close(), server.close()]);
+await Promise.all([removeSeed(), rm(folder, { recursive: true })]);
+
+const corners = Buffer.from(
+  `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="32"/></svg>`,
+);
+const phones = await Promise.all(
+  shots.map((shot) =>
+    sharp(shot)
+      .composite([{ input: corners, blend: 'dest-in' }])
+      .toBuffer(),
+  ),
+);
+await sharp({
+  create: {
+    width: phones.length * (WIDTH + GAP) + GAP,
+    height: HEIGHT + 2 * GAP,
+    channels: 3,
+    background: '#d9d2e3',
+  },
+})
+  .composite(phones.map((input, index) => ({ input, left: GAP + index * (WIDTH + GAP), top: GAP })))
+  .png({ palette: true })
+  .toFile(inRoot('docs/screens.png'));

@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { useIsInFront } from '../../hooks/phone';
+import { createScanGate } from '../../utils/scanGate';
+import { LiveCamera, type LiveCameraProps } from './LiveCamera';
+import { Viewfinder } from './Viewfinder';
+
+interface Props extends Omit<LiveCameraProps, 'gate'> {
+  isAllowed: boolean;
+}
+
+/** Runs the camera only while its screen is in front. */
+export function CameraBackdrop({ isAllowed, ...camera }: Props): ReactElement {
+  const isFocused = useIsFocused();
+  const isLive = useIsInFront() && isFocused && isAllowed;
+  // It outlives the camera, so that a code still in view on return is not scanned again.
+  const [gate] = useState(createScanGate);
+
+  return (
+    <>
+      {isLive && <LiveCamera {...camera} gate={gate} />}
+      <Viewfinder isSweeping={isLive && !camera.isPaused} />
+    </>
+  );
+}
