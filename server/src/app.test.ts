@@ -19,6 +19,12 @@ test('every endpoint is served and described in OpenAPI', async () => {
   }
 });
 
+test("no cache may keep a shopper's data", async () => {
+  const { token } = await server.newShopper();
+  for (const endpoint of [api.getMe, api.getLists, api.getScans, api.getAlerts, api.getThreads])
+    expect((await server.call(endpoint, { token })).headers['cache-control']).toBe('no-store');
+});
+
 test("a token opens its own role's routes and no other", async () => {
   await enrol(server, 'Rucher', 'contact@rucher.example');
   const tokens = {

@@ -30,7 +30,6 @@ const messageState = z.discriminatedUnion('state', [
     retryAfter: z.int().optional(),
   }),
 ]);
-export type MessageStateFrame = z.infer<typeof messageState>;
 
 export const serverFrame = z.discriminatedUnion('type', [
   /** Follows `auth`, and comes again whenever frames may have been missed: time to resync. */

@@ -20,7 +20,6 @@ export const ciphertext = z
 export const messageText = z.string().trim().min(1).max(LIMITS.messageLength);
 
 export const makerPublicKey = z.object({ version: keyVersion, publicKey: curvePoint });
-export type MakerPublicKey = z.infer<typeof makerPublicKey>;
 
 export const makerKeyInput = z.object({
   publicKey: curvePoint,

@@ -43,4 +43,3 @@ export function itemsOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items
 }
 
 export const errorReply = z.object({ error: z.string(), message: z.string() });
-export type ErrorReply = z.infer<typeof errorReply>;

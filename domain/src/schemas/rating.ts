@@ -10,7 +10,6 @@ export const criteria = z
 export const ratingInput = z.object({ criteria, revision: revision.optional() });
 
 export const rating = z.object({ barcode: barcodeKey, criteria, overall: z.number(), updatedAt: instant });
-export type Rating = z.infer<typeof rating>;
 
 export const productScore = z.object({ scoreAvg: z.number().nullable(), voteCount: z.int() });
 export type ProductScore = z.infer<typeof productScore>;

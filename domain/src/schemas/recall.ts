@@ -37,7 +37,6 @@ export type RecallFeedState = z.infer<typeof recallFeedState>;
 
 /** The recalls of one barcode, newest first, whether or not the catalogue knows it. */
 export const recallCheck = recallFeedState.extend({ recalls: z.array(recall) });
-export type RecallCheck = z.infer<typeof recallCheck>;
 
 export const activeRecalls = recallFeedState.extend({
   barcodes: z.array(barcodeKey),

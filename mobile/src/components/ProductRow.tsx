@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Theme, useStyles } from '../theme';
 import type { ProductLine } from '../types/sheet';
+import { unbroken } from '../utils/productText';
 import { GradeRing } from './GradeRing';
 import { Tag } from './Tag';
 import { Thumbnail } from './Thumbnail';
@@ -72,7 +73,7 @@ export function ProductRow({
           </Txt>
           {detail !== '' && (
             <Txt variant="detail" tone="muted">
-              {detail}
+              {unbroken(detail)}
             </Txt>
           )}
           {(recalled || flag) && (

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormats } from '../i18n/formats';
 import { RADIUS, SPACE, type Theme, useStyles } from '../theme';
 import { describeLots } from '../utils/lots';
+import { unbroken } from '../utils/productText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
@@ -51,7 +52,7 @@ export function RecallBanner({ recall, onPress }: Props): ReactElement {
             tone="onRecall"
             numberOfLines={lot.length > LONGEST_LOT ? 4 : undefined}
           >
-            {lot}
+            {unbroken(lot)}
           </Txt>
         ))}
       </View>

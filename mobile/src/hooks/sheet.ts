@@ -39,10 +39,13 @@ export function useSavedSheet(barcode: string | undefined): SavedSheet | null {
 export function useOpenSheet(): (barcode: string) => void {
   const { sheets, queryClient } = useShopper();
   const navigation = useNavigation();
-  return (barcode) =>
+  return (barcode) => {
+    // The request leaves before the screen is drawn, not after.
+    void queryClient.prefetchQuery(sheets.refreshQuery(barcode));
     void queryClient
       .prefetchQuery(savedSheetQuery(sheets, barcode))
       .then(() => navigation.navigate('Product', { barcode }));
+  };
 }
 
 /** The phone's copy at once, refreshed behind the screen. */

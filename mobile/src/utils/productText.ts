@@ -19,3 +19,6 @@ export function searchFor(typed: string): (text: string) => boolean {
 export function isOneOf<Known extends string>(known: readonly Known[], value: string): value is Known {
   return (known as readonly string[]).includes(value);
 }
+
+/** Keeps a number on one line with the word after it, as in "250 ml" or "31 Mar". */
+export const unbroken = (text: string): string => text.replace(/(\d) (?=[a-z%])/gi, '$1\u00a0');

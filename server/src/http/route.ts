@@ -77,6 +77,8 @@ export function route<E extends Endpoint>(
     onRequest: access === 'public' || checksOwnToken ? [] : [identifyCaller],
     handler: (request, reply) => {
       if (!replySchema) reply.status(204);
+      // A copy in a browser's or a phone's cache would outlive "Delete my data". Handlers of public data say otherwise.
+      reply.header('cache-control', 'no-store');
       const { caller, params, query, body } = request;
       return handle({ caller, params, query, body, request, reply } as Call<E>);
     },

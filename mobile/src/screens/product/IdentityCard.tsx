@@ -10,7 +10,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
 import { photoUriOf } from '../../hooks/productLine';
-import { joinDetails, makerOf } from '../../utils/productText';
+import { joinDetails, makerOf, unbroken } from '../../utils/productText';
 
 const NARROWEST_TEXT = 128;
 
@@ -37,7 +37,7 @@ export function IdentityCard({ product }: Props): ReactElement {
           {name}
         </Txt>
         {who !== '' && <Txt>{who}</Txt>}
-        {pack !== '' && <Txt tone="muted">{pack}</Txt>}
+        {pack !== '' && <Txt tone="muted">{unbroken(pack)}</Txt>}
         {product.status === 'pending' && (
           <>
             <Tag text={t('sheet.unverified')} tone="caution" />

@@ -9,6 +9,7 @@ import { PALETTES, SPACE } from '../../theme';
 
 const { ground, selected } = PALETTES.dark;
 const [WIDTH, HEIGHT, CORNER] = [264, 160, 24];
+const ROOM_FOR_CONTROLS = 310;
 const TRAVEL = HEIGHT / 2 - CORNER;
 
 const SWEEP: CSSAnimationProperties = {
@@ -37,8 +38,7 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isStill = useReducedMotion() || !isSweeping;
-  // Above the middle, clear of the controls at the bottom.
-  const top = height * 0.4 - HEIGHT / 2;
+  const top = Math.min((height - HEIGHT) / 2, height - HEIGHT - ROOM_FOR_CONTROLS);
   const frame = frameAt((width - WIDTH) / 2, top);
 
   return (
