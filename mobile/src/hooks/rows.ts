@@ -1,9 +1,8 @@
-import { useEffect, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useMemo } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import type { LazyRows, Rows } from '../services/storage/collection';
-import type { Unsubscribe } from '../utils/signal';
 import { inBackground } from '../utils/tasks';
 
 /** A part of the rows, so that a change to another part draws nothing again. `pick` gets null until they are read. */
@@ -15,12 +14,10 @@ export function useFromRows<Row, Part>(
   return useStore(rows, useShallow(pick));
 }
 
-const unwatched = (): Unsubscribe => () => undefined;
-
-/** A screen that is out of sight can stop watching, so that it costs the one in front nothing. */
+/** A screen that is out of sight can stop watching and keep its rows, so that it costs the one in front nothing. */
 export function useRows<Row>({ rows, load }: LazyRows<Row>, isWatching = true): Rows<Row> | null {
   useEffect(() => inBackground(load()), [load]);
-  return useSyncExternalStore(isWatching ? rows.subscribe : unwatched, rows.getState);
+  return useStore(useMemo(() => (isWatching ? rows : createStore(rows.getState)), [rows, isWatching]));
 }
 
 export function useRow<Row>(source: LazyRows<Row>, key: string): Row | undefined {

@@ -4,6 +4,7 @@ import { A, aRecall, B, backend } from '../../test/backend';
 import { launchApp, settle } from '../../test/launchApp';
 import { phone } from '../../test/phone';
 import { launchAt, pass, press, show } from '../../test/touch';
+import * as productRow from '../components/ProductRow';
 import { TAB_ROLE } from '../components/Touchable';
 import * as medalCard from '../screens/history/MedalCard';
 
@@ -145,4 +146,20 @@ test('a screen that cannot be drawn offers to try again, and leaves the others w
   await press('Try again');
   expect(text('No medal yet')).toBeOnTheScreen();
   complaints.mockRestore();
+});
+
+test('a scan draws none of the rows of a History that is out of sight', async () => {
+  const drawn = jest.spyOn(productRow, 'ProductRow');
+  await launchApp();
+  await show(A);
+  await press('Back');
+  for (const name of ['History', 'Scan']) await press(name, 'tab');
+  drawn.mockClear();
+  await show(B);
+  await press('Back');
+  expect(drawn).not.toHaveBeenCalled();
+
+  await press('History', 'tab');
+  expect(text('Sablés au beurre')).toBeOnTheScreen();
+  drawn.mockRestore();
 });
