@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '../theme';
 import { useBottomClearance } from './bottomClearance';
@@ -13,6 +13,17 @@ interface Props<Item> extends FlashListProps<Item> {
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
+/** A measure can arrive after its row has gone or moved, and FlashList throws when it names an index that it lacks. */
+function Cell({ index: _index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
+  const current = useRef(onLayout);
+  useLayoutEffect(() => {
+    current.current = onLayout;
+    return () => void (current.current = undefined);
+  });
+  return <View {...view} onLayout={(event) => current.current?.(event)} />;
+}
+
+/** `data` must not come from a deferred render: FlashList drops its layouts while rendering, before the commit. */
 export function RowList<Item>({ aboveFooter, renderItem, ...list }: Props<Item>): ReactElement {
   // When the data shrinks during its first layout, FlashList asks once more for the rows that are gone.
   const renderRow = useCallback<ListRenderItem<Item>>(
@@ -22,6 +33,7 @@ export function RowList<Item>({ aboveFooter, renderItem, ...list }: Props<Item>)
   const clearance = useBottomClearance();
   return (
     <FlashList
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}

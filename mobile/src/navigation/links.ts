@@ -1,4 +1,9 @@
-import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getPathFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { APP_PATH, APP_SCHEME, LIST_NAMES, type ListName, toBarcodeKey } from '@scanner/domain';
 
 import { SERVER_URL } from '../config/serverAddress';
@@ -45,7 +50,13 @@ export const LINKS: LinkingOptions<Routes> = {
       MakerThread: 'maker/threads/:id',
     },
   },
-  getStateFromPath: (path, config) => getStateFromPath(underAppPath(path), config),
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(underAppPath(path), config);
+    // A browser's address bar would keep this spelling of the link, in place of the one below.
+    const focused: { path?: string } | undefined = state && findFocusedRoute(state);
+    delete focused?.path;
+    return state;
+  },
   getPathFromState(state, config) {
     const path = getPathFromState(state, config);
     return path === APP_PATH ? `${APP_PATH}/` : path;

@@ -1,5 +1,5 @@
 import { LIMITS, lineText, type ListName, toBarcodeKey } from '@scanner/domain';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
@@ -23,7 +23,7 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
   const { list } = params;
   const actions = useListActions();
   const [typed, setTyped] = useState('');
-  const suggestions = useSuggestions(useDeferredValue(typed));
+  const suggestions = useSuggestions(typed);
   const { data: text } = lineText.safeParse(typed);
   const isRefused = text === undefined && typed.trim() !== '';
 

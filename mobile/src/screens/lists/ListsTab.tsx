@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { LIST_NAMES } from '@scanner/domain';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useKeyboardHeight } from '../../components/bottomClearance';
@@ -23,7 +23,7 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
   const isEmpty = sizes[list] === 0;
   const [search, setSearch] = useState<string | null>(null);
   const isSearching = search !== null;
-  const settledSearch = useDeferredValue(search ?? '');
+
   // The keyboard leaves little room, and the results need all of it.
   const isTyping = useKeyboardHeight() > 0;
 
@@ -62,13 +62,7 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
 
   return (
     <Page fixed header={header} footer={!isSearching && <ListButtons list={list} isEmpty={isEmpty} />}>
-      <ListRows
-        key={list}
-        list={list}
-        search={settledSearch}
-        whenNone={whenNone}
-        aboveFooter={!isSearching}
-      />
+      <ListRows key={list} list={list} search={search ?? ''} whenNone={whenNone} aboveFooter={!isSearching} />
     </Page>
   );
 }
