@@ -12,7 +12,7 @@ import { openPostgres } from '../src/database/postgres';
 /** With this set, the same tests run on PostgreSQL, each file in a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
+export async function administer(statement) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -59,7 +59,7 @@ function drain(app: FastifyInstance): Promise<void> {
 /** Serves until SIGINT or SIGTERM, then lets the requests under way finish. */
 export async function runServer(plan: ServerPlan): Promise<void> {
   const { settings, mailer, feed } = plan;
-  // Taken first: a signal must not cut the making of a database in two.
+  // Taken first: a signal during the start must also close the database cleanly.
   const stopAsked = stopSignal();
   const database = await plan.openDatabase(settings);
   const parts: Parts = { database, settings, mailer, log, clock: () => new Date() };

@@ -1,6 +1,14 @@
 import type { Database } from '../database/database';
+import { type Failure, isTransient, rootCause } from '../database/failures';
 import { OperatorError } from '../operatorError';
 import { readSettings, type Settings } from '../settings';
+
+function causeOf(error: Failure): string | undefined {
+  const { code, message } = rootCause(error);
+  return code === 'ERR_INVALID_URL'
+    ? 'it is not a valid address. Percent-encode special characters in the password.'
+    : message || code;
+}
 
 export async function openEmbedded(settings: Settings): Promise<Database> {
   // Loaded on demand: a production server never needs its WebAssembly.
@@ -14,8 +22,8 @@ export async function openEmbedded(settings: Settings): Promise<Database> {
 export async function openDatabase(settings: Settings): Promise<Database> {
   if (settings.DATABASE_URL === undefined) return openEmbedded(settings);
   const { openPostgres } = await import('../database/postgres');
-  return openPostgres(settings.DATABASE_URL).catch((error: Error & { code?: string }) => {
-    throw new OperatorError(`Cannot open the database at DATABASE_URL: ${error.message || error.code}`);
+  return openPostgres(settings.DATABASE_URL).catch((error: Failure) => {
+    throw new OperatorError(`Cannot open the database at DATABASE_URL: ${causeOf(error)}`);
   });
 }
 
@@ -24,6 +32,18 @@ export async function withDatabase(
   work: (database: Database, settings: Settings) => Promise<void>,
 ): Promise<void> {
   const settings = readSettings(process.env);
+  if (settings.DATABASE_URL === undefined) {
+    console.error(`DATABASE_URL is not set: using the demo's embedded database in ${settings.DATA_DIR}`);
+  }
   const database = await openDatabase(settings);
-  await work(database, settings).finally(() => database.close());
+  try {
+    await work(database, settings);
+  } catch (error) {
+    if (!isTransient(error as Failure)) throw error;
+    throw new OperatorError(
+      `The database failed: ${causeOf(error as Failure)}. Check PostgreSQL, then run this command again.`,
+    );
+  } finally {
+    await database.close();
+  }
 }

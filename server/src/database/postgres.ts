@@ -49,6 +49,10 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   }
 
   await withClient(async (client) => {
+    const { rows } = await client.query<{ server_encoding: string }>('show server_encoding');
+    const encoding = rows[0]?.server_encoding;
+    if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}, and must be UTF8.`);
+
     const db = drizzle(client);
     await db.execute(sql`select pg_advisory_lock(hashtext('migrations'))`);
     await migrate(db, { migrationsFolder: MIGRATIONS_DIR });

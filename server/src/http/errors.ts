@@ -1,22 +1,14 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
+import { type Failure, isTransient, rootCause } from '../database/failures';
 import type { Log } from '../parts';
 import { Refusal, unauthorized } from './refusal';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const DATE_OUT_OF_RANGE = /^2200[789]$/;
-// SQLSTATE classes for lost connections, deadlocks, exhaustion and shutdown, then the network's own codes.
-const TRANSIENT_CODE = /^(08|40|53|57|ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)/;
-const TRANSIENT_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 
 const HTTP_CODES: Record<number, string> = { 404: 'not_found', 413: 'body_too_large', 415: 'json_expected' };
-
-type Failure = Error & { code?: string; constraint?: string; statusCode?: number };
-
-function rootCause(error: Failure): Failure {
-  return error.cause instanceof Error ? rootCause(error.cause) : error;
-}
 
 function invalidRequest({ issues }: ZodError): Refusal {
   const named = issues.find((issue) => issue.code === 'custom' && issue.params?.error !== undefined);
@@ -37,7 +29,7 @@ export function toRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   if (error instanceof ZodError) return invalidRequest(error);
 
-  const { statusCode = 500, message } = error as Failure;
+  const { statusCode = 500, message } = error as FastifyError;
   if (statusCode < 500) return new Refusal(statusCode, HTTP_CODES[statusCode] ?? 'request_invalid', message);
 
   const cause = rootCause(error as Failure);
@@ -46,7 +38,7 @@ export function toRefusal(error: unknown): Refusal {
     return unauthorized();
   if (DATE_OUT_OF_RANGE.test(cause.code ?? ''))
     return new Refusal(400, 'request_invalid', 'A date is out of range.');
-  if (TRANSIENT_CODE.test(cause.code ?? '') || TRANSIENT_MESSAGE.test(cause.message)) {
+  if (isTransient(cause)) {
     return new Refusal(503, 'database_unavailable', 'The database is not answering. Try again.', {
       retryAfter: 2,
     });
