@@ -79,13 +79,31 @@ async function enrolNamedMakers(db: Db): Promise<boolean> {
   return enrolled.length > 0;
 }
 
+/** Only a pending product has a sender, and that column has an index. */
+async function dropSubmissions(db: Db): Promise<boolean> {
+  const dropped = await rowsOf(
+    db,
+    sql`delete from products p using staged_products s
+      where p.barcode = s.barcode and p.status = 'pending' and p.submitted_by is not null returning 1`,
+  );
+  return dropped.length > 0;
+}
+
+/** No `not exists` here: on an empty catalogue it would rescan the growing table for every row. */
+function addProducts(db: Db): Promise<number> {
+  return countOf(
+    db,
+    sql`insert into products (barcode, open_facts, supplied_facts, maker_id)
+      select barcode, case when is_open then facts end, case when not is_open then facts || ${TODAY} end,
+        ${makerOf(sql`s.barcode`, sql`s.facts`)}
+      from staged_products s on conflict do nothing`,
+  );
+}
+
 async function merge(db: Db): Promise<{ added: number; updated: number }> {
   await lockLinks(db);
   const hasNewMakers = await enrolNamedMakers(db);
-  await db.execute(
-    sql`delete from products p using staged_products s
-      where p.barcode = s.barcode and p.status = 'pending'`,
-  );
+  await dropSubmissions(db);
   // Most rows of a later export are as stored, which is quicker to see than the outcome of their merge.
   const updated = await countOf(
     db,
@@ -97,14 +115,9 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
         and (not s.is_open or s.facts is distinct from p.open_facts)
         and (${MERGED_OPEN}, ${MERGED_SUPPLIED}) is distinct from (p.open_facts, p.supplied_facts)`,
   );
-  // No `not exists` here: on an empty catalogue it would rescan the growing table for every row.
-  const added = await countOf(
-    db,
-    sql`insert into products (barcode, open_facts, supplied_facts, maker_id)
-      select barcode, case when is_open then facts end, case when not is_open then facts || ${TODAY} end,
-        ${makerOf(sql`s.barcode`, sql`s.facts`)}
-      from staged_products s on conflict do nothing`,
-  );
+  let added = await addProducts(db);
+  // A submission that came in meanwhile has taken its row's place.
+  while (await dropSubmissions(db)) added += await addProducts(db);
   // Products of earlier files may name the new makers too.
   if (hasNewMakers) await relinkProducts(db);
   return { added, updated };

@@ -2,7 +2,7 @@ import { canBeSubmitted, type submission } from '@scanner/domain';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
-import type { Db } from '../database/database';
+import { type Db, limitLockWaits } from '../database/database';
 import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
 import { Refusal } from '../http/refusal';
 import { type Photo, PhotoProblem, preparePhoto, storePhoto } from './photos';
@@ -49,6 +49,7 @@ export async function submitProduct(
   const photo = upload ? await readUpload(upload) : undefined;
 
   await db.transaction(async (tx) => {
+    await limitLockWaits(tx);
     const [added] = await tx
       .insert(products)
       .values({

@@ -2,6 +2,7 @@ import { api, type User } from '@scanner/domain';
 import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
+import { limitLockWaits } from '../database/database';
 import { isOutdated } from '../database/revisions';
 import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
 import { unauthorized } from '../http/refusal';
@@ -56,6 +57,7 @@ export function userRoutes(app: FastifyInstance): void {
       // Scores and Latest in France are derived from the shopper's rows. Everything else cascades.
       await withdrawVotes(tx, userId);
       await eraseScans(tx, userId);
+      await limitLockWaits(tx);
       await tx.delete(users).where(eq(users.id, userId));
       await dropSockets(tx, { userId });
     }),
