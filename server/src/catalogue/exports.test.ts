@@ -6,11 +6,13 @@ import { api, LIMITS } from '@scanner/domain';
 import { expect, test } from 'vitest';
 
 import { byCause, jsonLines, operatorOf } from '../../test/catalogue';
+import { feedRecord } from '../../test/feed';
 import { numberedBarcode, times } from '../../test/fixtures';
 import { A, B, C, testServer } from '../../test/server';
 import { OperatorError } from '../operatorError';
 import { products } from '../products/tables';
 import { MAX_LINE_MEGABYTES, NOT_UTF8, TOO_LONG } from './files/lines';
+import { CUT_SHORT } from './files/tabExport';
 import { importProducts } from './importProducts';
 import { totalOf } from './problemLines';
 
@@ -190,6 +192,17 @@ test('a download that was cut short changes nothing, and the next import works',
   await expect(loadProducts(cut)).rejects.toThrow('cut short');
   expect(await server.db.$count(products)).toBe(0);
   expect((await loadProducts(EXPORT)).added).toBe(2);
+});
+
+test('a plain export that was cut short loses its last row, rather than half of its allergens', async () => {
+  const cut = `${EXPORT}${[C, '', 'Cake', '', '', 'en:milk'].join('\t')}`;
+  expect(byCause((await loadProducts(cut)).skipped)).toEqual({ [CUT_SHORT]: [4] });
+  expect(await loadProducts(EXPORT.slice(0, -1))).toMatchObject({ unchanged: 2, skipped: [] });
+});
+
+test.each([0, 2])('a recall file indented by %i is sent to its own command', async (indent) => {
+  const feed = JSON.stringify({ results: [feedRecord('1', [A])] }, null, indent);
+  await expect(loadProducts(feed)).rejects.toThrow('"import recalls"');
 });
 
 test.each(['no-such-file', '.'])('the path %j is refused with a message', async (path) => {

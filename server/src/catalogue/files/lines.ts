@@ -19,6 +19,8 @@ export interface Line {
   number: number;
   text: string;
   fault?: typeof TOO_LONG | typeof NOT_UTF8;
+  /** The file ends here, with no line break. */
+  isUnended?: boolean;
 }
 
 /** Told the share of the file that has been read, from 0 to 1. */
@@ -77,5 +79,5 @@ export async function* readLines(file: string, onProgress?: OnProgress): AsyncGe
       [pieces, length, start] = [[], 0, end + 1];
     }
   }
-  if (length > 0) yield decodeLine(number + 1, pieces, length);
+  if (length > 0) yield { ...decodeLine(number + 1, pieces, length), isUnended: true };
 }

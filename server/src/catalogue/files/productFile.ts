@@ -1,9 +1,13 @@
+import { OperatorError } from '../../operatorError';
 import type { Header, Row } from './columns';
 import { readJsonDump } from './jsonDump';
 import { type Line, type OnProgress, readLines } from './lines';
 import { PRODUCT_HEADINGS, type ProductField } from './productFields';
 import { readSpreadsheet } from './spreadsheet';
 import { readExportHeader, readTabExport } from './tabExport';
+
+/** The start of an indented document, or a recall feed on one line. */
+const OTHER_JSON = /^[{[]\s*$|"numero_fiche"\s*:/;
 
 export interface ProductFile {
   /** One of Open Food Facts' or Open Beauty Facts' own files, as opposed to a spreadsheet. */
@@ -23,6 +27,11 @@ export async function openProductFile(
   onProgress?: OnProgress,
 ): Promise<ProductFile> {
   const first = await firstLineOf(file);
+  if (OTHER_JSON.test(first.text)) {
+    throw new OperatorError(
+      'This JSON file does not hold one product a line. Recall notices go to "import recalls". Nothing was imported.',
+    );
+  }
   const lines = readLines(file, onProgress);
   if (first.text.trimStart().startsWith('{')) return { isExport: true, rows: readJsonDump(lines) };
 

@@ -2,6 +2,8 @@ import { hasColumns, type Header, readHeader, type Row, rowUnder, TOO_WIDE } fro
 import type { Line } from './lines';
 import { PRODUCT_HEADINGS, type ProductField, SPREADSHEET_ONLY_FIELDS } from './productFields';
 
+export const CUT_SHORT = 'the file ends in the middle of this row: the download was cut short';
+
 /** The header of Open Food Facts' tab-separated export, if this line is one. */
 export function readExportHeader(text: string): Header<ProductField> | undefined {
   const titles = text.split('\t');
@@ -16,12 +18,13 @@ export async function* readTabExport(
   header: Header<ProductField>,
   headerLine: number,
 ): AsyncGenerator<Row<ProductField>> {
-  for await (const { number, text, fault } of lines) {
+  for await (const { number, text, fault, isUnended } of lines) {
     const values = text.split('\t');
     if (fault) yield { line: number, fault };
     else if (number <= headerLine || !text.trim()) continue;
     // Its last columns are mostly empty, so even an empty extra cell means that the others have moved.
     else if (values.length > header.width) yield { line: number, fault: TOO_WIDE };
+    else if (isUnended && values.length < header.width) yield { line: number, fault: CUT_SHORT };
     else yield rowUnder(header, number, values);
   }
 }
