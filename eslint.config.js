@@ -85,6 +85,10 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Text belongs in i18n/.' },
+        {
+          selector: 'JSXElement[openingElement.name.name!="Txt"] > JSXText[value=/^ +$/]',
+          message: 'A space between two elements is a string, which a phone allows only in a text.',
+        },
       ],
     },
   },

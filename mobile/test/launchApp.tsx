@@ -15,7 +15,7 @@ import '../src/services/device/polyfills';
 import { setTimeout as nextTimers } from 'node:timers/promises';
 
 import { notifyManager } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { backend } from './backend';
@@ -24,6 +24,14 @@ import { startProcess } from './process';
 // By default queries tell screens from a timer, which would fire after `settle`, or never with fake timers.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
+/** Strings outside a Text are an error on a phone, and pass unseen in a browser. */
+function looseStrings(node) {
+  if (!node || typeof node === 'string') return node ?? [];
+  return node.type === 'Text'
+    ? []
+    : (Array.isArray(node) ? node : (node.children ?? [])).flatMap(looseStrings);
+}
+
 export async function settle(action = undefined) {
   await act(async () => {
     await action?.();
@@ -31,6 +39,7 @@ export async function settle(action = undefined) {
   });
   // React runs the effects of the last render as `act` ends, and they may start more work or ask for a frame.
   await act(() => nextTimers().then(backend.quiet));
+  expect(looseStrings(screen.toJSON())).toEqual([]);
 }
 
 export async function launchApp({ preferences = undefined, gateway = undefined } = {}) {

@@ -24,7 +24,8 @@ export const KnownProduct = memo(function KnownProduct({ product }: Props): Reac
       <IdentityCard product={product} />
       <ScoreCards product={product} />
       <AfterFirstFrame>
-        <Store product={product} /> <AllergenCard product={product} />
+        <Store product={product} />
+        <AllergenCard product={product} />
         <IngredientCard product={product} />
         {product.kind === 'food' && <NutritionCard nutrition={product.nutrition} />}
         {product.kind === 'food' && <AdditiveCard additives={product.additives} />}
