@@ -61,6 +61,17 @@ test('a revised notice is announced again, and a "read" that was waiting does no
   ]);
 });
 
+test('a phone with no room left still lists, tags and announces a recall, once', async () => {
+  const { shopper } = await startHavingScanned(A);
+  phone.storageFull = true;
+  await recall(B);
+  await recall(A);
+  await shopper.alerts.refresh();
+  expect([...shopper.alerts.current().values()]).toMatchObject([{ barcode: A, read: false }]);
+  expect([A, B].map(shopper.activeRecalls.index.getState().isRecalled)).toEqual([true, true]);
+  expect(titles()).toEqual([HONEY]);
+});
+
 test('with the toggle off the alert is listed, but not announced then or later', async () => {
   const { app, shopper } = await startHavingScanned(A);
   await app.setNotifications(false);

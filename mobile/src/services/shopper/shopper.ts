@@ -11,7 +11,7 @@ import { announceAlerts } from '../push/announcer';
 import { createServerGateway, type PushGateway } from '../push/gateway';
 import { notifications } from '../push/notifications';
 import { photoFiles } from '../storage/photoFiles';
-import { openShelf } from '../storage/shelf';
+import { openShelf, whereThereIsRoom } from '../storage/shelf';
 import { createOutbox } from '../sync/outbox';
 import { type ActiveRecallList, createActiveRecallList } from './activeRecalls';
 import { type Alerts, createAlerts } from './alerts';
@@ -64,18 +64,20 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
   const socket = createSocket({ token: identity.token, doubt: () => inBackground(call(api.getMe, {})) });
   const context = { shelf, outbox, call, queryClient };
 
-  const activeRecalls = createActiveRecallList(shelf, async (barcodes) =>
+  // A full phone must still warn, and the server can send all of this again.
+  const recallShelf = whereThereIsRoom(shelf);
+  const activeRecalls = createActiveRecallList(recallShelf, async (barcodes) =>
     sheets.fetchMany((await sheets.savedBarcodes()).filter((barcode) => barcodes.has(barcode))),
   );
   const sheets: Sheets = createSheets(context, activeRecalls.learn);
   const lists = createLists(context, sheets.learn);
   const history = createHistory(context);
   const ratings = createRatings(context, sheets);
-  const alerts = createAlerts(context);
+  const alerts = createAlerts({ ...context, shelf: recallShelf });
   const upkeep = createSheetUpkeep(sheets, lists, history);
   const chat = createShopperChat({ ...context, side: 'user', socket }, sheets);
   const push = gateway ?? createServerGateway(alerts);
-  const announcer = announceAlerts(push, shelf, () => preferences().notificationsOn);
+  const announcer = announceAlerts(push, recallShelf, () => preferences().notificationsOn);
   const stopPersisting = persistQueries(queryClient, shelf);
 
   const settingsChange = (): Change => ({ kind: 'settings', settings: userSettings.parse(preferences()) });

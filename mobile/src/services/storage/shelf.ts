@@ -89,3 +89,8 @@ export function openShelf(owner: string, report: (notice: Notice) => void): Shel
     },
   };
 }
+
+/** A failed write is reported as ever, but does not fail its caller, whose value then lasts until the app closes. */
+export function whereThereIsRoom(shelf: Shelf): Shelf {
+  return { ...shelf, write: (edits) => shelf.write(edits).catch(() => undefined) };
+}
