@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Theme, useStyles } from '../theme';
+import { wrappable } from '../utils/productText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Txt } from './Txt';
@@ -27,7 +28,7 @@ export function StoreCard({ makerName, host, onPress }: Props): ReactElement {
       <View style={styles.texts}>
         <Txt variant="label">{title}</Txt>
         <Txt variant="code" tone="muted">
-          {host}
+          {wrappable(host)}
         </Txt>
       </View>
       <Icon name="open-outline" size={20} tone="muted" />

@@ -22,3 +22,6 @@ export function isOneOf<Known extends string>(known: readonly Known[], value: st
 
 /** Keeps a number on one line with the word after it, as in "250 ml" or "31 Mar". */
 export const unbroken = (text: string): string => text.replace(/(\d) (?=[a-z%])/gi, '$1\u00a0');
+
+/** Lets a host or an e-mail address wrap between its parts, not in the middle of one. */
+export const wrappable = (address: string): string => address.replace(/[.@]/g, '\u200b$&');

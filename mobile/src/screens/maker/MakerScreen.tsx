@@ -11,7 +11,7 @@ import { useThreads } from '../../hooks/chat';
 import { useDesk, useDeskRefresh, useKeyState, useMakerAccount } from '../../hooks/maker';
 import { useLinkForm } from '../../hooks/makerLinks';
 import { usePhone } from '../../hooks/phone';
-import { joinDetails } from '../../utils/productText';
+import { joinDetails, wrappable } from '../../utils/productText';
 import { inBackground } from '../../utils/tasks';
 import { CustomerThreads } from './CustomerThreads';
 import { KeyStep } from './KeyStep';
@@ -52,7 +52,7 @@ function Console(): ReactElement {
 
   const header = (
     <>
-      <TitleBar hasBack title={name} subtitle={email}>
+      <TitleBar hasBack title={name} subtitle={wrappable(email)}>
         <SignOut />
       </TitleBar>
       {key !== 'new' && (

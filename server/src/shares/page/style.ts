@@ -17,7 +17,7 @@ const CSS = `
 }
 * { box-sizing: border-box; margin: 0; }
 body { background: var(--ground); color: var(--text); font: 1rem/1.45 system-ui, sans-serif; overflow-wrap: anywhere; }
-body, main, ul, footer { display: grid; gap: 14px; }
+body, main, ul, footer { display: flex; flex-direction: column; gap: 14px; }
 body { max-width: 34rem; margin: auto; padding: 20px; }
 h1, h2, strong, .button, .grade { font-family: ui-rounded, system-ui, sans-serif; font-weight: 700; line-height: 1.25; }
 h1 { font-size: 1.45rem; margin-bottom: 4px; }
@@ -48,7 +48,7 @@ li .recall { border-radius: 12px; padding: 10px 12px; }
   border: 1px solid var(--quiet); border-radius: 25px;
 }
 .button:active { opacity: 0.8; }
-.main { background: #ff3e7f; border-color: #ff3e7f; color: #241933; }
+.main { position: sticky; bottom: 14px; background: #ff3e7f; border-color: #ff3e7f; color: #241933; }
 `;
 
 export const STYLE = new Markup(`<style>${CSS}</style>`);
