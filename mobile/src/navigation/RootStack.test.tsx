@@ -120,6 +120,36 @@ test('History groups by the phone’s day, and deleting a scan warns about alert
   expect(text(/^2 scans/)).toBeOnTheScreen();
 });
 
+test('Latest in France leads to a sheet', async () => {
+  backend.store.latest = [B];
+  await launchAt('history');
+  await press('Latest in France', 'tab');
+  await press(/^Sablés au beurre/);
+  expect(screen.getByRole('heading', { name: 'Sablés au beurre' })).toBeOnTheScreen();
+});
+
+test('check 11: Delete my data asks first, then leaves an empty History under a new identity', async () => {
+  await launchApp();
+  await show(A);
+  await press('Back');
+  const { id } = backend.user;
+  await press('Settings', 'tab');
+  await press('Delete my data');
+  expect(backend.requestsTo('deleteMe')).toEqual([]);
+
+  await press('Delete everything');
+  await press('History', 'tab');
+  expect(text('No scans yet')).toBeOnTheScreen();
+  expect(backend.store.users.size).toBe(1);
+  expect(backend.user.id).not.toBe(id);
+});
+
+test('Settings leads to the credits of the open data', async () => {
+  await launchAt('settings');
+  await press('Data sources');
+  expect(text(/Open Database License/)).toBeOnTheScreen();
+});
+
 test('a beep is heard as it is chosen, and silent makes no sound on a scan', async () => {
   await launchAt('settings');
   await press('Chime', 'radio');

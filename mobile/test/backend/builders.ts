@@ -84,7 +84,7 @@ export const defaultProducts = () => [
     nutriScore: 'E',
     ingredients: 'Farine de blé, beurre, sucre',
     ingredientMarks: [[10, 13]],
-    allergens: ['en:gluten', 'en:milk'],
+    allergens: ['gluten', 'milk'],
   }),
   aProduct(C, {
     name: 'Shampoing doux',

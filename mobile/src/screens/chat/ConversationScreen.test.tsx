@@ -113,11 +113,17 @@ test('a reply whose frame was missed appears, even when the first resync fails',
   expect(backend.requestsTo('readThread').map(({ body }) => body.seq)).toEqual([2]);
 });
 
-test('a reply that arrives on another screen stays unread', async () => {
+test('a reply that arrives on another screen stays unread until it is opened from the Inbox', async () => {
   await say('Bonjour');
   await press('Back');
   const message = await makerAnswers('Merci');
   await settle(() => backend.push({ type: 'message.new', message }));
   expect(screen.getByLabelText('Inbox, 1 unread')).toBeOnTheScreen();
   expect(backend.requestsTo('readThread')).toEqual([]);
+
+  await press(/^Inbox/, 'tab');
+  await press('Messages · 1', 'tab');
+  await press(/^New, .*Rucher des Collines/);
+  expect(screen.getByText('Merci')).toBeOnTheScreen();
+  expect(backend.requestsTo('readThread')).toHaveLength(1);
 });

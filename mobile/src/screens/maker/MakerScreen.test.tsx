@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { generateMakerKey, recoverMakerKey } from '@scanner/domain/sealing';
+import {
+  generateMakerKey,
+  recoverMakerKey,
+  sealMessage,
+  startThreadKey,
+  unsealMessage,
+} from '@scanner/domain/sealing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { A, aProduct, B, backend, Refusal } from '../../../test/backend';
@@ -73,6 +79,36 @@ describe('the first key', () => {
     expect(maker.key.publicKey).not.toBe(first.publicKey);
     expect(shownCode()).not.toBe(firstCode);
   });
+});
+
+test('with the recovery code, a new device reads a customer’s thread and answers it', async () => {
+  const { published, recoveryCode } = await generateMakerKey();
+  maker.key = { ...published, version: 1 };
+  const [id, sentAt] = [randomUUID(), new Date().toISOString()];
+  const { threadKey, encapsulation } = await startThreadKey(published.publicKey, id);
+  const thread = {
+    ...{ id, encapsulation, keyVersion: 1, barcode: A, productName: 'Miel' },
+    ...{ makerId: maker.id, makerName: maker.name, lastAt: sentAt, lastSeq: 1, unread: 1, readUpTo: 0 },
+  };
+  const question = { id: randomUUID(), threadId: id, clientId: randomUUID(), sender: 'user', seq: 1 };
+  const ciphertext = sealMessage(threadKey, question, 'Est-il bio ?');
+  backend.override('getMakerThreads', () => ({ items: [thread] }));
+  backend.override('getMakerMessages', () => ({
+    items: [{ ...question, ciphertext, sentAt, state: 'sent' }],
+  }));
+  backend.override('readMakerThread', () => undefined);
+
+  await signIn();
+  await press('Messages · 1', 'tab');
+  await fill('Recovery code', recoveryCode);
+  await press('Unlock messages');
+  await press(new RegExp(`Customer #${id.slice(-4)}`));
+  expect(screen.getByText('Est-il bio ?')).toBeOnTheScreen();
+
+  await fill('Your message', 'Oui');
+  await press('Send');
+  const answer = backend.frames.find(({ type }) => type === 'message.send');
+  expect(unsealMessage(threadKey, { ...answer, sender: 'maker' }, answer.ciphertext)).toBe('Oui');
 });
 
 describe('the links, on a device that lacks the chat key', () => {
