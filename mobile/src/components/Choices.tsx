@@ -5,7 +5,12 @@ import { RADIUS, type Theme, useStyles } from '../theme';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
-export interface ChoiceProps<Value> {
+const TAB = { group: 'tablist', role: 'tab', state: 'aria-selected' } as const;
+const RADIO = { group: 'radiogroup', role: 'radio', state: 'aria-checked' } as const;
+
+interface Props<Value> {
+  /** Tabs switch what the screen shows. A setting is segments for two or three values, and pills for more. */
+  kind: 'tabs' | 'segments' | 'pills';
   label: string;
   values: readonly Value[];
   selected: Value;
@@ -13,27 +18,36 @@ export interface ChoiceProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-/** One of many, as pills that wrap. For two or three, `Segments` reads better. */
 export function Choices<Value extends string>({
+  kind,
   label,
   values,
   selected,
   nameOf,
   onSelect,
-}: ChoiceProps<Value>): ReactElement {
+}: Props<Value>): ReactElement {
   const styles = useStyles(makeStyles);
+  const { group, role, state } = kind === 'tabs' ? TAB : RADIO;
+  const isTrack = kind !== 'pills';
+  const idleTone = isTrack ? 'muted' : 'text';
+
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role={group} aria-label={label} style={[styles.group, isTrack ? styles.track : styles.spaced]}>
       {values.map((value) => (
         <Touchable
           key={value}
-          role="radio"
+          role={role}
           label={nameOf(value)}
-          aria-checked={value === selected}
+          {...{ [state]: value === selected }}
           onPress={() => onSelect(value)}
-          style={[styles.pill, value === selected && styles.selected]}
+          style={[styles.choice, !isTrack && styles.pill, value === selected && styles.selected]}
         >
-          <Txt variant="label" tone={value === selected ? 'onFill' : 'text'} centered>
+          <Txt
+            variant="label"
+            tone={value === selected ? 'onFill' : idleTone}
+            centered
+            style={isTrack && styles.segmentName}
+          >
             {nameOf(value)}
           </Txt>
         </Touchable>
@@ -43,17 +57,20 @@ export function Choices<Value extends string>({
 }
 
 function makeStyles({ colors }: Theme) {
+  const outlined = { borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card };
   return StyleSheet.create({
-    group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-    pill: {
+    group: { flexDirection: 'row', flexWrap: 'wrap' },
+    track: { ...outlined, padding: 3, borderRadius: RADIUS.bar - 2 },
+    spaced: { gap: 8 },
+    choice: {
       flexGrow: 1,
+      maxWidth: '100%',
       justifyContent: 'center',
-      paddingHorizontal: 12,
+      paddingHorizontal: 10,
       borderRadius: RADIUS.pill,
-      borderWidth: 1,
-      borderColor: colors.hairline,
-      backgroundColor: colors.card,
     },
+    pill: { ...outlined, paddingHorizontal: 12 },
     selected: { backgroundColor: colors.selected },
+    segmentName: { fontSize: 15 },
   });
 }

@@ -7,7 +7,7 @@ import { inBackground } from '../utils/tasks';
 import { usePhone, usePreferences, useShopper } from './phone';
 
 export type { CameraAccess };
-export { haptics, soundBeep };
+export { soundBeep };
 export { openSystemSettings } from '../services/device/systemSettings';
 
 export const useCameraAccess = (): CameraAccess => useStore(usePhone().camera.access);

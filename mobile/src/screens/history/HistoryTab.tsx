@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Choices } from '../../components/Choices';
 import { Page } from '../../components/Page';
-import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { LatestProducts } from './LatestProducts';
 import { OwnScans } from './OwnScans';
@@ -16,7 +16,7 @@ export function HistoryTab(): ReactElement {
   const header = (
     <>
       <TitleBar title={t('tabs.History')} />
-      <Segments
+      <Choices
         kind="tabs"
         label={t('tabs.History')}
         values={PARTS}

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Choices } from '../../components/Choices';
 import { Page } from '../../components/Page';
-import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { useUnreadCounts } from '../../hooks/inbox';
 import { joinDetails } from '../../utils/productText';
@@ -19,7 +19,7 @@ export function InboxTab(): ReactElement {
   const header = (
     <>
       <TitleBar title={t('inbox.title')} />
-      <Segments
+      <Choices
         kind="tabs"
         label={t('inbox.title')}
         values={PARTS}

@@ -73,6 +73,7 @@ function SortDrawer({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Drawer title={t('lists.sort')} onClose={onClose}>
       <Choices
+        kind="pills"
         label={t('lists.sort')}
         values={LIST_ORDERS}
         selected={selected}

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useKeyboardHeight } from '../../components/bottomClearance';
+import { Choices } from '../../components/Choices';
 import { Explanation } from '../../components/Explanation';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
-import { Segments } from '../../components/Segments';
 import { useListSizes } from '../../hooks/lists';
 import type { TabRoutes } from '../../types/routes';
 import { joinDetails } from '../../utils/productText';
@@ -38,7 +38,7 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
       {isSearching ? (
         <SearchField autoFocus label={t('lists.search')} value={search} onChangeText={setSearch} />
       ) : (
-        <Segments
+        <Choices
           kind="tabs"
           label={t('tabs.Lists')}
           values={LIST_NAMES}

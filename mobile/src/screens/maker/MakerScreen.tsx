@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Choices } from '../../components/Choices';
 import { Confirmation } from '../../components/Confirmation';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
-import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { useThreads } from '../../hooks/chat';
 import { useDesk, useDeskRefresh, useKeyState, useMakerAccount } from '../../hooks/maker';
@@ -56,7 +56,7 @@ function Console(): ReactElement {
         <SignOut />
       </TitleBar>
       {key !== 'new' && (
-        <Segments
+        <Choices
           kind="tabs"
           label={t('maker.title')}
           values={SECTIONS}

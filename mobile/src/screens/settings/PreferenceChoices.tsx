@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { Choices } from '../../components/Choices';
 import { GroupHeading } from '../../components/GroupHeading';
 import { Logo } from '../../components/Logo';
-import { Segments } from '../../components/Segments';
 import { Touchable } from '../../components/Touchable';
 import { usePreference } from '../../hooks/phone';
 import { soundBeep } from '../../hooks/scanning';
@@ -20,7 +19,13 @@ export function LanguageChoice(): ReactElement {
   return (
     <>
       <GroupHeading title={label} />
-      <Choices {...choice} label={label} values={LANGUAGES} nameOf={(code) => NATIVE_NAMES[code]} />
+      <Choices
+        kind="pills"
+        {...choice}
+        label={label}
+        values={LANGUAGES}
+        nameOf={(code) => NATIVE_NAMES[code]}
+      />
     </>
   );
 }
@@ -31,9 +36,9 @@ export function HandChoice(): ReactElement {
   return (
     <>
       <GroupHeading title={t('settings.hand')} />
-      <Segments
+      <Choices
         {...choice}
-        kind="choice"
+        kind="segments"
         label={t('settings.hand')}
         values={HANDS}
         nameOf={(hand) => t(`settings.${hand}`)}
@@ -48,9 +53,9 @@ export function ThemeChoice(): ReactElement {
   return (
     <>
       <GroupHeading title={t('settings.theme')} />
-      <Segments
+      <Choices
         {...choice}
-        kind="choice"
+        kind="segments"
         label={t('settings.theme')}
         values={THEME_CHOICES}
         nameOf={(theme) => t(`settings.${theme}`)}
@@ -66,6 +71,7 @@ export function BeepChoice(): ReactElement {
     <>
       <GroupHeading title={t('settings.beep')} />
       <Choices
+        kind="pills"
         label={t('settings.beep')}
         values={BEEPS}
         selected={selected}

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Choices } from '../../components/Choices';
 import { Page } from '../../components/Page';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
-import { Segments } from '../../components/Segments';
 import { TitleBar } from '../../components/TitleBar';
 import { textLine, useLineOf } from '../../hooks/productLine';
 import { useSaveShare } from '../../hooks/sharing';
@@ -27,8 +27,8 @@ export function SharedList({ share }: Props): ReactElement {
 
   const footer = (
     <>
-      <Segments
-        kind="choice"
+      <Choices
+        kind="segments"
         label={t('tabs.Lists')}
         values={LIST_NAMES}
         selected={list}

@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 
 import { inBackground } from '../../utils/tasks';
 
-export const RECALL_TASK = 'check-recalls';
+const RECALL_TASK = 'check-recalls';
 const INTERVAL_MINUTES = 60;
 
 /** Must run as the bundle loads, since the system may start the app with no screen. The system picks the moments. */
