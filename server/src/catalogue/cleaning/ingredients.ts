@@ -2,6 +2,8 @@ import type { ProductFacts } from '../../products/facts';
 import { plainText } from './text';
 
 const HTML_MARK = /<span class="allergen">([^<]*)<\/span>/g;
+// Copied from the pack, at times with the formula's number.
+const HEADING = /^[\d -]*ingr[ée]dients? ?: */i;
 // A marker hugs its words and spans one ingredient, so a stray underscore cannot pair with a distant one.
 const MARKED = /_([^_\s,;](?:[^_,;]*[^_\s,;])?)_/;
 
@@ -9,7 +11,7 @@ const MARKED = /_([^_\s,;](?:[^_,;]*[^_\s,;])?)_/;
 export function readIngredients(
   cell: string | undefined,
 ): Pick<ProductFacts, 'ingredients' | 'ingredientMarks'> {
-  const source = plainText(cell?.replace(HTML_MARK, '_$1_').replace(/__+/g, '_'));
+  const source = plainText(cell?.replace(HTML_MARK, '_$1_').replace(/__+/g, '_'))?.replace(HEADING, '');
   if (!source) return {};
 
   let ingredients = '';

@@ -24,6 +24,7 @@ test.each([
   ['Aqua, 1,2-Hexanediol, Parfum (Linalool, Citral)', 'Aqua, 1,2-Hexanediol, Parfum (Linalool, Citral)', []],
   ['🍫 __lait__  entier,\n_œufs_', '🍫 lait entier, œufs', ['lait', 'œufs']],
   ['_Weizen_mehl, sel_, sucre, _lait_', 'Weizenmehl, sel, sucre, lait', ['Weizen', 'lait']],
+  ['603700 46 - INGREDIENTS: Aqua, _lait_', 'Aqua, lait', ['lait']],
   ['_ eau, huile_de tournesol _', 'eau, huile de tournesol', []],
   ['farine de <span class="allergen">blé</span><br>sel', 'farine de blé sel', ['blé']],
   ['cacao 33.333333333333 %, sel <0,1 %, M&amp;amp;M', 'cacao 33.33 %, sel <0,1 %, M&M', []],
