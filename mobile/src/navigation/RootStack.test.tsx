@@ -144,6 +144,15 @@ test('check 11: Delete my data asks first, then leaves an empty History under a 
   expect(backend.user.id).not.toBe(id);
 });
 
+test('data is not said to be deleted until the server has confirmed it', async () => {
+  await launchAt('settings');
+  backend.refuse('deleteMe', 503, 'unavailable');
+  await press('Delete my data');
+  await press('Delete everything');
+  expect(text(/^Deleted from this phone/)).toBeOnTheScreen();
+  expect(text('Your data is deleted')).toBeNull();
+});
+
 test('Settings leads to the credits of the open data', async () => {
   await launchAt('settings');
   await press('Data sources');

@@ -7,6 +7,7 @@ import type { Notice } from '../types/notice';
 import { type Preferences, preferences as preferencesSchema } from '../types/preferences';
 import type { Signal, Unsubscribe } from '../utils/signal';
 import { inBackground, untilDone } from '../utils/tasks';
+import { SHOPPER_TOKEN } from './api/identity';
 import { type CameraGate, createCameraGate } from './device/camera';
 import { watchNetwork } from './device/network';
 import { phoneLanguage } from './device/region';
@@ -15,6 +16,7 @@ import { createNotices } from './notices';
 import type { PushGateway } from './push/gateway';
 import { createErasure } from './shopper/erasure';
 import { createShopper, type Shopper } from './shopper/shopper';
+import { watchOtherTabs } from './storage/otherTabs';
 import { createSavedValue } from './storage/savedValue';
 import { openShelf } from './storage/shelf';
 
@@ -33,7 +35,8 @@ export interface Phone {
   prefer: (choice: Partial<Preferences>) => Promise<void>;
   /** Asks for the permission when turning on; false when the system refuses. */
   setNotifications: (wanted: boolean) => Promise<boolean>;
-  deleteMyData: () => Promise<void>;
+  /** False while the server has yet to confirm. The phone is wiped either way. */
+  deleteMyData: () => Promise<boolean>;
 }
 
 export function createPhone(gateway?: PushGateway): Phone {
@@ -66,8 +69,13 @@ export function createPhone(gateway?: PushGateway): Phone {
   async function replaceShopper(): Promise<void> {
     await erasure.erase(shopper.getState());
     await preferences.update((current) => ({ ...current, pushToken: null }));
+    await reopenShopper();
+  }
+
+  async function reopenShopper(): Promise<void> {
     const fresh = newShopper();
     await fresh.load();
+    shopper.getState().stop();
     shopper.setState(fresh, true);
   }
 
@@ -79,6 +87,17 @@ export function createPhone(gateway?: PushGateway): Phone {
     else erasure.pause();
   }
 
+  // Left running under an identity that another tab has deleted, this one would bring its data back.
+  watchOtherTabs((key) => {
+    if (!key.endsWith(SHOPPER_TOKEN)) return;
+    shopper.getState().stop();
+    inBackground(reopenShopper().then(follow));
+  });
+
+  preferences.value.subscribe(
+    ({ language }) => language !== i18n.language && inBackground(i18n.changeLanguage(language)),
+  );
+
   function noteAppState(state: AppStateStatus): void {
     // iOS is "inactive" under its own prompts and dialogs, which is not leaving the app.
     const isInFront = state !== 'background';
@@ -88,7 +107,6 @@ export function createPhone(gateway?: PushGateway): Phone {
 
   async function prefer(choice: Partial<Preferences>): Promise<void> {
     await preferences.update((current) => ({ ...current, ...choice }));
-    if (choice.language) await i18n.changeLanguage(choice.language);
     if (Object.keys(choice).some((name) => name in userSettings.shape))
       await shopper.getState().sendSettings();
   }
@@ -137,6 +155,7 @@ export function createPhone(gateway?: PushGateway): Phone {
     async deleteMyData() {
       await replaceShopper();
       follow();
+      return status.getState().isOnline && erasure.isConfirmed();
     },
   };
 }

@@ -6,7 +6,7 @@ import { Confirmation } from '../../components/Confirmation';
 import { MenuRow } from '../../components/MenuRow';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { useIsOnline, usePhone } from '../../hooks/phone';
+import { usePhone } from '../../hooks/phone';
 import { useToast } from '../../hooks/toast';
 import { NotificationSwitch } from './NotificationSwitch';
 import { BeepChoice, HandChoice, LanguageChoice, LogoChoice, ThemeChoice } from './PreferenceChoices';
@@ -40,13 +40,16 @@ export function SettingsTab(): ReactElement {
 function DeleteMyData(): ReactElement {
   const { t } = useTranslation();
   const { deleteMyData } = usePhone();
-  const isOnline = useIsOnline();
   const toast = useToast();
   const [isAsking, setAsking] = useState(false);
 
   function erase(): void {
     deleteMyData().then(
-      () => toast({ text: t(isOnline ? 'settings.deleted' : 'settings.deletedOffline') }),
+      (isConfirmed) =>
+        toast({
+          text: t(isConfirmed ? 'settings.deleted' : 'settings.deletedHere'),
+          isWarning: !isConfirmed,
+        }),
       () => toast({ text: t('common.failed'), isWarning: true }),
     );
   }

@@ -17,6 +17,8 @@ export interface Erasure {
   wasInterrupted: () => Promise<boolean>;
   /** Repeats `DELETE /me` until the server confirms. */
   tellServer: () => void;
+  /** Tries now, and says whether the server has confirmed. */
+  isConfirmed: () => Promise<boolean>;
   /** No more retries until the next `tellServer`. */
   pause: () => void;
 }
@@ -74,6 +76,7 @@ export function createErasure(): Erasure {
       return tokens.length > 0 && tokens.includes((await secrets.get(SHOPPER_TOKEN)) ?? '');
     },
     tellServer,
+    isConfirmed: async () => (await deleteUsers().then(doomedTokens)).length === 0,
     pause() {
       isPaused = true;
       clearTimeout(retry);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { untilDone } from '../../utils/tasks';
+import { inBackground, untilDone } from '../../utils/tasks';
 import type { Edit, Shelf } from './shelf';
 
 export type Rows<Row> = ReadonlyMap<string, Row>;
@@ -50,15 +50,21 @@ export function createCollection<Row>(shelf: Shelf, folder: string, schema: z.Zo
     return rows.getState() ?? new Map();
   }
 
+  async function show(edits: readonly Edit<Row>[]): Promise<void> {
+    if (!isWanted) return;
+    await load();
+    rows.setState((current) => applyEdits(new Map(current), edits), true);
+  }
+
+  shelf.follow(`${folder}/`, schema, (edit) => inBackground(show([edit])));
+
   return {
     rows,
     load,
     async write(edits) {
       if (edits.length === 0) return;
       await shelf.write(edits.map(([key, row]) => [`${folder}/${key}`, row]));
-      if (!isWanted) return;
-      await load();
-      rows.setState((current) => applyEdits(new Map(current), edits), true);
+      await show(edits);
     },
   };
 }

@@ -22,6 +22,8 @@ export function createSavedValue<Value>(
   const readOnce = untilDone(async () => value.setState((await shelf.read(key, schema)) ?? initial, true));
   const load = (): Promise<Value> => readOnce().then(value.getState);
 
+  shelf.follow(key, schema, ([rest, saved]) => rest === '' && value.setState(saved ?? initial, true));
+
   return {
     value,
     load,

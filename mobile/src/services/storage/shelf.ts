@@ -2,12 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
 import type { Notice } from '../../types/notice';
-import { inBatches } from '../../utils/tasks';
+import { inBackground, inBatches } from '../../utils/tasks';
+import { watchOtherTabs } from './otherTabs';
 
 const FORMAT_VERSION = 1;
 /** `multiGet` compares each key with all the others, so its time grows with their square. */
 const KEYS_PER_READ = 250;
 const envelope = z.object({ v: z.literal(FORMAT_VERSION), data: z.unknown() });
+
+const unwrap = <Value>(raw: string, schema: z.ZodType<Value>): Value =>
+  schema.parse(envelope.parse(JSON.parse(raw)).data);
 
 /** A key with its new value; undefined removes it. */
 export type Edit<Value = unknown> = readonly [key: string, value: Value | undefined];
@@ -18,6 +22,8 @@ export interface Shelf {
   readFolder: <Value>(folder: string, schema: z.ZodType<Value>) => Promise<Map<string, Value>>;
   keysIn: (folder: string) => Promise<string[]>;
   write: (edits: readonly Edit[]) => Promise<void>;
+  /** Passes on what another browser tab writes under `prefix`, with the rest of each key. */
+  follow: <Value>(prefix: string, schema: z.ZodType<Value>, apply: (edit: Edit<Value>) => void) => void;
   /** Empties the shelf for good: work still under way can no longer write to it. */
   destroy: () => Promise<void>;
 }
@@ -49,7 +55,7 @@ export function openShelf(owner: string, report: (notice: Notice) => void): Shel
     for (const [key, raw] of pairs) {
       if (raw === null) continue;
       try {
-        values.set(key.slice(prefix.length), schema.parse(envelope.parse(JSON.parse(raw)).data));
+        values.set(key.slice(prefix.length), unwrap(raw, schema));
       } catch {
         // With no room for the copy, the value stays where it is and the rest is still read.
         await setAside(key, raw).catch(() => undefined);
@@ -81,6 +87,18 @@ export function openShelf(owner: string, report: (notice: Notice) => void): Shel
         throw error;
       }
     },
+
+    follow: (prefix, schema, apply) =>
+      watchOtherTabs((key) => {
+        if (!key.startsWith(root + prefix)) return;
+        const name = key.slice((root + prefix).length);
+        // A value that a newer app has written in that tab is left alone.
+        inBackground(
+          AsyncStorage.getItem(key).then((raw) =>
+            apply([name, raw === null ? undefined : unwrap(raw, schema)]),
+          ),
+        );
+      }),
 
     async destroy() {
       isDestroyed = true;

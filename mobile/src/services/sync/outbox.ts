@@ -73,9 +73,19 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
       shelf.read(LAST_REVISION, z.number()),
     ]);
     const entries = [...saved].map(([key, change]) => ({ revision: Number(key), change }));
+    lastRevision = last ?? 0;
+    lineUp(entries);
+  });
+
+  function lineUp(entries: OutboxEntry[]): void {
     entries.sort((one, other) => one.revision - other.revision);
-    lastRevision = Math.max(last ?? 0, entries.at(-1)?.revision ?? 0);
+    lastRevision = Math.max(lastRevision, entries.at(-1)?.revision ?? 0);
     waiting.setState(entries, true);
+  }
+
+  shelf.follow('outbox/', change, ([key, change]) => {
+    const others = waiting.getState().filter(({ revision }) => revision !== Number(key));
+    lineUp(change ? [...others, { revision: Number(key), change }] : others);
   });
 
   async function deliver(entry: OutboxEntry): Promise<void> {
@@ -84,6 +94,8 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
     if (!courier) throw new Error(`Nothing sends ${change.kind}.`);
     try {
       await courier.send(change, revision);
+      // Another tab was quicker, and may have recorded a later change since.
+      if (!waiting.getState().some((other) => other.revision === revision)) return;
       for (const record of recorders) await record(change);
     } catch (error) {
       if (!isFinal(error)) throw error;
@@ -91,7 +103,7 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
       report({ kind: 'refused', change, error: error.code });
     }
     await shelf.write([[`outbox/${revision}`, undefined]]);
-    waiting.setState((entries) => entries.filter((other) => other !== entry), true);
+    waiting.setState((entries) => entries.filter((other) => other.revision !== revision), true);
   }
 
   async function rest(name: string, error: unknown, failures: number): Promise<void> {
