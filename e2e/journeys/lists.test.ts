@@ -59,6 +59,38 @@ test('check 4: adding a favourite twice keeps one item, and says so', async ({ o
     .toMatchObject([{ list: 'favourite', barcode: toBarcodeKey(SAMPLES.honey) }]);
 });
 
+test('a toast takes no tap that is meant for a bar, and warnings come one at a time', async ({
+  openPhone,
+  server,
+}) => {
+  const { page } = await openWithList({ openPhone, server }, [{ barcode: SAMPLES.honey }]);
+  // `click` would wait for the toast to go.
+  async function tapAtOnce(target) {
+    const { x, y, width, height } = await target.boundingBox();
+    await page.touchscreen.tap(x + width / 2, y + height / 2);
+  }
+  await button(page, 'Options for Miel de châtaignier').click();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await tapAtOnce(tab(page, 'History'));
+  await expect(shown(page, 'No scans yet')).toBeVisible();
+  await tapAtOnce(button(page, 'Undo'));
+  await tab(page, 'Lists').click();
+  await expect(box(page, 'Miel de châtaignier')).toBeVisible();
+
+  await fillList(server, page, 'favourite', [
+    { barcode: SAMPLES.biscuits },
+    { barcode: SAMPLES.unknownRecalled },
+  ]);
+  await expect(tab(page, 'Inbox, 2 unread')).toBeVisible();
+  const first = await page.getByRole('alert').textContent();
+  await inspect(page, 'list-warning');
+  await tapAtOnce(button(page, 'Dismiss'));
+  await expect(page.getByRole('alert').filter({ hasNotText: first })).toHaveText([/^Recall: /]);
+  await tapAtOnce(button(page, 'Share list'));
+  await expect(button(page, 'Send as a link')).toBeVisible();
+});
+
 test('a weekly shop: twelve items, no signal, a restart, and the server ends with the same list', async ({
   openPhone,
   server,

@@ -73,12 +73,14 @@ export type SheetLookup = z.infer<typeof sheetLookup>;
 export const submissionFields = z.object({
   name: lineOfText(LIMITS.nameLength).min(1),
   maker: lineOfText(LIMITS.nameLength),
+  kind: productKind,
 });
 export type SubmissionFields = z.infer<typeof submissionFields>;
 
 export const submission = submissionFields.extend({
   barcode: barcodeInput,
   maker: submissionFields.shape.maker.default(''),
+  kind: productKind.default('food'),
   photo: z
     .base64()
     .max(Math.ceil(LIMITS.photoBytes / 3) * 4)

@@ -18,24 +18,28 @@ const LONGEST_LOT = 140;
 interface Props {
   /** Null when the phone knows only that the barcode is recalled. */
   recall: Recall | null;
+  /** For a barcode whose sheet cannot say which product is meant. */
+  showsTitle?: boolean;
+  showsAllLots?: boolean;
   onPress: () => void;
 }
 
-export function RecallBanner({ recall, onPress }: Props): ReactElement {
+export function RecallBanner({ recall, showsTitle, showsAllLots, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const styles = useStyles(makeStyles);
   const danger = recall ? recall.risk || recall.reason : t('recall.offlineDetail');
+  const title = showsTitle ? recall?.title : undefined;
   const lots = describeLots(recall?.lots ?? [], t, formats);
   // Hiding a single lot would take as much room as showing it.
   const shown =
-    lots.length > LOTS_SHOWN + 1
+    !showsAllLots && lots.length > LOTS_SHOWN + 1
       ? [...lots.slice(0, LOTS_SHOWN), t('recall.moreLots', { count: lots.length - LOTS_SHOWN })]
       : lots;
 
   return (
     <Touchable
-      label={[t('recall.banner'), danger, ...shown].join('. ')}
+      label={[t('recall.banner'), title, danger, ...shown].filter(Boolean).join('. ')}
       onPress={onPress}
       style={styles.banner}
     >
@@ -44,13 +48,18 @@ export function RecallBanner({ recall, onPress }: Props): ReactElement {
         <Txt variant="label" tone="onRecall">
           {t('recall.banner')}
         </Txt>
+        {title && (
+          <Txt tone="onRecall" style={styles.title}>
+            {title}
+          </Txt>
+        )}
         {danger !== '' && <Txt tone="onRecall">{danger}</Txt>}
         {shown.map((lot) => (
           <Txt
             key={lot}
             variant="code"
             tone="onRecall"
-            numberOfLines={lot.length > LONGEST_LOT ? 4 : undefined}
+            numberOfLines={!showsAllLots && lot.length > LONGEST_LOT ? 4 : undefined}
           >
             {unbroken(lot)}
           </Txt>
@@ -71,6 +80,7 @@ function makeStyles({ colors }: Theme) {
       borderRadius: RADIUS.card,
       backgroundColor: colors.recall,
     },
+    title: { fontWeight: '700' },
     texts: { flex: 1, gap: 3 },
   });
 }

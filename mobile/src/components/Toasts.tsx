@@ -1,12 +1,14 @@
 import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH, RADIUS, SPACE, type Theme, useStyles } from '../theme';
 import type { ToastMessage } from '../types/notice';
 import type { Signal } from '../utils/signal';
 import { useKeyboardHeight } from './bottomClearance';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
@@ -14,6 +16,7 @@ const BRIEF_MS = 2500;
 const LONG_MS = 7000;
 /** Clear of the tab bar and a row of buttons, or of Android's own bar under the keyboard. */
 const [ABOVE_BARS, ABOVE_KEYBOARD] = [148, 64];
+const BELOW_TITLE = 64;
 
 // Without its second argument, the library never hides a toast.
 const useGluestackToast = createToastHook(View, View);
@@ -36,78 +39,96 @@ export function Toasts({ messages, children }: Props): ReactElement {
 
 function Presenter({ messages }: Pick<Props, 'messages'>): null {
   const { show, close } = useGluestackToast();
-  const lastId = useRef<string>(undefined);
 
-  useEffect(
-    () =>
-      messages.listen((message) => {
-        // A confirmation replaces the one before it; a warning stays for its full time.
-        if (!message.isWarning && lastId.current) close(lastId.current);
-        AccessibilityInfo.announceForAccessibility(message.text);
-        const shownId = show({
-          placement: message.isWarning ? 'top' : 'bottom',
-          duration: message.action || message.isWarning ? LONG_MS : BRIEF_MS,
-          render: ({ id }) => <Pill {...message} onDone={() => close(id)} />,
-        });
-        if (!message.isWarning) lastId.current = shownId;
-      }),
-    [messages, show, close],
-  );
+  useEffect(() => {
+    const warnings: ToastMessage[] = [];
+    let confirmationId: string | undefined;
+
+    function present(message: ToastMessage, onCloseComplete?: () => void): string {
+      AccessibilityInfo.announceForAccessibility(message.text);
+      return show({
+        placement: message.isWarning ? 'top' : 'bottom',
+        duration: message.action || message.isWarning ? LONG_MS : BRIEF_MS,
+        render: ({ id }) => <Pill {...message} onDone={() => close(id)} />,
+        onCloseComplete,
+      });
+    }
+
+    function warn(): void {
+      if (!warnings[0]) return;
+      present(warnings[0], () => {
+        warnings.shift();
+        warn();
+      });
+    }
+
+    // A confirmation replaces the one before it; warnings wait their turn.
+    return messages.listen((message) => {
+      if (!message.isWarning) {
+        if (confirmationId) close(confirmationId);
+        confirmationId = present(message);
+      } else if (warnings.every(({ text }) => text !== message.text) && warnings.push(message) === 1) warn();
+    });
+  }, [messages, show, close]);
   return null;
 }
 
 function Pill({ text, action, isWarning, onDone }: ToastMessage & { onDone: () => void }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const maxWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
   const keyboardHeight = useKeyboardHeight();
-  const marginBottom = keyboardHeight > 0 ? keyboardHeight + ABOVE_KEYBOARD : ABOVE_BARS;
+  const bottom = keyboardHeight > 0 ? keyboardHeight + ABOVE_KEYBOARD : ABOVE_BARS;
   const tone = isWarning ? 'onFill' : 'ground';
 
   return (
-    <View
-      role="alert"
-      style={[
-        styles.pill,
-        isWarning ? styles.warning : [styles.confirmation, { marginBottom }],
-        { maxWidth },
-      ]}
-    >
-      <View style={styles.text}>
-        <Txt tone={tone}>{text}</Txt>
+    <View style={[styles.berth, { width }, isWarning ? { top: BELOW_TITLE } : { bottom }]}>
+      <View role="alert" style={[styles.pill, isWarning ? styles.warning : styles.confirmation]}>
+        <Txt tone={tone} style={styles.text}>
+          {text}
+        </Txt>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              onDone();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Txt variant="label" tone={tone} style={styles.underlined}>
+              {action.label}
+            </Txt>
+          </Touchable>
+        )}
+        {isWarning && (
+          <Touchable label={t('problem.dismiss')} onPress={onDone} style={[styles.action, styles.dismiss]}>
+            <Icon name="close" size={20} tone={tone} />
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable
-          label={action.label}
-          onPress={() => {
-            onDone();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <Txt variant="label" tone={tone} style={styles.underlined}>
-            {action.label}
-          </Txt>
-        </Touchable>
-      )}
     </View>
   );
 }
 
 function makeStyles({ colors, thumbward }: Theme) {
   return StyleSheet.create({
+    // Out of the flow, so that the library's boxes stay empty: they would take the taps meant for the bars.
+    berth: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'box-none' },
     pill: {
+      maxWidth: '100%',
       flexDirection: thumbward,
       alignItems: 'center',
       gap: 14,
       paddingHorizontal: 18,
       borderRadius: RADIUS.bar,
       boxShadow: '0 6px 20px rgba(12,8,24,0.3)',
-      pointerEvents: 'box-none',
     },
     confirmation: { backgroundColor: colors.text },
-    warning: { marginTop: 64, backgroundColor: colors.notice },
-    text: { flexShrink: 1, paddingVertical: 12, pointerEvents: 'none' },
-    action: { justifyContent: 'center' },
+    warning: { backgroundColor: colors.notice },
+    text: { paddingVertical: 12 },
+    action: { alignItems: 'center', justifyContent: 'center' },
+    dismiss: { marginHorizontal: -12 },
     underlined: { textDecorationLine: 'underline' },
   });
 }

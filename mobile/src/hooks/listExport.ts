@@ -1,11 +1,12 @@
-import { type ListName, printedBarcode, type ProductSummary } from '@scanner/domain';
+import { type ListName, printedBarcode } from '@scanner/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '../i18n/formats';
 import { shareCsv } from '../services/device/shareDialog';
 import { entryId } from '../services/shopper/lists';
 import type { ListEntry } from '../types/list';
-import { arrangeList, entryName } from '../utils/arrangeList';
+import type { ProductLine, SavedSummary } from '../types/sheet';
+import { arrangeList } from '../utils/arrangeList';
 import { toCsv } from '../utils/csv';
 import { lineAsText } from '../utils/lineAsText';
 import { makerOf } from '../utils/productText';
@@ -31,21 +32,23 @@ export function useListExport(
   const toast = useToast();
   const title = t(`lists.${list}`);
 
-  const productOf = (key: string): ProductSummary | null | undefined =>
-    sheets.summaries.rows.getState()?.get(key)?.product;
+  const summaryOf = (key: string): SavedSummary | undefined => sheets.summaries.rows.getState()?.get(key);
+
+  function entryLine({ key, text }: ListEntry): ProductLine {
+    const { product, standInName } = summaryOf(key) ?? {};
+    return text === null ? lineOf(key, product, standInName) : textLine(text);
+  }
 
   function orderedEntries(): ListEntry[] {
     const rows = lists.current();
-    return arrangeList(entriesOf(rows, list), { order, search: '', productOf, compare }).flatMap(
+    return arrangeList(entriesOf(rows, list), { order, search: '', summaryOf, compare }).flatMap(
       (slot) => (slot.kind === 'entry' && rows.get(entryId({ list, key: slot.key }))) || [],
     );
   }
 
   function asLink(): void {
     const entries = orderedEntries();
-    const lines = entries.map(({ key, text, quantity }) =>
-      lineAsText(text === null ? lineOf(key, productOf(key)) : textLine(text), t, quantity),
-    );
+    const lines = entries.map((entry) => lineAsText(entryLine(entry), t, entry.quantity));
     const items = entries.map(({ key, text, quantity }) =>
       text === null ? { barcode: key, quantity } : { text, quantity },
     );
@@ -54,9 +57,9 @@ export function useListExport(
 
   function asCsv(): void {
     const rows = orderedEntries().map((entry) => {
-      const product = productOf(entry.key);
+      const product = summaryOf(entry.key)?.product;
       return [
-        entryName(entry, product),
+        entryLine(entry).name,
         makerOf(product),
         product?.format ?? '',
         entry.barcode === null ? '' : printedBarcode(entry.barcode),

@@ -45,7 +45,7 @@ export function useListSlots(list: ListName, search: string): ListSlot[] | null 
   return useMemo(() => {
     if (!ids || !summaries) return null;
     const entries = ids.flatMap((id) => lists.current().get(id) ?? []);
-    return arrangeList(entries, { order, search, compare, productOf: (key) => summaries.get(key)?.product });
+    return arrangeList(entries, { order, search, compare, summaryOf: (key) => summaries.get(key) });
   }, [ids, lists, summaries, order, search, compare]);
 }
 

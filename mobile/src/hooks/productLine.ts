@@ -1,13 +1,17 @@
-import { printedBarcode, type ProductSummary } from '@scanner/domain';
+import { type ProductSummary } from '@scanner/domain';
 import { useStore } from 'zustand';
 
 import { photoFiles } from '../services/storage/photoFiles';
-import type { ProductLine } from '../types/sheet';
-import { joinDetails, makerOf } from '../utils/productText';
+import type { ProductLine, SavedSheet } from '../types/sheet';
+import { joinDetails, makerOf, nameInRecalls, productName } from '../utils/productText';
 import { useShopper } from './phone';
 import { useRow } from './rows';
 
-type LineMaker = (barcode: string, product: ProductSummary | null | undefined) => ProductLine;
+type LineMaker = (
+  barcode: string,
+  product: ProductSummary | null | undefined,
+  standInName?: string,
+) => ProductLine;
 
 export const photoUriOf = (product: ProductSummary | null | undefined): string | null =>
   product?.photoUrl ? photoFiles.uriOf(product.photoUrl) : null;
@@ -15,8 +19,8 @@ export const photoUriOf = (product: ProductSummary | null | undefined): string |
 /** For products that came with something else, such as a share. */
 export function useLineOf(): LineMaker {
   const { isRecalled } = useStore(useShopper().activeRecalls.index);
-  return (barcode, product) => ({
-    name: product?.name ?? printedBarcode(barcode),
+  return (barcode, product, standInName) => ({
+    name: productName(barcode, product, standInName),
     detail: joinDetails(makerOf(product), product?.format),
     kind: product?.kind ?? null,
     photoUri: photoUriOf(product),
@@ -31,7 +35,13 @@ export function useProductSummary(barcode: string): ProductSummary | null {
 
 /** From what the phone knows, which may be only the barcode. */
 export function useProductLine(barcode: string): ProductLine {
-  return useLineOf()(barcode, useProductSummary(barcode));
+  const summary = useRow(useShopper().sheets.summaries, barcode);
+  return useLineOf()(barcode, summary?.product, summary?.standInName);
+}
+
+/** For a screen that has the sheet, and need not read every saved summary. */
+export function useSheetLine(barcode: string, sheet: SavedSheet | null): ProductLine {
+  return useLineOf()(barcode, sheet?.product, sheet ? nameInRecalls(sheet) : undefined);
 }
 
 /** A list's line that is no product. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { haptics } from '../services/device/beeps';
+import { entryId } from '../services/shopper/lists';
 import { inBackground } from '../utils/tasks';
 import { useShopper } from './phone';
 import { useToast } from './toast';
@@ -14,7 +15,8 @@ interface ScanToTick {
   /** It is recalled, and the shopper has not said what to do. */
   isWarning: boolean;
   scan: (barcode: string) => void;
-  answerWarning: (isTaken: boolean) => void;
+  /** With no answer, the tick stays as it was before the scan. */
+  answerWarning: (isTaken?: boolean) => void;
   addAndTick: () => void;
 }
 
@@ -22,7 +24,7 @@ export function useScanToTick(list: ListName): ScanToTick {
   const { t } = useTranslation();
   const { lists, activeRecalls } = useShopper();
   const toast = useToast();
-  const [last, setLast] = useState<{ barcode: string; isAnswered: boolean } | null>(null);
+  const [last, setLast] = useState<{ barcode: string; wasTicked: boolean; isAnswered: boolean } | null>(null);
   // The index also learns from the sheet that the scan fetches, so a recall newer than the phone's list still warns.
   const isWarning = useStore(
     activeRecalls.index,
@@ -36,7 +38,8 @@ export function useScanToTick(list: ListName): ScanToTick {
     lists.update({ list, key }, () => ({ ticked }));
 
   async function scan(barcode: string): Promise<void> {
-    setLast({ barcode, isAnswered: false });
+    const wasTicked = lists.current().get(entryId({ list, key: barcode }))?.ticked ?? false;
+    setLast({ barcode, wasTicked, isAnswered: false });
     await activeRecalls.load();
     if (!activeRecalls.index.getState().isRecalled(barcode)) await setTicked(barcode, true);
   }
@@ -55,7 +58,7 @@ export function useScanToTick(list: ListName): ScanToTick {
     answerWarning(isTaken) {
       if (!last) return;
       setLast(isTaken ? { ...last, isAnswered: true } : null);
-      inBackground(setTicked(last.barcode, isTaken));
+      inBackground(setTicked(last.barcode, isTaken ?? last.wasTicked));
     },
   };
 }

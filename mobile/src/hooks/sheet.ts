@@ -63,5 +63,10 @@ export function useSheet(barcode: string): SheetState {
     isAwaitingDetails: active.length === 0 && index.isRecalled(barcode),
     feed: sheet && (sheet.recallsCheckedAt ?? '') >= (index.recallsCheckedAt ?? '') ? sheet : index,
   };
-  return { sheet, recalls, isStale: refresh.isError, waiting: waitingOf(refresh) };
+  return {
+    sheet,
+    recalls,
+    isStale: refresh.isError && refresh.errorUpdatedAt >= (sheet?.savedAt ?? 0),
+    waiting: waitingOf(refresh),
+  };
 }

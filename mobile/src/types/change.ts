@@ -1,4 +1,4 @@
-import { criteria, listName, scanEvent, userSettings } from '@scanner/domain';
+import { criteria, listName, productKind, scanEvent, userSettings } from '@scanner/domain';
 import { z } from 'zod';
 
 import { listEntry } from './list';
@@ -22,6 +22,7 @@ export const change = z.discriminatedUnion('kind', [
     barcode,
     name: z.string(),
     maker: z.string(),
+    productKind: productKind.default('food'),
     photoFile: z.string().nullable(),
   }),
   z.object({

@@ -8,6 +8,8 @@ export type SavedSheet = z.infer<typeof savedSheet>;
 /** What rows need. It outlives the sheet, whose age it also records for eviction. */
 export const savedSummary = z.object({
   product: productSummary.nullable(),
+  /** What to call a product that the catalogue lacks: its recall's title, or the name that it was submitted under. */
+  standInName: z.string().optional(),
   sheetSavedAt: z.number().nullable(),
 });
 export type SavedSummary = z.infer<typeof savedSummary>;

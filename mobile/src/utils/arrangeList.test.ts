@@ -22,7 +22,7 @@ const arrange = (order, search = '', entries = [...ENTRIES].reverse()) =>
   arrangeList(entries, {
     order,
     search,
-    productOf: (key) => PRODUCTS[key],
+    summaryOf: (key) => ({ product: PRODUCTS[key] }),
     compare: new Intl.Collator('fr').compare,
   }).map((slot) => slot.key ?? slot);
 

@@ -1,7 +1,6 @@
-import { printedBarcode, type ProductSummary } from '@scanner/domain';
-
 import type { ListEntry, ListOrder } from '../types/list';
-import { makerOf, searchFor } from './productText';
+import type { SavedSummary } from '../types/sheet';
+import { makerOf, productName, searchFor } from './productText';
 
 /** A heading, when sorted by maker, or the key of an entry. */
 export type ListSlot =
@@ -12,25 +11,25 @@ type Placed = Pick<ListEntry, 'key' | 'text' | 'addedAt'>;
 interface Arrangement {
   order: ListOrder;
   search: string;
-  productOf: (key: string) => ProductSummary | null | undefined;
+  summaryOf: (key: string) => SavedSummary | undefined;
   compare: (one: string, other: string) => number;
 }
-
-export const entryName = (
-  entry: Pick<ListEntry, 'key' | 'text'>,
-  product: ProductSummary | null | undefined,
-): string => entry.text ?? product?.name ?? printedBarcode(entry.key);
 
 /** Ticks and quantities play no part, so a row never moves under the finger. */
 export function arrangeList(
   entries: Placed[],
-  { order, search, productOf, compare }: Arrangement,
+  { order, search, summaryOf, compare }: Arrangement,
 ): ListSlot[] {
   const matches = searchFor(search);
   const rows = entries
     .map((entry) => {
-      const product = productOf(entry.key);
-      return { entry, product, name: entryName(entry, product), maker: makerOf(product) };
+      const { product, standInName } = summaryOf(entry.key) ?? {};
+      return {
+        entry,
+        product,
+        name: entry.text ?? productName(entry.key, product, standInName),
+        maker: makerOf(product),
+      };
     })
     .filter(({ name, maker, product }) => matches(`${name} ${maker} ${product?.brand ?? ''}`));
 

@@ -78,7 +78,7 @@ export const routes = {
     if (known && known.submittedBy !== user.id)
       throw new Refusal(409, known.status === 'verified' ? 'product_known' : 'product_pending');
     if (!known) {
-      const fields = { name: body.name, makerName: body.maker, submittedBy: user.id };
+      const fields = { name: body.name, makerName: body.maker, kind: body.kind, submittedBy: user.id };
       const pending = { status: 'pending', source: 'user', credits: ['shopper'] };
       store.products.set(body.barcode, aProduct(body.barcode, { ...fields, ...pending }));
       store.submissions.push(body);

@@ -77,7 +77,7 @@ test('submissions are listed inertly with a way to their photos, and decided all
 
   const listing = await run('pending', 'list');
   expect(listing).toContain('9521234000013  2027-01-06  Miel\ufffdgpj');
-  expect(listing).toContain(`https://scanner.example${body.photoUrl}`);
+  expect(listing).toContain(`https://scanner.example${body.photoUrl}  food`);
   const folder = await folderOf();
   await run('pending', 'list', '--photos', folder);
   expect(await readdir(folder)).toEqual(['9521234000013.jpg']);

@@ -45,11 +45,12 @@ function list({ photos: folder }: { photos?: string }): Promise<void> {
         facts?.name ?? '',
         facts?.makerName ?? '-',
         await whereToLook(submission),
+        facts?.kind ?? 'food',
       ]);
     }
     print(
       rows.length > 0
-        ? tableLines([['Barcode', 'Sent', 'Name', 'Maker', 'Photo'], ...rows])
+        ? tableLines([['Barcode', 'Sent', 'Name', 'Maker', 'Photo', 'Kind'], ...rows])
         : ['No submission is waiting.'],
     );
   });

@@ -46,6 +46,11 @@ test('a submission is pending, absent from the latest, and its photo is shown to
   expect((await server.app.inject(`/photos/${A}/%00.jpg`)).statusCode).toBe(400);
 });
 
+test('a submitted cosmetic gets a beauty sheet', async () => {
+  await submit(await server.newShopper(), { kind: 'beauty' });
+  expect(await sheetOf(A)).toMatchObject({ kind: 'beauty', nutriScoreApplies: false });
+});
+
 test('a portrait photo with GPS data is stored upright, without metadata', async () => {
   const photo = await picture('teal', 1800, 1200)
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 0/1' } })

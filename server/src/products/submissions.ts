@@ -35,7 +35,7 @@ export async function submitProduct(
   db: Db,
   now: Date,
   userId: string,
-  { barcode, name, maker, photo: upload }: z.output<typeof submission>,
+  { barcode, name, maker, kind, photo: upload }: z.output<typeof submission>,
 ): Promise<void> {
   if (!canBeSubmitted(barcode)) {
     throw new Refusal(
@@ -56,6 +56,7 @@ export async function submitProduct(
         barcode,
         suppliedFacts: {
           name,
+          kind,
           makerName: maker || undefined,
           credit: 'shopper',
           updatedOn: now.toISOString().slice(0, 10),

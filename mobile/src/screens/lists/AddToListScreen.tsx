@@ -1,5 +1,5 @@
 import { LIMITS, lineText, type ListName, toBarcodeKey } from '@scanner/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
@@ -17,6 +17,9 @@ import { useSuggestions } from '../../hooks/suggestions';
 import type { Listable } from '../../types/list';
 import type { ScreenProps } from '../../types/routes';
 
+const DOUBLE_TAP_MS = 400;
+const DIGITS_OF_A_CODE = /^ *(\d *){8,14}$/;
+
 /** It stays open, because a list is written several items at a time. */
 export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>): ReactElement {
   const { t } = useTranslation();
@@ -25,16 +28,28 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
   const [typed, setTyped] = useState('');
   const suggestions = useSuggestions(typed);
   const { data: text } = lineText.safeParse(typed);
+  const barcode = toBarcodeKey(typed);
+  const [isMistyped, setMistyped] = useState(false);
+  const movedAt = useRef(0);
   const isRefused = text === undefined && typed.trim() !== '';
+  const error = isRefused ? t('unknown.badText', { max: LIMITS.lineLength }) : undefined;
+
+  function type(next: string): void {
+    setTyped(next);
+    setMistyped(false);
+  }
 
   function add(item: Listable, name: string): void {
+    // Emptying the field moves the rows, and a double tap would add the one that came under the finger.
+    if (typed !== '') movedAt.current = performance.now();
+    else if (performance.now() - movedAt.current < DOUBLE_TAP_MS) return;
     actions.add(list, item, name);
-    setTyped('');
+    type('');
   }
 
   function addTyped(): void {
-    const barcode = toBarcodeKey(typed);
-    if (text) add(barcode ? { barcode } : { text }, text);
+    if (!barcode && DIGITS_OF_A_CODE.test(typed)) setMistyped(true);
+    else if (text) add(barcode ? { barcode } : { text }, text);
   }
 
   const header = (
@@ -47,9 +62,9 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
         submitBehavior="submit"
         blurOnSubmit={false}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={type}
         onSubmitEditing={addTyped}
-        error={isRefused ? t('unknown.badText', { max: LIMITS.lineLength }) : undefined}
+        error={isMistyped ? t('scanner.unreadable') : error}
       />
       {text && <MenuRow label={t('lists.addLine', { text })} icon="pencil" onPress={addTyped} />}
     </>

@@ -8,12 +8,12 @@ import { fill, launchAt, press, show, submit } from '../../../test/touch';
 import * as productRow from '../../components/ProductRow';
 
 const [HONEY, BISCUITS, SHAMPOO] = ['Miel de lavande', 'Sablés au beurre', 'Shampoing doux'];
+const placeOf = (node, edge) => StyleSheet.flatten(node.props.style)?.[edge] ?? placeOf(node.parent, edge);
 // Rows are recycled, so their order is in their cells' positions.
-const topOf = (node) => StyleSheet.flatten(node.props.style)?.top ?? topOf(node.parent);
 const names = (state = {}) =>
   screen
     .queryAllByRole('checkbox', state)
-    .sort((one, other) => topOf(one) - topOf(other))
+    .sort((one, other) => placeOf(one, 'top') - placeOf(other, 'top'))
     .map(({ props }) => props.accessibilityLabel.replace('In basket: ', ''));
 const tick = (name) => press(`In basket: ${name}`, 'checkbox');
 const lines = (count) => Array.from({ length: count }, (_, index) => ({ text: `Item ${index + 1}` }));
@@ -137,6 +137,34 @@ test('the Add panel finds scans without case or accents, takes free text, and re
   expect(names()).toEqual([BISCUITS, 'bananas']);
 });
 
+test('in the Add panel, a double tap adds one product, and a mistyped barcode is no line', async () => {
+  const field = 'A product, or anything to buy';
+  const { shopper } = await launchAt('lists');
+  await settle(() => Promise.all([A, B].map(shopper.history.record)));
+  await press('Add');
+  await fill(field, 'sables');
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  await press(`Add ${BISCUITS}`);
+  await press(`Add ${HONEY}`);
+  clock.mockRestore();
+
+  await fill(field, '9521234000014');
+  await submit(field);
+  expect(screen.getByText('Code not readable, try again')).toBeOnTheScreen();
+  await press('Back');
+  expect(names()).toEqual([BISCUITS]);
+});
+
+test('a product that the catalogue lacks is listed under its recall’s title, or its submitted name', async () => {
+  const [recalled, submitted] = [1, 2].map(barcodeNumber);
+  backend.addRecall(aRecall(recalled, { title: 'Lait de croissance' }));
+  const { shopper } = await launchAt('lists');
+  await settle(() => shopper.lists.add('repurchase', [{ barcode: recalled }, { barcode: submitted }]));
+  await settle(backend.goOffline);
+  await settle(() => shopper.submitProduct(submitted, { name: 'Confiture', maker: '', kind: 'food' }, null));
+  expect(names()).toEqual(['Lait de croissance', 'Confiture']);
+});
+
 test('scan to tick ticks what is listed, offers what is not, stops at a recall, and counts scans', async () => {
   const other = barcodeNumber(1);
   backend.addProducts(aProduct(other, { name: 'Thé' }));
@@ -169,6 +197,39 @@ test('a recall newer than the phone’s list still interrupts, and the shopper�
   await press('My lot is not concerned');
   await press('Done');
   expect(names({ checked: true })).toEqual([BISCUITS]);
+});
+
+test('the recall’s warning shows every lot, and closing it leaves the tick as it was', async () => {
+  const lots = [1, 2, 3, 4, 5, 6].map((lot) => ({
+    barcode: A,
+    lot: `L${lot}`,
+    dateKind: null,
+    from: null,
+    to: null,
+  }));
+  backend.addRecall(aRecall(A, { lots }));
+  backend.addRecall(aRecall(B));
+  await openList();
+  await tick(HONEY);
+  await press('Scan to tick');
+  await show(A);
+  expect(screen.getAllByText(/^Lot L\d$/)).toHaveLength(6);
+  await press('Close');
+  await show(B);
+  await press('Close');
+  await press('Done');
+  expect(names({ checked: true })).toEqual([HONEY]);
+});
+
+test('after reading a sheet in mid-shop, the next scan still ticks', async () => {
+  await openList();
+  await press('Scan to tick');
+  await show(A);
+  await press(/^Ticked, Miel/);
+  await press('Scan another product');
+  await show(B);
+  await press('Done');
+  expect(names({ checked: true })).toEqual([HONEY, BISCUITS]);
 });
 
 test('a list is shared with its names and link inside the message, or as a file', async () => {
@@ -228,5 +289,5 @@ test('with the keyboard open, a search has the screen to itself and a toast stay
   await press('Options for Item 3');
   await press('Remove');
   const pill = screen.root.findAll(({ props }) => props.role === 'alert').at(-1);
-  expect(StyleSheet.flatten(pill.props.style).marginBottom).toBeGreaterThan(300);
+  expect(placeOf(pill, 'bottom')).toBeGreaterThan(300);
 });

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { ProductRow } from '../../components/ProductRow';
 import { useListEntry } from '../../hooks/lists';
-import { useLineOf } from '../../hooks/productLine';
+import { useSheetLine } from '../../hooks/productLine';
 import { useOpenSheet, useSheet } from '../../hooks/sheet';
 
 interface Props {
@@ -21,7 +21,7 @@ export function TickOutcome({ list, barcode, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const entry = useListEntry(list, barcode);
-  const line = useLineOf()(barcode, useSheet(barcode).sheet?.product);
+  const line = useSheetLine(barcode, useSheet(barcode).sheet);
 
   const outcome = entry ? entry.ticked && t('lists.ticked') : t('lists.notListed');
   useAnnouncement(outcome ? `${outcome}, ${line.name}` : undefined);

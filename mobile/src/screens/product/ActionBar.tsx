@@ -1,4 +1,9 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  type NavigationAction,
+  type NavigationState,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { type ListName, printedBarcode, type Product } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +25,14 @@ const LIST_BUTTONS = {
 interface Props {
   barcode: string;
   product: Product | null;
+}
+
+/** In the middle of a shop, the next scan must still tick. */
+function backToScanning({ routes }: NavigationState): NavigationAction {
+  const ticking = routes.find(({ name }) => name === 'ScanToTick');
+  return ticking
+    ? StackActions.popTo(ticking.name, ticking.params)
+    : StackActions.popTo('Tabs', { screen: 'Scan' });
 }
 
 export function ActionBar({ barcode, product }: Props): ReactElement {
@@ -51,7 +64,7 @@ export function ActionBar({ barcode, product }: Props): ReactElement {
       </View>
       <Touchable
         label={t('sheet.scanAnother')}
-        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Scan' }))}
+        onPress={() => navigation.dispatch(backToScanning)}
         style={styles.scan}
       >
         <Icon name="scan" size={24} tone="onFill" />

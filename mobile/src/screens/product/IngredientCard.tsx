@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
 import { markedRuns, splitIngredients } from '../../utils/ingredients';
+import { unbroken } from '../../utils/productText';
 import { TableRow } from './TableRow';
 
 interface Props {
@@ -36,7 +37,7 @@ export function IngredientCard({ product: { kind, ingredients, ingredientMarks }
     <Card title={t('sheet.ingredients')}>
       {ingredients ? (
         <Txt selectable>
-          {markedRuns(ingredients, ingredientMarks).map(({ text, isMarked }, index) =>
+          {markedRuns(unbroken(ingredients), ingredientMarks).map(({ text, isMarked }, index) =>
             isMarked ? (
               <Txt key={index} style={styles.allergen}>
                 {text}

@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { WaitingView } from '../../components/WaitingView';
-import { useLineOf } from '../../hooks/productLine';
+import { useSheetLine } from '../../hooks/productLine';
 import { useSheet } from '../../hooks/sheet';
 import type { ScreenProps } from '../../types/routes';
 
 export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>): ReactElement {
   const { t } = useTranslation();
   const { sheet, waiting } = useSheet(params.barcode);
-  const { name, photoUri } = useLineOf()(params.barcode, sheet?.product);
+  const { name, photoUri } = useSheetLine(params.barcode, sheet);
 
   return (
     <Page fixed header={<TitleBar hasBack title={name} />}>

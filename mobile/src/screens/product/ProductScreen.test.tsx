@@ -186,16 +186,27 @@ test('an unknown product shows its recall, asks before losing a draft, and is se
   backend.addRecall(aRecall(OTHER));
   await open(OTHER);
   expect(text('Recalled: check your lot')).toBeOnTheScreen();
+  expect(text('Lot rappelé')).toBeOnTheScreen();
   await fill('Name', ' Tisane ');
+  await press('Beauty', 'radio');
   await press('Back');
   await press('Cancel');
   await press('Take a photo');
   await press('Send');
 
   expect(backend.requestsTo('submitProduct')).toMatchObject([
-    { body: { barcode: OTHER, name: 'Tisane', photo: expect.any(String) } },
+    { body: { barcode: OTHER, name: 'Tisane', kind: 'beauty', photo: expect.any(String) } },
   ]);
   expect(text('Unverified')).toBeOnTheScreen();
+});
+
+test('a sheet that the server failed to give fills in when it is back, and is not called a saved copy', async () => {
+  backend.refuse('getSheet', 503, 'unavailable', { times: 1 });
+  backend.blocksSockets = true;
+  const { shopper } = await launchAt(`product/${A}`);
+  await settle(() => shopper.sheets.fetchMany([A]));
+  expect(screen.getByRole('heading', { name: 'Miel de lavande' })).toBeOnTheScreen();
+  expect(text(/^Saved copy/)).toBeNull();
 });
 
 test('a link that holds no barcode says so, and asks nothing', async () => {

@@ -40,14 +40,19 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
 
   return (
     <Page
-      header={<SheetHeader barcode={barcode} product={product} />}
+      header={<SheetHeader barcode={barcode} sheet={sheet} />}
       footer={
         <AfterFirstFrame>
           <ActionBar barcode={barcode} product={product} />
         </AfterFirstFrame>
       }
     >
-      <RecallNotices barcode={barcode} recalls={recalls} onRetry={waiting.retry} />
+      <RecallNotices
+        showsTitles={!product || isReusedCode}
+        barcode={barcode}
+        recalls={recalls}
+        onRetry={waiting.retry}
+      />
       {sheet && isStale && (
         <Note
           icon="cloud-offline-outline"

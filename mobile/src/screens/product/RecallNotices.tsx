@@ -13,10 +13,12 @@ interface Props {
   barcode: string;
   recalls: SheetRecalls;
   onRetry: () => void;
+  showsTitles?: boolean;
+  showsAllLots?: boolean;
 }
 
 /** Past recalls keep a quiet line, because the pack may still be in a cupboard. */
-export function RecallNotices({ barcode, recalls, onRetry }: Props): ReactElement {
+export function RecallNotices({ barcode, recalls, onRetry, showsTitles, showsAllLots }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
@@ -26,7 +28,13 @@ export function RecallNotices({ barcode, recalls, onRetry }: Props): ReactElemen
     <>
       {recalls.isAwaitingDetails && <RecallBanner recall={null} onPress={onRetry} />}
       {recalls.active.map((recall) => (
-        <RecallBanner key={recall.id} recall={recall} onPress={() => open(recall.id)} />
+        <RecallBanner
+          key={recall.id}
+          recall={recall}
+          showsTitle={showsTitles}
+          showsAllLots={showsAllLots}
+          onPress={() => open(recall.id)}
+        />
       ))}
       {recalls.past.map(({ id, startDate, endDate }) => {
         const text = t('recall.past', { date: formats.day(endDate ?? startDate) });

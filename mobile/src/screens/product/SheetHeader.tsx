@@ -1,4 +1,4 @@
-import { printedBarcode, type Product } from '@scanner/domain';
+import { printedBarcode } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,22 +8,23 @@ import { IconButton } from '../../components/IconButton';
 import { TitleBar } from '../../components/TitleBar';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
-import { useLineOf } from '../../hooks/productLine';
+import { useSheetLine } from '../../hooks/productLine';
 import { useShare } from '../../hooks/sharing';
 import { useCopy } from '../../hooks/toast';
 import { RADIUS, type Theme, useStyles } from '../../theme';
+import type { SavedSheet } from '../../types/sheet';
 import { lineAsText } from '../../utils/lineAsText';
 
 interface Props {
   barcode: string;
-  product: Product | null;
+  sheet: SavedSheet | null;
 }
 
-export function SheetHeader({ barcode, product }: Props): ReactElement {
+export function SheetHeader({ barcode, sheet }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const copy = useCopy();
-  const lineOf = useLineOf();
+  const line = useSheetLine(barcode, sheet);
   const { share, isSharing } = useShare();
   const code = printedBarcode(barcode);
 
@@ -39,9 +40,7 @@ export function SheetHeader({ barcode, product }: Props): ReactElement {
         label={t('common.share')}
         icon="share-outline"
         disabled={isSharing}
-        onPress={() =>
-          share({ text: lineAsText(lineOf(barcode, product), t), subject: { kind: 'product', barcode } })
-        }
+        onPress={() => share({ text: lineAsText(line, t), subject: { kind: 'product', barcode } })}
       />
     </TitleBar>
   );

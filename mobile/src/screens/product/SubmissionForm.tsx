@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { LIMITS, submissionFields } from '@scanner/domain';
+import { LIMITS, productKind, submissionFields } from '@scanner/domain';
 import { type ReactElement, useState } from 'react';
-import { type FieldError, useForm } from 'react-hook-form';
+import { Controller, type FieldError, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { BoundField } from '../../components/BoundField';
 import { Button } from '../../components/Button';
+import { Choices } from '../../components/Choices';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { useShopper } from '../../hooks/phone';
 import { useToast } from '../../hooks/toast';
@@ -22,7 +23,7 @@ export function SubmissionForm({ barcode }: Props): ReactElement {
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(submissionFields),
-    defaultValues: { name: '', maker: '' },
+    defaultValues: { name: '', maker: '', kind: 'food' as const },
   });
 
   const explain = ({ type }: FieldError): string =>
@@ -48,6 +49,20 @@ export function SubmissionForm({ barcode }: Props): ReactElement {
         label={t('unknown.maker')}
         explain={explain}
         enterKeyHint="done"
+      />
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Choices
+            kind="segments"
+            label={t('unknown.kind')}
+            values={productKind.options}
+            selected={field.value}
+            nameOf={(kind) => t(`unknown.${kind}`)}
+            onSelect={field.onChange}
+          />
+        )}
       />
       <PhotoField uri={photoUri} onChange={setPhotoUri} />
       <Button label={t('common.send')} busy={formState.isSubmitting} onPress={send} />

@@ -8,6 +8,7 @@ import { Tag } from '../../components/Tag';
 import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
 import { describeLots } from '../../utils/lots';
+import { unbroken } from '../../utils/productText';
 
 interface Props {
   recall: Recall;
@@ -34,7 +35,7 @@ export function RecallFacts({ recall, barcode }: Props): ReactElement {
       <Facts title={t('recall.reason')} lines={[recall.reason]} />
       <Facts
         title={t('recall.lots')}
-        lines={describeLots(lotsOf(recall, barcode), t, formats)}
+        lines={describeLots(lotsOf(recall, barcode), t, formats).map(unbroken)}
         variant="code"
       />
       <Facts

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Frost } from '../../components/Frost';
 import { GradeRing } from '../../components/GradeRing';
@@ -8,7 +8,7 @@ import { Tag } from '../../components/Tag';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
-import { useLineOf } from '../../hooks/productLine';
+import { useSheetLine } from '../../hooks/productLine';
 import { useLastBarcode } from '../../hooks/scanning';
 import { useOpenSheet, useSavedSheet } from '../../hooks/sheet';
 
@@ -21,8 +21,7 @@ export function LastScanChip(): ReactElement | null {
 const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement {
   const openSheet = useOpenSheet();
   const { t } = useTranslation();
-  // One sheet, where a row would read every saved summary and slow the start.
-  const { name, photoUri, kind, grade, recalled } = useLineOf()(barcode, useSavedSheet(barcode)?.product);
+  const { name, photoUri, kind, grade, recalled } = useSheetLine(barcode, useSavedSheet(barcode));
   const label = t('scanner.lastScan', { name });
 
   return (
@@ -33,14 +32,13 @@ const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement 
         style={styles.chip}
       >
         {kind && <Thumbnail photoUri={photoUri} kind={kind} size={36} />}
-        <Txt variant="label" numberOfLines={2} style={styles.name}>
-          {name}
-        </Txt>
-        {recalled ? (
-          <Tag text={t('recall.tag')} tone="danger" icon="warning" />
-        ) : (
-          grade && <GradeRing mark={grade} size={30} />
-        )}
+        <View style={styles.texts}>
+          <Txt variant="label" numberOfLines={2}>
+            {name}
+          </Txt>
+          {recalled && <Tag text={t('recall.tag')} tone="danger" icon="warning" />}
+        </View>
+        {grade && !recalled && <GradeRing mark={grade} size={30} />}
       </Touchable>
     </Frost>
   );
@@ -55,5 +53,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     paddingHorizontal: 14,
   },
-  name: { flex: 1 },
+  texts: { flex: 1, alignItems: 'flex-start', gap: 4, paddingVertical: 2 },
 });

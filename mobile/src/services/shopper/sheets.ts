@@ -10,6 +10,7 @@ import {
 } from '@scanner/domain';
 
 import { type SavedSheet, savedSheet, type SavedSummary, savedSummary } from '../../types/sheet';
+import { nameInRecalls } from '../../utils/productText';
 import { inBackground, inBatches } from '../../utils/tasks';
 import { isRefusal } from '../api/failures';
 import { type Collection, createCollection, isSameData } from '../storage/collection';
@@ -39,6 +40,13 @@ function lookupOf({ recalls, recallsCheckedAt, recallsAreSamples, ...product }: 
   return { barcode: product.barcode, product, recalls, recallsCheckedAt, recallsAreSamples };
 }
 
+function summaryOf(sheet: SavedSheet): SavedSummary {
+  const known = sheet.product
+    ? { product: productSummary.parse(sheet.product) }
+    : { product: null, standInName: nameInRecalls(sheet) };
+  return { ...known, sheetSavedAt: sheet.savedAt };
+}
+
 export function createSheets(
   { shelf, call, queryClient }: ShopperContext,
   onFetched: (sheets: SheetLookup[]) => Promise<void>,
@@ -58,12 +66,7 @@ export function createSheets(
       if (sheets.length === 1 || queryClient.getQueryState(key)) queryClient.setQueryData(key, sheet);
     }
     await shelf.write(sheets.map((sheet) => [`sheets/${sheet.barcode}`, sheet]));
-    await summaries.write(
-      sheets.map(({ barcode, product, savedAt }) => [
-        barcode,
-        { product: product && productSummary.parse(product), sheetSavedAt: savedAt },
-      ]),
-    );
+    await summaries.write(sheets.map((sheet) => [sheet.barcode, summaryOf(sheet)]));
   }
 
   const dated = (lookup: SheetLookup): SavedSheet => ({ ...lookup, savedAt: Date.now() });

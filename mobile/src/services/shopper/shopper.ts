@@ -120,6 +120,13 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
     await upkeep.trim();
   });
 
+  const retryFailedQueries = (): void =>
+    inBackground(
+      queryClient.invalidateQueries(
+        { predicate: (query) => query.state.status === 'error' },
+        { cancelRefetch: false },
+      ),
+    );
   const pollRecalls = (): void => inBackground(Promise.all([alerts.refresh(), activeRecalls.refresh()]));
 
   socket.frames.listen(({ type }) => {
@@ -129,6 +136,7 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
     // Asked only now, so that no alert can fall between the answer and the first frame.
     inBackground(alerts.refresh());
     inBackground(refreshIfStale());
+    retryFailedQueries();
   });
   // On a network that lets no socket through, each failed try is a poll.
   socket.outages.listen(() => {
@@ -149,7 +157,7 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
       socket.connect();
       isStale = true;
       inBackground(refreshIfStale());
-      inBackground(queryClient.invalidateQueries({ predicate: (query) => query.state.status === 'error' }));
+      retryFailedQueries();
     },
     sleep: socket.disconnect,
 

@@ -11,7 +11,7 @@ const queuedPhotos = () => new Directory(Paths.document, 'photos/queued').list()
 
 async function submitWithPhoto(shopper) {
   const { uri } = await pickPhoto('library');
-  await shopper.submitProduct(NEW, FIELDS, uri);
+  await shopper.submitProduct(NEW, { ...FIELDS, kind: 'food' }, uri);
   // As the system does with caches.
   new File(uri).delete();
 }
@@ -24,7 +24,9 @@ test('a submission waits offline with its photo, through a restart and a lost re
   const { shopper, notices } = await startServices();
   await pass(1000);
 
-  expect(backend.store.submissions).toEqual([{ ...FIELDS, barcode: NEW, photo: btoa('a photo') }]);
+  expect(backend.store.submissions).toEqual([
+    { ...FIELDS, kind: 'food', barcode: NEW, photo: btoa('a photo') },
+  ]);
   expect((await shopper.sheets.read(NEW)).product).toMatchObject({ name: 'Thé fumé', status: 'pending' });
   expect([waitingKinds(shopper), queuedPhotos(), notices]).toEqual([[], [], []]);
 });

@@ -17,9 +17,9 @@ export type SubmitProduct = (
 export function createSubmissions({ outbox, call }: ShopperContext, sheets: Sheets): SubmitProduct {
   outbox.route('product.submit', {
     lane: () => 'photos',
-    async send({ barcode, name, maker, photoFile }) {
+    async send({ barcode, name, maker, productKind, photoFile }) {
       const photo = photoFile === null ? undefined : await photoFiles.readQueued(photoFile);
-      const body = { barcode, name, maker, photo };
+      const body = { barcode, name, maker, kind: productKind, photo };
       try {
         await sheets.keep(await call(api.submitProduct, { body }, { timeoutMs: LONG_TIMEOUT_MS }));
       } catch (error) {
@@ -36,14 +36,19 @@ export function createSubmissions({ outbox, call }: ShopperContext, sheets: Shee
       await photoFiles.dropQueued(change.photoFile);
   });
 
-  return async (barcode, fields, photoUri) => {
+  return async (barcode, { name, maker, kind }, photoUri) => {
     const photoFile = photoUri && `${newId()}.jpg`;
     if (photoFile) await photoFiles.queue(photoFile, photoUri);
     try {
-      await outbox.add(() => [{ kind: 'product.submit', barcode, ...fields, photoFile }]);
+      await outbox.add(() => [
+        { kind: 'product.submit', barcode, name, maker, productKind: kind, photoFile },
+      ]);
     } catch (error) {
       if (photoFile) await photoFiles.dropQueued(photoFile);
       throw error;
     }
+    inBackground(
+      sheets.summaries.write([[barcode, { product: null, standInName: name, sheetSavedAt: null }]]),
+    );
   };
 }
