@@ -113,6 +113,19 @@ test('a reply whose frame was missed appears, even when the first resync fails',
   expect(backend.requestsTo('readThread').map(({ body }) => body.seq)).toEqual([2]);
 });
 
+test('after the server is restored from a backup and its numbers jump, old and new messages show', async () => {
+  await say('Bonjour');
+  await say('Vous êtes là ?');
+  messages.pop();
+  thread.lastSeq = 100_001;
+  await makerAnswers('Oui');
+  backend.override('getMessages', ({ query }) => ({
+    items: messages.filter(({ seq }) => seq > query.after),
+  }));
+  await settle(() => backend.push({ type: 'ready' }));
+  expect(screen.getAllByText(/^(Bonjour|Vous êtes là \?|Oui)$/)).toHaveLength(3);
+});
+
 test('a reply that arrives on another screen stays unread until it is opened from the Inbox', async () => {
   await say('Bonjour');
   await press('Back');
