@@ -209,6 +209,18 @@ test('a sheet that the server failed to give fills in when it is back, and is no
   expect(text(/^Saved copy/)).toBeNull();
 });
 
+test('leaving with stars that are not saved asks first', async () => {
+  await open(A);
+  await press('Rate');
+  await press('Taste: 4 stars', 'radio');
+  await press('Back');
+  await press('Cancel');
+  await press('Save');
+  expect(backend.user.ratings.get(A)).toEqual({ taste: 4 });
+  expect(screen.getByRole('heading', { name: 'Miel de lavande' })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
 test('a link that holds no barcode says so, and asks nothing', async () => {
   await open('12345');
   expect(text('Code not readable, try again')).toBeOnTheScreen();

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Criteria, type Criterion, type Product, type ProductKind } from '@scanner/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DiscardGuard } from '../../components/DiscardGuard';
 import { Explanation } from '../../components/Explanation';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
@@ -47,7 +48,10 @@ function RatingForm({ product, saved }: { product: Product; saved: Criteria | nu
   const { ratings } = useShopper();
   const toast = useToast();
   const [criteria, setCriteria] = useState(saved ?? {});
-  const [isLeaving, setLeaving] = useState(false);
+  const [stage, setStage] = useState<'editing' | 'saving' | 'done'>('editing');
+  const isLeaving = stage !== 'editing';
+
+  const isChanged = ORDERS[product.kind].some((criterion) => criteria[criterion] !== saved?.[criterion]);
 
   function choose(criterion: Criterion, stars: number | undefined): void {
     setCriteria(({ [criterion]: _replaced, ...others }) =>
@@ -56,11 +60,19 @@ function RatingForm({ product, saved }: { product: Product; saved: Criteria | nu
   }
 
   async function finish(change: Promise<void>, text: string): Promise<void> {
-    setLeaving(true);
-    await change.finally(() => setLeaving(false));
+    setStage('saving');
+    await change.catch((error: unknown) => {
+      setStage('editing');
+      throw error;
+    });
     toast({ text });
-    navigation.goBack();
+    setStage('done');
   }
+
+  // After a render, so that the guard below has stood down.
+  useEffect(() => {
+    if (stage === 'done') navigation.goBack();
+  }, [stage, navigation]);
 
   const buttons = (
     <ButtonRow>
@@ -90,6 +102,7 @@ function RatingForm({ product, saved }: { product: Product; saved: Criteria | nu
           onChange={(stars) => choose(criterion, stars)}
         />
       ))}
+      <DiscardGuard hasDraft={isChanged && !isLeaving} />
     </Page>
   );
 }
