@@ -5,6 +5,7 @@ export * from './rules/limits';
 export * from './rules/medals';
 export * from './rules/recallDates';
 export * from './rules/recallLots';
+export * from './rules/recallNames';
 export * from './rules/score';
 export * from './rules/storeUrl';
 export * from './rules/text';

@@ -2,6 +2,7 @@ import { LIMITS } from '@scanner/domain';
 
 import { inspect } from '../support/inspect';
 import { AT_A_DESK, noteRecoveryCode, openSection, press, signIn, unlock } from '../support/makers';
+import { tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';
 
 const [SHORTBREAD, GALETTES, HONEY] = ['9521234000013', '9521234000044', '9521234000037'];
@@ -77,6 +78,16 @@ test('check 7: the maker answers an anonymous customer, who sees the reply withi
   await expect(bubbles(page)).toContainText([QUESTION, ANSWER, 'Merci !']);
   await press(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
+
+  await test.step('a shopper who deletes their data leaves the maker no copy', async () => {
+    await server.call('DELETE', '/me', { token: await tokenOf(page) });
+    await box(desk).fill('Encore là ?');
+    await press(desk, 'Send');
+    await expect(desk.getByText('This conversation is not available')).toBeVisible();
+    await desk.reload();
+    await press(desk, 'Back');
+    await expect(desk.getByLabel('Store address')).toBeVisible();
+  });
 });
 
 test('a maker who has not joined takes no message, and past the limit the text is kept', async ({
@@ -98,6 +109,14 @@ test('a maker who has not joined takes no message, and past the limit the text i
     await expect(bubbles(page).last()).toHaveText(/^One too many.*Pending$/);
     await expect(bubbles(page).last()).toBeInViewport();
   }
+
+  await bubbles(page).first().scrollIntoViewIfNeeded();
+  await expect(bubbles(page).last()).not.toBeInViewport();
+  await box(page).fill('Rereading\nwhile\nwriting');
+  await inspect(page, 'chat-rereading');
+  await expect(bubbles(page).first()).toBeInViewport();
+  await press(page, 'Send');
+  await expect(bubbles(page).filter({ hasText: 'Rereading' })).toBeInViewport();
 });
 
 test.describe('in production', () => {

@@ -1,3 +1,4 @@
+import { AT_A_DESK, noteRecoveryCode, press, signIn } from '../support/makers';
 import { button, fillList, SAMPLES, scanAndReturn, shown, start, tab, tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';
 
@@ -59,4 +60,25 @@ test('data deleted in one tab is not brought back by another', async ({ openPhon
   expect(await server.call('GET', '/me', { token })).toMatchObject({ scanCount: 1 });
   expect(await listOf(server, other)).toEqual([]);
   expect(await other.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Leeks|châtaignier/);
+});
+
+test.describe('in production', () => {
+  test.use({ command: 'serve' });
+
+  test('two tabs share one identity, one maker’s key and one session', async ({ openPhone, server }) => {
+    await server.importSamples();
+    const { page, context, setOffline } = await openPhone({ ...AT_A_DESK, path: null });
+    const pages = [page, await context.newPage()];
+    await Promise.all(pages.map((one) => one.goto('/app/maker')));
+    await signIn(server, page, 'contact@kervelan.example');
+    expect(await server.sql('select from users')).toHaveLength(1);
+
+    const codes = await Promise.all(pages.map((one) => one.getByText(/^(\w{4}-){7}\w{4}$/).textContent()));
+    expect(codes).toEqual([await noteRecoveryCode(page), codes[0]]);
+
+    await setOffline(true);
+    await press(page, 'Sign out');
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(pages[1].getByLabel('Work e-mail')).toBeVisible();
+  });
 });

@@ -26,6 +26,7 @@ export const sharedItem = z.object({
   text: z.string().nullable(),
   quantity,
   product: productSummary.nullable(),
+  standInName: z.string().optional().describe('What a recall calls a product that the catalogue lacks'),
   recalled: z.boolean(),
 });
 export type SharedItem = z.infer<typeof sharedItem>;

@@ -14,6 +14,7 @@ import { Txt } from './Txt';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 7000;
+const READ_AT_A_GLANCE = 60;
 /** Clear of the tab bar and a row of buttons, or of Android's own bar under the keyboard. */
 const [ABOVE_BARS, ABOVE_KEYBOARD] = [148, 64];
 const BELOW_TITLE = 64;
@@ -41,33 +42,49 @@ function Presenter({ messages }: Pick<Props, 'messages'>): null {
   const { show, close } = useGluestackToast();
 
   useEffect(() => {
-    const warnings: ToastMessage[] = [];
+    /** By topic. The first is on screen. */
+    const warnings = new Map<string, ToastMessage>();
     let confirmationId: string | undefined;
+    let warningId: string | undefined;
 
-    function present(message: ToastMessage, onCloseComplete?: () => void): string {
-      AccessibilityInfo.announceForAccessibility(message.text);
+    function present(
+      message: ToastMessage,
+      options: { id?: string; onCloseComplete?: () => void } = {},
+    ): string {
+      const { text, action, isWarning } = message;
+      AccessibilityInfo.announceForAccessibility(text);
       return show({
-        placement: message.isWarning ? 'top' : 'bottom',
-        duration: message.action || message.isWarning ? LONG_MS : BRIEF_MS,
+        ...options,
+        placement: isWarning ? 'top' : 'bottom',
+        duration: action || isWarning || text.length > READ_AT_A_GLANCE ? LONG_MS : BRIEF_MS,
         render: ({ id }) => <Pill {...message} onDone={() => close(id)} />,
-        onCloseComplete,
       });
     }
 
-    function warn(): void {
-      if (!warnings[0]) return;
-      present(warnings[0], () => {
-        warnings.shift();
-        warn();
+    function showFirstWarning(): void {
+      const [first] = warnings;
+      if (!first) return;
+      const [topic, message] = first;
+      warningId = present(message, {
+        id: warningId,
+        onCloseComplete() {
+          warnings.delete(topic);
+          warningId = undefined;
+          showFirstWarning();
+        },
       });
     }
 
-    // A confirmation replaces the one before it; warnings wait their turn.
+    // A confirmation replaces the one before it. A warning replaces one on its topic, or waits its turn.
     return messages.listen((message) => {
-      if (!message.isWarning) {
+      if (message.isWarning) {
+        const topic = message.topic ?? message.text;
+        const [first] = warnings.set(topic, message).keys();
+        if (first === topic) showFirstWarning();
+      } else {
         if (confirmationId) close(confirmationId);
         confirmationId = present(message);
-      } else if (warnings.every(({ text }) => text !== message.text) && warnings.push(message) === 1) warn();
+      }
     });
   }, [messages, show, close]);
   return null;

@@ -1,4 +1,4 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
+import { type NavigationContainerRef, StackActions } from '@react-navigation/native';
 import { LIMITS, printedBarcode } from '@scanner/domain';
 import type { TFunction } from 'i18next';
 import { useEffect } from 'react';
@@ -8,6 +8,7 @@ import { notifications } from '../services/push/notifications';
 import type { Change, RefusedChange } from '../types/change';
 import type { RecallNotification } from '../types/notice';
 import type { Routes } from '../types/routes';
+import { joinDetails } from '../utils/productText';
 import { inBackground } from '../utils/tasks';
 import { usePhone, useShopper } from './phone';
 import { useRows } from './rows';
@@ -35,7 +36,7 @@ const describeRefusal = ({ change, error }: RefusedChange, t: TFunction): string
 /** Tells the shopper what happened behind the screen. `navigation` is null until it can take a notification's tap. */
 export function useNotices(navigation: NavigationContainerRef<Routes> | null): void {
   const { t } = useTranslation();
-  const { notices } = usePhone();
+  const { notices, shopper } = usePhone();
   const toast = useToast();
 
   useEffect(() => {
@@ -53,13 +54,20 @@ export function useNotices(navigation: NavigationContainerRef<Routes> | null): v
         const route = navigation.getCurrentRoute();
         if (route?.name === 'Product' && (route.params as Routes['Product']).barcode === banner.barcode)
           return;
-        const action = { label: t('recall.view'), onPress: () => open(banner) };
-        toast({ text: banner.title, isWarning: true, action });
+        const count = [...shopper.getState().alerts.current().values()].filter(({ read }) => !read).length;
+        const onPress = (): void =>
+          count > 1 ? navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Inbox' })) : open(banner);
+        toast({
+          text: joinDetails(banner.title, count > 1 && t('tabs.unread', { count })),
+          isWarning: true,
+          topic: 'recalls',
+          action: { label: t('recall.view'), onPress },
+        });
       }),
       notifications.onOpen(open),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [navigation, notices, t, toast]);
+  }, [navigation, notices, shopper, t, toast]);
 }
 
 /** What the server turned down for good. Each stays until the shopper dismisses it. */

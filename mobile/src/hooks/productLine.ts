@@ -1,9 +1,9 @@
-import { type ProductSummary } from '@scanner/domain';
+import { nameInRecalls, type ProductSummary } from '@scanner/domain';
 import { useStore } from 'zustand';
 
 import { photoFiles } from '../services/storage/photoFiles';
 import type { ProductLine, SavedSheet } from '../types/sheet';
-import { joinDetails, makerOf, nameInRecalls, productName } from '../utils/productText';
+import { joinDetails, makerOf, productName } from '../utils/productText';
 import { useShopper } from './phone';
 import { useRow } from './rows';
 

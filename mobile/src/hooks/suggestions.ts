@@ -23,8 +23,8 @@ export function useSuggestions(typed: string): string[] {
     const matches = searchFor(typed);
     const found: string[] = [];
     for (const barcode of new Set([...scanned, ...favourites])) {
-      const product = summaries?.get(barcode)?.product;
-      const text = `${product?.name ?? ''} ${makerOf(product)} ${product?.brand ?? ''} ${printedBarcode(barcode)}`;
+      const { product, standInName = '' } = summaries?.get(barcode) ?? {};
+      const text = `${product?.name ?? standInName} ${makerOf(product)} ${product?.brand ?? ''} ${printedBarcode(barcode)}`;
       if (matches(text) && found.push(barcode) === MOST_SHOWN) break;
     }
     return found;

@@ -55,6 +55,8 @@ export const LINKS: LinkingOptions<Routes> = {
     // A browser's address bar would keep this spelling of the link, in place of the one below.
     const focused: { path?: string } | undefined = state && findFocusedRoute(state);
     delete focused?.path;
+    // Back from a maker's thread is the console, not the shopper's tabs.
+    if (state?.routes.at(-1)?.name === 'MakerThread') state.routes.splice(-1, 0, { name: 'Maker' });
     return state;
   },
   getPathFromState(state, config) {

@@ -26,4 +26,6 @@ export interface ToastMessage {
   text: string;
   action?: { label: string; onPress: () => void };
   isWarning?: boolean;
+  /** Of warnings on one topic, only the latest is shown. */
+  topic?: string;
 }

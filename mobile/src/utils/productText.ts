@@ -1,4 +1,4 @@
-import { barcodeUse, foldText, printedBarcode, type ProductSummary, type SheetLookup } from '@scanner/domain';
+import { foldText, printedBarcode, type ProductSummary } from '@scanner/domain';
 
 export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
@@ -8,10 +8,6 @@ export const productName = (
   product: ProductSummary | null | undefined,
   standInName?: string,
 ): string => product?.name ?? standInName ?? printedBarcode(barcode);
-
-/** A recall names the product, unless shops reuse its code. */
-export const nameInRecalls = ({ barcode, recalls }: SheetLookup): string | undefined =>
-  barcodeUse(barcode) === 'product' ? recalls.find(({ title }) => title !== '')?.title : undefined;
 
 /** Who to name as the maker: open data often gives only a brand. */
 export const makerOf = (product: ProductSummary | null | undefined): string =>

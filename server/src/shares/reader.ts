@@ -1,4 +1,11 @@
-import type { Product, Recall, RecallFeedState, Share, SharedItem } from '@scanner/domain';
+import {
+  nameInRecalls,
+  type Product,
+  type Recall,
+  type RecallFeedState,
+  type Share,
+  type SharedItem,
+} from '@scanner/domain';
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
@@ -41,9 +48,11 @@ export function prepareShareReader(db: Db): ShareReader {
       barcode: stored.kind === 'product' ? (barcodes[0] ?? null) : null,
       list: stored.list,
       items: stored.items.map((item) => {
-        const { product = null, recalls = [] } = sheetOf.get(item.barcode) ?? {};
+        const sheet = sheetOf.get(item.barcode);
+        const { product = null, recalls = [] } = sheet ?? {};
+        const standInName = sheet && !product ? nameInRecalls(sheet) : undefined;
         const activeRecalls = recalls.filter((recall) => recall.active);
-        return { ...item, product, activeRecalls, recalled: activeRecalls.length > 0 };
+        return { ...item, product, standInName, activeRecalls, recalled: activeRecalls.length > 0 };
       }),
       createdAt: stored.createdAt.toISOString(),
       expiresAt: stored.expiresAt.toISOString(),

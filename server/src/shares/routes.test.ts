@@ -47,7 +47,7 @@ test('a list is a snapshot, with live sheets and recalls and no owner', async ()
     { barcode: C },
   );
   await server.addProduct(A, { name: 'Miel' });
-  await recallProduct(server, B);
+  await recallProduct(server, B, { title: 'Lait de croissance' });
   await recallProduct(server, C, { endDate: '2027-01-05' });
   const { body } = await open(token);
   expect(body).toMatchObject({
@@ -57,10 +57,11 @@ test('a list is a snapshot, with live sheets and recalls and no owner', async ()
     items: [
       { barcode: A, text: null, quantity: 2, product: { name: 'Miel' }, recalled: false },
       { barcode: null, text: 'bananes', quantity: 1, product: null, recalled: false },
-      { barcode: B, product: null, recalled: true },
+      { barcode: B, product: null, standInName: 'Lait de croissance', recalled: true },
       { barcode: C, recalled: false },
     ],
   });
+  expect((await visit(token)).body).toContain('Lait de croissance');
   expect(JSON.stringify(body) + (await visit(token)).body).not.toContain(shopper.id);
 });
 

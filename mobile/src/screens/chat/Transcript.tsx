@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../theme';
 import type { Bubble } from '../../types/chat';
@@ -12,17 +12,35 @@ interface Props {
   children: ReactNode;
 }
 
-/** Keeps its end in view when a message arrives or the keyboard opens. */
+const NEAR_THE_END = 40;
+
+/** Keeps its end in view when a message arrives or the keyboard opens, unless the reader has scrolled back. */
 export function Transcript({ bubbles, correspondent, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const showEnd = (): void => {
-    if (bubbles.length > 0) scroller.current?.scrollToEnd({ animated: false });
-  };
+  const reading = useRef({ isFollowing: true, offset: 0 });
+  const last = bubbles.at(-1);
+  const lastSent = last?.isMine ? last.clientId : undefined;
+
+  useLayoutEffect(() => {
+    if (lastSent) reading.current.isFollowing = true;
+  }, [lastSent]);
+
+  function showEnd(): void {
+    if (last && reading.current.isFollowing) scroller.current?.scrollToEnd({ animated: false });
+  }
+
+  function notePosition({ contentOffset: { y }, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const { isFollowing, offset } = reading.current;
+    const isAtEnd = y + layoutMeasurement.height > contentSize.height - NEAR_THE_END;
+    reading.current = { isFollowing: isAtEnd || (isFollowing && y >= offset), offset: y };
+  }
 
   return (
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      onScroll={({ nativeEvent }) => notePosition(nativeEvent)}
+      scrollEventThrottle={50}
       onLayout={showEnd}
       onContentSizeChange={showEnd}
       keyboardShouldPersistTaps="handled"

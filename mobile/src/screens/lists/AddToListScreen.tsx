@@ -29,6 +29,7 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
   const suggestions = useSuggestions(typed);
   const { data: text } = lineText.safeParse(typed);
   const barcode = toBarcodeKey(typed);
+  const isBadCode = !barcode && DIGITS_OF_A_CODE.test(typed);
   const [isMistyped, setMistyped] = useState(false);
   const movedAt = useRef(0);
   const isRefused = text === undefined && typed.trim() !== '';
@@ -48,7 +49,7 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
   }
 
   function addTyped(): void {
-    if (!barcode && DIGITS_OF_A_CODE.test(typed)) setMistyped(true);
+    if (isBadCode) setMistyped(true);
     else if (text) add(barcode ? { barcode } : { text }, text);
   }
 
@@ -66,7 +67,9 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
         onSubmitEditing={addTyped}
         error={isMistyped ? t('scanner.unreadable') : error}
       />
-      {text && <MenuRow label={t('lists.addLine', { text })} icon="pencil" onPress={addTyped} />}
+      {text && !isBadCode && (
+        <MenuRow label={t('lists.addLine', { text })} icon="pencil" onPress={addTyped} />
+      )}
     </>
   );
   return (

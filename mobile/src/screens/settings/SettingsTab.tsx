@@ -48,7 +48,6 @@ function DeleteMyData(): ReactElement {
       (isConfirmed) =>
         toast({
           text: t(isConfirmed ? 'settings.deleted' : 'settings.deletedHere'),
-          isWarning: !isConfirmed,
         }),
       () => toast({ text: t('common.failed'), isWarning: true }),
     );

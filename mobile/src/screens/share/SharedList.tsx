@@ -46,7 +46,7 @@ export function SharedList({ share }: Props): ReactElement {
 }
 
 function SharedRow({
-  item: { barcode, text, quantity, product, recalled },
+  item: { barcode, text, quantity, product, standInName, recalled },
 }: {
   item: SharedItem;
 }): ReactElement {
@@ -55,7 +55,7 @@ function SharedRow({
   if (barcode === null) return <ProductRow line={textLine(text ?? '')} quantity={quantity} />;
   return (
     <ProductRow
-      line={{ ...lineOf(barcode, product), recalled }}
+      line={{ ...lineOf(barcode, product, standInName), recalled }}
       quantity={quantity}
       onPress={() => openSheet(barcode)}
     />

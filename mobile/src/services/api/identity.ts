@@ -2,6 +2,7 @@ import { api, type ReplyOf } from '@scanner/domain';
 import { z } from 'zod';
 
 import { untilDone } from '../../utils/tasks';
+import { oneTabAtATime } from '../storage/otherTabs';
 import { secrets } from '../storage/secrets';
 import type { Shelf } from '../storage/shelf';
 import { isRefusal, Unreachable } from './failures';
@@ -44,7 +45,8 @@ export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Ident
     return token;
   }
 
-  let current = untilDone(establish);
+  const newAttempt = (): (() => Promise<string>) => untilDone(() => oneTabAtATime(SHOPPER_TOKEN, establish));
+  let current = newAttempt();
 
   async function token(): Promise<string> {
     assertOpen();
@@ -57,7 +59,7 @@ export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Ident
     // However many calls failed with this token, it is replaced once.
     if (refusedTokens.has(refused)) return;
     refusedTokens.add(refused);
-    current = untilDone(establish);
+    current = newAttempt();
   }
 
   return {

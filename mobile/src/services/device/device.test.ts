@@ -66,6 +66,11 @@ test.each([
   expect(resize.mock.calls).toEqual(resizes);
 });
 
+test('a PNG keeps its transparency', async () => {
+  phone.pickedPhotoSize = { width: 800, height: 600, mimeType: 'image/png' };
+  expect((await pickPhoto('library')).uri).toMatch(/\.webp$/);
+});
+
 test('a list can be sent as a file twice', async () => {
   await shareCsv('list.csv', 'a longer first list');
   await shareCsv('list.csv', 'second');

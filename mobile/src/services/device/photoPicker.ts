@@ -6,7 +6,7 @@ const LONG_SIDE = 1200;
 export type PhotoSource = 'camera' | 'library';
 export type PickedPhoto = { kind: 'picked'; uri: string } | { kind: 'cancelled' } | { kind: 'denied' };
 
-/** A small upright JPEG. Drawing it anew drops the original's metadata, its place included. */
+/** A small upright picture. Drawing it anew drops the original's metadata, its place included. */
 export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { kind: 'denied' };
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
@@ -19,6 +19,8 @@ export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   if (longSide === 0 || longSide > LONG_SIDE) {
     editor.resize(asset.width > asset.height ? { width: LONG_SIDE } : { height: LONG_SIDE });
   }
+  // A JPEG would turn what is transparent black. The server lays it on white.
+  const format = asset.mimeType === 'image/png' ? SaveFormat.WEBP : SaveFormat.JPEG;
   const image = await editor.renderAsync();
-  return { kind: 'picked', uri: (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 })).uri };
+  return { kind: 'picked', uri: (await image.saveAsync({ format, compress: 0.8 })).uri };
 }

@@ -76,7 +76,15 @@ export function createMakerDesk({ token, maker, report, onSignedOut }: DeskSurro
   }
 
   const conversations = createConversations(context, book, keyOf);
-  outbox.route('message.send', { lane: ({ barcode }) => chatLane(barcode), send: conversations.transmit });
+  outbox.route('message.send', {
+    lane: ({ barcode }) => chatLane(barcode),
+    send: (message) =>
+      conversations.transmit(message).catch((error: unknown) => {
+        // The shopper has deleted their data, so this device's copy goes too.
+        if (isRefusal(error, 'thread_unknown')) inBackground(book.refresh());
+        throw error;
+      }),
+  });
   socket.frames.listen(({ type }) => {
     if (type !== 'ready') return;
     outbox.flush();

@@ -7,6 +7,7 @@ import { coalesce, createQueue } from '../../utils/tasks';
 import { isRefusal } from '../api/failures';
 import type { Call } from '../api/request';
 import { sealing } from '../chat/sealing';
+import { oneTabAtATime } from '../storage/otherTabs';
 import type { SavedValue } from '../storage/savedValue';
 import { secrets } from '../storage/secrets';
 
@@ -92,9 +93,12 @@ export function createKeyring(
   const inspect = coalesce(async () => {
     try {
       await settle();
-      await refreshAccount();
-      if (!(await account.load()).key) await publish();
-      await settle();
+      // Two tabs would each make a key, and one would overwrite the other's draft.
+      await oneTabAtATime(secretName, async () => {
+        await refreshAccount();
+        if (!(await account.load()).key) await publish();
+        await settle();
+      });
     } catch {
       if (state.getState().kind === 'checking') state.setState({ kind: 'unavailable' }, true);
     }

@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Notice } from '../../types/notice';
 import { inBackground, untilDone } from '../../utils/tasks';
 import { request } from '../api/request';
+import { watchOtherTabs } from '../storage/otherTabs';
 import { secrets } from '../storage/secrets';
 import { createMakerDesk, type MakerDesk } from './desk';
 
@@ -42,13 +43,21 @@ export function createMakerSession(report: (notice: Notice) => void): MakerSessi
     opened.wake();
   }
 
+  async function restore(): Promise<void> {
+    const saved = await secrets.get(SESSION);
+    if (saved === null) desk.setState(null, true);
+    else await open(makerSession.parse(JSON.parse(saved)), false);
+  }
+
+  watchOtherTabs((key) => {
+    if (!key.endsWith(SESSION) || desk.getState() === undefined) return;
+    desk.getState()?.stop();
+    inBackground(restore());
+  });
+
   return {
     desk,
-    load: untilDone(async () => {
-      const saved = await secrets.get(SESSION);
-      if (saved === null) desk.setState(null, true);
-      else await open(makerSession.parse(JSON.parse(saved)), false);
-    }),
+    load: untilDone(restore),
     sendCode: (email, language) => request(api.makerLogin, { body: { email, language } }),
     async signIn(email, code) {
       const session = await request(api.makerVerify, { body: { email, code } });

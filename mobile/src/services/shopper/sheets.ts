@@ -1,6 +1,7 @@
 import {
   api,
   LIMITS,
+  nameInRecalls,
   type ProductScore,
   type ProductSheet,
   type ProductSummary,
@@ -10,7 +11,6 @@ import {
 } from '@scanner/domain';
 
 import { type SavedSheet, savedSheet, type SavedSummary, savedSummary } from '../../types/sheet';
-import { nameInRecalls } from '../../utils/productText';
 import { inBackground, inBatches } from '../../utils/tasks';
 import { isRefusal } from '../api/failures';
 import { type Collection, createCollection, isSameData } from '../storage/collection';

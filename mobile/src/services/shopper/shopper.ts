@@ -114,7 +114,9 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
       activeRecalls.refresh(),
       lists.refresh().then(upkeep.stockUp),
       ratings.refresh(),
-      call(api.getMe, {}).then((me) => history.catchUp(me.scanCount)),
+      call(api.getMe, {})
+        .then((me) => history.catchUp(me.scanCount))
+        .then(upkeep.stockUp),
     ]);
     if (outcomes.some(({ status }) => status === 'rejected')) isStale = true;
     await upkeep.trim();

@@ -4,8 +4,8 @@ import type { LiveItem } from '../reader';
 import { html, type Markup } from './markup';
 import { PAGE_TEXTS, type PageTexts } from './texts';
 
-export function nameOf({ text, product }: LiveItem, texts: PageTexts): string {
-  return text ?? (product?.name || texts.unknownProduct);
+export function nameOf({ text, product, standInName }: LiveItem, texts: PageTexts): string {
+  return text ?? (product?.name || standInName || texts.unknownProduct);
 }
 
 export function detailsOf(product: Product | null): string {
