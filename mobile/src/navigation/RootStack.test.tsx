@@ -153,6 +153,16 @@ test('data is not said to be deleted until the server has confirmed it', async (
   expect(text('Your data is deleted')).toBeNull();
 });
 
+test('warnings wait their turn, and one that repeats is shown once', async () => {
+  const { app } = await launchApp();
+  await settle(() =>
+    ['unreadable', 'storageFull', 'storageFull'].forEach((kind) => app.notices.emit({ kind })),
+  );
+  expect([text(/could not be read/), text(/storage is full/)].map(Boolean)).toEqual([true, false]);
+  await press('Dismiss');
+  expect(await screen.findAllByText(/storage is full/, {}, { timeout: 10_000 })).toHaveLength(1);
+});
+
 test('Settings leads to the credits of the open data', async () => {
   await launchAt('settings');
   await press('Data sources');
