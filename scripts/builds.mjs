@@ -21,7 +21,7 @@ async function bundleServer() {
     entryPoints: {
       cli: 'server/src/cli.ts',
       cleaningThread: 'server/src/catalogue/cleaning/thread.ts',
-      feedThread: 'server/src/recalls/feed/thread.ts',
+      feedChild: 'server/src/recalls/feed/child.ts',
     },
     outdir: dirname(SERVER_BUNDLE),
     bundle: true,

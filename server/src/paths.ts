@@ -7,6 +7,6 @@ export const MIGRATIONS_DIR = inServer('migrations');
 export const SAMPLES_DIR = inServer('samples');
 export const WEB_BUILD_DIR = inServer('../mobile/dist/web');
 
-// A thread cannot load TypeScript, so these are bundles even when the sources run.
+// Threads and child processes cannot load TypeScript, so these are bundles even when the sources run.
 export const CLEANING_THREAD = inServer('dist/cleaningThread.js');
-export const FEED_THREAD = inServer('dist/feedThread.js');
+export const FEED_CHILD = inServer('dist/feedChild.js');

@@ -20,7 +20,7 @@ async function makeDatabaseImage(project) {
 }
 
 export default async function setUp(project) {
-  // The importers' threads run from their bundles.
+  // The importers' threads and child process run from their bundles.
   await buildIfNeeded(['server']);
   if (!process.env.TEST_DATABASE_URL) return makeDatabaseImage(project);
 }

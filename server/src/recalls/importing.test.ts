@@ -1,3 +1,4 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { existsSync, readdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
@@ -16,6 +17,9 @@ import { recalls } from './tables';
 const REAL_FILES = fileURLToPath(new URL('../../../../shared/data/recalls/', import.meta.url));
 
 const server = testServer();
+
+let lastChild;
+subscribe('child_process', (started) => (lastChild = started.process));
 const read = (feed, options) => importFeed(server.database, server.parts.clock, feed, options);
 const importFile = (file) => importRecallFile(server.database, server.parts.clock, file);
 const health = async () => (await server.call(api.getHealth)).body;
@@ -91,6 +95,7 @@ test.each([
   ],
   ['ended early', (response) => response.end(longer.slice(0, -1)), 'cut off'],
   ['slow', (response) => response.write('['), 'too slow', { timeoutMs: 50 }],
+  ['read by a process that dies', () => lastChild.kill('SIGKILL'), 'was stopped'],
   ['a 429', (response) => response.writeHead(429).end(longer), 'HTTP 429'],
   ['an HTML page', (response) => response.end('<!doctype html><p>Maintenance'), 'not JSON'],
   ['Latin-1', (response) => response.end(longer, 'latin1'), 'not UTF-8'],

@@ -5,7 +5,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import { renewAlerts } from '../alerts/matching';
 import { type Db, rowsOf, type Session } from '../database/database';
-import { stageInThread } from './feed/inThread';
+import { stageInChild } from './feed/inChild';
 import type { FeedCounts } from './feed/staging';
 import { updateFeedRecord } from './queries';
 
@@ -74,7 +74,7 @@ export async function storeNotices(
     sql`create temporary table feed_notices (place serial, id text, version integer, notice jsonb)`,
   );
   try {
-    const staged = await stageInThread(location, signal, (rows) =>
+    const staged = await stageInChild(location, signal, (rows) =>
       session.copyInto('feed_notices (id, version, notice)', rows),
     );
     return { ...staged, ...(await db.transaction((tx) => apply(tx, now))) };
