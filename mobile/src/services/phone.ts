@@ -75,6 +75,7 @@ export function createPhone(gateway?: PushGateway): Phone {
   async function reopenShopper(): Promise<void> {
     const fresh = newShopper();
     await fresh.load();
+    // Another tab can cause two of these at once, and the first must not be left running.
     shopper.getState().stop();
     shopper.setState(fresh, true);
   }

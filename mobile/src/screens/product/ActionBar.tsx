@@ -4,7 +4,7 @@ import {
   StackActions,
   useNavigation,
 } from '@react-navigation/native';
-import { type ListName, printedBarcode, type Product } from '@scanner/domain';
+import { type ListName, type Product } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +16,7 @@ import { Txt } from '../../components/Txt';
 import { useListActions } from '../../hooks/listActions';
 import { useListEntry } from '../../hooks/lists';
 import { RADIUS, type Theme, useStyles } from '../../theme';
+import { productName } from '../../utils/productText';
 
 const LIST_BUTTONS = {
   favourite: { text: 'lists.favouriteAction', off: 'heart-outline', on: 'heart' },
@@ -39,7 +40,7 @@ export function ActionBar({ barcode, product }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const navigation = useNavigation();
-  const name = product?.name ?? printedBarcode(barcode);
+  const name = productName(barcode, product);
 
   return (
     <Frost style={styles.bar}>

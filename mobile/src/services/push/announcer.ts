@@ -1,7 +1,8 @@
-import { type Alert, printedBarcode } from '@scanner/domain';
+import { type Alert } from '@scanner/domain';
 import { z } from 'zod';
 
 import { i18n } from '../../i18n';
+import { productName } from '../../utils/productText';
 import { createQueue, inBackground } from '../../utils/tasks';
 import { createCollection } from '../storage/collection';
 import type { Shelf } from '../storage/shelf';
@@ -22,7 +23,7 @@ export function announceAlerts(gateway: PushGateway, shelf: Shelf, isWanted: () 
   async function announce({ id, edition, recallId, barcode, recall, product }: Alert): Promise<void> {
     if ((await announced.load()).get(id) === edition) return;
     if (isWanted()) {
-      const name = product?.name ?? (recall.title || printedBarcode(barcode));
+      const name = productName(barcode, product, recall.title || undefined);
       const title = i18n.t('recall.notification', { name });
       await notifications.show({ title, body: recall.risk || recall.reason, recallId, barcode });
     }

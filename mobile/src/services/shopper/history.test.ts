@@ -82,3 +82,16 @@ test('a history of several pages comes back after a reinstall, and goes to a new
   expect(await scansOf(shopper)).toHaveLength(count);
   expect([backend.user.scans.size, backend.user.scanCount]).toEqual([count, count]);
 });
+
+test('history that comes back after a reinstall gets its products’ names, however late it comes', async () => {
+  await (await startServices()).shopper.history.record(A);
+  await pass();
+  await killApp();
+  phone.storage.clear();
+
+  const held = backend.hold('getScans');
+  const { shopper } = await startServices();
+  held.release();
+  await pass();
+  expect((await shopper.sheets.summaries.load()).get(A).product.name).toBe('Miel de lavande');
+});

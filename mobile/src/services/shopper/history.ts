@@ -18,8 +18,8 @@ export interface History extends Mirror<ScanEvent> {
   record: (barcode: string) => Promise<void>;
   forget: (scan: ScanEvent) => Promise<void>;
   clear: () => Promise<void>;
-  /** After a reinstall, the keychain still holds an identity whose history the phone has lost. */
-  catchUp: (serverCount: number) => Promise<void>;
+  /** After a reinstall, the keychain still holds an identity whose history the phone has lost. True if it was fetched. */
+  catchUp: (serverCount: number) => Promise<boolean>;
   everything: () => Change[];
 }
 
@@ -98,9 +98,10 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
       }),
 
     async catchUp(serverCount) {
-      if (serverCount <= (await tally.load()).scanCount) return;
+      if (serverCount <= (await tally.load()).scanCount) return false;
       await mirror.refresh();
       await tally.update((current) => ({ ...current, scanCount: Math.max(current.scanCount, serverCount) }));
+      return true;
     },
 
     everything() {

@@ -114,9 +114,9 @@ export function createShopper({ report, preferences, gateway }: ShopperSurroundi
       activeRecalls.refresh(),
       lists.refresh().then(upkeep.stockUp),
       ratings.refresh(),
-      call(api.getMe, {})
-        .then((me) => history.catchUp(me.scanCount))
-        .then(upkeep.stockUp),
+      call(api.getMe, {}).then(async (me) => {
+        if (await history.catchUp(me.scanCount)) await upkeep.stockUp();
+      }),
     ]);
     if (outcomes.some(({ status }) => status === 'rejected')) isStale = true;
     await upkeep.trim();
