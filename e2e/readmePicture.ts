@@ -16,7 +16,7 @@ const [WIDTH, HEIGHT, GAP] = [390, 844, 24];
 const folder = await mkdtemp(join(tmpdir(), 'scanner-picture-'));
 const removeSeed = await seedDemo();
 const server = await startDemo(folder);
-const { page, holdUp, close } = await startPhone(server.url, join(folder, 'camera.y4m'));
+const { page, showToCamera, close } = await startPhone(server.url, join(folder, 'camera.y4m'));
 const shots = [];
 
 async function shoot(text) {
@@ -26,10 +26,10 @@ async function shoot(text) {
 }
 
 await start(page);
-await holdUp(SAMPLES.honey);
+await showToCamera(SAMPLES.honey);
 await button(page, 'Scan another product').click();
 await shoot('Miel de châtaignier');
-await holdUp();
+await showToCamera();
 await typeCode(page, SAMPLES.biscuits);
 await shoot('Allergens');
 await fillList(server, page, 'repurchase', SAMPLE_LIST);

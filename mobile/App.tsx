@@ -4,20 +4,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONT } from './src/components/Icon';
-import { PhoneContext } from './src/hooks/phone';
-import { Shell } from './src/navigation/Shell';
-import type { Phone } from './src/services/phone';
+import { AppServicesContext } from './src/hooks/appServices';
+import { AppShell } from './src/navigation/AppShell';
+import type { AppServices } from './src/services/appServices';
 import { FONT_FILES } from './src/theme/fonts';
 
-export function App({ phone }: { phone: Phone }): ReactElement {
+export function App({ services }: { services: AppServices }): ReactElement {
   const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   return (
-    <PhoneContext value={phone}>
+    <AppServicesContext value={services}>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <Shell canDrawText={hasFonts || fontError !== null} />
+          <AppShell canDrawText={hasFonts || fontError !== null} />
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </PhoneContext>
+    </AppServicesContext>
   );
 }

@@ -4,13 +4,13 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
 import { App } from './App';
+import { createAppServices } from './src/services/appServices';
 import { startCrashReports } from './src/services/crashReports';
-import { createPhone } from './src/services/phone';
 import { checkRecallsInBackground } from './src/services/push/backgroundCheck';
 import { inBackground } from './src/utils/tasks';
 
-const phone = createPhone();
+const services = createAppServices();
 
 inBackground(startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN));
-checkRecallsInBackground(() => phone.load().then(() => phone.shopper.getState().checkRecalls()));
-registerRootComponent(() => createElement(App, { phone }));
+checkRecallsInBackground(() => services.load().then(() => services.shopper.getState().checkRecalls()));
+registerRootComponent(() => createElement(App, { services }));

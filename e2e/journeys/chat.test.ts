@@ -1,7 +1,7 @@
 import { LIMITS } from '@scanner/domain';
 
 import { inspect } from '../support/inspect';
-import { AT_A_DESK, noteRecoveryCode, openSection, press, signIn, unlock } from '../support/makers';
+import { DESKTOP_CONSOLE, noteRecoveryCode, openSection, press, signIn, unlock } from '../support/makers';
 import { tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';
 
@@ -53,25 +53,25 @@ test('check 7: the maker answers an anonymous customer, who sees the reply withi
   await press(page, 'Message maker');
   await say(page, QUESTION);
 
-  const { page: desk } = await openPhone(AT_A_DESK);
-  await signIn(server, desk, EMAIL);
-  await unlock(desk, 'not the code');
-  await expect(desk.getByRole('alert')).toHaveText('This is not the right recovery code');
-  await inspect(desk, 'maker-locked');
-  await unlock(desk, server.recoveryCode.toLowerCase());
-  await expect(customers(desk)).toHaveAccessibleName(/^New, Customer #\w{4}, Sablés aux noisettes/);
-  await inspect(desk, 'maker-threads');
-  await customers(desk).click();
-  await expect(bubbles(desk)).toContainText([QUESTION]);
+  const { page: makerPage } = await openPhone(DESKTOP_CONSOLE);
+  await signIn(server, makerPage, EMAIL);
+  await unlock(makerPage, 'not the code');
+  await expect(makerPage.getByRole('alert')).toHaveText('This is not the right recovery code');
+  await inspect(makerPage, 'maker-locked');
+  await unlock(makerPage, server.recoveryCode.toLowerCase());
+  await expect(customers(makerPage)).toHaveAccessibleName(/^New, Customer #\w{4}, Sablés aux noisettes/);
+  await inspect(makerPage, 'maker-threads');
+  await customers(makerPage).click();
+  await expect(bubbles(makerPage)).toContainText([QUESTION]);
   await expect(bubbles(page)).toContainText(['Read']);
 
-  await say(desk, ANSWER);
+  await say(makerPage, ANSWER);
   await expect(bubbles(page)).toContainText([QUESTION, ANSWER], { timeout: 5000 });
-  await expect(bubbles(desk)).toContainText([QUESTION, 'Read']);
-  await inspect(desk, 'maker-thread');
+  await expect(bubbles(makerPage)).toContainText([QUESTION, 'Read']);
+  await inspect(makerPage, 'maker-thread');
 
   await page.goto('/app/inbox');
-  await say(desk, 'Merci !');
+  await say(makerPage, 'Merci !');
   await openSection(page, 'Messages · 1');
   await inspect(page, 'inbox-threads');
   await page.getByRole('button', { name: /^New, Sablés aux noisettes.*Biscuiterie Kervélan/ }).click();
@@ -81,12 +81,12 @@ test('check 7: the maker answers an anonymous customer, who sees the reply withi
 
   await test.step('a shopper who deletes their data leaves the maker no copy', async () => {
     await server.call('DELETE', '/me', { token: await tokenOf(page) });
-    await box(desk).fill('Encore là ?');
-    await press(desk, 'Send');
-    await expect(desk.getByText('This conversation is not available')).toBeVisible();
-    await desk.reload();
-    await press(desk, 'Back');
-    await expect(desk.getByLabel('Store address')).toBeVisible();
+    await box(makerPage).fill('Encore là ?');
+    await press(makerPage, 'Send');
+    await expect(makerPage.getByText('This conversation is not available')).toBeVisible();
+    await makerPage.reload();
+    await press(makerPage, 'Back');
+    await expect(makerPage.getByLabel('Store address')).toBeVisible();
   });
 });
 
@@ -131,45 +131,45 @@ test.describe('in production', () => {
   }
 
   /** Every frame and every reply of a maker's route that reaches the page from now on. */
-  async function overhear(page) {
-    const heard = [];
+  async function recordTraffic(page) {
+    const traffic = [];
     page.on('response', (reply) => {
-      if (new URL(reply.url()).pathname.startsWith('/maker/')) heard.push(reply.text().catch(() => ''));
+      if (new URL(reply.url()).pathname.startsWith('/maker/')) traffic.push(reply.text().catch(() => ''));
     });
     await page.routeWebSocket(/./, (socket) =>
       socket.connectToServer().onMessage((frame) => {
-        heard.push(frame);
+        traffic.push(frame);
         socket.send(frame);
       }),
     );
-    return async () => (await Promise.all(heard)).join('\n');
+    return async () => (await Promise.all(traffic)).join('\n');
   }
 
   test('the server keeps no secret, the maker learns no identity, and tampering shows', async ({
     server,
     openPhone,
   }) => {
-    const { page: desk } = await openPhone({ ...AT_A_DESK, path: null });
-    const heard = await overhear(desk);
-    await desk.goto(AT_A_DESK.path);
-    const recoveryCode = await firstSignIn(server, desk);
+    const { page: makerPage } = await openPhone({ ...DESKTOP_CONSOLE, path: null });
+    const traffic = await recordTraffic(makerPage);
+    await makerPage.goto(DESKTOP_CONSOLE.path);
+    const recoveryCode = await firstSignIn(server, makerPage);
 
     const { page } = await openShopper(openPhone, GALETTES);
     await press(page, 'Message maker');
     await say(page, 'Trop de beurre');
-    await expect(customers(desk)).toHaveCount(1);
+    await expect(customers(makerPage)).toHaveCount(1);
     await page.goto(`/app/product/${SHORTBREAD}/messages`);
     for (const text of [QUESTION, 'Et le carton aussi', 'Bonne journée']) await say(page, text);
-    await customers(desk).filter({ hasText: 'Sablés' }).click();
-    await expect(bubbles(desk)).toHaveCount(3);
-    await say(desk, ANSWER);
+    await customers(makerPage).filter({ hasText: 'Sablés' }).click();
+    await expect(bubbles(makerPage)).toHaveCount(3);
+    await say(makerPage, ANSWER);
     await expect(bubbles(page).last()).toContainText(ANSWER);
 
     await test.step('the database and the logs hold no text and no key', async () => {
       const stored = (from) => from.evaluate(() => Object.entries(localStorage));
       const keysIn = async (from, name) =>
         (await stored(from)).flatMap(([key, value]) => (name.test(key) ? value.match(/[\w+/]{43}=/g) : []));
-      const keys = [...(await keysIn(desk, /maker\..*\.keys$/)), ...(await keysIn(page, /thread\./))];
+      const keys = [...(await keysIn(makerPage, /maker\..*\.keys$/)), ...(await keysIn(page, /thread\./))];
       expect(keys).toHaveLength(3);
 
       const [{ dump }] = await server.sql(`select database_to_xml(true, false, '')::text as dump`);
@@ -185,7 +185,7 @@ test.describe('in production', () => {
 
     await test.step("the maker's browser received nothing of the shopper, and nothing common to their threads", async () => {
       const [shopper] = await server.sql('select u.* from users u join threads t on t.user_id = u.id');
-      const received = await heard();
+      const received = await traffic();
       expect(received).toContain('message.new');
       for (const mark of [shopper.id, shopper.token_hash]) expect(received).not.toContain(mark);
 
@@ -206,7 +206,7 @@ test.describe('in production', () => {
         update messages set (client_id, ciphertext) =
           (select client_id, ciphertext from messages join threads t on t.id = thread_id where t.last_seq = 1)
         where seq = 3`);
-      const { page: phone } = await openPhone({ path: AT_A_DESK.path });
+      const { page: phone } = await openPhone({ path: DESKTOP_CONSOLE.path });
       await signIn(server, phone, EMAIL);
       await unlock(phone, recoveryCode);
       await customers(phone).filter({ hasText: 'Sablés' }).click();
@@ -219,13 +219,13 @@ test.describe('in production', () => {
     server,
     openPhone,
   }) => {
-    const { page: desk } = await openPhone(AT_A_DESK);
-    const lostCode = await firstSignIn(server, desk);
+    const { page: makerPage } = await openPhone(DESKTOP_CONSOLE);
+    const lostCode = await firstSignIn(server, makerPage);
     const { page, setOffline } = await openShopper(openPhone, SHORTBREAD);
     await press(page, 'Message maker');
     await say(page, 'Before');
-    await expect(customers(desk)).toHaveCount(1);
-    await desk.close();
+    await expect(customers(makerPage)).toHaveCount(1);
+    await makerPage.close();
 
     await server.cli('maker', 'reset-key', 'Biscuiterie Kervélan');
     await say(page, 'With the old key in hand');
@@ -234,29 +234,29 @@ test.describe('in production', () => {
     await expect(bubbles(page)).toContainText(['Sent', 'Pending', 'Pending']);
     await setOffline(true);
 
-    const { page: newDesk } = await openPhone(AT_A_DESK);
-    expect(await firstSignIn(server, newDesk)).not.toBe(lostCode);
+    const { page: newMakerPage } = await openPhone(DESKTOP_CONSOLE);
+    expect(await firstSignIn(server, newMakerPage)).not.toBe(lostCode);
     await setOffline(false);
-    await expect(customers(newDesk)).toHaveCount(2);
+    await expect(customers(newMakerPage)).toHaveCount(2);
     const [earlier, current] = await server.sql(
       'select right(id::text, 4) as tag from threads order by key_version',
     );
-    await customers(newDesk)
+    await customers(newMakerPage)
       .filter({ hasText: `#${current.tag}` })
       .click();
-    await expect(bubbles(newDesk)).toHaveText([/^With the old key/, /^While there is no key/]);
-    await say(newDesk, ANSWER);
+    await expect(bubbles(newMakerPage)).toHaveText([/^With the old key/, /^While there is no key/]);
+    await say(newMakerPage, ANSWER);
     await expect(bubbles(page)).toHaveText([/^Before/, /^With the old.*Read$/, /^While.*Read$/, /^Nous/]);
 
-    await press(newDesk, 'Back');
-    await customers(newDesk)
+    await press(newMakerPage, 'Back');
+    await customers(newMakerPage)
       .filter({ hasText: `#${earlier.tag}` })
       .click();
-    await expect(bubbles(newDesk)).toContainText([UNREADABLE]);
-    await expect(newDesk.getByText('encrypted for an earlier key')).toBeVisible();
-    await expect(box(newDesk)).toBeHidden();
-    await press(newDesk, 'Back');
-    await expect(customers(newDesk).filter({ hasText: 'New' })).toHaveCount(0);
+    await expect(bubbles(newMakerPage)).toContainText([UNREADABLE]);
+    await expect(newMakerPage.getByText('encrypted for an earlier key')).toBeVisible();
+    await expect(box(newMakerPage)).toBeHidden();
+    await press(newMakerPage, 'Back');
+    await expect(customers(newMakerPage).filter({ hasText: 'New' })).toHaveCount(0);
     await expect(bubbles(page).first()).toHaveText(/^Before.*Sent$/);
   });
 
@@ -264,8 +264,8 @@ test.describe('in production', () => {
     server,
     openPhone,
   }) => {
-    const { page: desk } = await openPhone(AT_A_DESK);
-    await firstSignIn(server, desk);
+    const { page: makerPage } = await openPhone(DESKTOP_CONSOLE);
+    await firstSignIn(server, makerPage);
     const twin = await server.startTwin();
     const { page } = await openShopper(openPhone, SHORTBREAD, { at: twin });
 
@@ -280,19 +280,19 @@ test.describe('in production', () => {
     });
     await page.goto(`/app/product/${SHORTBREAD}/messages`);
     for (const text of ['Q1', 'Q2', 'Q3']) await say(page, text);
-    await customers(desk).click();
-    await expect(bubbles(desk)).toContainText(['Q1', 'Q2', 'Q3']);
+    await customers(makerPage).click();
+    await expect(bubbles(makerPage)).toContainText(['Q1', 'Q2', 'Q3']);
     expect(confirmations).toBeGreaterThan(2);
 
     await twin.stop('SIGKILL');
     for (const text of ['Q4', 'Q5']) await say(page, text);
-    for (const text of ['A1', 'A2']) await say(desk, text);
-    await expect(bubbles(desk).last()).toHaveText(/^A2.*Sent$/);
+    for (const text of ['A1', 'A2']) await say(makerPage, text);
+    await expect(bubbles(makerPage).last()).toHaveText(/^A2.*Sent$/);
     await twin.start();
 
     const order = ['Q1', 'Q2', 'Q3', 'A1', 'A2', 'Q4', 'Q5'].map((text) => new RegExp(`^${text}`));
     // The wait covers the socket's backoff.
-    for (const side of [desk, page]) await expect(bubbles(side)).toHaveText(order, { timeout: 60_000 });
+    for (const side of [makerPage, page]) await expect(bubbles(side)).toHaveText(order, { timeout: 60_000 });
     expect(await server.sql('select from messages')).toHaveLength(order.length);
   });
 });

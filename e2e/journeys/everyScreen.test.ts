@@ -1,5 +1,5 @@
-import de from '../../mobile/src/i18n/locales/de.json' with { type: 'json' };
-import en from '../../mobile/src/i18n/locales/en.json' with { type: 'json' };
+import { de } from '../../mobile/src/i18n/locales/de';
+import { en } from '../../mobile/src/i18n/locales/en';
 import { inspect } from '../support/inspect';
 import { button, fillList, SAMPLE_LIST, SAMPLES, shown, tab, tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';

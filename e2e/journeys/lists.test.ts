@@ -93,7 +93,7 @@ test('a weekly shop: twelve items, no signal, a restart, and the server ends wit
   openPhone,
   server,
 }) => {
-  const { page, setOffline, holdUp } = await openPhone({ viewport: { width: 390, height: 1500 } });
+  const { page, setOffline, showToCamera } = await openPhone({ viewport: { width: 390, height: 1500 } });
   await start(page);
   for (const number of [1, 2, 3, 4, 5, 6, 7, 8]) {
     await typeCode(page, sampleBarcode(number));
@@ -121,13 +121,13 @@ test('a weekly shop: twelve items, no signal, a restart, and the server ends wit
   await button(page, 'Close').click();
 
   await button(page, 'Scan to tick').click();
-  await holdUp(SAMPLES.honey);
+  await showToCamera(SAMPLES.honey);
   await expect(row(page, 'Ticked, Miel de châtaignier')).toBeVisible();
-  await holdUp(SAMPLES.shampoo);
+  await showToCamera(SAMPLES.shampoo);
   await button(page, 'Add and tick').click();
-  await holdUp(SAMPLES.biscuits);
+  await showToCamera(SAMPLES.biscuits);
   await expect(shown(page, 'Lot L42A')).toBeVisible();
-  await holdUp();
+  await showToCamera();
   await button(page, 'Leave it').click();
   await button(page, 'Done').click();
 

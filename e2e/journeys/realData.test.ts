@@ -76,13 +76,13 @@ test('photos of real barcodes, played as the camera, open the right code and nev
 }) => {
   test.slow();
   const photos = JSON.parse(await readFile(join(DATA, 'barcode-photos/manifest.json'), 'utf8'));
-  const { page, holdUp } = await openPhone();
+  const { page, showToCamera } = await openPhone();
   await start(page);
   const chip = page.getByRole('button', { name: 'Copy the barcode' });
   const missed = [];
 
   for (const { file, code, readByZxingWasm } of photos) {
-    await holdUp(join(DATA, 'barcode-photos', file));
+    await showToCamera(join(DATA, 'barcode-photos', file));
     // A new start, because a code that has not left the view is not read twice.
     await page.goto('/app/');
     await page.locator('video').or(chip).waitFor();

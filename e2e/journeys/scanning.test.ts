@@ -25,7 +25,7 @@ test('check 2: with the camera denied, a typed code opens its sheet', async ({ o
 });
 
 test('a code that stays in view is scanned once, and the next one at once', async ({ openPhone, server }) => {
-  const { page, holdUp, soundsPlayed } = await openPhone({ camera: SAMPLES.honey });
+  const { page, showToCamera, soundsPlayed } = await openPhone({ camera: SAMPLES.honey });
   await start(page);
   await expect(page.getByRole('heading', { name: 'Miel de châtaignier' })).toBeVisible();
   await expect(page.locator('video')).toHaveCount(0);
@@ -34,7 +34,7 @@ test('a code that stays in view is scanned once, and the next one at once', asyn
   await page.waitForFunction(() => document.querySelector('video')?.currentTime > 3);
   await expect(button(page, 'Last scan: Miel de châtaignier')).toBeVisible();
 
-  await holdUp(SAMPLES.compote);
+  await showToCamera(SAMPLES.compote);
   await expect(page.getByRole('heading', { name: "Compote d'abricot" })).toBeVisible();
   expect(await soundsPlayed()).toHaveLength(2);
   const token = await tokenOf(page);

@@ -1,4 +1,4 @@
-import it from '../../mobile/src/i18n/locales/it.json' with { type: 'json' };
+import { it } from '../../mobile/src/i18n/locales/it';
 import {
   button,
   sampleBarcode,

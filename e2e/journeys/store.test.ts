@@ -1,5 +1,5 @@
 import { inspect } from '../support/inspect';
-import { askForCode, AT_A_DESK, noteRecoveryCode, openSection, press, signIn } from '../support/makers';
+import { askForCode, DESKTOP_CONSOLE, noteRecoveryCode, openSection, press, signIn } from '../support/makers';
 import { expect, test } from '../support/test';
 
 const [HONEY, GINGERBREAD] = ['9521234000037', '9521234000082'];
@@ -32,11 +32,11 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
   server,
   openPhone,
 }) => {
-  const maker = await openPhone(AT_A_DESK);
-  const desk = maker.page;
+  const maker = await openPhone(DESKTOP_CONSOLE);
+  const makerPage = maker.page;
   const savedStore = async () => (await server.call('GET', `/products/${GINGERBREAD}`)).storeUrl;
-  await signIn(server, desk, ANNE);
-  await noteRecoveryCode(desk);
+  await signIn(server, makerPage, ANNE);
+  await noteRecoveryCode(makerPage);
 
   await test.step('bad addresses are refused with the reason, and the old link stays', async () => {
     for (const [typed, reason] of [
@@ -44,25 +44,25 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
       ['javascript:alert(1)', 'Only https addresses are accepted'],
       ['https://miel.example@autre.example', 'can hide where it leads'],
     ]) {
-      await saveLink(desk, 'Store address', typed);
-      await expect(desk.getByRole('alert')).toContainText(reason);
-      await expect(desk.getByLabel('Store address')).toHaveValue(typed);
+      await saveLink(makerPage, 'Store address', typed);
+      await expect(makerPage.getByRole('alert')).toContainText(reason);
+      await expect(makerPage.getByLabel('Store address')).toHaveValue(typed);
     }
-    await inspect(desk, 'maker-link-refused');
+    await inspect(makerPage, 'maker-link-refused');
     expect(await savedStore()).toBe('https://ancien.example/');
   });
 
   await test.step('the store link is previewed, tried and saved', async () => {
-    await desk.getByLabel('Store address').fill('mіel.example');
-    await expect(storeCard(desk)).toContainText('xn--');
-    await desk.getByLabel('Store address').fill(' www.miel.example/boutique ');
-    await expect(storeCard(desk)).toContainText('www.miel.example');
+    await makerPage.getByLabel('Store address').fill('mіel.example');
+    await expect(storeCard(makerPage)).toContainText('xn--');
+    await makerPage.getByLabel('Store address').fill(' www.miel.example/boutique ');
+    await expect(storeCard(makerPage)).toContainText('www.miel.example');
     maker.allowPages(STORE);
-    await press(desk, 'Try it');
+    await press(makerPage, 'Try it');
     await expect.poll(() => maker.openedPages).toEqual([STORE]);
-    await press(desk, 'Save');
-    await expect(desk.getByLabel('Store address')).toHaveValue(STORE);
-    await inspect(desk, 'maker-store');
+    await press(makerPage, 'Save');
+    await expect(makerPage.getByLabel('Store address')).toHaveValue(STORE);
+    await inspect(makerPage, 'maker-store');
 
     const told = () => server.mails.filter(({ text }) => text.includes(STORE)).map(({ to }) => to);
     await expect.poll(() => told().sort()).toEqual([ANNE, LUC]);
@@ -71,16 +71,16 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
   });
 
   await test.step('one product gets a page of its own', async () => {
-    const rows = desk.getByRole('button', { name: 'Not enough votes' });
-    await openSection(desk, 'Products');
+    const rows = makerPage.getByRole('button', { name: 'Not enough votes' });
+    await openSection(makerPage, 'Products');
     await expect(rows).toHaveText([/Miel de châtaignier/, /Pain d'épices/]);
-    await inspect(desk, 'maker-products');
-    await desk.getByLabel('Search by name or barcode').fill('chataignier');
+    await inspect(makerPage, 'maker-products');
+    await makerPage.getByLabel('Search by name or barcode').fill('chataignier');
     await expect(rows).toHaveCount(1);
     await rows.click();
-    await expect(storeCard(desk)).toContainText('www.miel.example');
-    await inspect(desk, 'maker-product-page');
-    await saveLink(desk, 'Product page address', 'Pots.Miel.example/châtaignier');
+    await expect(storeCard(makerPage)).toContainText('www.miel.example');
+    await inspect(makerPage, 'maker-product-page');
+    await saveLink(makerPage, 'Product page address', 'Pots.Miel.example/châtaignier');
     await expect(rows).toContainText('Own page');
   });
 
@@ -98,12 +98,12 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
   });
 
   await test.step('with both links cleared, saved sheets lose their card', async () => {
-    await desk.getByRole('button', { name: 'Own page' }).click();
-    await saveLink(desk, 'Product page address', '');
-    await expect(desk.getByText('Own page')).toBeHidden();
-    await openSection(desk, 'Store');
-    await saveLink(desk, 'Store address', '');
-    await expect(desk.getByText('With no link, shoppers see no store card.')).toBeVisible();
+    await makerPage.getByRole('button', { name: 'Own page' }).click();
+    await saveLink(makerPage, 'Product page address', '');
+    await expect(makerPage.getByText('Own page')).toBeHidden();
+    await openSection(makerPage, 'Store');
+    await saveLink(makerPage, 'Store address', '');
+    await expect(makerPage.getByText('With no link, shoppers see no store card.')).toBeVisible();
     await expect.poll(savedStore).toBeNull();
 
     await page.goto(`/app/product/${HONEY}`);

@@ -1,4 +1,4 @@
-import { AT_A_DESK, noteRecoveryCode, press, signIn } from '../support/makers';
+import { DESKTOP_CONSOLE, noteRecoveryCode, press, signIn } from '../support/makers';
 import { button, fillList, SAMPLES, scanAndReturn, shown, start, tab, tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';
 
@@ -67,7 +67,7 @@ test.describe('in production', () => {
 
   test('two tabs share one identity, one maker’s key and one session', async ({ openPhone, server }) => {
     await server.importSamples();
-    const { page, context, setOffline } = await openPhone({ ...AT_A_DESK, path: null });
+    const { page, context, setOffline } = await openPhone({ ...DESKTOP_CONSOLE, path: null });
     const pages = [page, await context.newPage()];
     await Promise.all(pages.map((one) => one.goto('/app/maker')));
     await signIn(server, page, 'contact@kervelan.example');

@@ -5,10 +5,10 @@ import sharp from 'sharp';
 import { barcodeSvg } from '../../server/src/demo/barcodeSvg';
 
 const SIDE = 1280;
-const SHELF = '#8a8a8a';
+const BACKGROUND = '#8a8a8a';
 
 function picture(subject) {
-  if (!subject) return sharp({ create: { width: SIDE, height: SIDE, channels: 3, background: SHELF } });
+  if (!subject) return sharp({ create: { width: SIDE, height: SIDE, channels: 3, background: BACKGROUND } });
   if (!/^\d+$/.test(subject)) return sharp(subject).rotate();
   const label = barcodeSvg(subject).replace('<svg', '<svg x="32%" width="36%" height="100%"');
   const paper = '<rect x="30%" y="39%" width="40%" height="22%" rx="20" fill="#fff"/>';
@@ -20,10 +20,10 @@ function picture(subject) {
  * Writes a one-frame grey video of a barcode, a photo file, or nothing. Chromium reads the file again for
  * each frame, so writing over it in place changes what a running camera sees.
  */
-export async function film(file, subject) {
+export async function writeCameraVideo(file, subject) {
   const light = await picture(subject)
-    .flatten({ background: SHELF })
-    .resize(SIDE, SIDE, { fit: 'contain', background: SHELF })
+    .flatten({ background: BACKGROUND })
+    .resize(SIDE, SIDE, { fit: 'contain', background: BACKGROUND })
     .greyscale()
     .extractChannel(0)
     .raw()

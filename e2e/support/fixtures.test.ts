@@ -45,10 +45,10 @@ test('a running camera sees what is held up, and a denied one refuses', async ({
     canvas.drawImage(document.getElementById('camera'), 0, 0, 64, 64);
     return Math.max(...canvas.getImageData(0, 0, 64, 64).data.filter((_, index) => index % 4 === 0));
   };
-  const { page, holdUp } = await openPhone({ ...PLAIN_PAGE, camera: '9521234000013' });
+  const { page, showToCamera } = await openPhone({ ...PLAIN_PAGE, camera: '9521234000013' });
   await page.evaluate(start);
   await expect.poll(() => page.evaluate(brightest)).toBeGreaterThan(240);
-  await holdUp();
+  await showToCamera();
   await expect.poll(() => page.evaluate(brightest)).toBeLessThan(160);
 
   const denied = await openPhone({ ...PLAIN_PAGE, camera: 'denied' });

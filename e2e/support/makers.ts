@@ -1,7 +1,11 @@
 import { button, tab } from './shopper';
 import { expect } from './test';
 
-export const AT_A_DESK = { path: '/app/maker', viewport: { width: 1280, height: 800 }, hasTouch: false };
+export const DESKTOP_CONSOLE = {
+  path: '/app/maker',
+  viewport: { width: 1280, height: 800 },
+  hasTouch: false,
+};
 
 export const press = (page, name) => button(page, name).click();
 

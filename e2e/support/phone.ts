@@ -1,6 +1,6 @@
 import { APP_PATH } from '@scanner/domain';
 
-import { film } from './camera';
+import { writeCameraVideo } from './camera';
 import { launchChromium } from './chromium';
 import { guardNetwork } from './network';
 
@@ -11,7 +11,7 @@ import { guardNetwork } from './network';
 export async function startPhone(serverUrl, video, options = {}) {
   const { camera, path = `${APP_PATH}/`, timezone = 'Europe/Paris', ...contextOptions } = options;
   const denied = camera === 'denied';
-  await film(video, denied ? undefined : camera);
+  await writeCameraVideo(video, denied ? undefined : camera);
 
   const browser = await launchChromium(video);
   const context = await browser.newContext({
@@ -42,7 +42,7 @@ export async function startPhone(serverUrl, video, options = {}) {
     context,
     ...network,
     /** Changes what the camera sees: a barcode, a photo file, or nothing. */
-    holdUp: (subject = undefined) => film(video, subject),
+    showToCamera: (subject = undefined) => writeCameraVideo(video, subject),
     /** Names such as 'classic', since the page was loaded. */
     soundsPlayed: () => page.evaluate(() => window.soundsPlayed),
     clipboard: () => page.evaluate(() => navigator.clipboard.readText()),

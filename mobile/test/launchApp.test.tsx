@@ -18,6 +18,6 @@ test('the app scans against the backend, and reopens the sheet offline after a r
 
 test('each test starts with a new phone and a new backend', async () => {
   const { shopper } = await launchApp({ preferences: { language: 'it' } });
-  expect(shopper.history.tally.value.getState().scanCount).toBe(0);
+  expect(shopper.history.stats.value.getState().scanCount).toBe(0);
   expect([...backend.store.users.values()]).toMatchObject([{ settings: { language: 'it' } }]);
 });

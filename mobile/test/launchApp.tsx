@@ -45,7 +45,7 @@ export async function settle(action = undefined) {
 export async function launchApp({ preferences = undefined, gateway = undefined } = {}) {
   const started = await startProcess(
     { preferences, gateway, wrap: act },
-    (app) => render(<App phone={app} />).unmount,
+    (app) => render(<App services={app} />).unmount,
   );
   await settle();
   await settle();

@@ -1,5 +1,5 @@
 /** The app's process: one at a time, and none after a test. `launchApp` and `startServices` start theirs here. */
-import { createPhone } from '../src/services/phone';
+import { createAppServices } from '../src/services/appServices';
 import { photoFiles } from '../src/services/storage/photoFiles';
 import { backend } from './backend';
 import { phone } from './phone';
@@ -16,7 +16,7 @@ export async function killApp() {
   backend.isOffline = true;
   close();
   await wrap(async () => {
-    for (const side of [app.shopper, app.maker.desk]) side.getState()?.stop();
+    for (const side of [app.shopper, app.maker.services]) side.getState()?.stop();
     backend.cutConnections();
     await backend.quiet();
   });
@@ -37,7 +37,7 @@ function storePreferences(defaults, choice) {
 /** `open` starts the app, and returns what closes it. */
 export async function startProcess({ preferences, gateway, wrap = (work) => work() }, open) {
   await killApp();
-  const app = createPhone(gateway);
+  const app = createAppServices(gateway);
   storePreferences(app.preferences.getState(), preferences);
   running = { app, wrap, close: await open(app) };
   return {

@@ -25,14 +25,14 @@ export async function pass(ms = 0) {
 
 /** `hasScreen: false` is a process that the system started for the background check. */
 export async function startServices({ hasScreen = true, ...options } = {}) {
-  const notices = [];
+  const problems = [];
   const started = await startProcess(options, async (app) => {
-    app.notices.listen((notice) => notices.push(notice));
+    app.problems.listen((problem) => problems.push(problem));
     await app.load();
     return hasScreen ? app.run() : () => undefined;
   });
   await pass();
-  return Object.assign(started, { notices });
+  return Object.assign(started, { problems });
 }
 
 /** Rows as `{ 'repurchase/<barcode or text>': { ticked, quantity } }`, from the phone or from the backend. */

@@ -3,31 +3,31 @@ import { APP_NAME } from '@scanner/domain';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
+import type { Dependencies } from './dependencies';
 import { prepareCallers } from './http/callers';
 import { sendFailure } from './http/errors';
-import { Refusal } from './http/refusal';
+import { HttpError } from './http/httpError';
 import { enforceSchemas } from './http/schemas';
 import { webAppRoutes } from './http/webApp';
-import type { Parts } from './parts';
-import { SUBJECTS } from './subjects';
+import { ROUTE_PLUGINS } from './routes';
 
 const BODY_LIMIT_BYTES = 512 * 1024;
 
 /** The whole API, not yet listening. */
-export async function buildApp(parts: Parts): Promise<FastifyInstance> {
+export async function buildApp(deps: Dependencies): Promise<FastifyInstance> {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 120_000,
-    trustProxy: parts.settings.TRUSTED_PROXIES,
+    trustProxy: deps.settings.TRUSTED_PROXIES,
     routerOptions: { maxParamLength: 300 },
-    frameworkErrors: (error, request, reply) => sendFailure(parts.log, error, request, reply),
+    frameworkErrors: (error, request, reply) => sendFailure(deps.log, error, request, reply),
   });
-  app.decorate('parts', parts).decorate('callers', prepareCallers(parts)).decorateRequest('caller');
+  app.decorate('deps', deps).decorate('callers', prepareCallers(deps)).decorateRequest('caller');
 
   enforceSchemas(app);
-  app.setErrorHandler<FastifyError>((error, request, reply) => sendFailure(parts.log, error, request, reply));
+  app.setErrorHandler<FastifyError>((error, request, reply) => sendFailure(deps.log, error, request, reply));
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'No such route. /openapi.json lists them.');
+    throw new HttpError(404, 'not_found', 'No such route. /openapi.json lists them.');
   });
 
   // Many HTTP clients announce JSON on every call, with a body or without.
@@ -46,7 +46,7 @@ export async function buildApp(parts: Parts): Promise<FastifyInstance> {
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 
-  for (const subject of SUBJECTS) await subject(app);
+  for (const registerRoutes of ROUTE_PLUGINS) await registerRoutes(app);
   await webAppRoutes(app);
   return app;
 }

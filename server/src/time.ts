@@ -3,4 +3,4 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** `ms` after `instant`, or before it when negative. */
-export const shifted = (instant: Date, ms: number): Date => new Date(instant.getTime() + ms);
+export const addMilliseconds = (instant: Date, ms: number): Date => new Date(instant.getTime() + ms);

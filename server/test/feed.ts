@@ -35,7 +35,7 @@ export async function feedFile(records) {
 }
 
 export async function importRecords(server, ...records) {
-  return importRecallFile(server.database, server.parts.clock, await feedFile(records));
+  return importRecallFile(server.database, server.deps.clock, await feedFile(records));
 }
 
 /** A feed on loopback. `answer` is its records, or a function that writes the response. */

@@ -2,7 +2,7 @@ import { api, checkDigit, foldText } from '@scanner/domain';
 import { eq } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
 
-import { spendAllowance, windowKey } from '../src/http/rateLimit';
+import { consumeRateLimit, windowKey } from '../src/http/rateLimit';
 import { rateWindows } from '../src/http/tables';
 import { makers, representatives } from '../src/makers/tables';
 import { recallBarcodes, recalls } from '../src/recalls/tables';
@@ -65,7 +65,7 @@ export async function signIn(server, email, language) {
 
 /** Leaves one use of an hourly limit. */
 export async function useAllButOne(server, limit, who) {
-  await spendAllowance(server.db, server.now, limit, who);
+  await consumeRateLimit(server.db, server.now, limit, who);
   await server.db
     .update(rateWindows)
     .set({ used: limit.perHour - 1 })

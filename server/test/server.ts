@@ -51,14 +51,14 @@ export function testServer(environment = {}) {
   beforeAll(async () => {
     server.database = await openTestDatabase();
     server.db = server.database.db;
-    server.parts = {
+    server.deps = {
       database: server.database,
       clock: () => server.now,
       mailer: async (mail) => void server.mails.push(mail),
       log: (event, details) => server.logs.push({ event, ...details }),
       settings: readSettings({ PUBLIC_URL: 'https://scanner.example', ...environment }),
     };
-    server.app = await buildApp(server.parts);
+    server.app = await buildApp(server.deps);
   });
 
   beforeEach(async () => {

@@ -53,8 +53,8 @@ export async function drain(db, recipient, socket) {
 }
 
 /** Another app beside the test's own, with some parts replaced. */
-export async function anotherApp(server, parts = {}) {
-  const app = await buildApp({ ...server.parts, ...parts });
+export async function anotherApp(server, deps = {}) {
+  const app = await buildApp({ ...server.deps, ...deps });
   onTestFinished(() => app.close());
   return app;
 }

@@ -15,7 +15,7 @@ export interface Endpoint {
   /** Without one, success is a 204. */
   reply?: z.ZodType;
   /** Refusals that say more than `{ error, message }`, by status. */
-  refusals?: Record<number, z.ZodType>;
+  errorReplies?: Record<number, z.ZodType>;
 }
 
 type Part = 'params' | 'query' | 'body';

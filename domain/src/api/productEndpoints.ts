@@ -29,7 +29,7 @@ export const productEndpoints = {
     access: 'visitor',
     params,
     reply: productSheet,
-    refusals: { 404: unknownProduct },
+    errorReplies: { 404: unknownProduct },
   },
   lookUpSheets: {
     method: 'POST',

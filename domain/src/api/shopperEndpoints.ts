@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { alert, alertRead } from '../schemas/alert';
 import { id, instantInput, itemsOf, lineOfText } from '../schemas/common';
-import { scanInput, scanPage, scanRestore, scanTally } from '../schemas/scan';
+import { scanInput, scanPage, scanRestore, scanCountReply } from '../schemas/scan';
 import { share, shareInput, shareLink } from '../schemas/share';
 import { identity, user, userSettingsPatch } from '../schemas/user';
 import type { Endpoint } from './endpoint';
@@ -38,7 +38,7 @@ export const shopperEndpoints = {
     summary: 'Record a scan. A known id, or the same code within 5 seconds, counts once',
     access: 'shopper',
     body: scanInput,
-    reply: scanTally,
+    reply: scanCountReply,
   },
   restoreScans: {
     method: 'POST',
@@ -46,7 +46,7 @@ export const shopperEndpoints = {
     summary: "Give a new identity the phone's history and scan count",
     access: 'shopper',
     body: scanRestore,
-    reply: scanTally,
+    reply: scanCountReply,
   },
   getScans: {
     method: 'GET',

@@ -10,7 +10,7 @@ export type ScanEvent = z.infer<typeof scanEvent>;
 
 export const scanInput = z.object({ id, barcode: barcodeInput, scannedAt: instantInput, country });
 
-export const scanTally = z.object({ scanCount: z.int() });
+export const scanCountReply = z.object({ scanCount: z.int() });
 
 /** History sent again under a new identity. It is not counted a second time. */
 export const scanRestore = z.object({

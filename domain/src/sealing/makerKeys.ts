@@ -4,7 +4,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { base32crockford, base64 } from '@scure/base';
 
 import type { MakerKeyInput } from '../schemas/chat';
-import { lockBox, unlockBox } from './box';
+import { encrypt, decrypt } from './aead';
 import { hpkeSuite, KEY_BYTES } from './suite';
 
 /** 160 random bits cannot be guessed, so the code needs no slow hash. */
@@ -39,7 +39,7 @@ export async function generateMakerKey(recoveryCode: string = newRecoveryCode())
   const publicKey = base64.encode(await hpkeSuite.SerializePublicKey(pair.publicKey));
   const privateKey = await hpkeSuite.SerializePrivateKey(pair.privateKey);
   return {
-    published: { publicKey, wrappedPrivateKey: lockBox(wrappingKey(recoveryCode), publicKey, privateKey) },
+    published: { publicKey, wrappedPrivateKey: encrypt(wrappingKey(recoveryCode), publicKey, privateKey) },
     privateKey: base64.encode(privateKey),
     recoveryCode,
   };
@@ -47,6 +47,6 @@ export async function generateMakerKey(recoveryCode: string = newRecoveryCode())
 
 /** The private key, or null when the code is not this key's. */
 export function recoverMakerKey(published: MakerKeyInput, recoveryCode: string): string | null {
-  const privateKey = unlockBox(wrappingKey(recoveryCode), published.publicKey, published.wrappedPrivateKey);
+  const privateKey = decrypt(wrappingKey(recoveryCode), published.publicKey, published.wrappedPrivateKey);
   return privateKey && base64.encode(privateKey);
 }

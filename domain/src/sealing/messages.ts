@@ -2,7 +2,7 @@ import { bytesToUtf8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 
 import type { Sender } from '../schemas/chat';
-import { lockBox, unlockBox } from './box';
+import { encrypt, decrypt } from './aead';
 
 /** Bound into the seal, so that a message cannot be moved, repeated or given to the other side. */
 export interface Envelope {
@@ -14,11 +14,11 @@ export interface Envelope {
 const contextOf = ({ threadId, sender, clientId }: Envelope): string => `${threadId} ${sender} ${clientId}`;
 
 export function sealMessage(threadKey: string, envelope: Envelope, text: string): string {
-  return lockBox(base64.decode(threadKey), contextOf(envelope), utf8ToBytes(text));
+  return encrypt(base64.decode(threadKey), contextOf(envelope), utf8ToBytes(text));
 }
 
 /** The text, or null when the message was altered or does not belong where it is. */
 export function unsealMessage(threadKey: string, envelope: Envelope, ciphertext: string): string | null {
-  const text = unlockBox(base64.decode(threadKey), contextOf(envelope), ciphertext);
+  const text = decrypt(base64.decode(threadKey), contextOf(envelope), ciphertext);
   return text && bytesToUtf8(text);
 }

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
-const INK = { action: 'onFill', outline: 'text', danger: 'onRecall', plain: 'good' } satisfies Record<
+const TEXT_COLORS = { action: 'onFill', outline: 'text', danger: 'onRecall', plain: 'good' } satisfies Record<
   string,
   Tone
 >;
@@ -14,7 +14,7 @@ const INK = { action: 'onFill', outline: 'text', danger: 'onRecall', plain: 'goo
 interface Props {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof INK;
+  variant?: keyof typeof TEXT_COLORS;
   icon?: IconName;
   disabled?: boolean;
   busy?: boolean;
@@ -32,7 +32,7 @@ export function Button({
 }: Props): ReactElement {
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
-  const ink = INK[variant];
+  const ink = TEXT_COLORS[variant];
 
   return (
     <Touchable

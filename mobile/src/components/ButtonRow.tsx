@@ -17,9 +17,9 @@ export function ButtonRow({ children }: Props): ReactElement {
   );
 }
 
-function makeStyles({ thumbward }: Theme) {
+function makeStyles({ handedRow }: Theme) {
   return StyleSheet.create({
-    row: { flexDirection: thumbward, flexWrap: 'wrap', gap: SPACE.rows },
+    row: { flexDirection: handedRow, flexWrap: 'wrap', gap: SPACE.rows },
     cell: { flexGrow: 1, minWidth: '34%', maxWidth: '100%' },
   });
 }

@@ -54,11 +54,11 @@ export function Field({ label, icon, hint, error, children, onBlur, ...input }: 
   );
 }
 
-function makeStyles({ colors, thumbward }: Theme) {
+function makeStyles({ colors, handedRow }: Theme) {
   return StyleSheet.create({
     field: { gap: 6 },
     box: {
-      flexDirection: thumbward,
+      flexDirection: handedRow,
       alignItems: 'center',
       paddingHorizontal: 4,
       borderRadius: RADIUS.input,

@@ -5,13 +5,13 @@ import { RADIUS, type Theme, useStyles } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-const INK = { outline: 'text', bare: 'muted', action: 'onFill' } as const;
+const TEXT_COLORS = { outline: 'text', bare: 'muted', action: 'onFill' } as const;
 
 interface Props {
   label: string;
   icon: IconName;
   onPress: () => void;
-  variant?: keyof typeof INK;
+  variant?: keyof typeof TEXT_COLORS;
   disabled?: boolean;
   /** Makes it a switch. */
   isOn?: boolean;
@@ -25,7 +25,7 @@ export function IconButton({ icon, variant = 'outline', isOn, ...control }: Prop
       {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
       style={[styles.round, variant !== 'bare' && styles[variant]]}
     >
-      <Icon name={icon} tone={isOn ? 'caution' : INK[variant]} />
+      <Icon name={icon} tone={isOn ? 'caution' : TEXT_COLORS[variant]} />
     </Touchable>
   );
 }

@@ -90,17 +90,17 @@ export function ProductRow({
   );
 }
 
-function makeStyles({ colors, thumbward }: Theme) {
+function makeStyles({ colors, handedRow }: Theme) {
   return StyleSheet.create({
     row: {
-      flexDirection: thumbward,
+      flexDirection: handedRow,
       borderRadius: RADIUS.row,
       borderWidth: 1,
       borderColor: colors.hairline,
       backgroundColor: colors.card,
     },
     main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: 10 },
-    besideControls: thumbward === 'row' ? { paddingRight: 0 } : { paddingLeft: 4 },
+    besideControls: handedRow === 'row' ? { paddingRight: 0 } : { paddingLeft: 4 },
     grade: {
       position: 'absolute',
       right: -8,

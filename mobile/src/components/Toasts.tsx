@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { COLUMN_WIDTH, RADIUS, SPACE, type Theme, useStyles } from '../theme';
-import type { ToastMessage } from '../types/notice';
-import type { Signal } from '../utils/signal';
+import type { ToastMessage } from '../types/feedback';
+import type { Emitter } from '../utils/emitter';
 import { useKeyboardHeight } from './bottomClearance';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ const BELOW_TITLE = 64;
 const useGluestackToast = createToastHook(View, View);
 
 interface Props {
-  messages: Signal<ToastMessage>;
+  messages: Emitter<ToastMessage>;
   children: ReactNode;
 }
 
@@ -128,13 +128,13 @@ function Pill({ text, action, isWarning, onDone }: ToastMessage & { onDone: () =
   );
 }
 
-function makeStyles({ colors, thumbward }: Theme) {
+function makeStyles({ colors, handedRow }: Theme) {
   return StyleSheet.create({
     // Out of the flow, so that the library's boxes stay empty: they would take the taps meant for the bars.
     berth: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'box-none' },
     pill: {
       maxWidth: '100%',
-      flexDirection: thumbward,
+      flexDirection: handedRow,
       alignItems: 'center',
       gap: 14,
       paddingHorizontal: 18,
@@ -142,7 +142,7 @@ function makeStyles({ colors, thumbward }: Theme) {
       boxShadow: '0 6px 20px rgba(12,8,24,0.3)',
     },
     confirmation: { backgroundColor: colors.text },
-    warning: { backgroundColor: colors.notice },
+    warning: { backgroundColor: colors.highlight },
     text: { paddingVertical: 12 },
     action: { alignItems: 'center', justifyContent: 'center' },
     dismiss: { marginHorizontal: -12 },

@@ -2,7 +2,7 @@ import type { Alert, RecallFeedState } from '@scanner/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
 import { useFromRows, useRows } from './rows';
 
 /** Newest first. */

@@ -5,10 +5,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { chatLane, type Conversations } from '../services/chat/conversations';
-import type { ThreadBook } from '../services/chat/threads';
+import type { ThreadStore } from '../services/chat/threadStore';
 import type { Bubble, SavedThread, ThreadGroup } from '../types/chat';
 import { coalesce, inBackground } from '../utils/tasks';
-import { usePhone, useShopper } from './phone';
+import { useAppServices, useShopper } from './appServices';
 import { useRows } from './rows';
 
 /** The shopper's chat, or a maker's. */
@@ -18,8 +18,8 @@ interface ChatSide {
 }
 
 /** The latest first; null until they are read from the device. */
-export function useThreads(book: ThreadBook): SavedThread[] | null {
-  const rows = useRows(book.threads);
+export function useThreads(threadStore: ThreadStore): SavedThread[] | null {
+  const rows = useRows(threadStore.threads);
   return useMemo(
     () => rows && [...rows.values()].sort((one, other) => Date.parse(other.lastAt) - Date.parse(one.lastAt)),
     [rows],
@@ -45,7 +45,7 @@ export function useBubbles({ conversations, queryClient }: ChatSide, threads: Sa
     };
   }, [conversations, threadIds]);
 
-  const isInFront = useStore(usePhone().status, (status) => status.isInFront);
+  const isInFront = useStore(useAppServices().status, (status) => status.isInFront);
   useQuery(
     {
       queryKey: ['reading', threads.map(({ id, lastSeq, unread }) => [id, lastSeq, unread])],
@@ -61,7 +61,7 @@ export function useBubbles({ conversations, queryClient }: ChatSide, threads: Sa
 
 /** One for each product: after a key reset, a product has several threads. */
 export function useThreadGroups(): ThreadGroup[] | null {
-  const threads = useThreads(useShopper().chat.book);
+  const threads = useThreads(useShopper().chat.threadStore);
   return useMemo(() => {
     const groups = new Map<string, ThreadGroup>();
     for (const thread of threads ?? []) {
@@ -86,7 +86,7 @@ interface ShopperConversation {
 
 export function useConversation(barcode: string, product: Product | null): ShopperConversation {
   const { chat, outbox, queryClient } = useShopper();
-  const all = useThreads(chat.book);
+  const all = useThreads(chat.threadStore);
   const threads = all?.filter((thread) => thread.barcode === barcode) ?? [];
 
   function writer(): ShopperConversation['write'] {

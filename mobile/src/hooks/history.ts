@@ -4,22 +4,22 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { request } from '../services/api/request';
-import type { Waiting } from '../types/loading';
+import type { LoadState } from '../types/loading';
 import { groupByDay, type HistorySlot, newestFirst } from '../utils/groupByDay';
 import { inBackground } from '../utils/tasks';
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
+import { loadStateOf } from './loadState';
 import { useRows } from './rows';
-import { waitingOf } from './waiting';
 
 const PAGE_SIZE = 100;
 
 /** With the scans that still wait to be sent. It never falls. */
 export const useScanCount = (): number =>
-  useStore(useShopper().history.tally.value, (tally) => tally.scanCount);
+  useStore(useShopper().history.stats.value, (stats) => stats.scanCount);
 
 /** Newest first, under a heading for each of the phone's days. */
 export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null; showMore: () => void } {
-  const { history, upkeep } = useShopper();
+  const { history, sheetCache } = useShopper();
   const rows = useRows(history, isShown);
   const [count, setCount] = useState(PAGE_SIZE);
   const scans = useMemo(() => rows && newestFirst(rows.values()), [rows]);
@@ -32,8 +32,8 @@ export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null
   // Rows that hold only a barcode get their product.
   const isLoaded = rows !== null;
   useEffect(() => {
-    if (isLoaded && isShown) inBackground(upkeep.stockUp());
-  }, [isLoaded, isShown, upkeep]);
+    if (isLoaded && isShown) inBackground(sheetCache.prefetchSheets());
+  }, [isLoaded, isShown, sheetCache]);
 
   return { slots, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
 }
@@ -41,12 +41,12 @@ export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null
 /** Refreshed each time that it comes into view. */
 export function useLatestProducts(isShown: boolean): {
   products: ProductSummary[] | undefined;
-  waiting: Waiting;
+  waiting: LoadState;
 } {
   const query = useQuery({
     queryKey: ['latest'],
     queryFn: async () => (await request(api.getLatest, {})).items,
     enabled: isShown,
   });
-  return { products: query.data, waiting: waitingOf(query) };
+  return { products: query.data, waiting: loadStateOf(query) };
 }

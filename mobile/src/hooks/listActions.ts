@@ -5,7 +5,7 @@ import { haptics } from '../services/device/beeps';
 import { entryId } from '../services/shopper/lists';
 import type { Listable, ListEntry } from '../types/list';
 import { inBackground } from '../utils/tasks';
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
 import { useToast } from './toast';
 
 interface ListActions {

@@ -9,7 +9,7 @@ import type { Rows } from '../services/storage/collection';
 import type { ListEntry } from '../types/list';
 import type { ProductLine } from '../types/sheet';
 import { arrangeList, type ListSlot } from '../utils/arrangeList';
-import { usePreferences, useShopper } from './phone';
+import { usePreferences, useShopper } from './appServices';
 import { textLine, useProductLine } from './productLine';
 import { useFromRows, useRow, useRows } from './rows';
 

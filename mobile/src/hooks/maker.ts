@@ -3,45 +3,51 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { MakerDesk } from '../services/maker/desk';
+import type { MakerServices } from '../services/maker/makerServices';
 import type { KeyState, SavedThread } from '../types/chat';
-import type { Waiting } from '../types/loading';
+import type { LoadState } from '../types/loading';
 import { inBackground } from '../utils/tasks';
-import { usePhone } from './phone';
-import { waitingOf } from './waiting';
+import { useAppServices } from './appServices';
+import { loadStateOf } from './loadState';
 
-export const DeskContext = createContext<MakerDesk | null>(null);
+export const MakerServicesContext = createContext<MakerServices | null>(null);
 
-export function useDesk(): MakerDesk {
-  const desk = use(DeskContext);
-  if (!desk) throw new Error('This screen needs a signed-in maker.');
-  return desk;
+export function useMakerServices(): MakerServices {
+  const services = use(MakerServicesContext);
+  if (!services) throw new Error('This screen needs a signed-in maker.');
+  return services;
 }
 
 /** `desk` is undefined while the saved session is read, and null when nobody is signed in. */
-export function useMakerSession(): { desk: MakerDesk | null | undefined; waiting: Waiting } {
-  const { maker } = usePhone();
+export function useMakerSession(): { services: MakerServices | null | undefined; waiting: LoadState } {
+  const { maker } = useAppServices();
   const loading = useQuery({ queryKey: ['makerSession'], queryFn: () => maker.load().then(() => null) });
-  return { desk: useStore(maker.desk), waiting: waitingOf(loading) };
+  return { services: useStore(maker.services), waiting: loadStateOf(loading) };
 }
 
-export const useMakerAccount = (): MakerAccount => useStore(useDesk().account.value);
+export const useMakerAccount = (): MakerAccount => useStore(useMakerServices().account.value);
 
-export const useKeyState = (): KeyState => useStore(useDesk().keyring.state);
+export const useKeyState = (): KeyState => useStore(useMakerServices().keyring.state);
 
 /** No frame tells of a key reset or of a colleague's work, so the server is asked whenever `view` changes. */
-export function useDeskRefresh(view: string): void {
-  const { keyring, book } = useDesk();
-  useEffect(() => inBackground(Promise.all([keyring.inspect(), book.refresh()])), [keyring, book, view]);
+export function useMakerRefresh(view: string): void {
+  const { keyring, threadStore } = useMakerServices();
+  useEffect(
+    () => inBackground(Promise.all([keyring.inspect(), threadStore.refresh()])),
+    [keyring, threadStore, view],
+  );
 }
 
 export const useHoldsKeyOf = (thread: SavedThread | undefined): boolean =>
-  useStore(useDesk().keyring.privateKeys, (keys) => thread !== undefined && thread.keyVersion in keys);
+  useStore(
+    useMakerServices().keyring.privateKeys,
+    (keys) => thread !== undefined && thread.keyVersion in keys,
+  );
 
 interface OwnProducts {
   products: MakerProduct[] | undefined;
   /** Why `products` is absent, incomplete or out of date. */
-  waiting: Waiting | null;
+  waiting: LoadState | null;
   loadMore: () => void;
   /** Null removes the link. */
   setPage: (barcode: string, pageUrl: string | null) => Promise<void>;
@@ -50,7 +56,7 @@ interface OwnProducts {
 const TYPING_PAUSE_MS = 200;
 
 export function useOwnProducts(typed: string): OwnProducts {
-  const { call, queryClient } = useDesk();
+  const { call, queryClient } = useMakerServices();
   const [search, setSearch] = useState(typed);
   useEffect(() => {
     const pause = setTimeout(() => setSearch(typed), TYPING_PAUSE_MS);
@@ -72,7 +78,7 @@ export function useOwnProducts(typed: string): OwnProducts {
 
   return {
     products: data?.pages.flatMap(({ items }) => items),
-    waiting: !data || isError || isFetchingNextPage ? waitingOf(query) : null,
+    waiting: !data || isError || isFetchingNextPage ? loadStateOf(query) : null,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
     async setPage(barcode, pageUrl) {
       await call(api.putProductPage, { params: { barcode }, body: { pageUrl } });

@@ -4,7 +4,7 @@ import { type Control, type FieldError, useForm, useWatch } from 'react-hook-for
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ApiError, isRefusal, Unreachable } from '../services/api/failures';
+import { ApiError, isApiError, NetworkError } from '../services/api/errors';
 
 interface Values {
   text: string;
@@ -30,9 +30,9 @@ export interface OneFieldForm {
 }
 
 function failureText(error: unknown): ParseKeys {
-  if (error instanceof Unreachable) return 'common.noConnection';
-  if (isRefusal(error, 'code_invalid')) return 'maker.codeInvalid';
-  if (isRefusal(error, 'mail_unavailable')) return 'maker.noMail';
+  if (error instanceof NetworkError) return 'common.noConnection';
+  if (isApiError(error, 'code_invalid')) return 'maker.codeInvalid';
+  if (isApiError(error, 'mail_unavailable')) return 'maker.noMail';
   return error instanceof ApiError && error.status === 429 ? 'common.tooMany' : 'common.failedHint';
 }
 

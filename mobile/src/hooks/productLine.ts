@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { photoFiles } from '../services/storage/photoFiles';
 import type { ProductLine, SavedSheet } from '../types/sheet';
 import { joinDetails, makerOf, productName } from '../utils/productText';
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
 import { useRow } from './rows';
 
 type LineMaker = (

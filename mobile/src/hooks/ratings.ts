@@ -1,6 +1,6 @@
 import type { Criteria } from '@scanner/domain';
 
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
 import { useFromRows } from './rows';
 
 /** Null when the shopper has not rated it; undefined until the phone has been read. */

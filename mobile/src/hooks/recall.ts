@@ -3,15 +3,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { request } from '../services/api/request';
-import type { Waiting } from '../types/loading';
+import type { LoadState } from '../types/loading';
 import { inBackground } from '../utils/tasks';
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
+import { loadStateOf } from './loadState';
 import { useFromRows } from './rows';
 import { useSavedSheet } from './sheet';
-import { waitingOf } from './waiting';
 
 /** A notice: the copy that came with an alert or a sheet at once, then the server's. Showing it reads its alerts. */
-export function useRecall(id: string, barcode?: string): { recall: Recall | undefined; waiting: Waiting } {
+export function useRecall(id: string, barcode?: string): { recall: Recall | undefined; waiting: LoadState } {
   const { alerts } = useShopper();
   const alert = useFromRows(alerts, (rows) =>
     [...(rows?.values() ?? [])].find((one) => one.recallId === id && one.barcode === barcode),
@@ -31,5 +31,5 @@ export function useRecall(id: string, barcode?: string): { recall: Recall | unde
     if (isShown) inBackground(alerts.markRead(id, barcode));
   }, [alerts, id, barcode, isShown, alert?.edition]);
 
-  return { recall, waiting: waitingOf(query) };
+  return { recall, waiting: loadStateOf(query) };
 }

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { haptics } from '../services/device/beeps';
 import { entryId } from '../services/shopper/lists';
 import { inBackground } from '../utils/tasks';
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
 import { useToast } from './toast';
 
 interface ScanToTick {

@@ -2,14 +2,14 @@ import { api, LIMITS, type ListName, type RequestOf, type Share, type SharedItem
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal } from '../services/api/failures';
+import { isApiError } from '../services/api/errors';
 import { request } from '../services/api/request';
 import { shareText } from '../services/device/shareDialog';
-import type { Waiting } from '../types/loading';
+import type { LoadState } from '../types/loading';
 import { joinDetails } from '../utils/productText';
-import { useIsOnline, useShopper } from './phone';
+import { useIsOnline, useShopper } from './appServices';
+import { loadStateOf } from './loadState';
 import { useToast } from './toast';
-import { waitingOf } from './waiting';
 
 /** Short, because the shopper is waiting for the dialog and the text alone will do. */
 const LINK_TIMEOUT_MS = 4000;
@@ -48,7 +48,7 @@ export function useShare(onDone?: () => void): { share: (outgoing: Outgoing) => 
 }
 
 type IncomingShare =
-  { kind: 'found'; share: Share } | { kind: 'expired' | 'unknown' } | { kind: 'waiting'; waiting: Waiting };
+  { kind: 'found'; share: Share } | { kind: 'expired' | 'unknown' } | { kind: 'waiting'; waiting: LoadState };
 
 export function useIncomingShare(token: string): IncomingShare {
   const query = useQuery({
@@ -56,9 +56,9 @@ export function useIncomingShare(token: string): IncomingShare {
     queryFn: () => request(api.getShare, { params: { token } }),
     gcTime: 0,
   });
-  if (isRefusal(query.error, 'share_expired')) return { kind: 'expired' };
-  if (isRefusal(query.error, 'share_unknown')) return { kind: 'unknown' };
-  return query.data ? { kind: 'found', share: query.data } : { kind: 'waiting', waiting: waitingOf(query) };
+  if (isApiError(query.error, 'share_expired')) return { kind: 'expired' };
+  if (isApiError(query.error, 'share_unknown')) return { kind: 'unknown' };
+  return query.data ? { kind: 'found', share: query.data } : { kind: 'waiting', waiting: loadStateOf(query) };
 }
 
 interface Saving {
@@ -74,7 +74,7 @@ export function useSaveShare(onSaved: () => void): { save: (saving: Saving) => v
 
   const { mutate, isPending } = useMutation({
     async mutationFn({ list, items }: Saving) {
-      await sheets.learn(items.flatMap((item) => item.product ?? []));
+      await sheets.mergeSummaries(items.flatMap((item) => item.product ?? []));
       return lists.add(
         list,
         items.map(({ barcode, text, quantity }) =>

@@ -4,10 +4,10 @@ import { type FetchQueryOptions, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { savedSheetKey, type Sheets } from '../services/shopper/sheets';
-import type { Waiting } from '../types/loading';
+import type { LoadState } from '../types/loading';
 import type { SavedSheet } from '../types/sheet';
-import { useShopper } from './phone';
-import { waitingOf } from './waiting';
+import { useShopper } from './appServices';
+import { loadStateOf } from './loadState';
 
 export interface SheetRecalls {
   active: Recall[];
@@ -22,7 +22,7 @@ interface SheetState {
   recalls: SheetRecalls;
   /** The refresh failed, so this is the phone's copy. */
   isStale: boolean;
-  waiting: Waiting;
+  waiting: LoadState;
 }
 
 function savedSheetQuery(sheets: Sheets, barcode: string): FetchQueryOptions<SavedSheet | null> {
@@ -67,6 +67,6 @@ export function useSheet(barcode: string): SheetState {
     sheet,
     recalls,
     isStale: refresh.isError && refresh.errorUpdatedAt >= (sheet?.savedAt ?? 0),
-    waiting: waitingOf(refresh),
+    waiting: loadStateOf(refresh),
   };
 }

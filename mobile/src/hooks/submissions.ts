@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useShopper } from './phone';
+import { useShopper } from './appServices';
 
 export { type PhotoSource, pickPhoto } from '../services/device/photoPicker';
 

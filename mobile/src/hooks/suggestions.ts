@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { newestFirst } from '../utils/groupByDay';
 import { makerOf, searchFor } from '../utils/productText';
+import { useShopper } from './appServices';
 import { entriesOf } from './lists';
-import { useShopper } from './phone';
 import { useFromRows, useRows } from './rows';
 
 const MOST_SHOWN = 50;

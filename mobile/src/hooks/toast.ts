@@ -2,11 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ToastMessage } from '../types/notice';
-import { createSignal } from '../utils/signal';
+import type { ToastMessage } from '../types/feedback';
+import { createEmitter } from '../utils/emitter';
 import { inBackground } from '../utils/tasks';
 
-export const ToastContext = createContext(createSignal<ToastMessage>());
+export const ToastContext = createContext(createEmitter<ToastMessage>());
 
 export const useToast = (): ((message: ToastMessage) => void) => use(ToastContext).emit;
 

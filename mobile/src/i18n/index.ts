@@ -2,13 +2,13 @@ import type { Language } from '@scanner/domain';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import de from './locales/de.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import it from './locales/it.json';
-import nl from './locales/nl.json';
-import pt from './locales/pt.json';
+import { de } from './locales/de';
+import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { it } from './locales/it';
+import { nl } from './locales/nl';
+import { pt } from './locales/pt';
 import { declareLanguage } from './pageLanguage';
 
 declare module 'i18next' {

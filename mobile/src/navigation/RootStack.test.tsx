@@ -156,7 +156,7 @@ test('data is not said to be deleted until the server has confirmed it', async (
 test('warnings wait their turn, and one that repeats is shown once', async () => {
   const { app } = await launchApp();
   await settle(() =>
-    ['unreadable', 'storageFull', 'storageFull'].forEach((kind) => app.notices.emit({ kind })),
+    ['unreadable', 'storageFull', 'storageFull'].forEach((kind) => app.problems.emit({ kind })),
   );
   expect([text(/could not be read/), text(/storage is full/)].map(Boolean)).toEqual([true, false]);
   await press('Dismiss');

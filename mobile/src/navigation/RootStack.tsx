@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { APP_NAME } from '@scanner/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { useNotices } from '../hooks/notices';
+import { useProblemToasts } from '../hooks/problems';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
@@ -22,10 +22,10 @@ import { SourcesScreen } from '../screens/settings/SourcesScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
 import { useTheme } from '../theme';
 import type { Routes } from '../types/routes';
-import { CrashFence } from './CrashFence';
+import { ErrorBoundary } from './ErrorBoundary';
 import { LINKS } from './links';
+import { OnboardingGate } from './OnboardingGate';
 import { Tabs } from './Tabs';
-import { Threshold } from './Threshold';
 
 const Stack = createNativeStackNavigator<Routes>();
 type RootStackType = typeof Stack;
@@ -43,7 +43,7 @@ export function RootStack(): ReactElement {
   const { scheme, colors } = useTheme();
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
-  useNotices(isReady ? navigation : null);
+  useProblemToasts(isReady ? navigation : null);
   const theme = useMemo(
     () => ({
       ...DarkTheme,
@@ -63,9 +63,9 @@ export function RootStack(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => <CrashFence key={keyOf(route)}>{children}</CrashFence>}
+        screenLayout={({ route, children }) => <ErrorBoundary key={keyOf(route)}>{children}</ErrorBoundary>}
         layout={({ state, children }) => (
-          <Threshold destination={state.routes[state.index]?.name}>{children}</Threshold>
+          <OnboardingGate destination={state.routes[state.index]?.name}>{children}</OnboardingGate>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

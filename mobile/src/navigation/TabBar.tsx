@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
+import { BlurBackground } from '../components/BlurBackground';
 import { TAB_BAR_HEIGHT, useBottomMargin } from '../components/bottomClearance';
-import { Frost } from '../components/Frost';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Txt } from '../components/Txt';
@@ -37,7 +37,7 @@ export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactE
 
   return (
     <View style={[styles.dock, { bottom }]}>
-      <Frost style={styles.bar}>
+      <BlurBackground style={styles.bar}>
         <View
           role="tablist"
           style={styles.tabs}
@@ -81,7 +81,7 @@ export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactE
             );
           })}
         </View>
-      </Frost>
+      </BlurBackground>
     </View>
   );
 });

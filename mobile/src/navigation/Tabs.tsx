@@ -7,7 +7,7 @@ import { ListsTab } from '../screens/lists/ListsTab';
 import { ScannerTab } from '../screens/scanner/ScannerTab';
 import { SettingsTab } from '../screens/settings/SettingsTab';
 import type { TabRoutes } from '../types/routes';
-import { CrashFence } from './CrashFence';
+import { ErrorBoundary } from './ErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -16,7 +16,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashFence>{children}</CrashFence>}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
     >
       <Tab.Screen name="Scan" component={ScannerTab} />

@@ -14,7 +14,7 @@ export interface Theme {
   hand: Hand;
   colors: Palette;
   /** The one handedness rule: in a row with this direction, the last child lies under the thumb. */
-  thumbward: 'row' | 'row-reverse';
+  handedRow: 'row' | 'row-reverse';
 }
 
 const themes = new Map<string, Theme>();
@@ -25,7 +25,7 @@ export function themeFor(scheme: Scheme, hand: Hand): Theme {
     scheme,
     hand,
     colors: PALETTES[scheme],
-    thumbward: hand === 'right' ? 'row' : 'row-reverse',
+    handedRow: hand === 'right' ? 'row' : 'row-reverse',
   };
   themes.set(scheme + hand, theme);
   return theme;

@@ -4,14 +4,14 @@ export interface Palette {
   /** A field or a button that lies on a card or over the camera. */
   raised: string;
   hairline: string;
-  frost: string;
+  blurTint: string;
   scrim: string;
   text: string;
   muted: string;
   /** Fills, all under `onFill` text. */
   action: string;
   selected: string;
-  notice: string;
+  highlight: string;
   onFill: string;
   /** Accents dark or light enough to be text. */
   good: string;
@@ -24,7 +24,7 @@ export interface Palette {
 const FILLS = {
   action: '#ff3e7f',
   selected: '#2fe6b8',
-  notice: '#ffd23f',
+  highlight: '#ffd23f',
   onFill: '#241933',
   recall: '#c22a2a',
   onRecall: '#ffffff',
@@ -38,7 +38,7 @@ export const PALETTES: Record<'dark' | 'light', Palette> = {
     card: '#241a3d',
     raised: '#2e2349',
     hairline: 'rgba(255,255,255,0.09)',
-    frost: 'rgba(42,31,70,0.9)',
+    blurTint: 'rgba(42,31,70,0.9)',
     text: '#fff6e9',
     muted: '#b9b0c4',
     good: '#2fe6b8',
@@ -51,7 +51,7 @@ export const PALETTES: Record<'dark' | 'light', Palette> = {
     card: '#ffffff',
     raised: '#f5efe6',
     hairline: 'rgba(36,25,51,0.10)',
-    frost: 'rgba(255,255,255,0.94)',
+    blurTint: 'rgba(255,255,255,0.94)',
     text: '#241933',
     muted: '#655b73',
     good: '#08755c',

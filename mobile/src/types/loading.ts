@@ -1,5 +1,5 @@
 /** Why there is nothing to show yet. */
-export interface Waiting {
+export interface LoadState {
   state: 'loading' | 'offline' | 'failed';
   retry: () => void;
 }

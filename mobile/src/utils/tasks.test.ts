@@ -1,8 +1,8 @@
-import { coalesce, createQueue, inBatches, untilDone } from './tasks';
+import { coalesce, createQueue, inBatches, onceUntilSuccess } from './tasks';
 
 test('untilDone shares an attempt, repeats a failed one, and keeps a success', async () => {
   const task = jest.fn().mockRejectedValueOnce(new Error('locked')).mockResolvedValue('token');
-  const once = untilDone(task);
+  const once = onceUntilSuccess(task);
   const outcomes = await Promise.allSettled([once(), once()]);
   expect(outcomes.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
   expect([await once(), await once()]).toEqual(['token', 'token']);

@@ -12,7 +12,7 @@ export function inBackground(work: Promise<unknown>): void {
 }
 
 /** Runs `task` until it has succeeded once; callers in the meantime share the attempt. */
-export function untilDone<Result>(task: () => Promise<Result>): () => Promise<Result> {
+export function onceUntilSuccess<Result>(task: () => Promise<Result>): () => Promise<Result> {
   let attempt: Promise<Result> | undefined;
   return () =>
     (attempt ??= task().catch((error: unknown) => {

@@ -21,7 +21,7 @@
  *   backend.push({ type: 'message.new', message });                      // to every signed-in socket
  *   backend.onFrame = (frame, reply, token) => reply({ … });             // answers `message.send`
  *
- * Chat and maker routes need an override, which may `throw new Refusal(status, code)`; add a maker's token to
+ * Chat and maker routes need an override, which may `throw new HttpError(status, code)`; add a maker's token to
  * `backend.makerTokens`. A test fails if it reaches a route that nothing serves, or a reply breaks its schema.
  */
 import { createHash } from 'node:crypto';
@@ -34,10 +34,10 @@ import { setupServer } from 'msw/node';
 import { phone } from '../phone';
 import { routes } from './routes';
 import { socketClass } from './sockets';
-import { raiseAlerts, Refusal, resetStore, store } from './store';
+import { raiseAlerts, HttpError, resetStore, store } from './store';
 
 export * from './builders';
-export { Refusal };
+export { HttpError };
 
 const QUIET_TURNS = 6;
 
@@ -139,7 +139,7 @@ export const backend = {
 
   refuse: (name, status, code, { times = Infinity, ...extra } = {}) =>
     backend.override(name, (request, usual) => {
-      if (times-- > 0) throw new Refusal(status, code, extra);
+      if (times-- > 0) throw new HttpError(status, code, extra);
       return usual(request);
     }),
 
@@ -163,7 +163,7 @@ function parsed(endpoint, raw) {
   return Object.fromEntries(
     parts.map((part) => {
       const { data, error } = endpoint[part].safeParse(raw[part]);
-      if (error) throw new Refusal(400, error.issues[0].params?.error ?? 'request_invalid');
+      if (error) throw new HttpError(400, error.issues[0].params?.error ?? 'request_invalid');
       return [part, data];
     }),
   );
@@ -177,7 +177,7 @@ function mayCall({ access }, token) {
 async function answer(name, raw, headers) {
   const endpoint = api[name];
   try {
-    if (!mayCall(endpoint, raw.token)) throw new Refusal(401, 'unauthorized');
+    if (!mayCall(endpoint, raw.token)) throw new HttpError(401, 'unauthorized');
     const user = store.users.get(raw.token);
     const route = backend.overrides.get(name) ?? routes[name];
     if (!route) throw new Error(`Nothing serves ${name}: use backend.override.`);
@@ -193,7 +193,7 @@ async function answer(name, raw, headers) {
       ? new HttpResponse(null, { status: 304, headers: { etag } })
       : HttpResponse.json(body, { headers: { etag } });
   } catch (error) {
-    if (!(error instanceof Refusal)) backend.problems.push(error);
+    if (!(error instanceof HttpError)) backend.problems.push(error);
     const { status = 500, code = 'internal', details, retryAfter } = error;
     return HttpResponse.json(
       { ...details, error: code, message: code },

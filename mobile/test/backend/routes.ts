@@ -7,7 +7,7 @@ import {
   lookUp,
   productOf,
   recallsOf,
-  Refusal,
+  HttpError,
   store,
   takeRevision,
   watchedBy,
@@ -19,7 +19,7 @@ const me = (user) => ({ ...user, ...user.settings });
 
 function sheetOf(barcode) {
   const { product, ...check } = lookUp(barcode);
-  if (!product) throw new Refusal(404, 'product_unknown', { details: check });
+  if (!product) throw new HttpError(404, 'product_unknown', { details: check });
   return { ...product, ...check };
 }
 
@@ -27,7 +27,7 @@ function putItem({ user, params: { list, barcode = null, id }, body }) {
   const key = `${list}/${barcode ?? id}`;
   const current = user.items.get(key);
   if (!current && [...user.items.values()].filter((item) => item.list === list).length >= LIMITS.listItems)
-    throw new Refusal(409, 'list_full');
+    throw new HttpError(409, 'list_full');
   if (!takeRevision(user, key, body.revision)) return;
   const { ticked, quantity, text = null, addedAt = current?.addedAt ?? now() } = body;
   const itemId = id ?? current?.id ?? crypto.randomUUID();
@@ -76,7 +76,7 @@ export const routes = {
   submitProduct({ user, body }) {
     const known = store.products.get(body.barcode);
     if (known && known.submittedBy !== user.id)
-      throw new Refusal(409, known.status === 'verified' ? 'product_known' : 'product_pending');
+      throw new HttpError(409, known.status === 'verified' ? 'product_known' : 'product_pending');
     if (!known) {
       const fields = { name: body.name, makerName: body.maker, kind: body.kind, submittedBy: user.id };
       const pending = { status: 'pending', source: 'user', credits: ['shopper'] };
@@ -126,7 +126,7 @@ export const routes = {
     })),
   }),
   putRating({ user, params: { barcode }, body }) {
-    if (!store.products.has(barcode)) throw new Refusal(404, 'product_unknown');
+    if (!store.products.has(barcode)) throw new HttpError(404, 'product_unknown');
     return vote(user, barcode, body.criteria, body.revision);
   },
   deleteRating: ({ user, params, query }) => vote(user, params.barcode, null, query.revision),
@@ -142,7 +142,7 @@ export const routes = {
     return { ...store.feed, barcodes, lastDays: Object.fromEntries(lastDays) };
   },
   getRecall({ params }) {
-    if (!store.recalls.has(params.id)) throw new Refusal(404, 'recall_unknown');
+    if (!store.recalls.has(params.id)) throw new HttpError(404, 'recall_unknown');
     return dated(store.recalls.get(params.id));
   },
   getAlerts: ({ user }) => ({
@@ -165,8 +165,8 @@ export const routes = {
   },
   getShare({ params }) {
     const share = store.shares.get(params.token);
-    if (!share) throw new Refusal(404, 'share_unknown');
-    if (share.expiresAt <= now()) throw new Refusal(410, 'share_expired');
+    if (!share) throw new HttpError(404, 'share_unknown');
+    if (share.expiresAt <= now()) throw new HttpError(410, 'share_expired');
     const items = share.items.map(({ barcode = null, text = null, quantity = 1 }) => ({
       ...{ barcode, text, quantity, product: productOf(barcode), recalled: isRecalled(barcode) },
     }));

@@ -3,7 +3,7 @@ import { isRecallActive, POINTS_PER_STAR, communityScore, ratingPoints } from '@
 import { defaultProducts } from './builders';
 
 /** Thrown by a route, or by a test's override, to turn a request down. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(status, code, { details = {}, retryAfter = undefined } = {}) {
     super(code);
     Object.assign(this, { status, code, details, retryAfter });

@@ -10,7 +10,7 @@ import { recalls } from '../recalls/tables';
 import { alerts } from './tables';
 
 export function alertRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const { db } = database;
 
   route(app, api.getAlerts, async ({ caller: { userId } }) => {

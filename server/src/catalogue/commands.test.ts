@@ -15,7 +15,7 @@ import { catalogueCommands } from './commands';
 const server = testServer();
 
 vi.mock('../cli/withDatabase', () => ({
-  withDatabase: (work) => work(server.database, server.parts.settings),
+  withDatabase: (work) => work(server.database, server.deps.settings),
 }));
 
 afterEach(() => {

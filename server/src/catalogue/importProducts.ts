@@ -6,11 +6,11 @@ import { cleanInParallel } from './cleaning/inParallel';
 import type { OnProgress } from './files/lines';
 import { openProductFile, type ProductFile } from './files/productFile';
 import { importPhotos, listPhotos, type PhotoReport } from './photoFolder';
+import { type Problem, ProblemCounter } from './problemCounter';
 import { mergeProducts } from './staging';
-import { type Problem, Tally } from './tally';
 
-const ROWS_A_BATCH = 250;
-const CHARACTERS_A_BATCH = 1_000_000;
+const ROWS_PER_BATCH = 250;
+const CHARACTERS_PER_BATCH = 1_000_000;
 
 export interface ImportOptions {
   /** For rows that do not say. */
@@ -42,7 +42,7 @@ async function* batchesOf(
   let characters = 0;
   for await (const row of rows) {
     if ('cells' in row) for (const cell of Object.values(row.cells)) characters += cell?.length ?? 0;
-    if (waiting.push(row) < ROWS_A_BATCH && characters < CHARACTERS_A_BATCH) continue;
+    if (waiting.push(row) < ROWS_PER_BATCH && characters < CHARACTERS_PER_BATCH) continue;
     yield { isExport, kind, credit, rows: waiting.splice(0) };
     characters = 0;
   }
@@ -56,7 +56,7 @@ export async function importProducts(
   options: ImportOptions = {},
 ): Promise<ProductReport> {
   const photoFiles = options.photos === undefined ? undefined : await listPhotos(options.photos);
-  const [skipped, leftOut] = [new Tally(), new Tally()];
+  const [skipped, leftOut] = [new ProblemCounter(), new ProblemCounter()];
   let unusedColumns: string[] = [];
 
   const source = await openProductFile(file, (header) => (unusedColumns = header.unused), options.onProgress);

@@ -8,7 +8,7 @@ import { OperatorError } from '../operatorError';
 import { PhotoProblem, preparePhoto, storePhoto } from '../products/photos';
 import { products } from '../products/tables';
 import { readBarcode } from './cleaning/barcodes';
-import { type Problem, Tally } from './tally';
+import { type Problem, ProblemCounter } from './problemCounter';
 
 export interface PhotoReport {
   stored: number;
@@ -46,7 +46,7 @@ async function importPhoto(db: Db, barcode: string, file: string): Promise<'stor
 /** Gives each file to the product whose barcode is its name. */
 export async function importPhotos(db: Db, files: string[]): Promise<PhotoReport> {
   const counts = { stored: 0, unchanged: 0 };
-  const skipped = new Tally<string>();
+  const skipped = new ProblemCounter<string>();
   const pictured = new Set<string>();
 
   for (const file of files) {

@@ -1,5 +1,5 @@
 import { formatCount } from '../cli/printing';
-import { MAX_PLACES, type Problem } from './tally';
+import { MAX_PLACES, type Problem } from './problemCounter';
 
 export function totalOf(problems: Problem<unknown>[]): number {
   return problems.reduce((total, { count }) => total + count, 0);

@@ -3,7 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import { type Db, rowsOf, type Session } from '../database/database';
 import { lockLinks, MAKER_RULES, makerOf, relinkProducts } from '../makers/linking';
 import type { CleanBatch } from './cleaning/batch';
-import { MAX_PLACES, type Problem } from './tally';
+import { MAX_PLACES, type Problem } from './problemCounter';
 
 export interface Merge {
   added: number;

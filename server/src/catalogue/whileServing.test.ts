@@ -37,9 +37,9 @@ describe.skipIf(!POSTGRES_URL)('an import while shoppers write (needs TEST_DATAB
     await server.db.transaction(async (tx) => {
       await tx.delete(products);
       await tx.insert(products).values({ barcode: B });
-      const refusal = { status: 503, body: { error: 'database_unavailable' } };
-      expect(await submit(shopper, B)).toMatchObject(refusal);
-      expect(await shopper.call(api.deleteMe)).toMatchObject(refusal);
+      const httpError = { status: 503, body: { error: 'database_unavailable' } };
+      expect(await submit(shopper, B)).toMatchObject(httpError);
+      expect(await shopper.call(api.deleteMe)).toMatchObject(httpError);
     });
     expect((await submit(shopper, B)).body.error).toBe('product_known');
     expect((await shopper.call(api.deleteMe)).status).toBe(204);

@@ -8,7 +8,7 @@ import { listThreads, openThread } from './threads';
 
 /** Messages are sent over the socket; these routes open threads and catch up on them. */
 export function chatRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const { db } = database;
 
   route(app, api.createThread, ({ caller, body }) => openThread(db, clock(), caller.userId, body));

@@ -4,10 +4,10 @@ import { type ClientFrame, LIMITS, type Message } from '@scanner/domain';
 import { and, desc, eq, gt } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { makers } from '../makers/tables';
 import { publish } from '../socket/events';
-import { HOUR_MS, shifted } from '../time';
+import { HOUR_MS, addMilliseconds } from '../time';
 import { lockShopper } from '../users/lock';
 import {
   keyChanged,
@@ -29,7 +29,7 @@ async function checkKey(db: Db, thread: ThreadRow): Promise<void> {
 
 /** Counts the stored messages of the last hour, so that neither a resend nor a refusal uses any quota. */
 async function checkQuota(db: Db, now: Date, userId: string): Promise<void> {
-  const hourAgo = shifted(now, -HOUR_MS);
+  const hourAgo = addMilliseconds(now, -HOUR_MS);
   const [oldestCounted] = await db
     .select({ sentAt: messages.sentAt })
     .from(threads)
@@ -39,7 +39,7 @@ async function checkQuota(db: Db, now: Date, userId: string): Promise<void> {
     .offset(LIMITS.messagesPerHour - 1)
     .limit(1);
   if (!oldestCounted) return;
-  throw new Refusal(429, 'limit_reached', `At most ${LIMITS.messagesPerHour} messages an hour.`, {
+  throw new HttpError(429, 'limit_reached', `At most ${LIMITS.messagesPerHour} messages an hour.`, {
     retryAfter: Math.ceil((oldestCounted.sentAt.getTime() - hourAgo.getTime()) / 1000),
   });
 }

@@ -2,7 +2,7 @@ import type { Message, Sender } from '@scanner/domain';
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import type { Recipient } from '../socket/events';
 import { type messages, threads } from './tables';
 
@@ -35,7 +35,7 @@ export function threadsOf({ sender, id }: Side, threadId?: string): SQL | undefi
 
 /** Someone else's thread gets the same answer as one that does not exist. */
 function found([thread]: ThreadRow[]): ThreadRow {
-  if (!thread) throw new Refusal(404, 'thread_unknown', 'You have no thread with this id.');
+  if (!thread) throw new HttpError(404, 'thread_unknown', 'You have no thread with this id.');
   return thread;
 }
 
@@ -62,8 +62,8 @@ export function presentMessage(row: typeof messages.$inferSelect, thread: Thread
   };
 }
 
-export const keyChanged = (): Refusal =>
-  new Refusal(
+export const keyChanged = (): HttpError =>
+  new HttpError(
     409,
     'key_changed',
     "This key is no longer the maker's. Read the sheet again, and open a new thread.",

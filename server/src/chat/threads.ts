@@ -3,8 +3,8 @@ import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { Db } from '../database/database';
-import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
+import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { makers } from '../makers/tables';
 import { presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
@@ -60,7 +60,7 @@ async function addressedMakerId(db: Db, input: ThreadInput): Promise<string> {
     .from(products)
     .innerJoin(makers, eq(makers.id, products.makerId))
     .where(eq(products.barcode, input.barcode));
-  if (!maker) throw new Refusal(404, 'maker_unknown', 'No enrolled maker has this product.');
+  if (!maker) throw new HttpError(404, 'maker_unknown', 'No enrolled maker has this product.');
 
   const hasMoved = input.makerId !== undefined && input.makerId !== maker.id;
   if (hasMoved || maker.publicKey === null || maker.keyVersion !== input.keyVersion) throw keyChanged();
@@ -75,13 +75,13 @@ export async function openThread(db: Db, now: Date, userId: string, input: Threa
   if (replayed) return replayed;
 
   const makerId = await addressedMakerId(db, input);
-  await spendAllowance(db, now, THREAD_LIMIT, userId);
+  await consumeRateLimit(db, now, THREAD_LIMIT, userId);
   await db
     .insert(threads)
     .values({ ...input, userId, makerId, lastAt: now })
     .onConflictDoNothing();
 
   const [opened] = await selectThreads(db, side, isThisThread);
-  if (!opened) throw new Refusal(409, 'thread_exists', 'Another thread has this id.');
+  if (!opened) throw new HttpError(409, 'thread_exists', 'Another thread has this id.');
   return opened;
 }

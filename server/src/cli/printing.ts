@@ -1,10 +1,10 @@
 /** Other people's text must not move the cursor, recolour the terminal or reverse the line. */
-function inert(text: string): string {
+function stripControlCharacters(text: string): string {
   return text.replace(/[\p{Cc}\p{Cf}\p{Zl}\p{Zp}]/gu, '\ufffd');
 }
 
 export function print(lines: string[]): void {
-  console.log(lines.map(inert).join('\n'));
+  console.log(lines.map(stripControlCharacters).join('\n'));
 }
 
 export const formatCount = (count: number): string => count.toLocaleString('en');

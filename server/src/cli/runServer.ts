@@ -5,8 +5,8 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import type { Database } from '../database/database';
 import { startHousekeeping } from '../database/housekeeping';
+import type { Log, Mailer, Dependencies } from '../dependencies';
 import { OperatorError } from '../operatorError';
-import type { Log, Mailer, Parts } from '../parts';
 import { isFile } from '../recalls/feed/source';
 import type { Feed } from '../recalls/importing';
 import { startRecallRefresh } from '../recalls/refresh';
@@ -16,13 +16,13 @@ import type { Settings } from '../settings';
 const STOP_WITHIN_MS = 25_000;
 
 /** How `demo` and `serve` differ. */
-export interface ServerPlan {
+export interface ServerOptions {
   settings: Settings;
   mailer: Mailer | null;
   feed: Feed;
   openDatabase(settings: Settings): Promise<Database>;
   beforeListening?(app: FastifyInstance): Promise<void>;
-  onListening?(address: string, parts: Parts): Promise<void>;
+  onListening?(address: string, deps: Dependencies): Promise<void>;
 }
 
 const log: Log = (event, details) => console.log(JSON.stringify({ time: new Date(), event, ...details }));
@@ -57,20 +57,20 @@ function drain(app: FastifyInstance): Promise<void> {
 }
 
 /** Serves until SIGINT or SIGTERM, then lets the requests under way finish. */
-export async function runServer(plan: ServerPlan): Promise<void> {
+export async function runServer(plan: ServerOptions): Promise<void> {
   const { settings, mailer, feed } = plan;
   // Taken first: a signal during the start must also close the database cleanly.
   const stopAsked = stopSignal();
   const database = await plan.openDatabase(settings);
-  const parts: Parts = { database, settings, mailer, log, clock: () => new Date() };
+  const deps: Dependencies = { database, settings, mailer, log, clock: () => new Date() };
   const stops = [() => database.close()];
   try {
-    const app = await buildApp(parts);
+    const app = await buildApp(deps);
     stops.unshift(() => drain(app));
     await plan.beforeListening?.(app);
     const address = await listen(app, settings);
 
-    const [refresh, housekeeping] = [startRecallRefresh(parts, feed), startHousekeeping(parts)];
+    const [refresh, housekeeping] = [startRecallRefresh(deps, feed), startHousekeeping(deps)];
     stops.unshift(
       () => refresh.stop(),
       () => housekeeping.stop(),
@@ -79,7 +79,7 @@ export async function runServer(plan: ServerPlan): Promise<void> {
     if (isFile(feed.location)) await refresh.firstRun;
 
     log('listening', { host: settings.HOST, port: (app.server.address() as AddressInfo).port });
-    await plan.onListening?.(address, parts);
+    await plan.onListening?.(address, deps);
     await stopAsked;
   } finally {
     for (const stop of stops) await stop();

@@ -24,7 +24,7 @@ async function call(server, method, path, body, token) {
   return JSON.parse((await response.text()) || '{}');
 }
 
-async function refusal(command, settings) {
+async function httpError(command, settings) {
   const cli = spawnCli([...CLI, command], settings);
   expect(await cli.ended).toBe(1);
   return cli.output;
@@ -48,12 +48,12 @@ describe('demo', { timeout: 180_000 }, () => {
   });
 
   test('says what to do when its folder or its port is taken', async () => {
-    expect(await refusal('demo', { DATA_DIR: join(folder, 'demo') })).toMatch(/in use by process \d+/);
+    expect(await httpError('demo', { DATA_DIR: join(folder, 'demo') })).toMatch(/in use by process \d+/);
     const PORT = new URL(demo.url).port;
-    expect(await refusal('demo', { DATA_DIR: join(folder, 'other'), PORT })).toBe(
+    expect(await httpError('demo', { DATA_DIR: join(folder, 'other'), PORT })).toBe(
       `Port ${PORT} is in use. Stop what listens there, or set another PORT.\n`,
     );
-    expect(await refusal('demo', { DATA_DIR: SAMPLE_FILES.products })).toMatch(/^Cannot use DATA_DIR/);
+    expect(await httpError('demo', { DATA_DIR: SAMPLE_FILES.products })).toMatch(/^Cannot use DATA_DIR/);
   });
 
   test('finishes a request under way on SIGTERM, and has it all after a restart with another feed', async () => {
@@ -107,7 +107,7 @@ describe('serve', () => {
   const base = { PUBLIC_URL: 'https://scanner.example', RECALL_FEED: SAMPLE_FILES.recalls };
 
   test('names each missing setting', async () => {
-    expect(await refusal('serve', { RECALL_FEED: base.RECALL_FEED })).toMatch(
+    expect(await httpError('serve', { RECALL_FEED: base.RECALL_FEED })).toMatch(
       /^DATABASE_URL: must be set.*\nPUBLIC_URL: must be set/,
     );
   });

@@ -24,7 +24,7 @@ function demo(): Promise<void> {
     openDatabase: openEmbedded,
     beforeListening: (app) => {
       barcodePageRoute(app);
-      return loadSamples(app.parts);
+      return loadSamples(app.deps);
     },
     onListening: printWelcome,
   });

@@ -1,7 +1,5 @@
 import { bigint, customType, timestamp } from 'drizzle-orm/pg-core';
 
-/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers each table from these. */
-
 export const barcodeColumn = customType<{ data: string }>({ dataType: () => 'text' });
 
 export const bytesColumn = customType<{ data: Buffer; driverData: Uint8Array }>({

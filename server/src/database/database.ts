@@ -12,7 +12,7 @@ export interface Session {
 }
 
 export interface Listener {
-  onNotice(payload: string): void;
+  onNotification(payload: string): void;
   /** The connection is back after a break, during which notices were lost. */
   onResume(): void;
 }

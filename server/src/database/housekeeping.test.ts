@@ -17,7 +17,7 @@ const TABLES = { rateWindows, signInCodes, makerSessions, latestScans, listItems
 
 async function countsAfter(days) {
   server.advance(days * DAY_MS);
-  await startHousekeeping(server.parts).stop();
+  await startHousekeeping(server.deps).stop();
   const counts = Object.entries(TABLES).map(async ([name, table]) => [name, await server.db.$count(table)]);
   return Object.fromEntries(await Promise.all(counts));
 }

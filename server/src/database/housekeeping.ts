@@ -1,23 +1,23 @@
 import { and, isNull, lt, sql } from 'drizzle-orm';
 
+import type { Dependencies } from '../dependencies';
 import { logFailure } from '../http/errors';
 import { rateWindows } from '../http/tables';
 import { listItems } from '../lists/tables';
 import { makerSessions, signInCodes } from '../makers/tables';
-import type { Parts } from '../parts';
 import { ratings } from '../ratings/tables';
 import { latestSince } from '../scans/latest';
 import { latestScans } from '../scans/tables';
 import { shares } from '../shares/tables';
-import { DAY_MS, HOUR_MS, shifted } from '../time';
+import { DAY_MS, HOUR_MS, addMilliseconds } from '../time';
 import type { Db } from './database';
 
 /** Far longer than any request can be on its way. */
 const TOMBSTONE_DAYS = 180;
 
 /** Removes what has run out. Any number of processes can run this at once. */
-async function sweep(db: Db, now: Date): Promise<void> {
-  const longAgo = shifted(now, -TOMBSTONE_DAYS * DAY_MS);
+async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
+  const longAgo = addMilliseconds(now, -TOMBSTONE_DAYS * DAY_MS);
   const chores = [
     db.delete(rateWindows).where(lt(rateWindows.endsAt, now)),
     db.delete(signInCodes).where(lt(signInCodes.expiresAt, now)),
@@ -35,9 +35,9 @@ async function sweep(db: Db, now: Date): Promise<void> {
 }
 
 /** Sweeps now, then every hour. */
-export function startHousekeeping({ database, clock, log }: Parts): { stop(): Promise<void> } {
+export function startHousekeeping({ database, clock, log }: Dependencies): { stop(): Promise<void> } {
   const run = (): Promise<void> =>
-    sweep(database.db, clock()).catch((error: unknown) => logFailure(log, 'housekeeping', error));
+    deleteExpiredRows(database.db, clock()).catch((error: unknown) => logFailure(log, 'housekeeping', error));
   let running = run();
   const timer = setInterval(() => {
     running = running.then(run);

@@ -83,7 +83,7 @@ async function keepListening(
 
   async function connect(): Promise<void> {
     client = new pg.Client(config).on('error', ignore);
-    client.on('notification', ({ payload }) => listener.onNotice(payload ?? ''));
+    client.on('notification', ({ payload }) => listener.onNotification(payload ?? ''));
     await client.connect();
     await client.query(`listen ${client.escapeIdentifier(channel)}`);
     client.once('end', reconnectSoon);

@@ -36,8 +36,8 @@ test('every sample row, cell and picture loads', async () => {
 });
 
 test('the samples show each state of a sheet', async () => {
-  await loadSamples(server.parts);
-  await importRecallFile(server.database, server.parts.clock, SAMPLE_FILES.recalls);
+  await loadSamples(server.deps);
+  await importRecallFile(server.database, server.deps.clock, SAMPLE_FILES.recalls);
 
   expect(await sheet('9521234000013')).toMatchObject({
     name: 'Sablés aux noisettes',
@@ -85,10 +85,10 @@ test('the samples show each state of a sheet', async () => {
 });
 
 test('a later start keeps changes, adds no vote, and refills an empty Latest', async () => {
-  await loadSamples(server.parts);
+  await loadSamples(server.deps);
   await server.db.update(makers).set({ storeUrl: null, publicKey: null, wrappedPrivateKey: null });
   server.advance(30 * DAY_MS);
-  await loadSamples(server.parts);
+  await loadSamples(server.deps);
 
   expect(await sheet('9521234000013')).toMatchObject({ voteCount: 17, storeUrl: null, makerKey: null });
   expect(await sampleRecoveryCode(server.db, DATA_DIR)).toBeNull();

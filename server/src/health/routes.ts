@@ -7,7 +7,7 @@ import { readFeedRecord } from '../recalls/queries';
 const ONLY_SAMPLES = 'The notices are samples, not a real recall feed.';
 
 export function healthRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
 
   route(app, api.getHealth, async ({ reply }) => {
     reply.header('cache-control', 'no-store');

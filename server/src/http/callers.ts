@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
+import type { Dependencies } from '../dependencies';
 import { makerSessions, representatives } from '../makers/tables';
-import type { Parts } from '../parts';
 import { users } from '../users/tables';
 
 export interface Shopper {
@@ -26,7 +26,7 @@ declare module 'fastify' {
   }
 }
 
-export function prepareCallers({ database: { db }, clock }: Parts): Callers {
+export function prepareCallers({ database: { db }, clock }: Dependencies): Callers {
   const shopperByToken = db
     .select({ userId: users.id })
     .from(users)

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { Refusal } from './refusal';
+import { HttpError } from './httpError';
 
 /** The first `size` rows, and the cursor after them when `rows` holds more. */
 export function pageOf<Row>(
@@ -21,6 +21,6 @@ export function readCursor<Position>(
   try {
     return position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new Refusal(400, 'cursor_invalid', 'cursor: must be the `next` of an earlier page');
+    throw new HttpError(400, 'cursor_invalid', 'cursor: must be the `next` of an earlier page');
   }
 }

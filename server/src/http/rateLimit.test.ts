@@ -6,7 +6,7 @@ import { A, B, testServer } from '../../test/server';
 import { SUBMISSION_LIMIT } from '../products/submissions';
 import { RATING_CHANGES } from '../ratings/routes';
 import { NEW_SHARES } from '../shares/routes';
-import { spendAllowance } from './rateLimit';
+import { consumeRateLimit } from './rateLimit';
 
 const server = testServer();
 const headers = { 'x-forwarded-for': '192.0.2.1' };
@@ -26,7 +26,7 @@ test.each([
     await server.addProduct(A);
     const [eager, neighbour] = [await server.newShopper(), await server.newShopper()];
     await useAllButOne(server, limit, eager.id);
-    await spendAllowance(server.db, server.now, limit, eager.id);
+    await consumeRateLimit(server.db, server.now, limit, eager.id);
 
     const request = { params: { barcode: A }, body, headers };
     expect(await eager.call(endpoint, request)).toMatchObject({

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { HOUR_MS, shifted } from '../time';
-import { Refusal } from './refusal';
+import { HOUR_MS, addMilliseconds } from '../time';
+import { HttpError } from './httpError';
 import { rateWindows } from './tables';
 import { hashToken } from './tokens';
 
@@ -16,11 +16,11 @@ export interface HourlyLimit {
 export const windowKey = (limit: HourlyLimit, who: string): string => hashToken(`${limit.what} ${who}`);
 
 /** Counts one use in the database, which every server process shares. Throws a 429 past the limit. */
-export async function spendAllowance(db: Db, now: Date, limit: HourlyLimit, who: string): Promise<void> {
+export async function consumeRateLimit(db: Db, now: Date, limit: HourlyLimit, who: string): Promise<void> {
   const hasEnded = sql`${rateWindows.endsAt} <= ${now.toISOString()}`;
   const [window] = await db
     .insert(rateWindows)
-    .values({ key: windowKey(limit, who), used: 1, endsAt: shifted(now, HOUR_MS) })
+    .values({ key: windowKey(limit, who), used: 1, endsAt: addMilliseconds(now, HOUR_MS) })
     .onConflictDoUpdate({
       target: rateWindows.key,
       set: {
@@ -30,7 +30,7 @@ export async function spendAllowance(db: Db, now: Date, limit: HourlyLimit, who:
     })
     .returning();
   if (window && window.used > limit.perHour) {
-    throw new Refusal(429, 'limit_reached', `At most ${limit.perHour} ${limit.what} an hour.`, {
+    throw new HttpError(429, 'limit_reached', `At most ${limit.perHour} ${limit.what} an hour.`, {
       retryAfter: Math.ceil((window.endsAt.getTime() - now.getTime()) / 1000),
     });
   }

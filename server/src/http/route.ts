@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { Representative, Shopper } from './callers';
-import { unauthorized } from './refusal';
+import { unauthorized } from './httpError';
 import { bearerTokenHash } from './tokens';
 
 interface CallerByAccess {
@@ -70,7 +70,7 @@ export function route<E extends Endpoint>(
       ...(body && { body }),
       response: {
         ...(replySchema ? { 200: replySchema } : { 204: noContent }),
-        ...endpoint.refusals,
+        ...endpoint.errorReplies,
         '4xx': errorReply,
       },
     },

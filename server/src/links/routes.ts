@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 /** The files by which iOS and Android check that the app may open this server's links. */
 export function linkRoutes(app: FastifyInstance): void {
-  const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = app.parts.settings;
+  const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = app.deps.settings;
   const publish = (name: string, content: object): void => {
     app.get(`/.well-known/${name}`, { schema: { hide: true } }, () => content);
   };

@@ -3,7 +3,7 @@ import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { isOutdated } from '../database/revisions';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
 import { withShopperLocked } from '../users/lock';
@@ -48,16 +48,20 @@ function editItem(
   });
 }
 
-async function ensureRoom(tx: Db, { userId, list }: ItemPlace): Promise<void> {
+async function assertListNotFull(tx: Db, { userId, list }: ItemPlace): Promise<void> {
   const isOnList = and(eq(listItems.userId, userId), eq(listItems.list, list), isNull(listItems.removedAt));
   if ((await tx.$count(listItems, isOnList)) >= LIMITS.listItems) {
-    throw new Refusal(409, 'list_full', `A list holds at most ${LIMITS.listItems} items. Remove one first.`);
+    throw new HttpError(
+      409,
+      'list_full',
+      `A list holds at most ${LIMITS.listItems} items. Remove one first.`,
+    );
   }
 }
 
 export function putItem(db: Db, now: Date, place: ItemPlace, content: ItemContent): Promise<void> {
   return editItem(db, place, content.revision, async (tx, current) => {
-    if (!current) await ensureRoom(tx, place);
+    if (!current) await assertListNotFull(tx, place);
     return { ...content, addedAt: new Date(content.addedAt ?? current?.addedAt ?? now), removedAt: null };
   });
 }

@@ -6,7 +6,7 @@ import { route } from '../http/route';
 import { putItem, readLists, removeItem } from './items';
 
 export function listRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const { db } = database;
 
   route(app, api.getLists, async ({ caller }) => ({ items: await readLists(db, caller.userId) }));

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import type { Representative } from '../http/callers';
-import { unauthorized } from '../http/refusal';
+import { unauthorized } from '../http/httpError';
 import { products } from '../products/tables';
 import { keyPairOf } from './keys';
 import { makers } from './tables';

@@ -2,14 +2,14 @@ import { problemLines, totalOf, unusedColumnLines } from '../catalogue/problemLi
 import type { Cli } from '../cli/cli';
 import { countLine, formatCount, print, tableLines } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
-import { importMakers, type MakerReport } from './enrolment';
 import {
   listMakers,
   type MakerListing,
   resetMakerKey,
   restoreRepresentative,
   revokeRepresentative,
-} from './enrolmentRoll';
+} from './administration';
+import { importMakers, type MakerReport } from './enrolment';
 
 function makerLines(makers: MakerListing[]): string[] {
   if (makers.length === 0) return [];

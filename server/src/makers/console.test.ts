@@ -55,12 +55,12 @@ test.each([
 ])('%s is refused with the reason, and the old links stay', async (typed, reason) => {
   await setStore('miel.example');
   await setPage(A, 'miel.example/a');
-  const refusal = {
+  const httpError = {
     status: 400,
     body: { error: 'store_url_invalid', message: expect.stringContaining(reason) },
   };
-  expect(await setStore(typed)).toMatchObject(refusal);
-  expect(await setPage(A, typed)).toMatchObject(refusal);
+  expect(await setStore(typed)).toMatchObject(httpError);
+  expect(await setPage(A, typed)).toMatchObject(httpError);
   expect((await search()).items).toMatchObject([
     { pageUrl: 'https://miel.example/a', makerStoreUrl: 'https://miel.example/' },
   ]);

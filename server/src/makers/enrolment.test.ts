@@ -5,7 +5,7 @@ import { byCause, jsonLines, operatorOf } from '../../test/catalogue';
 import { signIn } from '../../test/fixtures';
 import { A, B, C, testServer } from '../../test/server';
 import { connect } from '../../test/socket';
-import { listMakers, resetMakerKey, restoreRepresentative, revokeRepresentative } from './enrolmentRoll';
+import { listMakers, resetMakerKey, restoreRepresentative, revokeRepresentative } from './administration';
 import { publishMakerKey } from './keys';
 import { makerBrands, makerPrefixes, makers } from './tables';
 

@@ -1,9 +1,9 @@
 import { eq, isNotNull, or, sql } from 'drizzle-orm';
 
-import { type Problem, Tally } from '../catalogue/tally';
+import { type Problem, ProblemCounter } from '../catalogue/problemCounter';
 import type { Database, Db } from '../database/database';
+import { listMakers, type MakerListing } from './administration';
 import { type MakerEntry, readMakerFile } from './enrolmentFile';
-import { listMakers, type MakerListing } from './enrolmentRoll';
 import { lockLinks, relinkProducts } from './linking';
 import { makerBrands, makerPrefixes, makers, representatives } from './tables';
 
@@ -17,7 +17,7 @@ export interface MakerReport {
 
 type SavedEntry = MakerEntry & { makerId: string };
 
-async function saveMaker(tx: Db, entry: MakerEntry, leftOut: Tally): Promise<SavedEntry> {
+async function saveMaker(tx: Db, entry: MakerEntry, leftOut: ProblemCounter): Promise<SavedEntry> {
   const { name, nameKey, storeUrl } = entry;
   const [saved] = (await tx
     .insert(makers)
@@ -42,7 +42,7 @@ async function saveClaims(
   tx: Db,
   entries: SavedEntry[],
   list: 'brands' | 'prefixes',
-  leftOut: Tally,
+  leftOut: ProblemCounter,
 ): Promise<void> {
   const table = list === 'brands' ? makerBrands : makerPrefixes;
   const replaced = entries.filter((entry) => entry[list]).map(({ makerId }) => makerId);
@@ -58,7 +58,11 @@ async function saveClaims(
 }
 
 /** Only a revoked address can move to another maker, and it stays revoked. */
-async function saveRepresentatives(tx: Db, { makerId, emails }: SavedEntry, leftOut: Tally): Promise<void> {
+async function saveRepresentatives(
+  tx: Db,
+  { makerId, emails }: SavedEntry,
+  leftOut: ProblemCounter,
+): Promise<void> {
   for (const [email, line] of emails ?? []) {
     const [saved] = await tx
       .insert(representatives)
@@ -76,7 +80,7 @@ async function saveRepresentatives(tx: Db, { makerId, emails }: SavedEntry, left
 
 /** Enrols the makers of a spreadsheet and links the whole catalogue again, in one transaction. */
 export async function importMakers({ db }: Database, file: string): Promise<MakerReport> {
-  const [skipped, leftOut] = [new Tally(), new Tally()];
+  const [skipped, leftOut] = [new ProblemCounter(), new ProblemCounter()];
   const { entries, unusedColumns } = await readMakerFile(file, skipped, leftOut);
 
   const makerIds = await db.transaction(async (tx) => {

@@ -7,7 +7,7 @@ import type { Cells } from '../catalogue/files/columns';
 import { readLines } from '../catalogue/files/lines';
 import { PRODUCT_HEADINGS } from '../catalogue/files/productFields';
 import { readSpreadsheet } from '../catalogue/files/spreadsheet';
-import type { Tally } from '../catalogue/tally';
+import type { ProblemCounter } from '../catalogue/problemCounter';
 import { OperatorError } from '../operatorError';
 import { PREFIX_LENGTHS } from './linking';
 
@@ -88,8 +88,8 @@ function addRow(entry: MakerEntry, cells: Cells<keyof typeof HEADINGS>, line: nu
 /** One entry a maker: several rows of the same name add up. */
 export async function readMakerFile(
   file: string,
-  skipped: Tally,
-  leftOut: Tally,
+  skipped: ProblemCounter,
+  leftOut: ProblemCounter,
 ): Promise<{ entries: MakerEntry[]; unusedColumns: string[] }> {
   const entries = new Map<string, MakerEntry>();
   let unusedColumns: string[] = [];

@@ -2,7 +2,7 @@ import type { MakerKeyInput, MakerKeyPair } from '@scanner/domain';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { makers } from './tables';
 
 export function keyPairOf(maker: typeof makers.$inferSelect): MakerKeyPair | null {
@@ -21,5 +21,5 @@ export async function publishMakerKey(db: Db, makerId: string, input: MakerKeyIn
   const [maker] = await db.select().from(makers).where(eq(makers.id, makerId));
   const key = maker && keyPairOf(maker);
   if (key?.publicKey === publicKey && key.wrappedPrivateKey === wrappedPrivateKey) return key;
-  throw new Refusal(409, 'key_exists', 'This maker already has a key. Unlock it with its recovery code.');
+  throw new HttpError(409, 'key_exists', 'This maker already has a key. Unlock it with its recovery code.');
 }

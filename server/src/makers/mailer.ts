@@ -1,9 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { createTransport } from 'nodemailer';
 
+import type { Mail, Mailer } from '../dependencies';
 import { logFailure } from '../http/errors';
 import { OperatorError } from '../operatorError';
-import type { Mail, Mailer } from '../parts';
 import type { Settings } from '../settings';
 
 const TIMEOUT_MS = 15_000;
@@ -25,7 +25,7 @@ export function smtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer | null {
 
 /** Sends without making any reply wait. A failure is logged, and closing waits for mails on their way. */
 export function backgroundMailer(app: FastifyInstance): (mail: Mail) => void {
-  const { mailer, log } = app.parts;
+  const { mailer, log } = app.deps;
   const onTheirWay = new Set<Promise<void>>();
   app.addHook('onClose', () => Promise.all(onTheirWay));
 

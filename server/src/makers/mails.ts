@@ -1,6 +1,6 @@
 import { APP_NAME, type Language } from '@scanner/domain';
 
-import type { Mail } from '../parts';
+import type { Mail } from '../dependencies';
 import { MAIL_TEXTS } from './mailTexts';
 import { CODE_MINUTES } from './signIn';
 import type { LinkChange } from './storeLinks';

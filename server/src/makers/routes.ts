@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import type { Representative } from '../http/callers';
-import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
+import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { route } from '../http/route';
 import { dropSockets } from '../socket/events';
 import { readAccount } from './account';
@@ -22,7 +22,7 @@ export const CODES_PER_CALLER: HourlyLimit = { what: 'sign-in requests from one 
 export const LINK_CHANGES: HourlyLimit = { what: 'link changes', perHour: 1000 };
 
 export function makerRoutes(app: FastifyInstance): void {
-  const { database, clock, mailer } = app.parts;
+  const { database, clock, mailer } = app.deps;
   const { db } = database;
   const sendMail = backgroundMailer(app);
 
@@ -30,7 +30,7 @@ export function makerRoutes(app: FastifyInstance): void {
     { makerId, email }: Representative,
     edit: () => Promise<LinkChange>,
   ): Promise<void> {
-    await spendAllowance(db, clock(), LINK_CHANGES, makerId);
+    await consumeRateLimit(db, clock(), LINK_CHANGES, makerId);
     const colleagues = await liveRepresentatives(db, eq(representatives.makerId, makerId));
     const change = await edit();
     if (change.before === change.after) return;
@@ -39,14 +39,14 @@ export function makerRoutes(app: FastifyInstance): void {
 
   route(app, api.makerLogin, async ({ body: { email, language }, request, reply }) => {
     if (!mailer) {
-      throw new Refusal(
+      throw new HttpError(
         503,
         'mail_unavailable',
         'This server cannot send sign-in codes: its operator has not set SMTP_URL and MAIL_FROM.',
       );
     }
-    await spendAllowance(db, clock(), CODES_PER_CALLER, request.ip);
-    await spendAllowance(db, clock(), CODES_PER_EMAIL, email);
+    await consumeRateLimit(db, clock(), CODES_PER_CALLER, request.ip);
+    await consumeRateLimit(db, clock(), CODES_PER_EMAIL, email);
     const code = await issueCode(db, clock(), email, language);
     const [representative] = await liveRepresentatives(db, eq(representatives.email, email));
     // Up to the reply, every address costs the same work.

@@ -18,7 +18,7 @@ const otherThan = (code) => (code === '00000000' ? '00000001' : '00000000');
 const revoke = () => server.db.update(representatives).set({ revokedAt: server.now });
 
 async function loginWith(mailer) {
-  const app = await buildApp({ ...server.parts, mailer });
+  const app = await buildApp({ ...server.deps, mailer });
   onTestFinished(() => app.close());
   return app.inject({ method: 'POST', url: api.makerLogin.path, payload: { email } });
 }

@@ -5,17 +5,17 @@ import { and, eq, gt, isNull, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import type { Representative } from '../http/callers';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { hashToken, newToken } from '../http/tokens';
-import { DAY_MS, MINUTE_MS, shifted } from '../time';
+import { DAY_MS, MINUTE_MS, addMilliseconds } from '../time';
 import { makerSessions, representatives, signInCodes } from './tables';
 
 export const CODE_MINUTES = 10;
 const GUESSES_PER_CODE = 5;
 const SESSION_DAYS = 30;
 
-const codeInvalid = (): Refusal =>
-  new Refusal(401, 'code_invalid', 'This code is wrong, used or too old. Check it, or ask for a new one.');
+const codeInvalid = (): HttpError =>
+  new HttpError(401, 'code_invalid', 'This code is wrong, used or too old. Check it, or ask for a new one.');
 
 export function liveRepresentatives(db: Db, which: SQL): Promise<(typeof representatives.$inferSelect)[]> {
   return db
@@ -30,7 +30,7 @@ export async function issueCode(db: Db, now: Date, email: string, language?: Lan
   const columns = {
     codeHash: hashToken(code),
     language: language ?? null,
-    expiresAt: shifted(now, CODE_MINUTES * MINUTE_MS),
+    expiresAt: addMilliseconds(now, CODE_MINUTES * MINUTE_MS),
     guesses: 0,
   };
   await db
@@ -71,7 +71,7 @@ export async function redeemCode(
     const tokenHash = hashToken(token);
     await tx
       .insert(makerSessions)
-      .values({ tokenHash, email, expiresAt: shifted(now, SESSION_DAYS * DAY_MS) });
+      .values({ tokenHash, email, expiresAt: addMilliseconds(now, SESSION_DAYS * DAY_MS) });
     return { token, tokenHash, email, makerId: representative.makerId };
   });
 }

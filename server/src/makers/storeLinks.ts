@@ -2,7 +2,7 @@ import { type MakerProduct, printedBarcode, readStoreUrl, STORE_URL_PROBLEMS } f
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { Refusal, unauthorized } from '../http/refusal';
+import { HttpError, unauthorized } from '../http/httpError';
 import { ownProducts } from './ownProducts';
 import { makers, productPages } from './tables';
 
@@ -18,7 +18,11 @@ function linkFrom(typed: string | null): string | null {
   if (!typed?.trim()) return null;
   const result = readStoreUrl(typed);
   if (result.ok) return result.url;
-  throw new Refusal(400, 'store_url_invalid', `This link is refused: ${STORE_URL_PROBLEMS[result.problem]}.`);
+  throw new HttpError(
+    400,
+    'store_url_invalid',
+    `This link is refused: ${STORE_URL_PROBLEMS[result.problem]}.`,
+  );
 }
 
 /** Holding the maker's row makes `before` exact when two colleagues edit at once. */
@@ -31,7 +35,7 @@ async function lockMaker(tx: Db, makerId: string): Promise<typeof makers.$inferS
 export async function ownProduct(db: Db, makerId: string, barcode: string): Promise<MakerProduct> {
   const [product] = await ownProducts(db, makerId, [barcode]);
   if (product) return product;
-  throw new Refusal(404, 'product_unknown', 'This maker has no product with this barcode.');
+  throw new HttpError(404, 'product_unknown', 'This maker has no product with this barcode.');
 }
 
 export function setStoreLink(db: Db, makerId: string, typed: string | null): Promise<LinkChange> {

@@ -2,7 +2,7 @@ import { api, barcodeInput, LIMITS, type ProductSheet, type SheetLookup } from '
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import { Refusal, unauthorized } from '../http/refusal';
+import { HttpError, unauthorized } from '../http/httpError';
 import { route } from '../http/route';
 import { bearerTokenHash } from '../http/tokens';
 import { readPhoto } from './photos';
@@ -15,7 +15,7 @@ const SUBMISSION_BYTES = Math.ceil((LIMITS.photoBytes * 4) / 3) + 16 * 1024;
 const photoParams = z.object({ barcode: barcodeInput, digest: z.string().regex(/^[\da-f]+$/) });
 
 export function productRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const readSheets = prepareSheetReader(database.db);
 
   async function lookUp(barcodes: string[], request: FastifyRequest): Promise<SheetLookup[]> {
@@ -29,7 +29,7 @@ export function productRoutes(app: FastifyInstance): void {
     const [{ product, ...recallCheck }] = (await lookUp([barcode], request)) as [SheetLookup];
     // Copying so many fields with a spread was a visible part of this route's time.
     if (product) return Object.assign(product, recallCheck);
-    throw new Refusal(404, 'product_unknown', 'The catalogue has no product with this barcode.', {
+    throw new HttpError(404, 'product_unknown', 'The catalogue has no product with this barcode.', {
       details: recallCheck,
     });
   }
@@ -63,7 +63,7 @@ export function productRoutes(app: FastifyInstance): void {
     { schema: { summary: "The picture at a sheet's photoUrl", security: [], params: photoParams } },
     async ({ params }, reply) => {
       const jpeg = await readPhoto(database.db, params.barcode, params.digest);
-      if (!jpeg) throw new Refusal(404, 'photo_unknown', 'No such photo. It may have been replaced.');
+      if (!jpeg) throw new HttpError(404, 'photo_unknown', 'No such photo. It may have been replaced.');
       return reply
         .type('image/jpeg')
         .header('cache-control', 'public, max-age=31536000, immutable')

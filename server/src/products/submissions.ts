@@ -3,8 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { type Db, limitLockWaits } from '../database/database';
-import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
+import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { type Photo, PhotoProblem, preparePhoto, storePhoto } from './photos';
 import { products } from './tables';
 
@@ -19,14 +19,14 @@ async function isReplay(db: Db, barcode: string, userId: string): Promise<boolea
   if (!existing) return false;
   if (existing.submittedBy === userId) return true;
   throw existing.status === 'verified'
-    ? new Refusal(409, 'product_known', 'The catalogue already has this product.')
-    : new Refusal(409, 'product_pending', 'Another shopper has already proposed this product.');
+    ? new HttpError(409, 'product_known', 'The catalogue already has this product.')
+    : new HttpError(409, 'product_pending', 'Another shopper has already proposed this product.');
 }
 
 function readUpload(base64: string): Promise<Photo> {
   return preparePhoto(Buffer.from(base64, 'base64')).catch((error: unknown) => {
     if (!(error instanceof PhotoProblem)) throw error;
-    throw new Refusal(400, 'photo_invalid', `The photo cannot be used: ${error.message}.`);
+    throw new HttpError(400, 'photo_invalid', `The photo cannot be used: ${error.message}.`);
   });
 }
 
@@ -38,14 +38,14 @@ export async function submitProduct(
   { barcode, name, maker, kind, photo: upload }: z.output<typeof submission>,
 ): Promise<void> {
   if (!canBeSubmitted(barcode)) {
-    throw new Refusal(
+    throw new HttpError(
       400,
       'barcode_not_submittable',
       "A shop's own label, a book or a magazine cannot be proposed.",
     );
   }
   if (await isReplay(db, barcode, userId)) return;
-  await spendAllowance(db, now, SUBMISSION_LIMIT, userId);
+  await consumeRateLimit(db, now, SUBMISSION_LIMIT, userId);
   const photo = upload ? await readUpload(upload) : undefined;
 
   await db.transaction(async (tx) => {

@@ -2,8 +2,8 @@ import { api, overallStars } from '@scanner/domain';
 import { desc, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
-import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
+import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { route } from '../http/route';
 import { products } from '../products/tables';
 import { ratings } from './tables';
@@ -13,7 +13,7 @@ import { castVote } from './votes';
 export const RATING_CHANGES: HourlyLimit = { what: 'rating changes', perHour: 5000 };
 
 export function ratingRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const { db } = database;
 
   route(app, api.getRatings, async ({ caller }) => {
@@ -32,15 +32,15 @@ export function ratingRoutes(app: FastifyInstance): void {
   });
 
   route(app, api.putRating, async ({ caller: { userId }, params: { barcode }, body }) => {
-    await spendAllowance(db, clock(), RATING_CHANGES, userId);
+    await consumeRateLimit(db, clock(), RATING_CHANGES, userId);
     if ((await db.$count(products, eq(products.barcode, barcode))) === 0) {
-      throw new Refusal(404, 'product_unknown', 'Only a product in the catalogue can be rated.');
+      throw new HttpError(404, 'product_unknown', 'Only a product in the catalogue can be rated.');
     }
     return castVote(db, clock(), { userId, barcode, ...body });
   });
 
   route(app, api.deleteRating, async ({ caller: { userId }, params: { barcode }, query }) => {
-    await spendAllowance(db, clock(), RATING_CHANGES, userId);
+    await consumeRateLimit(db, clock(), RATING_CHANGES, userId);
     return castVote(db, clock(), { userId, barcode, criteria: null, ...query });
   });
 }

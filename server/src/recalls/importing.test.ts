@@ -20,8 +20,8 @@ const server = testServer();
 
 let lastChild;
 subscribe('child_process', (started) => (lastChild = started.process));
-const read = (feed, options) => importFeed(server.database, server.parts.clock, feed, options);
-const importFile = (file) => importRecallFile(server.database, server.parts.clock, file);
+const read = (feed, options) => importFeed(server.database, server.deps.clock, feed, options);
+const importFile = (file) => importRecallFile(server.database, server.deps.clock, file);
 const health = async () => (await server.call(api.getHealth)).body;
 const sheet = async (barcode) => (await server.call(api.getSheet, { params: { barcode } })).body;
 const stored = () => server.db.select().from(recalls).orderBy(recalls.id);

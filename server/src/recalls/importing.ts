@@ -2,9 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { raiseAlertsForNewNotices } from '../alerts/matching';
 import { type Database, rowsOf, type Session } from '../database/database';
+import type { Clock } from '../dependencies';
 import { hashToken } from '../http/tokens';
-import type { Clock } from '../parts';
-import { MINUTE_MS, shifted } from '../time';
+import { MINUTE_MS, addMilliseconds } from '../time';
 import { FeedError } from './feed/source';
 import { type FeedRecord, readFeedRecord, updateFeedRecord } from './queries';
 import { type RecallCounts, storeNotices } from './storing';
@@ -75,7 +75,7 @@ async function readFeed(
     updateFeedRecord(session.db, {
       ...changes,
       locationHash: hashToken(feed.location),
-      nextReadAt: shifted(clock(), waitMinutes * MINUTE_MS),
+      nextReadAt: addMilliseconds(clock(), waitMinutes * MINUTE_MS),
     });
 
   async function discount(problem: string, counts: RecallCounts | null): Promise<FeedOutcome> {
@@ -108,7 +108,10 @@ async function readFeed(
   return { counts, problem: null };
 }
 
-function inTurn<Result>(database: Database, work: (session: Session) => Promise<Result>): Promise<Result> {
+function withRecallsLock<Result>(
+  database: Database,
+  work: (session: Session) => Promise<Result>,
+): Promise<Result> {
   return database.withSession(async (session) => {
     await session.db.execute(sql`select pg_advisory_lock(${RECALLS_LOCK})`);
     return work(session);
@@ -117,7 +120,7 @@ function inTurn<Result>(database: Database, work: (session: Session) => Promise<
 
 /** Adds a file's notices. A file may be any part of the feed, so it never counts as a check. */
 export function importRecallFile(database: Database, clock: Clock, file: string): Promise<RecallCounts> {
-  return inTurn(database, (session) => load(session, clock, file));
+  return withRecallsLock(database, (session) => load(session, clock, file));
 }
 
 /** Reads the whole feed now, and records whether it counts as a check. */
@@ -127,7 +130,7 @@ export function importFeed(
   feed: Feed,
   options: ReadOptions = {},
 ): Promise<FeedOutcome> {
-  return inTurn(database, (session) => readFeed(session, clock, feed, options));
+  return withRecallsLock(database, (session) => readFeed(session, clock, feed, options));
 }
 
 /** Null when the feed is not due, or when another process is reading it. */

@@ -14,8 +14,8 @@ const RECORDS = [feedRecord('1', [A])];
 const server = testServer();
 const events = () => server.logs.map(({ event }) => event);
 
-function start(feed, parts = server.parts) {
-  const refresh = startRecallRefresh(parts, feed, 10);
+function start(feed, deps = server.deps) {
+  const refresh = startRecallRefresh(deps, feed, 10);
   onTestFinished(() => refresh.stop());
   return refresh;
 }
@@ -86,10 +86,10 @@ test.skipIf(!POSTGRES_URL)('two processes read the feed once (needs PostgreSQL)'
 
   const first = start(feed);
   await eventually(() => expect(held).toHaveLength(1));
-  await start(feed, other.parts).firstRun;
+  await start(feed, other.deps).firstRun;
   held[0].end(JSON.stringify(RECORDS));
   await first.firstRun;
-  await start(feed, other.parts).firstRun;
+  await start(feed, other.deps).firstRun;
 
   expect(feed.requests).toBe(1);
   expect((await other.inject('/health')).json().recallsAgeSeconds).toBe(0);

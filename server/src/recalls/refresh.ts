@@ -1,14 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
 
+import type { Dependencies } from '../dependencies';
 import { logFailure } from '../http/errors';
 import { hashToken } from '../http/tokens';
-import type { Parts } from '../parts';
 import { isFile } from './feed/source';
 import { type Feed, importFeedIfDue } from './importing';
 import type { FeedRecord } from './queries';
 
 /** The schedule lives in the database, where every process looks this often. */
-const LOOK_EVERY_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 export interface RecallRefresh {
   /** Never rejects: what goes wrong is logged and tried again. */
@@ -17,9 +17,9 @@ export interface RecallRefresh {
 }
 
 export function startRecallRefresh(
-  { database, clock, log }: Parts,
+  { database, clock, log }: Dependencies,
   feed: Feed,
-  lookEveryMs = LOOK_EVERY_MS,
+  lookEveryMs = POLL_INTERVAL_MS,
 ): RecallRefresh {
   const stopping = new AbortController();
   const { signal } = stopping;

@@ -3,14 +3,14 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import Negotiator from 'negotiator';
 
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { route } from '../http/route';
 import { cacheActiveList } from './activeList';
 import { presentRecall } from './present';
 import { recalls } from './tables';
 
 export function recallRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const activeList = cacheActiveList(database.db);
 
   route(app, api.getActiveRecalls, async ({ request: { headers }, reply }) => {
@@ -25,7 +25,7 @@ export function recallRoutes(app: FastifyInstance): void {
 
   route(app, api.getRecall, async ({ params }) => {
     const [found] = await database.db.select().from(recalls).where(eq(recalls.id, params.id));
-    if (!found) throw new Refusal(404, 'recall_unknown', 'No recall notice has this id.');
+    if (!found) throw new HttpError(404, 'recall_unknown', 'No recall notice has this id.');
     return presentRecall(found.notice, clock());
   });
 }

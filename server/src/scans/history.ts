@@ -33,7 +33,7 @@ async function setScanCount(tx: Db, userId: string, scanCount: number): Promise<
 }
 
 /** Resolves with the shopper's scan count. */
-export function tallyScan(db: Db, now: Date, userId: string, scan: ScanEvent): Promise<number> {
+export function countScan(db: Db, now: Date, userId: string, scan: ScanEvent): Promise<number> {
   return withShopperLocked(db, userId, async (tx, { scanCount }) => {
     const counts = !(await isRepeat(tx, userId, scan));
     const [added] = await tx

@@ -4,12 +4,12 @@ import { and, desc, eq, gte, isNull, lt, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import { presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
-import { DAY_MS, shifted } from '../time';
+import { DAY_MS, addMilliseconds } from '../time';
 import { latestScans, scans } from './tables';
 
 export const LATEST_COUNTRY = 'FR';
 
-export const latestSince = (now: Date): Date => shifted(now, -LIMITS.latestDays * DAY_MS);
+export const latestSince = (now: Date): Date => addMilliseconds(now, -LIMITS.latestDays * DAY_MS);
 
 export async function noteLatestScan(tx: Db, barcode: string, scannedAt: Date): Promise<void> {
   await tx

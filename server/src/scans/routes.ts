@@ -5,12 +5,12 @@ import type { FastifyInstance } from 'fastify';
 import { dropUnwatchedAlerts, raiseAlertsFor } from '../alerts/matching';
 import { route } from '../http/route';
 import { withShopperLocked } from '../users/lock';
-import { eraseScans, readHistory, restoreHistory, tallyScan } from './history';
+import { eraseScans, readHistory, restoreHistory, countScan } from './history';
 import { latestProducts } from './latest';
 import { scans } from './tables';
 
 export function scanRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const { db } = database;
 
   const removeFromHistory = (userId: string, which?: SQL): Promise<void> =>
@@ -20,7 +20,7 @@ export function scanRoutes(app: FastifyInstance): void {
     });
 
   route(app, api.addScan, async ({ caller: { userId }, body }) => {
-    const scanCount = await tallyScan(db, clock(), userId, body);
+    const scanCount = await countScan(db, clock(), userId, body);
     await raiseAlertsFor(db, clock(), userId, [body.barcode]);
     return { scanCount };
   });

@@ -9,7 +9,7 @@ import {
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { Refusal } from '../http/refusal';
+import { HttpError } from '../http/httpError';
 import { prepareSheetReader } from '../products/queries';
 import { shares } from './tables';
 
@@ -34,8 +34,8 @@ export function prepareShareReader(db: Db): ShareReader {
     const [stored] = /^[\w-]+$/.test(token)
       ? await db.select().from(shares).where(eq(shares.token, token))
       : [];
-    if (!stored) throw new Refusal(404, 'share_unknown', 'No share has this link.');
-    if (stored.expiresAt <= now) throw new Refusal(410, 'share_expired', 'This share has expired');
+    if (!stored) throw new HttpError(404, 'share_unknown', 'No share has this link.');
+    if (stored.expiresAt <= now) throw new HttpError(410, 'share_expired', 'This share has expired');
 
     const barcodes = stored.items.flatMap((item) => item.barcode ?? []);
     const { items: sheets } = await readSheets(barcodes, null, now);

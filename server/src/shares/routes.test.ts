@@ -28,7 +28,7 @@ test("the link is on the public address, else on the request's own", async () =>
     expiresAt: '2027-02-05T10:00:00.000Z',
   });
 
-  const { settings } = server.parts;
+  const { settings } = server.deps;
   const { PUBLIC_URL } = settings;
   settings.PUBLIC_URL = undefined;
   const local = await shopper.call(api.createShare, {

@@ -1,10 +1,10 @@
 import { api, LIMITS } from '@scanner/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
+import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { route } from '../http/route';
 import { newToken } from '../http/tokens';
-import { DAY_MS, shifted } from '../time';
+import { DAY_MS, addMilliseconds } from '../time';
 import { sharePageRoute } from './page/route';
 import { prepareShareReader } from './reader';
 import { shares } from './tables';
@@ -13,7 +13,7 @@ export const NEW_SHARES: HourlyLimit = { what: 'shares', perHour: 200 };
 const TOKEN_BYTES = 16;
 
 export function shareRoutes(app: FastifyInstance): void {
-  const { database, clock, settings } = app.parts;
+  const { database, clock, settings } = app.deps;
   const { db } = database;
   const readShare = prepareShareReader(db);
   const originOf = (request: FastifyRequest): string =>
@@ -21,9 +21,9 @@ export function shareRoutes(app: FastifyInstance): void {
 
   route(app, api.createShare, async ({ caller: { userId }, body, request }) => {
     const createdAt = clock();
-    await spendAllowance(db, createdAt, NEW_SHARES, userId);
+    await consumeRateLimit(db, createdAt, NEW_SHARES, userId);
     const token = newToken(TOKEN_BYTES);
-    const expiresAt = shifted(createdAt, LIMITS.shareDays * DAY_MS);
+    const expiresAt = addMilliseconds(createdAt, LIMITS.shareDays * DAY_MS);
     const { list, items } =
       body.kind === 'list' ? body : { list: null, items: [{ barcode: body.barcode, quantity: 1 }] };
     await db.insert(shares).values({

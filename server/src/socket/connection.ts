@@ -8,8 +8,8 @@ import { z } from 'zod';
 import { type SendFrame, sendMessage } from '../chat/sending';
 import { sideOf } from '../chat/sides';
 import type { Representative, Shopper } from '../http/callers';
-import { logFailure, toRefusal } from '../http/errors';
-import { unauthorized } from '../http/refusal';
+import { logFailure, toHttpError } from '../http/errors';
+import { unauthorized } from '../http/httpError';
 import { hashToken } from '../http/tokens';
 import type { Hub, Member } from './hub';
 
@@ -51,7 +51,10 @@ export class Connection implements Member {
     private readonly app: FastifyInstance,
     private readonly hub: Hub,
   ) {
-    socket.on('message', (data: Buffer) => void this.inTurn(() => this.handle(parseJson(data.toString()))));
+    socket.on(
+      'message',
+      (data: Buffer) => void this.withRecallsLock(() => this.handle(parseJson(data.toString()))),
+    );
     socket.on('pong', () => (this.answeredPing = true));
     socket.on('close', () => {
       clearTimeout(this.authDeadline);
@@ -70,7 +73,7 @@ export class Connection implements Member {
   }
 
   resync(): Promise<void> {
-    return this.inTurn(() => this.sayReady());
+    return this.withRecallsLock(() => this.sayReady());
   }
 
   /** Cuts a socket that ignored the last ping, and one whose maker session has run out. */
@@ -78,7 +81,7 @@ export class Connection implements Member {
     if (!this.answeredPing) return this.socket.terminate();
     this.answeredPing = false;
     this.socket.ping();
-    if (this.session?.role === 'maker') void this.inTurn(() => this.currentCaller());
+    if (this.session?.role === 'maker') void this.withRecallsLock(() => this.currentCaller());
   }
 
   /** Resolves once the frame in hand is done, so that the database can close. */
@@ -88,7 +91,7 @@ export class Connection implements Member {
   }
 
   /** Work runs in order, and not once the socket is closing. */
-  private inTurn(work: () => Promise<unknown>): Promise<void> {
+  private withRecallsLock(work: () => Promise<unknown>): Promise<void> {
     if (++this.waiting > MAX_WAITING_FRAMES) this.socket.pause();
     this.turn = this.turn.then(async () => {
       try {
@@ -103,8 +106,8 @@ export class Connection implements Member {
 
   /** A phone that hears "unauthorized" takes a new identity, so a database that is down must never say it. */
   private fail(error: unknown): void {
-    if (toRefusal(error).status === 401) return this.drop();
-    logFailure(this.app.parts.log, 'socket', error);
+    if (toHttpError(error).status === 401) return this.drop();
+    logFailure(this.app.deps.log, 'socket', error);
     this.socket.close(TRY_AGAIN_LATER);
   }
 
@@ -143,7 +146,7 @@ export class Connection implements Member {
   }
 
   private async send(attempt: z.output<typeof sendAttempt>): Promise<void> {
-    const { database, clock } = this.app.parts;
+    const { database, clock } = this.app.deps;
     const { threadId, clientId } = attempt;
     try {
       const frame = clientFrame.parse(attempt) as SendFrame;
@@ -151,7 +154,7 @@ export class Connection implements Member {
       const alreadyStored = await sendMessage(database.db, clock(), side, frame, this.id);
       if (alreadyStored) this.deliver(sentFrame(alreadyStored));
     } catch (error) {
-      const { status, code, extra } = toRefusal(error);
+      const { status, code, extra } = toHttpError(error);
       if (status === 401) throw error;
       const { retryAfter } = extra;
       this.deliver({

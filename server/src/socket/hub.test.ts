@@ -10,7 +10,7 @@ test('a burst of events leaves room for other work, and arrives whole and in ord
   const heard = [];
   hub.join({ userId: 'anne' }, { deliver: (frame) => heard.push(frame) });
   const frames = times(1000, (id) => ({ type: 'alert.new', id }));
-  for (const frame of frames) hub.onNotice(JSON.stringify({ to: { userId: 'anne' }, frame }));
+  for (const frame of frames) hub.onNotification(JSON.stringify({ to: { userId: 'anne' }, frame }));
 
   await setImmediate();
   expect(heard.length).toBeLessThan(frames.length);

@@ -5,7 +5,7 @@ import type { Representative, Shopper } from '../http/callers';
 import type { SocketEvent } from './events';
 
 /** One recall can alert thousands of shoppers at once, and requests must get through meanwhile. */
-const EVENTS_A_TURN = 50;
+const EVENTS_PER_TICK = 50;
 
 /** An authenticated socket of this process. */
 export interface Member {
@@ -38,7 +38,7 @@ export class Hub implements Listener {
     };
   }
 
-  onNotice(payload: string): void {
+  onNotification(payload: string): void {
     if (this.waiting.push(payload) === 1) setImmediate(() => this.handOver());
   }
 
@@ -51,7 +51,7 @@ export class Hub implements Listener {
   }
 
   private handOver(): void {
-    for (const payload of this.waiting.splice(0, EVENTS_A_TURN)) {
+    for (const payload of this.waiting.splice(0, EVENTS_PER_TICK)) {
       const event = JSON.parse(payload) as SocketEvent;
       if ('drop' in event) for (const member of this.membersAt(event.drop)) member.drop();
       else for (const member of this.membersAt(event.to)) member.deliver(event.frame, event.fromSocket);

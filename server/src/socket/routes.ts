@@ -8,7 +8,7 @@ import { Hub } from './hub';
 
 /** The longest message makes a frame of under 6 KB. */
 export const MAX_FRAME_BYTES = 16 * 1024;
-export const PULSE_MS = 30_000;
+export const HEARTBEAT_MS = 30_000;
 const GOING_AWAY = 1001;
 /** A peer that does not answer our close is cut after this long, so that it cannot hold up a shutdown. */
 const CLOSE_WITHIN_MS = 2000;
@@ -16,10 +16,10 @@ const CLOSE_WITHIN_MS = 2000;
 export async function socketRoutes(app: FastifyInstance): Promise<void> {
   const hub = new Hub();
   const connections = new Set<Connection>();
-  const stopListening = await app.parts.database.listen(SOCKET_CHANNEL, hub);
+  const stopListening = await app.deps.database.listen(SOCKET_CHANNEL, hub);
   const pulse = setInterval(
     () => connections.forEach((connection) => connection.checkPulse()),
-    PULSE_MS,
+    HEARTBEAT_MS,
   ).unref();
 
   const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_WITHIN_MS };

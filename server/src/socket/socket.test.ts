@@ -11,7 +11,7 @@ import { hashToken } from '../http/tokens';
 import { representatives } from '../makers/tables';
 import { AUTH_WITHIN_MS, TRY_AGAIN_LATER } from './connection';
 import { dropSockets } from './events';
-import { MAX_FRAME_BYTES, PULSE_MS } from './routes';
+import { MAX_FRAME_BYTES, HEARTBEAT_MS } from './routes';
 
 const server = testServer();
 const databaseDown = Object.assign(new Error('connect'), { code: 'ECONNREFUSED' });
@@ -106,13 +106,13 @@ test('the pulse cuts silent sockets and ended sessions, and keeps the living', a
   server.advance(25 * 60 * 60 * 1000);
 
   const pinged = new Promise((resolve) => living.ws.once('ping', resolve));
-  vi.advanceTimersByTime(PULSE_MS);
+  vi.advanceTimersByTime(HEARTBEAT_MS);
   await pinged;
   living.send({ type: 'ping' });
   await living.receive({ type: 'pong' });
   expect(await expired.closed).toBe(SOCKET_UNAUTHORIZED);
 
-  vi.advanceTimersByTime(PULSE_MS);
+  vi.advanceTimersByTime(HEARTBEAT_MS);
   expect(await silent.closed).toBe(1006);
   living.send({ type: 'ping' });
   await living.receive({ type: 'pong' }, 2);

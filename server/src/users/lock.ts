@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { unauthorized } from '../http/refusal';
+import { unauthorized } from '../http/httpError';
 import { users } from './tables';
 
 export type UserRow = typeof users.$inferSelect;

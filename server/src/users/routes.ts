@@ -4,8 +4,8 @@ import type { FastifyInstance } from 'fastify';
 
 import { limitLockWaits } from '../database/database';
 import { isOutdated } from '../database/revisions';
-import { type HourlyLimit, spendAllowance } from '../http/rateLimit';
-import { unauthorized } from '../http/refusal';
+import { unauthorized } from '../http/httpError';
+import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { route } from '../http/route';
 import { hashToken, newToken } from '../http/tokens';
 import { withdrawVotes } from '../ratings/votes';
@@ -23,11 +23,11 @@ function presentUser(user: UserRow | undefined): User {
 }
 
 export function userRoutes(app: FastifyInstance): void {
-  const { database, clock } = app.parts;
+  const { database, clock } = app.deps;
   const { db } = database;
 
   route(app, api.createIdentity, async ({ request }) => {
-    await spendAllowance(db, clock(), NEW_IDENTITIES, request.ip);
+    await consumeRateLimit(db, clock(), NEW_IDENTITIES, request.ip);
     const identity = { id: crypto.randomUUID(), token: newToken() };
     await db
       .insert(users)

@@ -2,11 +2,11 @@ import { LIMITS } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadStateView } from '../../components/LoadStateView';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { WaitingView } from '../../components/WaitingView';
 import { useConversation } from '../../hooks/chat';
 import { useSheet } from '../../hooks/sheet';
 import type { ScreenProps } from '../../types/routes';
@@ -24,9 +24,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
 
   function preamble(): ReactElement {
     if (write) return <Note icon="shield-checkmark-outline" tone="muted" text={t('chat.intro')} />;
-    if (!isLoaded || !sheet) return <WaitingView {...waiting} />;
+    if (!isLoaded || !sheet) return <LoadStateView {...waiting} />;
     return (
-      <Explanation icon="chatbubble-outline" title={t('chat.notJoined')} body={t('chat.notJoinedHint')} />
+      <EmptyState icon="chatbubble-outline" title={t('chat.notJoined')} body={t('chat.notJoinedHint')} />
     );
   }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
 import { useThreadGroups } from '../../hooks/chat';
@@ -21,7 +21,7 @@ export function ThreadList(): ReactElement | null {
         keyExtractor={({ latest }) => latest.barcode}
         renderItem={({ item }) => <ThreadRow {...item} />}
         ListEmptyComponent={
-          <Explanation
+          <EmptyState
             icon="chatbubble-outline"
             title={t('inbox.noThreads')}
             body={t('inbox.noThreadsHint')}

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadStateView } from '../../components/LoadStateView';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
-import { WaitingView } from '../../components/WaitingView';
 import { useLatestProducts } from '../../hooks/history';
 import { useLineOf } from '../../hooks/productLine';
 import { useOpenSheet } from '../../hooks/sheet';
@@ -15,7 +15,7 @@ export function LatestProducts(): ReactElement {
   const openSheet = useOpenSheet();
   const lineOf = useLineOf();
   const { products, waiting } = useLatestProducts(useIsFocused());
-  if (!products) return <WaitingView {...waiting} />;
+  if (!products) return <LoadStateView {...waiting} />;
 
   return (
     <RowList
@@ -25,11 +25,7 @@ export function LatestProducts(): ReactElement {
         <ProductRow line={lineOf(item.barcode, item)} onPress={() => openSheet(item.barcode)} />
       )}
       ListEmptyComponent={
-        <Explanation
-          icon="map-outline"
-          title={t('history.latestEmpty')}
-          body={t('history.latestEmptyHint')}
-        />
+        <EmptyState icon="map-outline" title={t('history.latestEmpty')} body={t('history.latestEmptyHint')} />
       }
     />
   );

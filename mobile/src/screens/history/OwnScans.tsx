@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Confirmation } from '../../components/Confirmation';
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { GroupHeading } from '../../components/GroupHeading';
 import { IconButton } from '../../components/IconButton';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
+import { useShopper } from '../../hooks/appServices';
 import { useHistoryPages } from '../../hooks/history';
-import { useShopper } from '../../hooks/phone';
 import { useProductLine } from '../../hooks/productLine';
 import { useOpenSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
@@ -46,7 +46,7 @@ export function OwnScans(): ReactElement | null {
         onEndReached={showMore}
         ListHeaderComponent={MedalCard}
         ListEmptyComponent={
-          <Explanation icon="time-outline" title={t('history.empty')} body={t('history.emptyHint')} />
+          <EmptyState icon="time-outline" title={t('history.empty')} body={t('history.emptyHint')} />
         }
       />
       {doomed && (

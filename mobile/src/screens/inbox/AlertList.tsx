@@ -4,14 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { ProductRow } from '../../components/ProductRow';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { RowList } from '../../components/RowList';
 import { useAlerts, useRecallFeed } from '../../hooks/alerts';
-import { useRefusals } from '../../hooks/notices';
+import { useRefusals } from '../../hooks/problems';
 import { useLineOf } from '../../hooks/productLine';
 import { useFormats } from '../../i18n/formats';
 import { SPACE } from '../../theme';
@@ -30,7 +30,7 @@ export function AlertList(): ReactElement | null {
         renderItem={({ item }) => <AlertRow alert={item} />}
         ListHeaderComponent={Refusals}
         ListEmptyComponent={
-          <Explanation
+          <EmptyState
             icon="notifications-outline"
             title={t('inbox.noAlerts')}
             body={t('inbox.noAlertsHint')}

@@ -42,9 +42,9 @@ export function ListButtons({ list, isEmpty }: Props): ReactElement {
   );
 }
 
-function makeStyles({ thumbward }: Theme) {
+function makeStyles({ handedRow }: Theme) {
   return StyleSheet.create({
-    row: { flexDirection: thumbward, alignItems: 'center', gap: SPACE.rows },
+    row: { flexDirection: handedRow, alignItems: 'center', gap: SPACE.rows },
     add: { flexGrow: 1 },
     scan: { flexGrow: 1, flexShrink: 1 },
   });

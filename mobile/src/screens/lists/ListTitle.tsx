@@ -9,9 +9,9 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/MenuRow';
 import { TitleBar } from '../../components/TitleBar';
+import { usePreference } from '../../hooks/appServices';
 import { useListExport } from '../../hooks/listExport';
 import { useHasUnsentEdits } from '../../hooks/lists';
-import { usePreference } from '../../hooks/phone';
 import { LIST_ORDERS } from '../../types/list';
 
 const SEARCHABLE_FROM = 8;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useKeyboardHeight } from '../../components/bottomClearance';
 import { Choices } from '../../components/Choices';
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
 import { useListSizes } from '../../hooks/lists';
@@ -51,13 +51,13 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
     </>
   );
   const whenNone = isEmpty ? (
-    <Explanation
+    <EmptyState
       icon={list === 'favourite' ? 'heart-outline' : 'basket-outline'}
       title={t('lists.empty')}
       body={t('lists.emptyHint')}
     />
   ) : (
-    <Explanation icon="search" title={t('common.noMatch')} />
+    <EmptyState icon="search" title={t('common.noMatch')} />
   );
 
   return (

@@ -3,7 +3,7 @@ import { customerTag } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { MenuRow } from '../../components/MenuRow';
 import { RowList } from '../../components/RowList';
 import { useFormats } from '../../i18n/formats';
@@ -31,7 +31,7 @@ export function CustomerThreads({ threads }: Props): ReactElement {
         />
       )}
       ListEmptyComponent={
-        <Explanation icon="chatbubble-outline" title={t('inbox.noThreads')} body={t('maker.noThreadsHint')} />
+        <EmptyState icon="chatbubble-outline" title={t('inbox.noThreads')} body={t('maker.noThreadsHint')} />
       }
     />
   );

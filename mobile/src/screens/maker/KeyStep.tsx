@@ -7,24 +7,24 @@ import { BoundField } from '../../components/BoundField';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { LoadStateView } from '../../components/LoadStateView';
 import { Txt } from '../../components/Txt';
-import { WaitingView } from '../../components/WaitingView';
-import { useDesk, useKeyState } from '../../hooks/maker';
+import { useIsOnline } from '../../hooks/appServices';
+import { useMakerServices, useKeyState } from '../../hooks/maker';
 import { useOneFieldForm } from '../../hooks/oneFieldForm';
-import { useIsOnline } from '../../hooks/phone';
 import { useCopy } from '../../hooks/toast';
 import { RADIUS, type Theme, useStyles } from '../../theme';
 import { inBackground } from '../../utils/tasks';
 
 /** What stands between this device and the maker's messages. */
 export function KeyStep(): ReactElement {
-  const { keyring } = useDesk();
+  const { keyring } = useMakerServices();
   const key = useKeyState();
   const failure = useIsOnline() ? 'failed' : 'offline';
   if (key.kind === 'new') return <RecoveryCode code={key.recoveryCode} />;
   if (key.kind === 'locked') return <Unlock />;
   return (
-    <WaitingView
+    <LoadStateView
       state={key.kind === 'unavailable' ? failure : 'loading'}
       retry={() => inBackground(keyring.inspect())}
     />
@@ -34,7 +34,7 @@ export function KeyStep(): ReactElement {
 function RecoveryCode({ code }: { code: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const { keyring } = useDesk();
+  const { keyring } = useMakerServices();
   const copy = useCopy();
   return (
     <Card title={t('maker.recoveryTitle')}>
@@ -60,7 +60,7 @@ function Unlock(): ReactElement {
   const { field, isBusy, submit } = useOneFieldForm({
     schema: z.string(),
     explain: () => t('maker.recoveryInvalid'),
-    submit: useDesk().keyring.unlock,
+    submit: useMakerServices().keyring.unlock,
   });
   return (
     <Card>

@@ -8,9 +8,9 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { GroupHeading } from '../../components/GroupHeading';
 import { Note } from '../../components/Note';
 import { StoreCard } from '../../components/StoreCard';
+import { useOpenStore } from '../../hooks/externalLinks';
 import { useMakerAccount } from '../../hooks/maker';
 import type { OneFieldForm } from '../../hooks/oneFieldForm';
-import { useOpenStore } from '../../hooks/outside';
 
 interface Props {
   form: OneFieldForm;

@@ -9,7 +9,7 @@ import {
 } from '@scanner/domain/sealing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { A, aProduct, B, backend, Refusal } from '../../../test/backend';
+import { A, aProduct, B, backend, HttpError } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
 import { fill, press } from '../../../test/touch';
@@ -48,7 +48,7 @@ beforeEach(() => {
   backend.override('putMakerStore', ({ body }) => Object.assign(maker, body));
   backend.override('createMakerKey', ({ body }) => {
     if ((maker.key ??= { ...body, version: ++version }).publicKey === body.publicKey) return maker.key;
-    throw new Refusal(409, 'key_exists');
+    throw new HttpError(409, 'key_exists');
   });
   phone.launchUrl = 'productscanner://maker';
 });

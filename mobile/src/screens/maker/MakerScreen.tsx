@@ -7,10 +7,10 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
+import { useAppServices } from '../../hooks/appServices';
 import { useThreads } from '../../hooks/chat';
-import { useDesk, useDeskRefresh, useKeyState, useMakerAccount } from '../../hooks/maker';
+import { useMakerServices, useMakerRefresh, useKeyState, useMakerAccount } from '../../hooks/maker';
 import { useLinkForm } from '../../hooks/makerLinks';
-import { usePhone } from '../../hooks/phone';
 import { joinDetails, wrappable } from '../../utils/productText';
 import { inBackground } from '../../utils/tasks';
 import { CustomerThreads } from './CustomerThreads';
@@ -32,13 +32,13 @@ export function MakerScreen(): ReactElement {
 
 function Console(): ReactElement {
   const { t } = useTranslation();
-  const { book, setStore } = useDesk();
+  const { threadStore, setStore } = useMakerServices();
   const { name, email, storeUrl } = useMakerAccount();
   const [section, setSection] = useState<Section>('store');
-  useDeskRefresh(section);
+  useMakerRefresh(section);
   // Held here, so that a look at another section keeps what was typed.
   const storeForm = useLinkForm(storeUrl, setStore);
-  const threads = useThreads(book) ?? [];
+  const threads = useThreads(threadStore) ?? [];
   const unread = threads.filter((thread) => thread.unread > 0).length;
 
   const key = useKeyState().kind;
@@ -83,7 +83,7 @@ function Console(): ReactElement {
 
 function SignOut(): ReactElement {
   const { t } = useTranslation();
-  const { maker } = usePhone();
+  const { maker } = useAppServices();
   const [isAsking, setAsking] = useState(false);
   return (
     <>

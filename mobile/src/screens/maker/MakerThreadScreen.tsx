@@ -2,12 +2,12 @@ import { customerTag } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { useBubbles, useThreads } from '../../hooks/chat';
-import { useDesk, useDeskRefresh, useHoldsKeyOf, useKeyState } from '../../hooks/maker';
+import { useMakerServices, useMakerRefresh, useHoldsKeyOf, useKeyState } from '../../hooks/maker';
 import type { SavedThread } from '../../types/chat';
 import type { ScreenProps } from '../../types/routes';
 import { Composer } from '../chat/Composer';
@@ -25,9 +25,9 @@ export function MakerThreadScreen({ route }: ScreenProps<'MakerThread'>): ReactE
 
 function CustomerThread({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const desk = useDesk();
-  useDeskRefresh(id);
-  const threads = useThreads(desk.book);
+  const services = useMakerServices();
+  useMakerRefresh(id);
+  const threads = useThreads(services.threadStore);
   const thread = threads?.find((candidate) => candidate.id === id);
   const holdsKey = useHoldsKeyOf(thread);
   const isKeyReady = useKeyState().kind === 'ready';
@@ -35,7 +35,7 @@ function CustomerThread({ id }: { id: string }): ReactElement {
   const header = <TitleBar hasBack title={customer} subtitle={thread?.productName} />;
 
   if (thread && (holdsKey || isKeyReady)) {
-    const write = (text: string): Promise<void> => desk.conversations.write(thread, text);
+    const write = (text: string): Promise<void> => services.conversations.write(thread, text);
     return (
       <Page fixed header={header} footer={<Composer write={holdsKey ? write : null} />}>
         <Messages thread={thread} customer={customer} holdsKey={holdsKey} />
@@ -45,7 +45,7 @@ function CustomerThread({ id }: { id: string }): ReactElement {
   return (
     <Page header={header}>
       {threads && !thread ? (
-        <Explanation icon="chatbubble-outline" title={t('maker.threadGone')} />
+        <EmptyState icon="chatbubble-outline" title={t('maker.threadGone')} />
       ) : (
         <KeyStep />
       )}
@@ -62,7 +62,7 @@ interface MessagesProps {
 function Messages({ thread, customer, holdsKey }: MessagesProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Transcript bubbles={useBubbles(useDesk(), [thread])} correspondent={customer}>
+    <Transcript bubbles={useBubbles(useMakerServices(), [thread])} correspondent={customer}>
       {holdsKey ? (
         <Note icon="shield-checkmark-outline" tone="muted" text={t('chat.makerIntro')} />
       ) : (

@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { LoadStateView } from '../../components/LoadStateView';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
 import { SearchField } from '../../components/SearchField';
-import { WaitingView } from '../../components/WaitingView';
 import { useOwnProducts } from '../../hooks/maker';
 import { useLineOf } from '../../hooks/productLine';
 import { useFormats } from '../../i18n/formats';
@@ -24,9 +24,9 @@ export function OwnProducts(): ReactElement {
   const { products, waiting, loadMore, setPage } = useOwnProducts(search);
 
   const nothing = search ? (
-    <Explanation icon="search" title={t('common.noMatch')} />
+    <EmptyState icon="search" title={t('common.noMatch')} />
   ) : (
-    <Explanation icon="barcode-outline" title={t('maker.noProducts')} body={t('maker.noProductsHint')} />
+    <EmptyState icon="barcode-outline" title={t('maker.noProducts')} body={t('maker.noProductsHint')} />
   );
 
   return (
@@ -45,7 +45,7 @@ export function OwnProducts(): ReactElement {
         renderItem={({ item }) => <OwnProduct product={item} onPress={() => setEdited(item)} />}
         onEndReached={loadMore}
         ListEmptyComponent={waiting ? null : nothing}
-        ListFooterComponent={waiting && <WaitingView {...waiting} />}
+        ListFooterComponent={waiting && <LoadStateView {...waiting} />}
       />
       {edited && (
         <PageLinkDrawer

@@ -6,8 +6,8 @@ import { BoundField } from '../../components/BoundField';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
+import { useAppServices, usePreferences } from '../../hooks/appServices';
 import { useOneFieldForm } from '../../hooks/oneFieldForm';
-import { usePhone, usePreferences } from '../../hooks/phone';
 
 export function SignIn(): ReactElement {
   const [sent, setSent] = useState({ email: '', awaitsCode: false });
@@ -20,7 +20,7 @@ export function SignIn(): ReactElement {
 
 function EmailStep({ email, onSent }: { email: string; onSent: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const { maker } = usePhone();
+  const { maker } = useAppServices();
   const { language } = usePreferences();
   const { field, isBusy, submit } = useOneFieldForm({
     schema: emailAddress,
@@ -49,7 +49,7 @@ function EmailStep({ email, onSent }: { email: string; onSent: (email: string) =
 
 function CodeStep({ email, onRestart }: { email: string; onRestart: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { maker } = usePhone();
+  const { maker } = useAppServices();
   const { field, isBusy, submit } = useOneFieldForm({
     schema: signInCode,
     explain: () => t('maker.codeInvalid'),

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { WaitingView } from '../../components/WaitingView';
-import { DeskContext, useMakerSession } from '../../hooks/maker';
+import { MakerServicesContext, useMakerSession } from '../../hooks/maker';
 import { SignIn } from './SignIn';
 
 interface Props {
@@ -14,11 +14,11 @@ interface Props {
 /** Shows its children to a signed-in representative, and the sign-in to anyone else. */
 export function SignedIn({ children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { desk, waiting } = useMakerSession();
-  if (desk) return <DeskContext value={desk}>{children}</DeskContext>;
+  const { services, waiting } = useMakerSession();
+  if (services) return <MakerServicesContext value={services}>{children}</MakerServicesContext>;
   return (
     <Page header={<TitleBar hasBack title={t('maker.title')} />}>
-      {desk === null ? <SignIn /> : <WaitingView {...waiting} />}
+      {services === null ? <SignIn /> : <LoadStateView {...waiting} />}
     </Page>
   );
 }

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Frost } from '../../components/Frost';
+import { BlurBackground } from '../../components/BlurBackground';
 import { Icon, type IconName } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
@@ -43,7 +43,7 @@ export function ActionBar({ barcode, product }: Props): ReactElement {
   const name = productName(barcode, product);
 
   return (
-    <Frost style={styles.bar}>
+    <BlurBackground style={styles.bar}>
       <View style={styles.actions}>
         {product && (
           <>
@@ -70,7 +70,7 @@ export function ActionBar({ barcode, product }: Props): ReactElement {
       >
         <Icon name="scan" size={24} tone="onFill" />
       </Touchable>
-    </Frost>
+    </BlurBackground>
   );
 }
 
@@ -119,11 +119,11 @@ function Action({ icon, text, label = text, isOn, onPress }: ActionProps): React
   );
 }
 
-function makeStyles({ colors, thumbward }: Theme) {
+function makeStyles({ colors, handedRow }: Theme) {
   return StyleSheet.create({
-    bar: { flexDirection: thumbward, alignItems: 'center', marginHorizontal: -6, padding: 5 },
+    bar: { flexDirection: handedRow, alignItems: 'center', marginHorizontal: -6, padding: 5 },
     // Long words and large text wrap onto a second line, so that every action stays in reach.
-    actions: { flex: 1, flexDirection: thumbward, flexWrap: 'wrap', paddingHorizontal: 4 },
+    actions: { flex: 1, flexDirection: handedRow, flexWrap: 'wrap', paddingHorizontal: 4 },
     action: {
       flexGrow: 1,
       minHeight: 52,

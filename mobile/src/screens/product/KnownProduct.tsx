@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { StoreCard } from '../../components/StoreCard';
 import { Txt } from '../../components/Txt';
-import { useOpenStore } from '../../hooks/outside';
+import { useOpenStore } from '../../hooks/externalLinks';
 import { useFormats } from '../../i18n/formats';
 import { AllergenCard } from './AllergenCard';
 import { IdentityCard } from './IdentityCard';

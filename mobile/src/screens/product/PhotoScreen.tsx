@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { WaitingView } from '../../components/WaitingView';
 import { useSheetLine } from '../../hooks/productLine';
 import { useSheet } from '../../hooks/sheet';
 import type { ScreenProps } from '../../types/routes';
@@ -27,7 +27,7 @@ export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>): ReactE
           style={styles.photo}
         />
       ) : (
-        <WaitingView {...waiting} />
+        <LoadStateView {...waiting} />
       )}
     </Page>
   );

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadStateView } from '../../components/LoadStateView';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { TitleBar } from '../../components/TitleBar';
-import { WaitingView } from '../../components/WaitingView';
 import { useSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
 import type { ScreenProps } from '../../types/routes';
@@ -24,7 +24,7 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   if (barcode !== null) return <Sheet barcode={barcode} />;
   return (
     <Page header={<TitleBar hasBack />}>
-      <Explanation icon="barcode-outline" title={t('scanner.unreadable')} />
+      <EmptyState icon="barcode-outline" title={t('scanner.unreadable')} />
     </Page>
   );
 }
@@ -60,7 +60,7 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
         />
       )}
       {isReusedCode && <Note icon="information-circle-outline" text={t('sheet.shopCode')} />}
-      {!sheet && <WaitingView {...waiting} offlineHint={t('sheet.offlineHint')} />}
+      {!sheet && <LoadStateView {...waiting} offlineHint={t('sheet.offlineHint')} />}
       {sheet && (product ? <KnownProduct product={product} /> : <UnknownProduct barcode={barcode} />)}
       {(sheet || waiting.state !== 'loading') && (
         <AfterFirstFrame>

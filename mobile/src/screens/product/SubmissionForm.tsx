@@ -8,7 +8,7 @@ import { BoundField } from '../../components/BoundField';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { useShopper } from '../../hooks/phone';
+import { useShopper } from '../../hooks/appServices';
 import { useToast } from '../../hooks/toast';
 import { PhotoField } from './PhotoField';
 

@@ -2,7 +2,7 @@ import { barcodeUse } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
 import { useQueuedName } from '../../hooks/submissions';
 import { SubmissionForm } from './SubmissionForm';
 
@@ -17,11 +17,11 @@ export function UnknownProduct({ barcode }: Props): ReactElement {
 
   if (use === 'shopLabel' || use === 'publication') {
     const icon = use === 'shopLabel' ? 'pricetag-outline' : 'book-outline';
-    return <Explanation icon={icon} title={t(`unknown.${use}Title`)} body={t(`unknown.${use}Body`)} />;
+    return <EmptyState icon={icon} title={t(`unknown.${use}Title`)} body={t(`unknown.${use}Body`)} />;
   }
   if (name !== undefined) {
     return (
-      <Explanation
+      <EmptyState
         icon="time-outline"
         title={t('unknown.queuedTitle')}
         body={t('unknown.queuedBody', { name })}
@@ -30,7 +30,7 @@ export function UnknownProduct({ barcode }: Props): ReactElement {
   }
   return (
     <>
-      <Explanation icon="help" title={t('unknown.title')} body={t('unknown.invite')} />
+      <EmptyState icon="help" title={t('unknown.title')} body={t('unknown.invite')} />
       <SubmissionForm barcode={barcode} />
     </>
   );

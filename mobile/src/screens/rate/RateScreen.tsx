@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { Txt } from '../../components/Txt';
-import { WaitingView } from '../../components/WaitingView';
-import { useShopper } from '../../hooks/phone';
+import { useShopper } from '../../hooks/appServices';
 import { useOwnRating } from '../../hooks/ratings';
 import { useSheet } from '../../hooks/sheet';
 import { useToast } from '../../hooks/toast';
@@ -34,9 +34,9 @@ export function RateScreen({ route: { params } }: ScreenProps<'Rate'>): ReactEle
   return (
     <Page header={<TitleBar hasBack title={t('rate.title')} />}>
       {sheet?.product === null ? (
-        <Explanation icon="help" title={t('unknown.title')} />
+        <EmptyState icon="help" title={t('unknown.title')} />
       ) : (
-        <WaitingView {...waiting} />
+        <LoadStateView {...waiting} />
       )}
     </Page>
   );

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { WaitingView } from '../../components/WaitingView';
-import { useOpenPage } from '../../hooks/outside';
+import { useOpenPage } from '../../hooks/externalLinks';
 import { useRecall } from '../../hooks/recall';
 import type { ScreenProps } from '../../types/routes';
 import { RecallFacts } from './RecallFacts';
@@ -22,7 +22,7 @@ export function RecallScreen({ route, navigation }: ScreenProps<'Recall'>): Reac
   ) : undefined;
   return (
     <Page header={<TitleBar hasBack title={t('recall.title')} />} footer={official}>
-      {recall ? <RecallFacts recall={recall} barcode={barcode} /> : <WaitingView {...waiting} />}
+      {recall ? <RecallFacts recall={recall} barcode={barcode} /> : <LoadStateView {...waiting} />}
       {barcode && !cameFromSheet && (
         <Button
           label={t('recall.seeProduct')}

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { useIsInFront } from '../../hooks/phone';
-import { createScanGate } from '../../utils/scanGate';
+import { useIsInFront } from '../../hooks/appServices';
+import { createScanFilter } from '../../utils/scanFilter';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
 import { Viewfinder } from './Viewfinder';
 
@@ -15,11 +15,11 @@ export function CameraBackdrop({ isAllowed, ...camera }: Props): ReactElement {
   const isFocused = useIsFocused();
   const isLive = useIsInFront() && isFocused && isAllowed;
   // It outlives the camera, so that a code still in view on return is not scanned again.
-  const [gate] = useState(createScanGate);
+  const [filter] = useState(createScanFilter);
 
   return (
     <>
-      {isLive && <LiveCamera {...camera} gate={gate} />}
+      {isLive && <LiveCamera {...camera} filter={filter} />}
       <Viewfinder isSweeping={isLive && !camera.isPaused} />
     </>
   );

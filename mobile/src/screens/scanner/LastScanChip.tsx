@@ -2,7 +2,7 @@ import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Frost } from '../../components/Frost';
+import { BlurBackground } from '../../components/BlurBackground';
 import { GradeRing } from '../../components/GradeRing';
 import { Tag } from '../../components/Tag';
 import { Thumbnail } from '../../components/Thumbnail';
@@ -25,7 +25,7 @@ const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement 
   const label = t('scanner.lastScan', { name });
 
   return (
-    <Frost>
+    <BlurBackground>
       <Touchable
         label={recalled ? `${label}, ${t('recall.tag')}` : label}
         onPress={() => openSheet(barcode)}
@@ -40,7 +40,7 @@ const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement 
         </View>
         {grade && !recalled && <GradeRing mark={grade} size={30} />}
       </Touchable>
-    </Frost>
+    </BlurBackground>
   );
 });
 

@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLatestCallback } from '../../hooks/latestCallback';
 import { useToast } from '../../hooks/toast';
-import type { ScanGate } from '../../utils/scanGate';
+import type { ScanFilter } from '../../utils/scanFilter';
 
 const RETAIL_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a'] };
 
 export interface LiveCameraProps {
-  gate: ScanGate;
+  filter: ScanFilter;
   isPaused: boolean;
   isTorchOn: boolean;
   onScan: (barcode: string) => void;
@@ -22,7 +22,7 @@ export interface LiveCameraProps {
 
 /** The camera is on for exactly as long as this is mounted. */
 export function LiveCamera({
-  gate,
+  filter,
   isPaused,
   isTorchOn,
   onScan,
@@ -33,15 +33,15 @@ export function LiveCamera({
   const navigation = useNavigation();
   const toast = useToast();
   const stop = useLatestCallback<void>(() => {
-    gate.pause(Date.now());
+    filter.pause(Date.now());
     onStop();
   });
   useEffect(() => stop, [stop]);
 
   const onRead = useLatestCallback(({ data }: { data: string }) => {
     // A read can arrive after the one that opened a sheet, before this has been unmounted.
-    if (isPaused || !navigation.isFocused()) return gate.pause(Date.now());
-    const verdict = gate.read(data, Date.now());
+    if (isPaused || !navigation.isFocused()) return filter.pause(Date.now());
+    const verdict = filter.read(data, Date.now());
     if (verdict.kind === 'accepted') onScan(verdict.barcode);
     if (verdict.kind === 'unreadable') toast({ text: t('scanner.unreadable') });
   });
@@ -53,7 +53,7 @@ export function LiveCamera({
         style={StyleSheet.absoluteFill}
         barcodeScannerSettings={RETAIL_CODES}
         enableTorch={isTorchOn}
-        onCameraReady={() => gate.resume(Date.now())}
+        onCameraReady={() => filter.resume(Date.now())}
         onBarcodeScanned={onRead}
         onMountError={onFailure}
       />

@@ -52,7 +52,7 @@ test('a wrong check digit is refused, with no request and no scan', async () => 
   expect(screen.getByText('Code not readable, try again')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('9521234000014')).toBeOnTheScreen();
   expect(backend.requestsTo('getSheet')).toEqual([]);
-  expect(shopper.history.tally.value.getState().scanCount).toBe(0);
+  expect(shopper.history.stats.value.getState().scanCount).toBe(0);
 });
 
 test('two spellings of a UPC-A are one product, one row and the same recall', async () => {

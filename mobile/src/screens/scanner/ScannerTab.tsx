@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '../../components/Logo';
 import { Txt } from '../../components/Txt';
-import { usePreferences } from '../../hooks/phone';
+import { usePreferences } from '../../hooks/appServices';
 import { useOpenSheet } from '../../hooks/sheet';
 import { LastScanChip } from './LastScanChip';
 import { ScanningPage } from './ScanningPage';

@@ -4,7 +4,7 @@ import { Page } from '../../components/Page';
 import { useCameraAccess, useRecordScan } from '../../hooks/scanning';
 import { ThemeContext, themeFor, useTheme } from '../../theme';
 import { CameraBackdrop } from './CameraBackdrop';
-import { CameraObstacle } from './CameraObstacle';
+import { CameraUnavailable } from './CameraUnavailable';
 import { CodeField } from './CodeField';
 
 interface Props {
@@ -57,7 +57,7 @@ export function ScanningPage({ header, onScan, isPaused = false, children }: Pro
     // A camera's picture is dark under its shade, whatever the theme.
     <ThemeContext value={hasCamera ? themeFor('dark', theme.hand) : theme}>
       <Page backdrop={backdrop} header={header} footer={footer}>
-        {!hasCamera && <CameraObstacle access={access} onRetry={() => setFailed(false)} />}
+        {!hasCamera && <CameraUnavailable access={access} onRetry={() => setFailed(false)} />}
       </Page>
     </ThemeContext>
   );

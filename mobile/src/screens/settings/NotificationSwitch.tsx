@@ -4,7 +4,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
-import { usePhone, usePreferences } from '../../hooks/phone';
+import { useAppServices, usePreferences } from '../../hooks/appServices';
 import { openSystemSettings } from '../../hooks/scanning';
 import { useToast } from '../../hooks/toast';
 import { type Theme, useStyles, useTheme } from '../../theme';
@@ -14,7 +14,7 @@ export function NotificationSwitch(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
-  const { setNotifications } = usePhone();
+  const { setNotifications } = useAppServices();
   const { notificationsOn } = usePreferences();
   const toast = useToast();
 
@@ -47,10 +47,10 @@ export function NotificationSwitch(): ReactElement {
   );
 }
 
-function makeStyles({ thumbward }: Theme) {
+function makeStyles({ handedRow }: Theme) {
   return StyleSheet.create({
     card: { marginTop: 8 },
-    line: { flexDirection: thumbward, alignItems: 'center', gap: 14 },
+    line: { flexDirection: handedRow, alignItems: 'center', gap: 14 },
     name: { flex: 1 },
   });
 }

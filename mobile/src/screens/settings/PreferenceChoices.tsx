@@ -7,7 +7,7 @@ import { Choices } from '../../components/Choices';
 import { GroupHeading } from '../../components/GroupHeading';
 import { Logo } from '../../components/Logo';
 import { Touchable } from '../../components/Touchable';
-import { usePreference } from '../../hooks/phone';
+import { usePreference } from '../../hooks/appServices';
 import { soundBeep } from '../../hooks/scanning';
 import { NATIVE_NAMES } from '../../i18n';
 import { RADIUS, type Theme, useStyles } from '../../theme';

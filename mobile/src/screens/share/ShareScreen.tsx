@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Explanation } from '../../components/Explanation';
+import { EmptyState } from '../../components/EmptyState';
+import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { WaitingView } from '../../components/WaitingView';
 import { useIncomingShare } from '../../hooks/sharing';
 import type { ScreenProps } from '../../types/routes';
 import { SharedList } from './SharedList';
@@ -21,13 +21,9 @@ export function ShareScreen({ route, navigation }: ScreenProps<'Share'>): ReactE
   if (incoming.kind === 'found' && !barcode) return <SharedList share={incoming.share} />;
   return (
     <Page header={<TitleBar hasBack />}>
-      {incoming.kind === 'waiting' && <WaitingView {...incoming.waiting} />}
+      {incoming.kind === 'waiting' && <LoadStateView {...incoming.waiting} />}
       {(incoming.kind === 'expired' || incoming.kind === 'unknown') && (
-        <Explanation
-          icon="hourglass-outline"
-          title={t(`share.${incoming.kind}`)}
-          body={t('share.askAgain')}
-        />
+        <EmptyState icon="hourglass-outline" title={t(`share.${incoming.kind}`)} body={t('share.askAgain')} />
       )}
     </Page>
   );

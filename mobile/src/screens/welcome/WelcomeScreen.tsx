@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Page } from '../../components/Page';
 import { Txt } from '../../components/Txt';
-import { usePhone, usePreferences } from '../../hooks/phone';
+import { useAppServices, usePreferences } from '../../hooks/appServices';
 import { inBackground } from '../../utils/tasks';
 import { HandChoice, LanguageChoice } from '../settings/PreferenceChoices';
 
@@ -18,7 +18,7 @@ interface Props {
 
 export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
   const { t } = useTranslation();
-  const phone = usePhone();
+  const services = useAppServices();
   const { logo } = usePreferences();
 
   useEffect(() => {
@@ -32,9 +32,9 @@ export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
   }, []);
 
   async function start(): Promise<void> {
-    await phone.prefer({ onboarded: true });
-    if (leadsToScanner) await phone.camera.ask();
-    await phone.setNotifications(true);
+    await services.prefer({ onboarded: true });
+    if (leadsToScanner) await services.camera.ask();
+    await services.setNotifications(true);
   }
 
   return (

@@ -102,7 +102,7 @@ test('after a reinstall, the token left in the keychain brings everything back',
   expect(backend.store.users.size).toBe(1);
   expect(listsOf(await shopper.lists.load())).toEqual(listsOf(backend.user.items));
   expect(scanned(await shopper.history.load())).toEqual([A]);
-  expect(shopper.history.tally.value.getState().scanCount).toBe(2);
+  expect(shopper.history.stats.value.getState().scanCount).toBe(2);
   expect((await shopper.ratings.load()).get(A)).toEqual({ taste: 5 });
 });
 

@@ -1,11 +1,11 @@
 import { api, type ReplyOf } from '@scanner/domain';
 import { z } from 'zod';
 
-import { untilDone } from '../../utils/tasks';
+import { onceUntilSuccess } from '../../utils/tasks';
+import type { KeyValueStore } from '../storage/keyValueStore';
 import { oneTabAtATime } from '../storage/otherTabs';
 import { secrets } from '../storage/secrets';
-import type { Shelf } from '../storage/shelf';
-import { isRefusal, Unreachable } from './failures';
+import { isApiError, NetworkError } from './errors';
 import { type Call, request } from './request';
 
 export const SHOPPER_TOKEN = 'shopper.token';
@@ -21,31 +21,32 @@ export interface Identity {
  * The shopper's anonymous identity, asked for when first needed. Tokens never expire, so a 401 means
  * that the server lost this user: `resend` then queues all that the phone holds for the new one.
  */
-export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Identity {
+export function createIdentity(storage: KeyValueStore, resend: () => Promise<void>): Identity {
   const refusedTokens = new Set<string>();
   let isClosed = false;
 
   function assertOpen(): void {
-    if (isClosed) throw new Unreachable('This identity was deleted.');
+    if (isClosed) throw new NetworkError('This identity was deleted.');
   }
 
   async function establish(): Promise<string> {
     let token = await secrets.get(SHOPPER_TOKEN);
     if (token === null || refusedTokens.has(token)) {
       // Noted first: after a crash, the new and empty user must not replace the phone's lists.
-      await shelf.write([[RESEND_DUE, true]]);
+      await storage.write([[RESEND_DUE, true]]);
       token = (await request(api.createIdentity, {})).token;
       assertOpen();
       await secrets.set(SHOPPER_TOKEN, token);
     }
-    if (await shelf.read(RESEND_DUE, z.boolean())) {
+    if (await storage.read(RESEND_DUE, z.boolean())) {
       await resend();
-      await shelf.write([[RESEND_DUE, undefined]]);
+      await storage.write([[RESEND_DUE, undefined]]);
     }
     return token;
   }
 
-  const newAttempt = (): (() => Promise<string>) => untilDone(() => oneTabAtATime(SHOPPER_TOKEN, establish));
+  const newAttempt = (): (() => Promise<string>) =>
+    onceUntilSuccess(() => oneTabAtATime(SHOPPER_TOKEN, establish));
   let current = newAttempt();
 
   async function token(): Promise<string> {
@@ -70,13 +71,13 @@ export function createIdentity(shelf: Shelf, resend: () => Promise<void>): Ident
         request(endpoint, input, { ...options, token }).finally(assertOpen);
       const first = await token().catch((error: unknown) => {
         // A locked keychain or a full phone must not keep the shopper from reading a sheet.
-        if (endpoint.access !== 'visitor' || error instanceof Unreachable) throw error;
+        if (endpoint.access !== 'visitor' || error instanceof NetworkError) throw error;
         return undefined;
       });
       try {
         return await send(first);
       } catch (error) {
-        if (first === undefined || !isRefusal(error, 'unauthorized')) throw error;
+        if (first === undefined || !isApiError(error, 'unauthorized')) throw error;
         reject(first);
         return send(await token());
       }

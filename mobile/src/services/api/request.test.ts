@@ -2,7 +2,7 @@ import { api } from '@scanner/domain';
 
 import { A, backend } from '../../../test/backend';
 import { pass } from '../../../test/startServices';
-import { ApiError, Unreachable } from './failures';
+import { ApiError, NetworkError } from './errors';
 import { request } from './request';
 
 const getSheet = (options) => request(api.getSheet, { params: { barcode: A } }, options);
@@ -13,7 +13,7 @@ async function expectToGiveUpAfter8Seconds() {
   await pass(7999);
   expect(outcome).toBeUndefined();
   await pass(1);
-  expect(outcome).toBeInstanceOf(Unreachable);
+  expect(outcome).toBeInstanceOf(NetworkError);
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,7 +1,7 @@
 import { addressOf, type Endpoint, errorReply, type ReplyOf, type RequestOf } from '@scanner/domain';
 
 import { SERVER_URL } from '../../config/serverAddress';
-import { ApiError, Unreachable } from './failures';
+import { ApiError, NetworkError } from './errors';
 
 export const TIMEOUT_MS = 8000;
 /** For a photo or the list of recalls on one bar of signal. */
@@ -56,7 +56,7 @@ export async function exchange<E extends Endpoint>(
   try {
     return await Promise.race([attempt(), timeout]);
   } catch (error) {
-    throw error instanceof ApiError ? error : new Unreachable(endpoint.path, { cause: error });
+    throw error instanceof ApiError ? error : new NetworkError(endpoint.path, { cause: error });
   } finally {
     clearTimeout(timer);
   }

@@ -7,9 +7,9 @@ import {
 } from '@scanner/domain';
 
 import { SERVER_URL } from '../../config/serverAddress';
-import { createSignal, type Signal } from '../../utils/signal';
+import { createEmitter, type Emitter } from '../../utils/emitter';
 import { backoffMs } from '../../utils/tasks';
-import { Unreachable } from './failures';
+import { NetworkError } from './errors';
 import { TIMEOUT_MS } from './request';
 
 const PING_EVERY_MS = 25_000;
@@ -17,13 +17,13 @@ const PING_EVERY_MS = 25_000;
 export interface Credentials {
   token: () => Promise<string>;
   /** The socket was turned away, perhaps only for being slow: ask the API whether the token still holds. */
-  doubt: () => void;
+  onTokenRejected: () => void;
 }
 
 export interface Socket {
-  frames: Signal<ServerFrame>;
+  frames: Emitter<ServerFrame>;
   /** The line dropped, or could not be opened. It is tried again, ever more slowly. */
-  outages: Signal<void>;
+  outages: Emitter<void>;
   /** Connects now, without waiting out a backoff, and stays connected. */
   connect: () => void;
   disconnect: () => void;
@@ -46,9 +46,9 @@ function parseFrame(data: unknown): ServerFrame | undefined {
 }
 
 export function createSocket(credentials: Credentials): Socket {
-  const frames = createSignal<ServerFrame>();
-  const drops = createSignal();
-  const outages = createSignal();
+  const frames = createEmitter<ServerFrame>();
+  const drops = createEmitter();
+  const outages = createEmitter();
   let line: Line | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -98,7 +98,7 @@ export function createSocket(credentials: Credentials): Socket {
       socket.onclose = ({ code }) => {
         if (line !== mine) return;
         retry();
-        if (code === SOCKET_UNAUTHORIZED) credentials.doubt();
+        if (code === SOCKET_UNAUTHORIZED) credentials.onTokenRejected();
       };
     };
     credentials.token().then(open, () => line === mine && retry());
@@ -111,7 +111,7 @@ export function createSocket(credentials: Credentials): Socket {
     disconnect,
     ask: (frame, pick) =>
       new Promise((resolve, reject) => {
-        if (!line?.isReady) throw new Unreachable('The socket is not connected.');
+        if (!line?.isReady) throw new NetworkError('The socket is not connected.');
         line.socket?.send(JSON.stringify(frame));
         const deadline = setTimeout(retry, TIMEOUT_MS);
         const stopWaiting = (): void => {
@@ -121,7 +121,7 @@ export function createSocket(credentials: Credentials): Socket {
         };
         const stopDrops = drops.listen(() => {
           stopWaiting();
-          reject(new Unreachable('The socket dropped.'));
+          reject(new NetworkError('The socket dropped.'));
         });
         const stopReplies = frames.listen((reply) => {
           const picked = pick(reply);

@@ -2,11 +2,11 @@ import type { Message, Sender } from '@scanner/domain';
 
 import type { Change, ChangeOf } from '../../types/change';
 import type { Bubble, SavedThread } from '../../types/chat';
-import type { Unsubscribe } from '../../utils/signal';
-import { ApiError } from '../api/failures';
+import type { Unsubscribe } from '../../utils/emitter';
+import { ApiError } from '../api/errors';
 import { newId } from '../device/ids';
 import { sealing } from './sealing';
-import type { ChatContext, ThreadBook } from './threads';
+import type { ChatContext, ThreadStore } from './threadStore';
 
 export type OutgoingMessage = ChangeOf<'message.send'>;
 type Sealed = { threadId: string; clientId: string; ciphertext: string };
@@ -47,7 +47,7 @@ function inReadingOrder(messages: Message[]): Message[] {
 
 export function createConversations(
   { side, outbox, socket }: ChatContext,
-  book: ThreadBook,
+  threadStore: ThreadStore,
   keyOf: ThreadKeys,
 ): Conversations {
   const opened = new Map<string, string>();
@@ -61,7 +61,7 @@ export function createConversations(
 
   async function unseal({ threadId, clientId, ciphertext }: Sealed, sender: Sender): Promise<string | null> {
     const cacheKey = `${threadId} ${sender} ${clientId} ${ciphertext}`;
-    const thread = (await book.threads.load()).get(threadId);
+    const thread = (await threadStore.threads.load()).get(threadId);
     if (thread && !opened.has(cacheKey)) {
       const key = await keyOf(thread);
       const text = key && sealing().unsealMessage(key, { threadId, sender, clientId }, ciphertext);
@@ -92,7 +92,7 @@ export function createConversations(
   return {
     seal,
     unseal,
-    read: async (thread) => book.see(thread.id, { tellsSender: (await keyOf(thread)) !== null }),
+    read: async (thread) => threadStore.see(thread.id, { tellsSender: (await keyOf(thread)) !== null }),
 
     async write(thread, text) {
       const sealed = await seal(thread, newId(), text);
@@ -108,15 +108,15 @@ export function createConversations(
       );
       if (reply.state === 'refused')
         throw new ApiError(reply.status, reply.error, { retryAfterSeconds: reply.retryAfter });
-      await book.keep(reply.message);
+      await threadStore.keep(reply.message);
     },
 
     async bubbles(threadIds) {
-      const [threads, refused] = await Promise.all([book.threads.load(), outbox.refused.load()]);
+      const [threads, refused] = await Promise.all([threadStore.threads.load(), outbox.refused.load()]);
       // Taken before the stored messages, so that one moving from here to there is never in neither.
       const waiting = outbox.waiting.getState().map((entry) => entry.change);
       const stored = inReadingOrder(
-        [...(await book.messages.load()).values()].filter((one) => threadIds.includes(one.threadId)),
+        [...(await threadStore.messages.load()).values()].filter((one) => threadIds.includes(one.threadId)),
       );
 
       const sent = await Promise.all(
@@ -140,7 +140,12 @@ export function createConversations(
     },
 
     watch(listener) {
-      const sources = [book.threads.rows, book.messages.rows, outbox.waiting, outbox.refused.rows];
+      const sources = [
+        threadStore.threads.rows,
+        threadStore.messages.rows,
+        outbox.waiting,
+        outbox.refused.rows,
+      ];
       const stops = sources.map((source) => source.subscribe(listener));
       return () => stops.forEach((stop) => stop());
     },

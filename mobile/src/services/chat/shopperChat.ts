@@ -2,18 +2,18 @@ import { api, type Product } from '@scanner/domain';
 
 import type { SavedThread } from '../../types/chat';
 import { createQueue } from '../../utils/tasks';
-import { ApiError, isFinal, isRefusal, Unreachable } from '../api/failures';
+import { ApiError, isPermanentError, isApiError, NetworkError } from '../api/errors';
 import { newId } from '../device/ids';
 import type { Sheets } from '../shopper/sheets';
 import { secrets } from '../storage/secrets';
 import { chatLane, type Conversations, createConversations, type OutgoingMessage } from './conversations';
 import { sealing } from './sealing';
-import { type ChatContext, createThreadBook, type ThreadBook } from './threads';
+import { type ChatContext, createThreadStore, type ThreadStore } from './threadStore';
 
 const secretName = (threadId: string): string => `thread.${threadId}`;
 
 export interface ShopperChat {
-  book: ThreadBook;
+  threadStore: ThreadStore;
   conversations: Conversations;
   /** Works offline, because the maker's key came with the sheet. */
   write: (product: Product, text: string) => Promise<void>;
@@ -24,7 +24,7 @@ export interface ShopperChat {
 
 export function createShopperChat(context: ChatContext, sheets: Sheets): ShopperChat {
   const { outbox, call } = context;
-  const book = createThreadBook(context);
+  const threadStore = createThreadStore(context);
   const keys = new Map<string, string | null>();
   const enqueue = createQueue();
 
@@ -32,13 +32,13 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
     if (!keys.has(id)) keys.set(id, await secrets.get(secretName(id)));
     return keys.get(id) ?? null;
   }
-  const conversations = createConversations(context, book, keyOf);
+  const conversations = createConversations(context, threadStore, keyOf);
 
   /** The thread with the product's maker under its present key; made now if there is none. */
   const threadWith = ({ barcode, name, maker, makerKey }: Product): Promise<SavedThread> =>
     enqueue(async () => {
-      if (!maker || !makerKey) throw new Unreachable('The maker has no key at present.');
-      for (const thread of (await book.threads.load()).values()) {
+      if (!maker || !makerKey) throw new NetworkError('The maker has no key at present.');
+      for (const thread of (await threadStore.threads.load()).values()) {
         const fits =
           thread.barcode === barcode && thread.makerId === maker.id && thread.keyVersion === makerKey.version;
         if (fits && thread.stage !== 'closed' && (await keyOf(thread))) return thread;
@@ -51,7 +51,7 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
         ...{ keyVersion: makerKey.version, encapsulation, stage: 'draft' },
         ...{ lastAt: new Date().toISOString(), lastSeq: 0, unread: 0, readUpTo: 0, seenSeq: 0 },
       };
-      await book.threads.write([[id, thread]]);
+      await threadStore.threads.write([[id, thread]]);
       return thread;
     });
 
@@ -61,13 +61,14 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
     try {
       if (thread.stage === 'draft') {
         await call(api.createThread, { body: { id, barcode, makerId, keyVersion, encapsulation } });
-        await book.revise(id, () => ({ stage: 'open' }));
+        await threadStore.revise(id, () => ({ stage: 'open' }));
       }
       await conversations.transmit(message);
       return true;
     } catch (error) {
-      if (!isRefusal(error, 'key_changed') && !(isFinal(error) && error.status === 404)) throw error;
-      await book.revise(id, () => ({ stage: 'closed' }));
+      if (!isApiError(error, 'key_changed') && !(isPermanentError(error) && error.status === 404))
+        throw error;
+      await threadStore.revise(id, () => ({ stage: 'closed' }));
       return false;
     }
   }
@@ -76,7 +77,7 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
     lane: ({ barcode }) => chatLane(barcode),
     async send(message) {
       const { clientId, barcode } = message;
-      const original = (await book.threads.load()).get(message.threadId);
+      const original = (await threadStore.threads.load()).get(message.threadId);
       if (original && original.stage !== 'closed' && (await sendInto(original, message))) return;
 
       // Sealed again for the same maker's new key, and never for anyone else.
@@ -86,20 +87,20 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
         throw new ApiError(409, 'maker_changed');
       const thread = await threadWith(product);
       if (!(await sendInto(thread, { ...message, ...(await conversations.seal(thread, clientId, text)) }))) {
-        throw new Unreachable('The key changed again.');
+        throw new NetworkError('The key changed again.');
       }
     },
   });
 
-  const threadIds = async (): Promise<string[]> => [...(await book.threads.load()).keys()];
+  const threadIds = async (): Promise<string[]> => [...(await threadStore.threads.load()).keys()];
 
   return {
-    book,
+    threadStore,
     conversations,
     write: async (product, text) => conversations.write(await threadWith(product), text),
     async closeAll() {
       for (const id of await threadIds()) {
-        await book.revise(id, ({ stage }) => (stage === 'open' ? { stage: 'closed' } : {}));
+        await threadStore.revise(id, ({ stage }) => (stage === 'open' ? { stage: 'closed' } : {}));
       }
     },
     async forgetKeys() {

@@ -5,7 +5,7 @@ import * as Haptics from 'expo-haptics';
 import chime from '../../../assets/sounds/chime.wav';
 import classic from '../../../assets/sounds/classic.wav';
 import soft from '../../../assets/sounds/soft.wav';
-import { inBackground, untilDone } from '../../utils/tasks';
+import { inBackground, onceUntilSuccess } from '../../utils/tasks';
 
 type Beep = UserSettings['beep'];
 
@@ -13,7 +13,7 @@ const SOUNDS = { classic, soft, chime };
 const players = new Map<Beep, AudioPlayer>();
 
 // The beep obeys the silent switch, and never interrupts the shopper's music.
-const setAudioMode = untilDone(() =>
+const setAudioMode = onceUntilSuccess(() =>
   setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' }),
 );
 

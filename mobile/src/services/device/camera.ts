@@ -6,7 +6,7 @@ import { loadDecoder } from './decoder';
 /** `blocked` can only be undone in the system's settings; `broken` means that no decoder could be loaded. */
 export type CameraAccess = 'checking' | 'unasked' | 'granted' | 'denied' | 'blocked' | 'broken';
 
-export interface CameraGate {
+export interface CameraPermission {
   access: StoreApi<CameraAccess>;
   check: () => Promise<void>;
   ask: () => Promise<void>;
@@ -18,7 +18,7 @@ function accessOf({ granted, status, canAskAgain }: PermissionResponse): CameraA
   return canAskAgain ? 'denied' : 'blocked';
 }
 
-export function createCameraGate(): CameraGate {
+export function createCameraPermission(): CameraPermission {
   const access = createStore<CameraAccess>(() => 'checking');
 
   async function settle(permission: Promise<PermissionResponse>): Promise<void> {

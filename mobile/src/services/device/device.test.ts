@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { phone } from '../../../test/phone';
 import { soundBeep } from './beeps';
-import { createCameraGate } from './camera';
+import { createCameraPermission } from './camera';
 import { watchNetwork } from './network';
 import { pickPhoto } from './photoPicker';
 import { phoneLanguage } from './region';
@@ -19,7 +19,7 @@ test.each([
   async (state, answer, ...wanted) => {
     phone.permissions.camera = state;
     phone.answers.camera = answer;
-    const { access, check, ask } = createCameraGate();
+    const { access, check, ask } = createCameraPermission();
     expect([await check().then(access.getState), await ask().then(access.getState)]).toEqual(wanted);
   },
 );

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import type { Unsubscribe } from '../../utils/signal';
+import type { Unsubscribe } from '../../utils/emitter';
 
 /** Calls back with whether the phone has a network, now and on each change. */
 export function watchNetwork(onChange: (isOnline: boolean) => void): Unsubscribe {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../utils/signal';
+import type { Unsubscribe } from '../../utils/emitter';
 
 /** NetInfo's web side listens only to `navigator.connection` where it exists, and so misses these events. */
 export function watchNetwork(onChange: (isOnline: boolean) => void): Unsubscribe {

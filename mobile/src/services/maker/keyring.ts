@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyState } from '../../types/chat';
 import { coalesce, createQueue } from '../../utils/tasks';
-import { isRefusal } from '../api/failures';
+import { isApiError } from '../api/errors';
 import type { Call } from '../api/request';
 import { sealing } from '../chat/sealing';
 import { oneTabAtATime } from '../storage/otherTabs';
@@ -70,7 +70,7 @@ export function createKeyring(
     await edit(() => ({ draft }));
     await call(api.createMakerKey, { body: draft.published }).catch((error: unknown) => {
       // A colleague was quicker.
-      if (!isRefusal(error, 'key_exists')) throw error;
+      if (!isApiError(error, 'key_exists')) throw error;
     });
     await refreshAccount();
   }

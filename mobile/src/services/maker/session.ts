@@ -2,18 +2,18 @@ import { api, type Language, makerSession } from '@scanner/domain';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Notice } from '../../types/notice';
-import { inBackground, untilDone } from '../../utils/tasks';
+import type { AppProblem } from '../../types/feedback';
+import { inBackground, onceUntilSuccess } from '../../utils/tasks';
 import { request } from '../api/request';
 import { watchOtherTabs } from '../storage/otherTabs';
 import { secrets } from '../storage/secrets';
-import { createMakerDesk, type MakerDesk } from './desk';
+import { createMakerServices, type MakerServices } from './makerServices';
 
 const SESSION = 'maker.session';
 
 export interface MakerSession {
   /** Undefined until loaded, null when signed out. */
-  desk: StoreApi<MakerDesk | null | undefined>;
+  services: StoreApi<MakerServices | null | undefined>;
   load: () => Promise<void>;
   sendCode: (email: string, language: Language) => Promise<void>;
   signIn: (email: string, code: string) => Promise<void>;
@@ -21,43 +21,43 @@ export interface MakerSession {
   signOut: () => Promise<void>;
 }
 
-export function createMakerSession(report: (notice: Notice) => void): MakerSession {
-  const desk = createStore<MakerDesk | null | undefined>(() => undefined);
+export function createMakerSession(report: (problem: AppProblem) => void): MakerSession {
+  const services = createStore<MakerServices | null | undefined>(() => undefined);
 
-  async function close(closing: MakerDesk): Promise<void> {
+  async function close(closing: MakerServices): Promise<void> {
     closing.stop();
-    if (desk.getState() !== closing) return;
-    desk.setState(null, true);
+    if (services.getState() !== closing) return;
+    services.setState(null, true);
     await secrets.remove(SESSION);
   }
 
   async function open({ token, maker }: z.infer<typeof makerSession>, isFresh: boolean): Promise<void> {
-    const opened: MakerDesk = createMakerDesk({
+    const opened: MakerServices = createMakerServices({
       token,
       maker,
       report,
       onSignedOut: () => inBackground(close(opened)),
     });
     await opened.account.update((saved) => (isFresh ? { ...maker } : saved));
-    desk.setState(opened, true);
+    services.setState(opened, true);
     opened.wake();
   }
 
   async function restore(): Promise<void> {
     const saved = await secrets.get(SESSION);
-    if (saved === null) desk.setState(null, true);
+    if (saved === null) services.setState(null, true);
     else await open(makerSession.parse(JSON.parse(saved)), false);
   }
 
   watchOtherTabs((key) => {
-    if (!key.endsWith(SESSION) || desk.getState() === undefined) return;
-    desk.getState()?.stop();
+    if (!key.endsWith(SESSION) || services.getState() === undefined) return;
+    services.getState()?.stop();
     inBackground(restore());
   });
 
   return {
-    desk,
-    load: untilDone(restore),
+    services,
+    load: onceUntilSuccess(restore),
     sendCode: (email, language) => request(api.makerLogin, { body: { email, language } }),
     async signIn(email, code) {
       const session = await request(api.makerVerify, { body: { email, code } });
@@ -66,7 +66,7 @@ export function createMakerSession(report: (notice: Notice) => void): MakerSessi
       await open(session, true);
     },
     async signOut() {
-      const current = desk.getState();
+      const current = services.getState();
       if (!current) return;
       inBackground(current.call(api.makerLogout, {}));
       await close(current);

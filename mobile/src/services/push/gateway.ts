@@ -1,6 +1,6 @@
 import type { Alert } from '@scanner/domain';
 
-import { createSignal, type Unsubscribe } from '../../utils/signal';
+import { createEmitter, type Unsubscribe } from '../../utils/emitter';
 import { newId } from '../device/ids';
 import type { Alerts } from '../shopper/alerts';
 import { notifications } from './notifications';
@@ -22,6 +22,6 @@ export function createServerGateway(alerts: Alerts): PushGateway {
 
 /** Emits the alerts that it is given, with no server. */
 export function createScriptedGateway(token: string | null): PushGateway & { emit: (alert: Alert) => void } {
-  const { emit, listen } = createSignal<Alert>();
+  const { emit, listen } = createEmitter<Alert>();
   return { register: () => Promise.resolve(token), onAlert: listen, emit };
 }

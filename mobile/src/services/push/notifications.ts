@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { z } from 'zod';
 
 import { i18n } from '../../i18n';
-import type { NotificationCentre } from '../../types/notice';
+import type { NotificationCentre } from '../../types/feedback';
 
 const CHANNEL = 'recalls';
 const target = z.object({ recallId: z.string(), barcode: z.string() });

@@ -1,7 +1,7 @@
-import type { NotificationCentre, RecallNotification } from '../../types/notice';
-import { createSignal } from '../../utils/signal';
+import type { NotificationCentre, RecallNotification } from '../../types/feedback';
+import { createEmitter } from '../../utils/emitter';
 
-const banners = createSignal<RecallNotification>();
+const banners = createEmitter<RecallNotification>();
 
 /** In a browser the app draws its own banner, which needs no permission. */
 export const notifications: NotificationCentre = {

@@ -4,8 +4,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { coalesce } from '../../utils/tasks';
 import { exchange, LONG_TIMEOUT_MS } from '../api/request';
+import type { KeyValueStore } from '../storage/keyValueStore';
 import { createSavedValue } from '../storage/savedValue';
-import type { Shelf } from '../storage/shelf';
 
 const savedList = activeRecalls.extend({
   etag: z.string().nullable(),
@@ -33,7 +33,7 @@ export interface ActiveRecallList {
   load: () => Promise<unknown>;
   refresh: () => Promise<void>;
   /** A sheet just fetched is newer than the list, and corrects it. */
-  learn: (sheets: SheetLookup[]) => Promise<void>;
+  mergeFromSheets: (sheets: SheetLookup[]) => Promise<void>;
 }
 
 function indexOf({ barcodes, lastDays, recallsCheckedAt, recallsAreSamples }: SavedList): RecallIndex {
@@ -59,10 +59,10 @@ function corrected(list: SavedList, { barcode, recalls }: SheetLookup): SavedLis
 
 /** `afterChange` gets every barcode of the old list and of the new one. */
 export function createActiveRecallList(
-  shelf: Shelf,
+  storage: KeyValueStore,
   afterChange: (barcodes: ReadonlySet<string>) => Promise<void>,
 ): ActiveRecallList {
-  const saved = createSavedValue(shelf, 'activeRecalls', savedList, NO_LIST);
+  const saved = createSavedValue(storage, 'activeRecalls', savedList, NO_LIST);
   const index = createStore(() => indexOf(NO_LIST));
   saved.value.subscribe((list) => index.setState(indexOf(list), true));
 
@@ -86,7 +86,7 @@ export function createActiveRecallList(
       await saved.update((list) => ({ ...list, etag, former: [] }));
     }),
 
-    learn: (sheets) =>
+    mergeFromSheets: (sheets) =>
       saved.update((list) =>
         sheets
           .filter(

@@ -1,16 +1,16 @@
 import { type Alert, alert, api } from '@scanner/domain';
 
-import { unlessGone } from '../api/failures';
-import { createMirror, type Mirror } from '../sync/mirror';
+import { ignoreNotFound } from '../api/errors';
+import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 
-export interface Alerts extends Mirror<Alert> {
+export interface Alerts extends SyncedCollection<Alert> {
   /** Marks what the shopper has just read: one recall, for one product or for all. */
   markRead: (recallId: string, barcode?: string) => Promise<void>;
 }
 
-export function createAlerts({ shelf, outbox, call }: ShopperContext): Alerts {
-  const mirror = createMirror(shelf, outbox, {
+export function createAlerts({ storage, outbox, call }: ShopperContext): Alerts {
+  const synced = createSyncedCollection(storage, outbox, {
     folder: 'alerts',
     schema: alert,
     effects: {
@@ -24,15 +24,15 @@ export function createAlerts({ shelf, outbox, call }: ShopperContext): Alerts {
 
   outbox.route('alert.read', {
     // An alert that the server no longer has needs no reading.
-    send: ({ id, edition }) => unlessGone(call(api.readAlert, { params: { id }, body: { edition } })),
+    send: ({ id, edition }) => ignoreNotFound(call(api.readAlert, { params: { id }, body: { edition } })),
   });
 
   return {
-    ...mirror,
+    ...synced,
     async markRead(recallId, barcode) {
-      await mirror.load();
+      await synced.load();
       await outbox.add(() =>
-        [...mirror.current().values()]
+        [...synced.current().values()]
           .filter(
             (item) => !item.read && item.recallId === recallId && item.barcode === (barcode ?? item.barcode),
           )

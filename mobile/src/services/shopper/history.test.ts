@@ -5,7 +5,7 @@ import { phone } from '../../../test/phone';
 import { killApp } from '../../../test/process';
 import { pass, startServices } from '../../../test/startServices';
 
-const tallyOf = ({ history }) => history.tally.value.getState();
+const scanCountOf = ({ history }) => history.stats.value.getState();
 const scansOf = async ({ history }) => [...(await history.load()).values()];
 
 test('the same code within 5 seconds counts once, on the phone and on the server', async () => {
@@ -15,12 +15,12 @@ test('the same code within 5 seconds counts once, on the phone and on the server
   await shopper.history.record(B);
   await pass(2999);
   await shopper.history.record(A);
-  expect(tallyOf(shopper)).toEqual({ scanCount: 2, lastBarcode: A });
+  expect(scanCountOf(shopper)).toEqual({ scanCount: 2, lastBarcode: A });
 
   await pass(2);
   await shopper.history.record(A);
   await pass();
-  expect([tallyOf(shopper).scanCount, backend.user.scanCount]).toEqual([3, 3]);
+  expect([scanCountOf(shopper).scanCount, backend.user.scanCount]).toEqual([3, 3]);
 });
 
 test('scans made offline keep their own times, so they all count when they arrive together', async () => {
@@ -54,7 +54,7 @@ test('clearing history keeps the count, and spares a scan made before the server
   await pass();
   backend.goOffline();
   await shopper.history.clear();
-  expect(tallyOf(shopper)).toEqual({ scanCount: 1, lastBarcode: null });
+  expect(scanCountOf(shopper)).toEqual({ scanCount: 1, lastBarcode: null });
 
   await pass(1);
   await shopper.history.record(B);
@@ -62,7 +62,7 @@ test('clearing history keeps the count, and spares a scan made before the server
   await pass();
   expect(await scansOf(shopper)).toMatchObject([{ barcode: B }]);
   expect([...backend.user.scans.values()]).toMatchObject([{ barcode: B }]);
-  expect(tallyOf(shopper).scanCount).toBe(2);
+  expect(scanCountOf(shopper).scanCount).toBe(2);
 });
 
 test('a history of several pages comes back after a reinstall, and goes to a new identity whole', async () => {

@@ -6,15 +6,15 @@ import { inBatches } from '../../utils/tasks';
 import { newId } from '../device/ids';
 import { scanCountry } from '../device/region';
 import { createSavedValue, type SavedValue } from '../storage/savedValue';
-import { createMirror, type Mirror } from '../sync/mirror';
+import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 
 /** All that the Scanner needs of history. The count never falls, so no medal is taken back. */
-const tallySchema = z.object({ scanCount: z.number(), lastBarcode: z.string().nullable() });
-type Tally = z.infer<typeof tallySchema>;
+const scanStats = z.object({ scanCount: z.number(), lastBarcode: z.string().nullable() });
+type ScanStats = z.infer<typeof scanStats>;
 
-export interface History extends Mirror<ScanEvent> {
-  tally: SavedValue<Tally>;
+export interface History extends SyncedCollection<ScanEvent> {
+  stats: SavedValue<ScanStats>;
   record: (barcode: string) => Promise<void>;
   forget: (scan: ScanEvent) => Promise<void>;
   clear: () => Promise<void>;
@@ -23,11 +23,11 @@ export interface History extends Mirror<ScanEvent> {
   everything: () => Change[];
 }
 
-export function createHistory({ shelf, outbox, call }: ShopperContext): History {
-  const tally = createSavedValue(shelf, 'tally', tallySchema, { scanCount: 0, lastBarcode: null });
+export function createHistory({ storage, outbox, call }: ShopperContext): History {
+  const stats = createSavedValue(storage, 'tally', scanStats, { scanCount: 0, lastBarcode: null });
   const lastCounted = new Map<string, number>();
 
-  const mirror = createMirror(shelf, outbox, {
+  const synced = createSyncedCollection(storage, outbox, {
     folder: 'scans',
     schema: scanEvent,
     effects: {
@@ -56,12 +56,12 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
     send: ({ items, scanCount }) => call(api.restoreScans, { body: { items, scanCount } }),
   });
 
-  const scans = (): ScanEvent[] => [...mirror.current().values()];
+  const scans = (): ScanEvent[] => [...synced.current().values()];
 
   async function erase(plan: () => Change[]): Promise<void> {
-    await mirror.load();
+    await synced.load();
     await outbox.add(plan);
-    await tally.update((current) =>
+    await stats.update((current) =>
       scans().some((scan) => scan.barcode === current.lastBarcode)
         ? current
         : { ...current, lastBarcode: null },
@@ -69,8 +69,8 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
   }
 
   return {
-    ...mirror,
-    tally,
+    ...synced,
+    stats,
 
     async record(barcode) {
       const now = Date.now();
@@ -80,7 +80,7 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
         const scan = { id: newId(), barcode, scannedAt: new Date(now).toISOString(), country: scanCountry() };
         await outbox.add(() => [{ kind: 'scan.add', scan }]);
       }
-      await tally.update(({ scanCount }) => ({
+      await stats.update(({ scanCount }) => ({
         scanCount: scanCount + Number(counts),
         lastBarcode: barcode,
       }));
@@ -98,14 +98,14 @@ export function createHistory({ shelf, outbox, call }: ShopperContext): History 
       }),
 
     async catchUp(serverCount) {
-      if (serverCount <= (await tally.load()).scanCount) return false;
-      await mirror.refresh();
-      await tally.update((current) => ({ ...current, scanCount: Math.max(current.scanCount, serverCount) }));
+      if (serverCount <= (await stats.load()).scanCount) return false;
+      await synced.refresh();
+      await stats.update((current) => ({ ...current, scanCount: Math.max(current.scanCount, serverCount) }));
       return true;
     },
 
     everything() {
-      const scanCount = Math.max(tally.value.getState().scanCount, mirror.current().size);
+      const scanCount = Math.max(stats.value.getState().scanCount, synced.current().size);
       if (scanCount === 0) return [];
       const batches = inBatches(scans(), LIMITS.scansPerPage);
       return (batches.length > 0 ? batches : [[]]).map((items) => ({

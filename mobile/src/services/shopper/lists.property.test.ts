@@ -94,7 +94,7 @@ async function play(steps) {
   expect(waitingKinds(running.shopper)).toEqual([]);
   expect(listsOf(backend.store.users.get(phone.keychain.get('shopper.token')).items)).toEqual(model);
   expect(listsOf(lists.current())).toEqual(model);
-  expect(running.notices).toEqual([]);
+  expect(running.problems).toEqual([]);
 }
 
 test('after any edits, lost replies, failures and restarts, phone and server hold what a plain model does', () =>

@@ -109,7 +109,7 @@ describe('syncing', () => {
     expect([replay, more]).toEqual([first, []]);
     expect(saved()).toEqual({ 'repurchase/bananas': row(false) });
     expect(backend.requestsTo('addScan')).toHaveLength(2);
-    expect([backend.user.scanCount, shopper.history.tally.value.getState().scanCount]).toEqual([1, 1]);
+    expect([backend.user.scanCount, shopper.history.stats.value.getState().scanCount]).toEqual([1, 1]);
   });
 
   test('edits made after the clock was set back still win', async () => {

@@ -3,7 +3,7 @@ import { api, foldText, LIMITS, type ListName, type ProductSummary } from '@scan
 import type { Change } from '../../types/change';
 import { type Listable, type ListAddition, type ListEntry, listEntry } from '../../types/list';
 import { newId } from '../device/ids';
-import { createMirror, type Mirror } from '../sync/mirror';
+import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 
 export const entryId = ({ list, key }: Pick<ListEntry, 'list' | 'key'>): string => `${list}/${key}`;
@@ -17,7 +17,7 @@ const identityOf = (item: { barcode?: string | null; text?: string | null }): st
 
 type Adjustment = Partial<Pick<ListEntry, 'ticked' | 'quantity'>>;
 
-export interface Lists extends Mirror<ListEntry> {
+export interface Lists extends SyncedCollection<ListEntry> {
   add: (list: ListName, items: Listable[]) => Promise<ListAddition>;
   /** `adjust` sees the entry as it is by then, so quick taps add up. */
   update: (
@@ -33,10 +33,10 @@ export interface Lists extends Mirror<ListEntry> {
 }
 
 export function createLists(
-  { shelf, outbox, call }: ShopperContext,
-  learnProducts: (products: ProductSummary[]) => Promise<void>,
+  { storage, outbox, call }: ShopperContext,
+  mergeSummaries: (products: ProductSummary[]) => Promise<void>,
 ): Lists {
-  const mirror = createMirror(shelf, outbox, {
+  const synced = createSyncedCollection(storage, outbox, {
     folder: 'lists',
     schema: listEntry,
     effects: {
@@ -45,7 +45,7 @@ export function createLists(
     },
     async fetch() {
       const { items } = await call(api.getLists, {});
-      await learnProducts(items.flatMap((item) => item.product ?? []));
+      await mergeSummaries(items.flatMap((item) => item.product ?? []));
       const entries = items.map(({ id, product, ...item }) => ({ ...item, key: item.barcode ?? id }));
       return new Map(entries.map((entry) => [entryId(entry), entry]));
     },
@@ -67,15 +67,15 @@ export function createLists(
   });
 
   const entriesOf = (list: ListName): ListEntry[] =>
-    [...mirror.current().values()].filter((entry) => entry.list === list);
+    [...synced.current().values()].filter((entry) => entry.list === list);
 
   async function edit(plan: () => Change[]): Promise<void> {
-    await mirror.load();
+    await synced.load();
     await outbox.add(plan);
   }
 
   return {
-    ...mirror,
+    ...synced,
 
     async add(list, items) {
       const outcome = { added: 0, duplicates: 0, overflow: 0 };
@@ -105,7 +105,7 @@ export function createLists(
 
     update: (target, adjust) =>
       edit(() => {
-        const entry = mirror.current().get(entryId(target));
+        const entry = synced.current().get(entryId(target));
         return entry ? [put({ ...entry, ...adjust(entry) })] : [];
       }),
 
@@ -124,6 +124,6 @@ export function createLists(
       return ticked;
     },
 
-    everything: () => [...mirror.current().values()].map(put),
+    everything: () => [...synced.current().values()].map(put),
   };
 }

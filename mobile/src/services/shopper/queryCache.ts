@@ -3,7 +3,7 @@ import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-
 import { z } from 'zod';
 
 import { inBackground } from '../../utils/tasks';
-import type { Shelf } from '../storage/shelf';
+import type { KeyValueStore } from '../storage/keyValueStore';
 
 /** The only queries kept across restarts. Sheets are too many for one key, and have their own. */
 const PERSISTED = ['latest', 'recall'];
@@ -20,7 +20,7 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Restores the allowed queries and keeps saving them, until the returned function is called. */
-export function persistQueries(queryClient: QueryClient, shelf: Shelf): () => void {
+export function persistQueries(queryClient: QueryClient, storage: KeyValueStore): () => void {
   let saved = '';
   const [stop, restored] = persistQueryClient({
     queryClient,
@@ -34,11 +34,11 @@ export function persistQueries(queryClient: QueryClient, shelf: Shelf): () => vo
       persistClient(client) {
         // This is called for every event of every query, and few of them concern it.
         const stamp = client.clientState.queries.map((query) => query.state.dataUpdatedAt).join();
-        if (stamp !== saved) inBackground(shelf.write([[KEY, client]]));
+        if (stamp !== saved) inBackground(storage.write([[KEY, client]]));
         saved = stamp;
       },
-      restoreClient: () => shelf.read(KEY, z.custom<PersistedClient>()),
-      removeClient: () => shelf.write([[KEY, undefined]]),
+      restoreClient: () => storage.read(KEY, z.custom<PersistedClient>()),
+      removeClient: () => storage.write([[KEY, undefined]]),
     },
   });
   inBackground(restored);

@@ -2,19 +2,19 @@ import { api, type Criteria, criteria as criteriaSchema } from '@scanner/domain'
 
 import type { Change } from '../../types/change';
 import { inBackground } from '../../utils/tasks';
-import { createMirror, type Mirror } from '../sync/mirror';
+import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 import type { Sheets } from './sheets';
 
 /** The shopper's own ratings, by barcode. */
-export interface Ratings extends Mirror<Criteria> {
+export interface Ratings extends SyncedCollection<Criteria> {
   save: (barcode: string, criteria: Criteria) => Promise<void>;
   withdraw: (barcode: string) => Promise<void>;
   everything: () => Change[];
 }
 
-export function createRatings({ shelf, outbox, call }: ShopperContext, sheets: Sheets): Ratings {
-  const mirror = createMirror<Criteria>(shelf, outbox, {
+export function createRatings({ storage, outbox, call }: ShopperContext, sheets: Sheets): Ratings {
+  const synced = createSyncedCollection<Criteria>(storage, outbox, {
     folder: 'ratings',
     schema: criteriaSchema,
     effects: {
@@ -43,10 +43,10 @@ export function createRatings({ shelf, outbox, call }: ShopperContext, sheets: S
   });
 
   return {
-    ...mirror,
+    ...synced,
     save: (barcode, criteria) => outbox.add(() => [{ kind: 'rating.put', barcode, criteria }]),
     withdraw: (barcode) => outbox.add(() => [{ kind: 'rating.delete', barcode }]),
     everything: () =>
-      [...mirror.current()].map(([barcode, criteria]) => ({ kind: 'rating.put', barcode, criteria })),
+      [...synced.current()].map(([barcode, criteria]) => ({ kind: 'rating.put', barcode, criteria })),
   };
 }

@@ -2,9 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { A, aProduct, aRecall, B, backend, barcodeNumber, C } from '../../../test/backend';
 import { pass, startServices } from '../../../test/startServices';
-import { Unreachable } from '../api/failures';
+import { NetworkError } from '../api/errors';
 import { photoFiles } from '../storage/photoFiles';
-import { MAX_UNLISTED_SHEETS } from './sheetUpkeep';
+import { MAX_UNLISTED_SHEETS } from './sheetCache';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const UNKNOWN = barcodeNumber(999_999);
@@ -27,7 +27,7 @@ describe('saved sheets', () => {
     backend.neverAnswers = true;
     const refresh = before.sheets.fetch(A).catch((error) => error);
     await pass(8000);
-    expect(await refresh).toBeInstanceOf(Unreachable);
+    expect(await refresh).toBeInstanceOf(NetworkError);
 
     backend.goOffline();
     jest.setSystemTime(seenAt + 40 * DAY_MS);
@@ -99,7 +99,7 @@ describe('listed products', () => {
     await shopper.lists.add('favourite', [{ barcode: A }]);
     await pass();
     expect(photoFiles.uriOf(photoOf(A))).toMatch(/^https:/);
-    await shopper.upkeep.stockUp();
+    await shopper.sheetCache.prefetchSheets();
     expect(keptPhotos()).toEqual([`${A}-a1.jpg`]);
   });
 

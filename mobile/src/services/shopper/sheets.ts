@@ -12,9 +12,9 @@ import {
 
 import { type SavedSheet, savedSheet, type SavedSummary, savedSummary } from '../../types/sheet';
 import { inBackground, inBatches } from '../../utils/tasks';
-import { isRefusal } from '../api/failures';
+import { isApiError } from '../api/errors';
 import { type Collection, createCollection, isSameData } from '../storage/collection';
-import type { Edit } from '../storage/shelf';
+import type { Edit } from '../storage/keyValueStore';
 import type { ShopperContext } from './context';
 
 export const savedSheetKey = (barcode: string): [string, string] => ['savedSheet', barcode];
@@ -32,7 +32,7 @@ export interface Sheets {
   keep: (sheet: ProductSheet) => Promise<void>;
   setScore: (barcode: string, score: ProductScore) => Promise<void>;
   /** Takes in summaries that came with something else. One that differs marks its sheet as out of date. */
-  learn: (products: ProductSummary[]) => Promise<void>;
+  mergeSummaries: (products: ProductSummary[]) => Promise<void>;
   evict: (barcodes: string[], options: { keepSummaries: ReadonlySet<string> }) => Promise<void>;
 }
 
@@ -48,15 +48,15 @@ function summaryOf(sheet: SavedSheet): SavedSummary {
 }
 
 export function createSheets(
-  { shelf, call, queryClient }: ShopperContext,
+  { storage, call, queryClient }: ShopperContext,
   onFetched: (sheets: SheetLookup[]) => Promise<void>,
 ): Sheets {
-  const summaries = createCollection(shelf, 'summaries', savedSummary);
+  const summaries = createCollection(storage, 'summaries', savedSummary);
 
   async function read(barcode: string): Promise<SavedSheet | null> {
     const shown = (): SavedSheet | null | undefined => queryClient.getQueryData(savedSheetKey(barcode));
     // The network can answer while the phone's copy is being read, and its sheet is the newer.
-    const stored = shown() ?? (await shelf.read(`sheets/${barcode}`, savedSheet));
+    const stored = shown() ?? (await storage.read(`sheets/${barcode}`, savedSheet));
     return shown() ?? stored ?? null;
   }
 
@@ -65,7 +65,7 @@ export function createSheets(
       const key = savedSheetKey(sheet.barcode);
       if (sheets.length === 1 || queryClient.getQueryState(key)) queryClient.setQueryData(key, sheet);
     }
-    await shelf.write(sheets.map((sheet) => [`sheets/${sheet.barcode}`, sheet]));
+    await storage.write(sheets.map((sheet) => [`sheets/${sheet.barcode}`, sheet]));
     await summaries.write(sheets.map((sheet) => [sheet.barcode, summaryOf(sheet)]));
   }
 
@@ -75,7 +75,7 @@ export function createSheets(
 
   async function fetch(barcode: string): Promise<SavedSheet> {
     const lookup = await call(api.getSheet, { params: { barcode } }).then(lookupOf, (error: unknown) => {
-      if (!isRefusal(error, 'product_unknown')) throw error;
+      if (!isApiError(error, 'product_unknown')) throw error;
       return { barcode, product: null, ...recallCheck.parse(error.extra.body) };
     });
     const sheet = dated(lookup);
@@ -87,7 +87,7 @@ export function createSheets(
   return {
     summaries,
     read,
-    savedBarcodes: () => shelf.keysIn('sheets'),
+    savedBarcodes: () => storage.keysIn('sheets'),
 
     fetch,
     refreshQuery: (barcode) => ({
@@ -108,7 +108,7 @@ export function createSheets(
       if (sheet?.product) await store([{ ...sheet, product: { ...sheet.product, ...score } }]);
     },
 
-    async learn(products) {
+    async mergeSummaries(products) {
       if (products.length === 0) return;
       const known = await summaries.load();
       const changed = products.filter((product) => !isSameData(known.get(product.barcode)?.product, product));
@@ -117,7 +117,7 @@ export function createSheets(
 
     async evict(barcodes, { keepSummaries }) {
       const known = await summaries.load();
-      await shelf.write(barcodes.map((barcode) => [`sheets/${barcode}`, undefined]));
+      await storage.write(barcodes.map((barcode) => [`sheets/${barcode}`, undefined]));
       await summaries.write(
         barcodes.map((barcode): Edit<SavedSummary> => {
           const summary = keepSummaries.has(barcode) ? known.get(barcode) : undefined;

@@ -21,23 +21,23 @@ test('a submission waits offline with its photo, through a restart and a lost re
   await submitWithPhoto((await startServices()).shopper);
   backend.loseReply('submitProduct');
   backend.goOnline();
-  const { shopper, notices } = await startServices();
+  const { shopper, problems } = await startServices();
   await pass(1000);
 
   expect(backend.store.submissions).toEqual([
     { ...FIELDS, kind: 'food', barcode: NEW, photo: btoa('a photo') },
   ]);
   expect((await shopper.sheets.read(NEW)).product).toMatchObject({ name: 'Thé fumé', status: 'pending' });
-  expect([waitingKinds(shopper), queuedPhotos(), notices]).toEqual([[], [], []]);
+  expect([waitingKinds(shopper), queuedPhotos(), problems]).toEqual([[], [], []]);
 });
 
 test('when the catalogue got the product meanwhile, the shopper is told and gets its sheet', async () => {
-  const { shopper, notices } = await startServices();
+  const { shopper, problems } = await startServices();
   backend.addProducts(aProduct(NEW, { name: 'Lapsang' }));
   await submitWithPhoto(shopper);
   await pass();
 
-  expect(notices).toMatchObject([{ kind: 'refused', error: 'product_known', change: FIELDS }]);
+  expect(problems).toMatchObject([{ kind: 'refused', error: 'product_known', change: FIELDS }]);
   expect((await shopper.sheets.read(NEW)).product.name).toBe('Lapsang');
   expect(queuedPhotos()).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { api, type SubmissionFields } from '@scanner/domain';
 
 import { inBackground } from '../../utils/tasks';
-import { isFinal } from '../api/failures';
+import { isPermanentError } from '../api/errors';
 import { LONG_TIMEOUT_MS } from '../api/request';
 import { newId } from '../device/ids';
 import { photoFiles } from '../storage/photoFiles';
@@ -23,7 +23,7 @@ export function createSubmissions({ outbox, call }: ShopperContext, sheets: Shee
       try {
         await sheets.keep(await call(api.submitProduct, { body }, { timeoutMs: LONG_TIMEOUT_MS }));
       } catch (error) {
-        if (!isFinal(error)) throw error;
+        if (!isPermanentError(error)) throw error;
         // Most often someone else got there first, and their sheet can be shown.
         inBackground(sheets.fetch(barcode));
         if (photoFile !== null) await photoFiles.dropQueued(photoFile);

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { inBackground, untilDone } from '../../utils/tasks';
-import type { Edit, Shelf } from './shelf';
+import { inBackground, onceUntilSuccess } from '../../utils/tasks';
+import type { Edit, KeyValueStore } from './keyValueStore';
 
 export type Rows<Row> = ReadonlyMap<string, Row>;
 
@@ -26,7 +26,7 @@ export function applyEdits<Row>(rows: Map<string, Row>, edits: readonly Edit<Row
 }
 
 /** The edits that turn `rows` into `target`. Equal rows are left alone, so that they are not drawn again. */
-export function editsToward<Row>(rows: Rows<Row>, target: Rows<Row>): Edit<Row>[] {
+export function diffRows<Row>(rows: Rows<Row>, target: Rows<Row>): Edit<Row>[] {
   const gone = [...rows.keys()].filter((key) => !target.has(key)).map((key): Edit<Row> => [key, undefined]);
   return [...gone, ...[...target].filter(([key, row]) => !isSameData(rows.get(key), row))];
 }
@@ -38,11 +38,17 @@ export function isSameData(one: unknown, other: unknown): boolean {
   return Object.keys({ ...first, ...second }).every((key) => isSameData(first[key], second[key]));
 }
 
-export function createCollection<Row>(shelf: Shelf, folder: string, schema: z.ZodType<Row>): Collection<Row> {
+export function createCollection<Row>(
+  storage: KeyValueStore,
+  folder: string,
+  schema: z.ZodType<Row>,
+): Collection<Row> {
   const rows = createStore<Rows<Row> | null>(() => null);
   let isWanted = false;
 
-  const readOnce = untilDone(async () => rows.setState(await shelf.readFolder(folder, schema), true));
+  const readOnce = onceUntilSuccess(async () =>
+    rows.setState(await storage.readFolder(folder, schema), true),
+  );
 
   async function load(): Promise<Rows<Row>> {
     isWanted = true;
@@ -56,14 +62,14 @@ export function createCollection<Row>(shelf: Shelf, folder: string, schema: z.Zo
     rows.setState((current) => applyEdits(new Map(current), edits), true);
   }
 
-  shelf.follow(`${folder}/`, schema, (edit) => inBackground(show([edit])));
+  storage.follow(`${folder}/`, schema, (edit) => inBackground(show([edit])));
 
   return {
     rows,
     load,
     async write(edits) {
       if (edits.length === 0) return;
-      await shelf.write(edits.map(([key, row]) => [`${folder}/${key}`, row]));
+      await storage.write(edits.map(([key, row]) => [`${folder}/${key}`, row]));
       await show(edits);
     },
   };

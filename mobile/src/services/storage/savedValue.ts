@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createQueue, untilDone } from '../../utils/tasks';
-import type { Shelf } from './shelf';
+import { createQueue, onceUntilSuccess } from '../../utils/tasks';
+import type { KeyValueStore } from './keyValueStore';
 
 export interface SavedValue<Value> {
   value: StoreApi<Value>;
@@ -12,17 +12,19 @@ export interface SavedValue<Value> {
 }
 
 export function createSavedValue<Value>(
-  shelf: Shelf,
+  storage: KeyValueStore,
   key: string,
   schema: z.ZodType<Value>,
   initial: Value,
 ): SavedValue<Value> {
   const value = createStore(() => initial);
   const enqueue = createQueue();
-  const readOnce = untilDone(async () => value.setState((await shelf.read(key, schema)) ?? initial, true));
+  const readOnce = onceUntilSuccess(async () =>
+    value.setState((await storage.read(key, schema)) ?? initial, true),
+  );
   const load = (): Promise<Value> => readOnce().then(value.getState);
 
-  shelf.follow(key, schema, ([rest, saved]) => rest === '' && value.setState(saved ?? initial, true));
+  storage.follow(key, schema, ([rest, saved]) => rest === '' && value.setState(saved ?? initial, true));
 
   return {
     value,
@@ -32,7 +34,7 @@ export function createSavedValue<Value>(
         const current = await load();
         const updated = next(current);
         if (updated === current) return;
-        await shelf.write([[key, updated]]);
+        await storage.write([[key, updated]]);
         value.setState(updated, true);
       }),
   };

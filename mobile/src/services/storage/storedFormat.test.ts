@@ -23,12 +23,12 @@ beforeEach(() => {
 
 test('every kind of key and of change that format 1 stored still opens', async () => {
   const multiGet = jest.spyOn(AsyncStorage, 'multiGet');
-  const { app, shopper, notices } = await startServices();
+  const { app, shopper, problems } = await startServices();
   expect(waitingKinds(shopper).sort()).toEqual(change.options.map(({ shape }) => shape.kind.value).sort());
   expect(app.preferences.getState()).toMatchObject({ language: 'fr', handedness: 'left', theme: 'light' });
   expect(listsOf(await shopper.lists.load())).toEqual(LISTS);
   expect([...(await shopper.history.load()).values()].map((scan) => scan.barcode)).toEqual([A, B]);
-  expect(shopper.history.tally.value.getState()).toEqual({ scanCount: 12, lastBarcode: B });
+  expect(shopper.history.stats.value.getState()).toEqual({ scanCount: 12, lastBarcode: B });
   expect(Object.fromEntries(await shopper.ratings.load())).toEqual({
     [A]: { taste: 5, price: 3 },
     [B]: { price: 2 },
@@ -39,9 +39,12 @@ test('every kind of key and of change that format 1 stored still opens', async (
   expect(shopper.queryClient.getQueryData(['latest'])).toMatchObject([{ barcode: A }]);
 
   await app.maker.load();
-  const desk = app.maker.desk.getState();
-  expect((await desk.account.load()).storeUrl).toBe('https://miel.example/');
-  const books = [shopper.chat.book, desk.book].flatMap(({ threads, messages }) => [threads, messages]);
+  const services = app.maker.services.getState();
+  expect((await services.account.load()).storeUrl).toBe('https://miel.example/');
+  const books = [shopper.chat.threadStore, services.threadStore].flatMap(({ threads, messages }) => [
+    threads,
+    messages,
+  ]);
   for (const rows of [...books, shopper.alerts, shopper.outbox.refused])
     expect((await rows.load()).size).toBe(1);
 
@@ -49,16 +52,16 @@ test('every kind of key and of change that format 1 stored still opens', async (
   await shopper.call(api.getMe, {}).catch(() => undefined);
   const read = multiGet.mock.calls.flat(2);
   expect(Object.keys(stored.storage).filter((key) => !read.includes(key))).toEqual([]);
-  expect(notices).toEqual([]);
+  expect(problems).toEqual([]);
 });
 
 test('and its lists, scans and ratings still reach the server, with no alert announced again', async () => {
   for (const key of phone.storage.keys())
     if (/"kind":"(message|thread)\./.test(phone.storage.get(key))) phone.storage.delete(key);
   backend.goOnline();
-  const { shopper, notices } = await startServices();
+  const { shopper, problems } = await startServices();
   await pass(2000);
-  expect([waitingKinds(shopper), notices, phone.notifications]).toEqual([[], [], []]);
+  expect([waitingKinds(shopper), problems, phone.notifications]).toEqual([[], [], []]);
   expect(listsOf(backend.user.items)).toEqual(LISTS);
   expect([backend.user.scanCount, backend.user.scans.size, backend.user.ratings.size]).toEqual([12, 2, 2]);
 });

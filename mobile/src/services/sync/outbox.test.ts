@@ -48,13 +48,13 @@ test('failures are retried ever more slowly, and at once when the network return
 });
 
 test('a change refused for good is reported, undone, kept for the shopper to see, and blocks nothing', async () => {
-  const { shopper, notices } = await startServices();
+  const { shopper, problems } = await startServices();
   backend.refuse('putListItem', 409, 'list_full', { times: 1 });
   await shopper.lists.add('repurchase', [{ barcode: A }, { barcode: B }]);
   await pass();
 
   const refusal = { error: 'list_full', change: { kind: 'list.put', entry: { barcode: A } } };
-  expect(notices).toMatchObject([{ kind: 'refused', ...refusal }]);
+  expect(problems).toMatchObject([{ kind: 'refused', ...refusal }]);
   expect([...shopper.lists.current().keys()]).toEqual([`repurchase/${B}`]);
   expect([...backend.user.items.keys()]).toEqual([`repurchase/${B}`]);
   const restarted = await startServices();
@@ -67,12 +67,12 @@ test.each([
   ['a shop Wi-Fi’s sign-in page', () => HttpResponse.html('<h1>Welcome</h1>')],
   ['a proxy’s 401', () => HttpResponse.json({ reason: 'sign in' }, { status: 401 })],
 ])('%s is neither a success nor a refusal', async (_, response) => {
-  const { shopper, notices } = await startServices();
+  const { shopper, problems } = await startServices();
   backend.override('putListItem', response);
   await add(shopper, A);
   await pass(5000);
   expect(waitingKinds(shopper)).toEqual(['list.put']);
-  expect(notices).toEqual([]);
+  expect(problems).toEqual([]);
   expect(backend.store.users.size).toBe(1);
 });
 

@@ -9,12 +9,12 @@ import {
   type RefusedChange,
   refusedChange,
 } from '../../types/change';
-import type { Notice } from '../../types/notice';
-import { createSignal } from '../../utils/signal';
-import { backoffMs, createQueue, inBackground, untilDone } from '../../utils/tasks';
-import { ApiError, isFinal } from '../api/failures';
+import type { AppProblem } from '../../types/feedback';
+import { createEmitter } from '../../utils/emitter';
+import { backoffMs, createQueue, inBackground, onceUntilSuccess } from '../../utils/tasks';
+import { ApiError, isPermanentError } from '../api/errors';
 import { type Collection, createCollection } from '../storage/collection';
-import type { Edit, Shelf } from '../storage/shelf';
+import type { Edit, KeyValueStore } from '../storage/keyValueStore';
 
 const LAST_REVISION = 'lastRevision';
 const MAIN_LANE = 'main';
@@ -24,13 +24,13 @@ export interface OutboxEntry {
   change: Change;
 }
 
-export interface Courier<Sent extends Change> {
+export interface ChangeSender<Sent extends Change> {
   /** Each lane is sent in order and waits on its own, so a slow photo never holds up a tick. */
   lane?: (change: Sent) => string;
   send: (change: Sent, revision: number) => Promise<unknown>;
 }
 
-type Couriers<Kinds extends ChangeKind> = { [Kind in Kinds]?: Courier<ChangeOf<Kind>> };
+type ChangeSenders<Kinds extends ChangeKind> = { [Kind in Kinds]?: ChangeSender<ChangeOf<Kind>> };
 
 export interface Outbox {
   waiting: StoreApi<readonly OutboxEntry[]>;
@@ -40,7 +40,7 @@ export interface Outbox {
   load: () => Promise<void>;
   /** `plan` runs once earlier changes are visible. Its changes are stored before any screen shows them. */
   add: (plan: () => Change[]) => Promise<void>;
-  route: <Kind extends ChangeKind>(kind: Kind, courier: Courier<ChangeOf<Kind>>) => void;
+  route: <Kind extends ChangeKind>(kind: Kind, sender: ChangeSender<ChangeOf<Kind>>) => void;
   /** The entry leaves the outbox only after these have stored its effect. */
   onDelivered: (record: (change: Change) => Promise<void>) => void;
   /** Starts sending, and cuts short any backoff. */
@@ -50,59 +50,59 @@ export interface Outbox {
   stop: () => void;
 }
 
-export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Outbox {
+export function createOutbox(storage: KeyValueStore, report: (problem: AppProblem) => void): Outbox {
   const waiting = createStore<readonly OutboxEntry[]>(() => []);
   const limitedLanes = createStore<readonly string[]>(() => []);
-  const refused = createCollection(shelf, 'refused', refusedChange);
-  const couriers: Couriers<ChangeKind> = {};
+  const refused = createCollection(storage, 'refused', refusedChange);
+  const senders: ChangeSenders<ChangeKind> = {};
   const recorders: ((change: Change) => Promise<void>)[] = [];
   const lanes = new Map<string, { wake?: () => void }>();
-  const halts = createSignal<string>();
+  const halts = createEmitter<string>();
   const enqueue = createQueue();
   let lastRevision = 0;
   let state: 'idle' | 'sending' | 'stopped' = 'idle';
   let flushes = 0;
 
-  const courierOf = <Kind extends ChangeKind>(kind: Kind): Courier<ChangeOf<Kind>> | undefined =>
-    couriers[kind];
-  const laneOf = ({ change }: OutboxEntry): string => courierOf(change.kind)?.lane?.(change) ?? MAIN_LANE;
+  const senderOf = <Kind extends ChangeKind>(kind: Kind): ChangeSender<ChangeOf<Kind>> | undefined =>
+    senders[kind];
+  const laneOf = ({ change }: OutboxEntry): string => senderOf(change.kind)?.lane?.(change) ?? MAIN_LANE;
 
-  const load = untilDone(async () => {
+  const load = onceUntilSuccess(async () => {
     const [saved, last] = await Promise.all([
-      shelf.readFolder('outbox', change),
-      shelf.read(LAST_REVISION, z.number()),
+      storage.readFolder('outbox', change),
+      storage.read(LAST_REVISION, z.number()),
     ]);
     const entries = [...saved].map(([key, change]) => ({ revision: Number(key), change }));
     lastRevision = last ?? 0;
-    lineUp(entries);
+    setPending(entries);
   });
 
-  function lineUp(entries: OutboxEntry[]): void {
+  function setPending(entries: OutboxEntry[]): void {
     entries.sort((one, other) => one.revision - other.revision);
     lastRevision = Math.max(lastRevision, entries.at(-1)?.revision ?? 0);
     waiting.setState(entries, true);
   }
 
-  shelf.follow('outbox/', change, ([key, change]) => {
+  storage.follow('outbox/', change, ([key, change]) => {
     const others = waiting.getState().filter(({ revision }) => revision !== Number(key));
-    lineUp(change ? [...others, { revision: Number(key), change }] : others);
+    setPending(change ? [...others, { revision: Number(key), change }] : others);
   });
 
   async function deliver(entry: OutboxEntry): Promise<void> {
     const { change, revision } = entry;
-    const courier = courierOf(change.kind);
-    if (!courier) throw new Error(`Nothing sends ${change.kind}.`);
+    const sender = senderOf(change.kind);
+    if (!sender) throw new Error(`Nothing sends ${change.kind}.`);
     try {
-      await courier.send(change, revision);
+      await sender.send(change, revision);
       // Another tab was quicker, and may have recorded a later change since.
       if (!waiting.getState().some((other) => other.revision === revision)) return;
       for (const record of recorders) await record(change);
     } catch (error) {
-      if (!isFinal(error)) throw error;
+      if (!isPermanentError(error)) throw error;
       await refused.write([[String(revision), { change, error: error.code }]]);
       report({ kind: 'refused', change, error: error.code });
     }
-    await shelf.write([[`outbox/${revision}`, undefined]]);
+    await storage.write([[`outbox/${revision}`, undefined]]);
     waiting.setState((entries) => entries.filter((other) => other.revision !== revision), true);
   }
 
@@ -158,13 +158,13 @@ export function createOutbox(shelf: Shelf, report: (notice: Notice) => void): Ou
         const entries = plan().map((change) => ({ revision: ++lastRevision, change }));
         if (entries.length === 0) return;
         const edits = entries.map(({ revision, change }): Edit => [`outbox/${revision}`, change]);
-        await shelf.write([...edits, [LAST_REVISION, lastRevision]]);
+        await storage.write([...edits, [LAST_REVISION, lastRevision]]);
         waiting.setState((earlier) => [...earlier, ...entries], true);
         openLanes();
       }),
-    route(kind, courier) {
-      const ofThisKind: Couriers<typeof kind> = couriers;
-      ofThisKind[kind] = courier;
+    route(kind, sender) {
+      const ofThisKind: ChangeSenders<typeof kind> = senders;
+      ofThisKind[kind] = sender;
     },
     onDelivered: (record) => void recorders.push(record),
     flush() {

@@ -1,6 +1,6 @@
 import { type Allergen, foldText } from '@scanner/domain';
 
-import { remembered } from './remembered';
+import { memoize } from './memoize';
 import { distinct, looseKey, readableTag, splitList } from './text';
 
 /** The words of EU regulation 1169/2011, annex II, and the everyday ones for the same things. */
@@ -49,8 +49,8 @@ function readAllergen(item: string): string | undefined {
 /** "Sans gluten mais contient du lait" must not be dropped for its first word. */
 const clausesOf = (item: string): string[] => item.split(CONJUNCTION).map((clause) => clause.trim());
 
-const allergensIn = remembered((item) => clausesOf(item).map(readAllergen));
-const tracesIn = remembered((item) =>
+const allergensIn = memoize((item) => clausesOf(item).map(readAllergen));
+const tracesIn = memoize((item) =>
   clausesOf(item).map((clause) => readAllergen(clause.replace(TRACES_LEAD_IN, ''))),
 );
 

@@ -1,6 +1,6 @@
 import { type CommonLabel, foldText } from '@scanner/domain';
 
-import { remembered } from './remembered';
+import { memoize } from './memoize';
 import { distinct, looseKey, readableTag, splitList } from './text';
 
 /** Each pattern matches a whole label, folded: a certifier's name says the same as the plain word. */
@@ -33,14 +33,14 @@ const NOISE =
 const E_NUMBER = /\be[ -]?(\d{3,4})([a-h](?![a-hj-uw-z]))?/gi;
 const SAME_FAMILY = /(?<kosher>k[ao]sc?her|casher)|(?<halal>halal)|(?<fsc>\bfsc\b)/i;
 
-const readLabel = remembered((item): { id?: string; text?: string } => {
+const readLabel = memoize((item): { id?: string; text?: string } => {
   const text = readableTag(item);
   const words = foldText(text ?? '').replace(/[-/]/g, ' ');
   if (NOISE.test(words)) return {};
   return { id: COMMON.find(({ pattern }) => pattern.test(words))?.id, text };
 });
 
-const familyOf = remembered((label) => {
+const familyOf = memoize((label) => {
   const families = Object.entries(SAME_FAMILY.exec(label)?.groups ?? {});
   return families.find(([, word]) => word)?.[0] ?? looseKey(label);
 });
@@ -53,7 +53,7 @@ export function readLabels(textCell: string | undefined, tagsCell: string | unde
   return distinct([...[...written, ...tagged].map(({ id }) => id), ...others], familyOf);
 }
 
-const additivesIn = remembered((cell) =>
+const additivesIn = memoize((cell) =>
   distinct(
     [...cell.matchAll(E_NUMBER)].map(([, digits, letter = '']) => `E${digits}${letter.toLowerCase()}`),
   ),

@@ -3,7 +3,7 @@ import { stripVTControlCharacters } from 'node:util';
 import { foldText, LIMITS } from '@scanner/domain';
 import { decodeHTMLAttribute } from 'entities';
 
-import { remembered } from './remembered';
+import { memoize } from './memoize';
 
 const HTML_TAG = /<\/?(?:a|b|br|div|em|font|i|p|span|strong|u)\b[^<>]*>/gi;
 const INVISIBLE = /[\p{Cs}\u00ad\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ufffd]/gu;
@@ -72,7 +72,7 @@ export function readableTag(item: string): string | undefined {
   return text?.replace(/^\p{Ll}(?!\p{Lu})/u, (initial) => initial.toUpperCase());
 }
 
-const itemKey = remembered(looseKey);
+const itemKey = memoize(looseKey);
 
 /** The first spelling of each item, or undefined rather than an empty list. */
 export function distinct(items: (string | undefined)[], keyOf = itemKey): string[] | undefined {

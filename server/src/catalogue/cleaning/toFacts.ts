@@ -6,8 +6,8 @@ import { readAllergens, readTraces } from './allergens';
 import { digitsOf } from './barcodes';
 import { readIngredients } from './ingredients';
 import { readAdditives, readLabels } from './labels';
+import { memoize } from './memoize';
 import { isSoldByVolume, readAmounts } from './nutrition';
-import { remembered } from './remembered';
 import { readStoreLink } from './storeLink';
 import { distinct, looseKey, plainText, readableTag, shortText, splitList } from './text';
 
@@ -54,9 +54,7 @@ function readGrade(cell: string | undefined, { warn }: RowContext): ProductFacts
   return undefined;
 }
 
-const dayOfNumber = remembered((days) =>
-  new Date(Number(days) * DAY_SECONDS * 1000).toISOString().slice(0, 10),
-);
+const dayOfNumber = memoize((days) => new Date(Number(days) * DAY_SECONDS * 1000).toISOString().slice(0, 10));
 
 function readDay(seconds = ''): string | undefined {
   const time = Number(seconds) || Number(digitsOf(seconds));
@@ -73,7 +71,7 @@ function readNutrition(cells: ProductCells, { isOpen, warn }: RowContext): Produ
   return facts;
 }
 
-const packagingPart = remembered((part) =>
+const packagingPart = memoize((part) =>
   /\b(unknown|inconnu)/i.test(part) ? undefined : readableTag(part.replace(/(?<=\p{L})-(?=\p{Ll})/gu, ' ')),
 );
 

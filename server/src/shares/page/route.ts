@@ -27,7 +27,7 @@ export function sharePageRoute(
   readShare: ShareReader,
   originOf: (request: FastifyRequest) => string,
 ): void {
-  const { clock, log } = app.parts;
+  const { clock, log } = app.deps;
 
   app.get<{ Params: { token: string } }>(
     '/s/:token',

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { Component, type ReactElement, type ReactNode } from 'react';
+
+import { LoadStateView } from '../components/LoadStateView';
+import { Page } from '../components/Page';
+import { TitleBar } from '../components/TitleBar';
+import { reportCrash } from '../hooks/problems';
+
+interface State {
+  hasCrashed: boolean;
+}
+
+/** A screen that cannot be drawn takes only itself down: the lists must still open in the shop. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
+  override state: State = { hasCrashed: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportCrash(error);
+  }
+
+  override render(): ReactNode {
+    return this.state.hasCrashed ? (
+      <CrashScreen retry={() => this.setState({ hasCrashed: false })} />
+    ) : (
+      this.props.children
+    );
+  }
+}
+
+function CrashScreen({ retry }: { retry: () => void }): ReactElement {
+  return (
+    <Page header={<TitleBar hasBack={useNavigation().canGoBack()} />}>
+      <LoadStateView state="failed" retry={retry} />
+    </Page>
+  );
+}

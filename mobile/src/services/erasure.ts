@@ -1,0 +1,85 @@
+import { api } from '@scanner/domain';
+import { z } from 'zod';
+
+import { backoffMs, coalesce, createQueue, inBackground } from '../utils/tasks';
+import { isApiError } from './api/errors';
+import { SHOPPER_TOKEN } from './api/identity';
+import { request } from './api/request';
+import type { Shopper } from './shopperServices';
+import { secrets } from './storage/secrets';
+
+const TOKENS_TO_ERASE = 'shopper.erase';
+
+export interface Erasure {
+  /** Wipes the phone at once. The old token is kept only to tell the server. */
+  erase: (shopper: Shopper) => Promise<void>;
+  /** Whether the app was killed halfway through `erase`. */
+  wasInterrupted: () => Promise<boolean>;
+  /** Repeats `DELETE /me` until the server confirms. */
+  tellServer: () => void;
+  /** Tries now, and says whether the server has confirmed. */
+  isConfirmed: () => Promise<boolean>;
+  /** No more retries until the next `tellServer`. */
+  pause: () => void;
+}
+
+export function createErasure(): Erasure {
+  const enqueue = createQueue();
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let isPaused = false;
+
+  const doomedTokens = async (): Promise<string[]> =>
+    z.array(z.string()).parse(JSON.parse((await secrets.get(TOKENS_TO_ERASE)) ?? '[]'));
+
+  const revise = (next: (tokens: string[]) => string[]): Promise<void> =>
+    enqueue(async () => {
+      const tokens = next(await doomedTokens());
+      await (tokens.length > 0
+        ? secrets.set(TOKENS_TO_ERASE, JSON.stringify(tokens))
+        : secrets.remove(TOKENS_TO_ERASE));
+    });
+
+  const deleteUsers = coalesce(async () => {
+    clearTimeout(retry);
+    try {
+      for (const token of await doomedTokens()) {
+        // The phone is not wiped yet. Told now, the server would answer 401 to it, and be sent everything again.
+        if (token === (await secrets.get(SHOPPER_TOKEN))) continue;
+        await request(api.deleteMe, {}, { token }).catch((error: unknown) => {
+          // The server no longer knows the token, which is what was asked.
+          if (!isApiError(error, 'unauthorized')) throw error;
+        });
+        await revise((tokens) => tokens.filter((other) => other !== token));
+      }
+      failures = 0;
+    } catch {
+      if (!isPaused) retry = setTimeout(tellServer, backoffMs(++failures));
+    }
+  });
+
+  function tellServer(): void {
+    isPaused = false;
+    inBackground(deleteUsers());
+  }
+
+  return {
+    async erase(shopper) {
+      const token = await secrets.get(SHOPPER_TOKEN);
+      if (token !== null) await revise((tokens) => [...new Set([...tokens, token])]);
+      shopper.stop();
+      await shopper.wipe();
+      await secrets.remove(SHOPPER_TOKEN);
+    },
+    async wasInterrupted() {
+      const tokens = await doomedTokens();
+      return tokens.length > 0 && tokens.includes((await secrets.get(SHOPPER_TOKEN)) ?? '');
+    },
+    tellServer,
+    isConfirmed: async () => (await deleteUsers().then(doomedTokens)).length === 0,
+    pause() {
+      isPaused = true;
+      clearTimeout(retry);
+    },
+  };
+}

@@ -1,0 +1,189 @@
+import { api, userSettings } from '@scanner/domain';
+
+import type { Change } from '../types/change';
+import type { AppProblem } from '../types/feedback';
+import type { Preferences } from '../types/preferences';
+import { coalesce, inBackground } from '../utils/tasks';
+import { createIdentity } from './api/identity';
+import { createSocket } from './api/socket';
+import { createShopperChat, type ShopperChat } from './chat/shopperChat';
+import { startAlertNotifier } from './push/alertNotifier';
+import { createServerGateway, type PushGateway } from './push/gateway';
+import { notifications } from './push/notifications';
+import { type ActiveRecallList, createActiveRecallList } from './shopper/activeRecalls';
+import { type Alerts, createAlerts } from './shopper/alerts';
+import type { ShopperContext } from './shopper/context';
+import { createHistory, type History } from './shopper/history';
+import { createLists, type Lists } from './shopper/lists';
+import { createQueryClient, persistQueries } from './shopper/queryCache';
+import { createRatings, type Ratings } from './shopper/ratings';
+import { createSheetCache, type SheetCache } from './shopper/sheetCache';
+import { createSheets, type Sheets } from './shopper/sheets';
+import { createSubmissions, type SubmitProduct } from './shopper/submissions';
+import { openKeyValueStore, ignoringWriteErrors } from './storage/keyValueStore';
+import { photoFiles } from './storage/photoFiles';
+import { createOutbox } from './sync/outbox';
+
+/** Everything that belongs to one anonymous identity. "Delete my data" replaces it whole. */
+export interface Shopper extends Omit<ShopperContext, 'storage'> {
+  sheets: Sheets;
+  sheetCache: SheetCache;
+  activeRecalls: ActiveRecallList;
+  lists: Lists;
+  history: History;
+  ratings: Ratings;
+  alerts: Alerts;
+  chat: ShopperChat;
+  push: PushGateway;
+  submitProduct: SubmitProduct;
+  /** Reads the little that the first screen needs. */
+  load: () => Promise<unknown>;
+  sendSettings: () => Promise<void>;
+  /** Sends what waits, connects the socket and refreshes behind the screen. */
+  wake: () => void;
+  sleep: () => void;
+  /** The background task's whole job. */
+  checkRecalls: () => Promise<void>;
+  stop: () => void;
+  wipe: () => Promise<void>;
+}
+
+export interface ShopperDependencies {
+  report: (problem: AppProblem) => void;
+  preferences: () => Preferences;
+  /** Replaces the gateway that listens to our server. */
+  gateway?: PushGateway;
+}
+
+export function createShopper({ report, preferences, gateway }: ShopperDependencies): Shopper {
+  const storage = openKeyValueStore('shopper', report);
+  const outbox = createOutbox(storage, report);
+  const queryClient = createQueryClient();
+  const identity = createIdentity(storage, resendEverything);
+  const { call } = identity;
+  const socket = createSocket({
+    token: identity.token,
+    onTokenRejected: () => inBackground(call(api.getMe, {})),
+  });
+  const context = { storage, outbox, call, queryClient };
+
+  // A full phone must still warn, and the server can send all of this again.
+  const recallStorage = ignoringWriteErrors(storage);
+  const activeRecalls = createActiveRecallList(recallStorage, async (barcodes) =>
+    sheets.fetchMany((await sheets.savedBarcodes()).filter((barcode) => barcodes.has(barcode))),
+  );
+  const sheets: Sheets = createSheets(context, activeRecalls.mergeFromSheets);
+  const lists = createLists(context, sheets.mergeSummaries);
+  const history = createHistory(context);
+  const ratings = createRatings(context, sheets);
+  const alerts = createAlerts({ ...context, storage: recallStorage });
+  const sheetCache = createSheetCache(sheets, lists, history);
+  const chat = createShopperChat({ ...context, side: 'user', socket }, sheets);
+  const push = gateway ?? createServerGateway(alerts);
+  const notifier = startAlertNotifier(push, recallStorage, () => preferences().notificationsOn);
+  const stopPersisting = persistQueries(queryClient, storage);
+
+  const settingsChange = (): Change => ({ kind: 'settings', settings: userSettings.parse(preferences()) });
+  outbox.route('settings', {
+    send: ({ settings }, revision) => call(api.patchMe, { body: { ...settings, revision } }),
+  });
+
+  async function resendEverything(): Promise<void> {
+    await Promise.all([lists.load(), history.load(), history.stats.load(), ratings.load(), chat.closeAll()]);
+    await outbox.add(() => [
+      settingsChange(),
+      ...lists.everything(),
+      ...history.everything(),
+      ...ratings.everything(),
+    ]);
+  }
+
+  outbox.onDelivered(async (change) => {
+    if (change.kind === 'list.put' && !change.entry.ticked) inBackground(sheetCache.prefetchSheets());
+    if (change.kind === 'scan.delete' || change.kind === 'scans.clear') inBackground(alerts.refresh());
+    // A scan made offline gets its sheet now.
+    if (change.kind === 'scan.add' && !(await sheets.read(change.scan.barcode))) {
+      inBackground(queryClient.fetchQuery(sheets.refreshQuery(change.scan.barcode)));
+    }
+  });
+
+  let isStopped = false;
+  let isStale = true;
+
+  const refreshIfStale = coalesce(async () => {
+    if (!isStale) return;
+    isStale = false;
+    const outcomes = await Promise.allSettled([
+      activeRecalls.refresh(),
+      lists.refresh().then(sheetCache.prefetchSheets),
+      ratings.refresh(),
+      call(api.getMe, {}).then(async (me) => {
+        if (await history.catchUp(me.scanCount)) await sheetCache.prefetchSheets();
+      }),
+    ]);
+    if (outcomes.some(({ status }) => status === 'rejected')) isStale = true;
+    await sheetCache.trim();
+  });
+
+  const retryFailedQueries = (): void =>
+    inBackground(
+      queryClient.invalidateQueries(
+        { predicate: (query) => query.state.status === 'error' },
+        { cancelRefetch: false },
+      ),
+    );
+  const pollRecalls = (): void => inBackground(Promise.all([alerts.refresh(), activeRecalls.refresh()]));
+
+  socket.frames.listen(({ type }) => {
+    if (type === 'alert.new') pollRecalls();
+    if (type !== 'ready') return;
+    outbox.flush();
+    // Asked only now, so that no alert can fall between the answer and the first frame.
+    inBackground(alerts.refresh());
+    inBackground(refreshIfStale());
+    retryFailedQueries();
+  });
+  // On a network that lets no socket through, each failed try is a poll.
+  socket.outages.listen(() => {
+    isStale = true;
+    pollRecalls();
+  });
+
+  return {
+    ...{ outbox, call, queryClient, sheets, sheetCache, activeRecalls },
+    ...{ lists, history, ratings, alerts, chat, push },
+    submitProduct: createSubmissions(context, sheets),
+    load: () => Promise.all([outbox.load(), history.stats.load()]),
+    sendSettings: () => outbox.add(() => [settingsChange()]),
+
+    wake() {
+      if (isStopped) return;
+      outbox.flush();
+      socket.connect();
+      isStale = true;
+      inBackground(refreshIfStale());
+      retryFailedQueries();
+    },
+    sleep: socket.disconnect,
+
+    async checkRecalls() {
+      outbox.flush();
+      // A scan made offline raises its alert only once the server has it.
+      await outbox.tried();
+      await alerts.refresh();
+      await notifier.settled();
+      await activeRecalls.refresh();
+    },
+
+    stop() {
+      isStopped = true;
+      for (const stop of [identity.close, outbox.stop, socket.disconnect, notifier.stop, stopPersisting])
+        stop();
+    },
+
+    async wipe() {
+      await chat.forgetKeys();
+      await Promise.all([storage.destroy(), photoFiles.wipe(), notifications.clear()]);
+    },
+  };
+}

@@ -1,0 +1,114 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+import type { AppProblem } from '../../types/feedback';
+import { inBackground, inBatches } from '../../utils/tasks';
+import { watchOtherTabs } from './otherTabs';
+
+const FORMAT_VERSION = 1;
+/** `multiGet` compares each key with all the others, so its time grows with their square. */
+const KEYS_PER_READ = 250;
+const envelope = z.object({ v: z.literal(FORMAT_VERSION), data: z.unknown() });
+
+const unwrap = <Value>(raw: string, schema: z.ZodType<Value>): Value =>
+  schema.parse(envelope.parse(JSON.parse(raw)).data);
+
+/** A key with its new value; undefined removes it. */
+export type Edit<Value = unknown> = readonly [key: string, value: Value | undefined];
+
+/** One owner's part of the phone's storage. Each value has a key of its own, so writes never overwrite each other. */
+export interface KeyValueStore {
+  read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | undefined>;
+  readFolder: <Value>(folder: string, schema: z.ZodType<Value>) => Promise<Map<string, Value>>;
+  keysIn: (folder: string) => Promise<string[]>;
+  write: (edits: readonly Edit[]) => Promise<void>;
+  /** Passes on what another browser tab writes under `prefix`, with the rest of each key. */
+  follow: <Value>(prefix: string, schema: z.ZodType<Value>, apply: (edit: Edit<Value>) => void) => void;
+  /** Empties the shelf for good: work still under way can no longer write to it. */
+  destroy: () => Promise<void>;
+}
+
+export function openKeyValueStore(owner: string, report: (problem: AppProblem) => void): KeyValueStore {
+  const root = `${owner}/`;
+  let isDestroyed = false;
+
+  async function keysUnder(prefix: string): Promise<string[]> {
+    const keys = await AsyncStorage.getAllKeys();
+    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+  }
+
+  async function quarantine(key: string, raw: string): Promise<void> {
+    report({ kind: 'unreadable' });
+    await AsyncStorage.setItem(`${root}unreadable/${Date.now()}/${key}`, raw);
+    await AsyncStorage.removeItem(key);
+  }
+
+  async function readKeys<Value>(
+    prefix: string,
+    keys: string[],
+    schema: z.ZodType<Value>,
+  ): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    const pairs: (readonly [string, string | null])[] = [];
+    for (const batch of inBatches(keys, KEYS_PER_READ))
+      pairs.push(...(await AsyncStorage.multiGet(batch.map((name) => prefix + name))));
+    for (const [key, raw] of pairs) {
+      if (raw === null) continue;
+      try {
+        values.set(key.slice(prefix.length), unwrap(raw, schema));
+      } catch {
+        // With no room for the copy, the value stays where it is and the rest is still read.
+        await quarantine(key, raw).catch(() => undefined);
+      }
+    }
+    return values;
+  }
+
+  return {
+    read: async (key, schema) => (await readKeys(root, [key], schema)).get(key),
+    readFolder: async (folder, schema) =>
+      readKeys(`${root}${folder}/`, await keysUnder(`${root}${folder}/`), schema),
+    keysIn: (folder) => keysUnder(`${root}${folder}/`),
+
+    async write(edits) {
+      if (isDestroyed) throw new Error('This storage was wiped.');
+      const latest = [...new Map(edits)];
+      const saved = latest
+        .filter(([, data]) => data !== undefined)
+        .map(([key, data]): [string, string] => [root + key, JSON.stringify({ v: FORMAT_VERSION, data })]);
+      const removed = latest.filter(([, data]) => data === undefined).map(([key]) => root + key);
+      try {
+        await Promise.all([
+          removed.length > 0 && AsyncStorage.multiRemove(removed),
+          saved.length > 0 && AsyncStorage.multiSet(saved),
+        ]);
+      } catch (error) {
+        report({ kind: 'storageFull' });
+        throw error;
+      }
+    },
+
+    follow: (prefix, schema, apply) =>
+      watchOtherTabs((key) => {
+        if (!key.startsWith(root + prefix)) return;
+        const name = key.slice((root + prefix).length);
+        // A value that a newer app has written in that tab is left alone.
+        inBackground(
+          AsyncStorage.getItem(key).then((raw) =>
+            apply([name, raw === null ? undefined : unwrap(raw, schema)]),
+          ),
+        );
+      }),
+
+    async destroy() {
+      isDestroyed = true;
+      const keys = await keysUnder(root);
+      if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => root + key));
+    },
+  };
+}
+
+/** A failed write is reported as ever, but does not fail its caller, whose value then lasts until the app closes. */
+export function ignoringWriteErrors(storage: KeyValueStore): KeyValueStore {
+  return { ...storage, write: (edits) => storage.write(edits).catch(() => undefined) };
+}

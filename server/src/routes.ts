@@ -1,0 +1,32 @@
+import type { FastifyInstance } from 'fastify';
+
+import { alertRoutes } from './alerts/routes';
+import { chatRoutes } from './chat/routes';
+import { healthRoutes } from './health/routes';
+import { linkRoutes } from './links/routes';
+import { listRoutes } from './lists/routes';
+import { makerRoutes } from './makers/routes';
+import { productRoutes } from './products/routes';
+import { ratingRoutes } from './ratings/routes';
+import { recallRoutes } from './recalls/routes';
+import { scanRoutes } from './scans/routes';
+import { shareRoutes } from './shares/routes';
+import { socketRoutes } from './socket/routes';
+import { userRoutes } from './users/routes';
+
+/** Each subject adds its own routes. */
+export const ROUTE_PLUGINS: ((app: FastifyInstance) => void | Promise<void>)[] = [
+  healthRoutes,
+  userRoutes,
+  productRoutes,
+  recallRoutes,
+  scanRoutes,
+  ratingRoutes,
+  listRoutes,
+  alertRoutes,
+  shareRoutes,
+  makerRoutes,
+  chatRoutes,
+  socketRoutes,
+  linkRoutes,
+];
