@@ -6,7 +6,7 @@ import { createScanFilter } from '../../utils/scanFilter';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
 import { Viewfinder } from './Viewfinder';
 
-interface Props extends Omit<LiveCameraProps, 'gate'> {
+interface Props extends Omit<LiveCameraProps, 'filter'> {
   isAllowed: boolean;
 }
 
