@@ -11,6 +11,9 @@ const SOURCE = ['{domain,server,mobile}/src/**/*.{ts,tsx}', 'mobile/{App.tsx,ind
 
 const inApp = (...folders) => folders.map((folder) => `./mobile/src/${folder}`);
 
+/** These meet only in services/shopperServices.ts, which wires them together. */
+const SEPARATE_SERVICES = inApp('services/shopper', 'services/chat', 'services/push');
+
 /** Imports run one way: screens → hooks → services → domain, and server → domain. */
 const IMPORT_ZONES = [
   { target: './domain', from: ['./server', './mobile'] },
@@ -21,6 +24,10 @@ const IMPORT_ZONES = [
   { target: inApp('components', 'theme'), from: inApp('screens', 'hooks', 'services') },
   { target: inApp('services'), from: inApp('screens', 'components', 'hooks', 'navigation') },
   { target: inApp('utils', 'types', 'config'), from: inApp('screens', 'components', 'hooks', 'services') },
+  ...SEPARATE_SERVICES.map((target) => ({
+    target,
+    from: SEPARATE_SERVICES.filter((other) => other !== target),
+  })),
 ];
 
 export default defineConfig(

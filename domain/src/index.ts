@@ -20,4 +20,5 @@ export * from './schemas/rating';
 export * from './schemas/recall';
 export * from './schemas/scan';
 export * from './schemas/share';
+export * from './schemas/tolerant';
 export * from './schemas/user';

@@ -59,3 +59,16 @@ beforeEach(() => {
   device.phone.reset();
   disk.__resetMockFileSystem();
 });
+
+// The app logs a bug that it survives, which must still fail the test.
+const unexpectedErrors = [];
+const logError = console.error;
+console.error = (first, ...rest) =>
+  first === 'Unexpected error:' ? unexpectedErrors.push(rest[0]) : logError(first, ...rest);
+/** For a test that causes one on purpose. */
+globalThis.takeUnexpectedErrors = () => unexpectedErrors.splice(0);
+
+afterEach(() => {
+  const [error] = globalThis.takeUnexpectedErrors();
+  if (error) throw error;
+});

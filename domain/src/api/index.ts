@@ -13,4 +13,5 @@ export const api = {
 };
 
 export * from './endpoint';
+export * from './errorCodes';
 export * from './frames';

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '../rules/limits';
 import { barcodeInput, barcodeKey, id, instant } from './common';
+import { unknownAs } from './tolerant';
 
 const base64Length = (bytes: number): number => Math.ceil(bytes / 3) * 4;
 const NONCE_AND_TAG_BYTES = 24 + 16;
@@ -65,7 +66,7 @@ export const message = z.object({
   sender,
   ciphertext: z.string(),
   sentAt: instant,
-  state: z.enum(['sent', 'read']),
+  state: unknownAs('sent', z.enum(['sent', 'read'])),
 });
 export type Message = z.infer<typeof message>;
 

@@ -5,8 +5,9 @@ import { NUTRIENTS } from '../rules/vocabulary';
 import { makerPublicKey } from './chat';
 import { barcodeInput, barcodeKey, day, errorReply, id, lineOfText } from './common';
 import { recallCheck } from './recall';
+import { unknownAs } from './tolerant';
 
-export const productKind = z.enum(['food', 'beauty']);
+export const productKind = unknownAs('food', z.enum(['food', 'beauty']));
 export type ProductKind = z.infer<typeof productKind>;
 
 export const nutriScore = z.enum(['A', 'B', 'C', 'D', 'E']);
@@ -26,7 +27,7 @@ export const productSummary = z.object({
   barcode: barcodeKey,
   name: z.string(),
   kind: productKind,
-  status: z.enum(['verified', 'pending']),
+  status: unknownAs('pending', z.enum(['verified', 'pending'])),
   brand: z.string(),
   makerName: z.string().describe("The enrolled maker's name, else the name that the source gives"),
   format: z.string(),
@@ -38,7 +39,7 @@ export const productSummary = z.object({
 export type ProductSummary = z.infer<typeof productSummary>;
 
 export const product = productSummary.extend({
-  source: z.enum(['provider', 'user']),
+  source: unknownAs('provider', z.enum(['provider', 'user'])),
   makerId: id.nullable(),
   maker: z.object({ id, name: z.string() }).nullable(),
   makerKey: makerPublicKey.nullable().describe('Null until the maker has joined the chat'),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LANGUAGES } from '../rules/vocabulary';
 import { id, instant, lineOfText, revision } from './common';
+import { unknownAs } from './tolerant';
 
 export const identity = z.object({ id, token: z.string() });
 
@@ -10,10 +11,10 @@ export const LOGOS = [1, 2, 3, 4] as const;
 export const HANDS = ['left', 'right'] as const;
 
 export const userSettings = z.object({
-  language: z.enum(LANGUAGES),
-  handedness: z.enum(HANDS),
-  logo: z.literal(LOGOS),
-  beep: z.enum(BEEPS),
+  language: unknownAs('fr', z.enum(LANGUAGES)),
+  handedness: unknownAs('right', z.enum(HANDS)),
+  logo: unknownAs(1, z.literal(LOGOS)),
+  beep: unknownAs('classic', z.enum(BEEPS)),
   notificationsOn: z.boolean(),
   pushToken: lineOfText(500).nullable(),
 });

@@ -14,8 +14,6 @@ import { useAppServices, useShopper } from './appServices';
 import { useRows } from './rows';
 import { useToast } from './toast';
 
-export { reportCrash } from '../services/crashReports';
-
 function subjectOf(change: Change, t: TFunction): string {
   if (change.kind === 'list.put') return change.entry.text ?? printedBarcode(change.entry.key);
   if (change.kind === 'product.submit') return change.name;

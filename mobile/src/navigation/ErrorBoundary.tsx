@@ -4,7 +4,7 @@ import { Component, type ReactElement, type ReactNode } from 'react';
 import { LoadStateView } from '../components/LoadStateView';
 import { Page } from '../components/Page';
 import { TitleBar } from '../components/TitleBar';
-import { reportCrash } from '../hooks/problems';
+import { reportIfUnexpected } from '../utils/errors';
 
 interface State {
   hasCrashed: boolean;
@@ -19,7 +19,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
   }
 
   override componentDidCatch(error: unknown): void {
-    reportCrash(error);
+    reportIfUnexpected(error);
   }
 
   override render(): ReactNode {

@@ -146,7 +146,7 @@ test('check 11: Delete my data asks first, then leaves an empty History under a 
 
 test('data is not said to be deleted until the server has confirmed it', async () => {
   await launchAt('settings');
-  backend.refuse('deleteMe', 503, 'unavailable');
+  backend.refuse('deleteMe', 503, 'database_unavailable');
   await press('Delete my data');
   await press('Delete everything');
   expect(text(/^Deleted from this phone/)).toBeOnTheScreen();

@@ -1,5 +1,7 @@
 import type { ErrorEvent, StackFrame } from '@sentry/react-native';
 
+import { unexpectedErrors } from '../utils/errors';
+
 /** Only where in our bundle it happened. A frame's address can be the page's, which holds a barcode or a token. */
 function safeFrame({ filename, function: name, lineno, colno }: StackFrame): StackFrame {
   const script = filename?.match(/[\w.-]+\.(js|jsbundle|bundle)(?=$|\?)/)?.[0];
@@ -15,16 +17,11 @@ function anonymous({ event_id, timestamp, platform, level, release, exception }:
   return { type: undefined, event_id, timestamp, platform, level, release, exception: { values } };
 }
 
-let capture: ((error: unknown) => unknown) | undefined;
-
-/** For an error that the app caught to keep running, which Sentry would otherwise never see. */
-export const reportCrash = (error: unknown): void => void capture?.(error);
-
 /** Off, and not even loaded, without a DSN. */
 export async function startCrashReports(dsn: string | undefined): Promise<void> {
   if (!dsn) return;
   const Sentry = await import('@sentry/react-native');
-  capture = Sentry.captureException;
+  unexpectedErrors.listen((error) => Sentry.captureException(error));
   Sentry.init({
     dsn,
     // The native side adds an installation id, and its reports skip `beforeSend`.

@@ -3,6 +3,7 @@ import { api, userSettings } from '@scanner/domain';
 import type { Change } from '../types/change';
 import type { AppProblem } from '../types/feedback';
 import type { Preferences } from '../types/preferences';
+import { reportIfUnexpected } from '../utils/errors';
 import { coalesce, inBackground } from '../utils/tasks';
 import { createIdentity } from './api/identity';
 import { createSocket } from './api/socket';
@@ -67,7 +68,7 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
   });
   const context = { storage, outbox, call, queryClient };
 
-  // A full phone must still warn, and the server can send all of this again.
+  // Ignore storage-full errors here: recalls must still show, and can be fetched again.
   const recallStorage = ignoringWriteErrors(storage);
   const activeRecalls = createActiveRecallList(recallStorage, async (barcodes) =>
     sheets.fetchMany((await sheets.savedBarcodes()).filter((barcode) => barcodes.has(barcode))),
@@ -78,7 +79,7 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
   const ratings = createRatings(context, sheets);
   const alerts = createAlerts({ ...context, storage: recallStorage });
   const sheetCache = createSheetCache(sheets, lists, history);
-  const chat = createShopperChat({ ...context, side: 'user', socket }, sheets);
+  const chat = createShopperChat({ ...context, side: 'user', socket }, sheets.fetch);
   const push = gateway ?? createServerGateway(alerts);
   const notifier = startAlertNotifier(push, recallStorage, () => preferences().notificationsOn);
   const stopPersisting = persistQueries(queryClient, storage);
@@ -121,7 +122,11 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
         if (await history.catchUp(me.scanCount)) await sheetCache.prefetchSheets();
       }),
     ]);
-    if (outcomes.some(({ status }) => status === 'rejected')) isStale = true;
+    for (const outcome of outcomes) {
+      if (outcome.status === 'fulfilled') continue;
+      isStale = true;
+      reportIfUnexpected(outcome.reason);
+    }
     await sheetCache.trim();
   });
 

@@ -12,7 +12,8 @@ export type TabRoutes = {
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Product: { barcode: string };
+  /** `lot` and `useBy` come from a GS1 code on the pack. */
+  Product: { barcode: string; lot?: string; useBy?: string };
   Photo: { barcode: string };
   Rate: { barcode: string };
   Recall: { id: string; barcode?: string };

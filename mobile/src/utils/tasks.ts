@@ -1,3 +1,5 @@
+import { reportIfUnexpected } from './errors';
+
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -6,9 +8,9 @@ export function backoffMs(failures: number): number {
   return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 }
 
-/** For work whose failure needs no answer here: it was already reported, or will be tried again. */
+/** For work that nothing waits for. An expected failure, such as being offline, is ignored; a bug is reported. */
 export function inBackground(work: Promise<unknown>): void {
-  work.catch(() => undefined);
+  work.catch(reportIfUnexpected);
 }
 
 /** Runs `task` until it has succeeded once; callers in the meantime share the attempt. */

@@ -15,7 +15,7 @@
  *   const held = backend.hold('getLists');                               // the next reply is made, then kept back
  *   await held.arrived; held.release();
  *   backend.forgetUsers();
- *   backend.refuse('putRating', 429, 'rate_limited', { times: 1, retryAfter: 60 });   // always, without `times`
+ *   backend.refuse('putRating', 429, 'limit_reached', { times: 1, retryAfter: 60 });   // always, without `times`
  *   backend.override('getThreads', ({ user, token, params, query, body }, usual) => ({ items: [] }));
  *
  *   backend.push({ type: 'message.new', message });                      // to every signed-in socket
@@ -27,7 +27,7 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
-import { api, SOCKET_UNAUTHORIZED } from '@scanner/domain';
+import { api, ERROR_CODES, SOCKET_UNAUTHORIZED } from '@scanner/domain';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
@@ -195,6 +195,7 @@ async function answer(name, raw, headers) {
   } catch (error) {
     if (!(error instanceof HttpError)) backend.problems.push(error);
     const { status = 500, code = 'internal', details, retryAfter } = error;
+    if (!ERROR_CODES.includes(code)) backend.problems.push(new Error(`The server has no error ${code}.`));
     return HttpResponse.json(
       { ...details, error: code, message: code },
       { status, headers: retryAfter ? { 'retry-after': String(retryAfter) } : {} },

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@scanner/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
@@ -8,11 +9,15 @@ import { HttpError, unauthorized } from './httpError';
 const FOREIGN_KEY_VIOLATION = '23503';
 const DATE_OUT_OF_RANGE = /^2200[789]$/;
 
-const HTTP_CODES: Record<number, string> = { 404: 'not_found', 413: 'body_too_large', 415: 'json_expected' };
+const HTTP_CODES: Record<number, ErrorCode> = {
+  404: 'not_found',
+  413: 'body_too_large',
+  415: 'json_expected',
+};
 
 function invalidRequest({ issues }: ZodError): HttpError {
   const named = issues.find((issue) => issue.code === 'custom' && issue.params?.error !== undefined);
-  const code = named?.code === 'custom' ? String(named.params?.error) : 'request_invalid';
+  const code = named?.code === 'custom' ? (named.params?.error as ErrorCode) : 'request_invalid';
   const causes = issues.slice(0, 5).map(({ path, message }) => `${path.join('.') || 'body'}: ${message}`);
   return new HttpError(400, code, causes.join('; '));
 }
@@ -47,7 +52,7 @@ export function toHttpError(error: unknown): HttpError {
   return new HttpError(500, 'internal', 'The server failed. The cause is in its log.');
 }
 
-/** The refusal to answer with. The server's own faults are logged. */
+/** The error to answer with. The server's own faults are logged. */
 export function reportFailure(log: Log, error: unknown, request: FastifyRequest): HttpError {
   const httpError = toHttpError(error);
   if (httpError.status >= 500) logFailure(log, `${request.method} ${request.routeOptions.url ?? ''}`, error);

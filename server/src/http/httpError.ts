@@ -1,8 +1,10 @@
+import type { ErrorCode } from '@scanner/domain';
+
 /** A request that the server turns down, with the status and the code that say why. */
 export class HttpError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: ErrorCode,
     message: string,
     readonly extra: { retryAfter?: number; details?: object } = {},
   ) {

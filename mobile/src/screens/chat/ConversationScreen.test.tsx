@@ -103,7 +103,7 @@ test('a message is never sealed again for another maker, and its text stays in v
 test('a reply whose frame was missed appears, even when the first resync fails', async () => {
   await say('Bonjour');
   await makerAnswers('Merci');
-  backend.refuse('getThreads', 503, 'unavailable');
+  backend.refuse('getThreads', 503, 'database_unavailable');
   await settle(() => backend.push({ type: 'ready' }));
   expect(screen.queryByText('Merci')).toBeNull();
 

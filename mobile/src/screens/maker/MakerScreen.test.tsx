@@ -55,7 +55,7 @@ beforeEach(() => {
 
 test.each([
   [503, 'mail_unavailable', 'This server cannot send e-mail. Tell its operator.'],
-  [429, 'rate_limited', 'Too many tries. Wait a little.'],
+  [429, 'limit_reached', 'Too many tries. Wait a little.'],
 ])('sign-in explains %i %s, and keeps the address', async (status, code, text) => {
   backend.refuse('makerLogin', status, code);
   await askForCode();

@@ -201,7 +201,7 @@ test('an unknown product shows its recall, asks before losing a draft, and is se
 });
 
 test('a sheet that the server failed to give fills in when it is back, and is not called a saved copy', async () => {
-  backend.refuse('getSheet', 503, 'unavailable', { times: 1 });
+  backend.refuse('getSheet', 503, 'database_unavailable', { times: 1 });
   backend.blocksSockets = true;
   const { shopper } = await launchAt(`product/${A}`);
   await settle(() => shopper.sheets.fetchMany([A]));

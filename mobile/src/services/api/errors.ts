@@ -1,5 +1,9 @@
-/** Our server's own refusal. */
-export class ApiError extends Error {
+import type { ErrorCode } from '@scanner/domain';
+
+import { ExpectedError } from '../../utils/errors';
+
+/** An error reply from our own server. */
+export class ApiError extends ExpectedError {
   constructor(
     readonly status: number,
     readonly code: string,
@@ -7,21 +11,26 @@ export class ApiError extends Error {
   ) {
     super(`${status} ${code}`);
   }
+
+  /** An outage, a limit or an ended session passes. Any other error that no caller handles means a wrong request. */
+  override get isExpected(): boolean {
+    return this.status >= 500 || [401, 408, 429].includes(this.status);
+  }
 }
 
 /** No answer from our server: no signal, a timeout, or a proxy's or a shop Wi-Fi's page in its place. */
-export class NetworkError extends Error {}
+export class NetworkError extends ExpectedError {}
 
-export function isApiError(error: unknown, ...codes: string[]): error is ApiError {
-  return error instanceof ApiError && codes.includes(error.code);
+export function isApiError(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+  return error instanceof ApiError && codes.some((code) => code === error.code);
 }
 
 /** Whether sending the same request again could never work. */
 export function isPermanentError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status < 500 && ![401, 408, 429].includes(error.status);
+  return error instanceof ApiError && !error.isExpected;
 }
 
-/** For a change that is moot once its subject is gone. */
+/** For a change to something that the server has since deleted. */
 export async function ignoreNotFound(call: Promise<unknown>): Promise<void> {
   await call.catch((error: unknown) => {
     if (!(error instanceof ApiError && error.status === 404)) throw error;

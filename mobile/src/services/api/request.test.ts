@@ -30,10 +30,10 @@ test('so does one whose body never ends and ignores the abort, as on Android', a
 });
 
 test('a refusal carries its status, its code and when to come back', async () => {
-  backend.refuse('getSheet', 429, 'rate_limited', { retryAfter: 30 });
+  backend.refuse('getSheet', 429, 'limit_reached', { retryAfter: 30 });
   const error = await getSheet().catch((thrown) => thrown);
   expect(error).toBeInstanceOf(ApiError);
-  expect(error).toMatchObject({ status: 429, code: 'rate_limited', extra: { retryAfterSeconds: 30 } });
+  expect(error).toMatchObject({ status: 429, code: 'limit_reached', extra: { retryAfterSeconds: 30 } });
 });
 
 test('a field that a newer server adds is ignored', async () => {

@@ -1,4 +1,11 @@
-import { addressOf, type Endpoint, errorReply, type ReplyOf, type RequestOf } from '@scanner/domain';
+import {
+  addressOf,
+  type Endpoint,
+  errorReply,
+  parseTolerantly,
+  type ReplyOf,
+  type RequestOf,
+} from '@scanner/domain';
 
 import { SERVER_URL } from '../../config/serverAddress';
 import { ApiError, NetworkError } from './errors';
@@ -68,7 +75,7 @@ async function readReply<E extends Endpoint>(
 ): Promise<ReplyOf<E> | undefined> {
   if (response.status === 304 || (response.status === 204 && !endpoint.reply)) return undefined;
   const body: unknown = await response.json();
-  if (response.ok && endpoint.reply) return endpoint.reply.parse(body) as ReplyOf<E>;
+  if (response.ok && endpoint.reply) return parseTolerantly(endpoint.reply, body) as ReplyOf<E>;
   throw new ApiError(response.status, errorReply.parse(body).error, {
     body,
     retryAfterSeconds: Number(response.headers.get('retry-after')) || undefined,

@@ -1,5 +1,6 @@
 import {
   type ClientFrame,
+  parseTolerantly,
   type ServerFrame,
   serverFrame,
   SOCKET_PATH,
@@ -16,13 +17,13 @@ const PING_EVERY_MS = 25_000;
 
 export interface Credentials {
   token: () => Promise<string>;
-  /** The socket was turned away, perhaps only for being slow: ask the API whether the token still holds. */
+  /** The server also closes a socket that authenticates too slowly, so check the token over HTTP before replacing it. */
   onTokenRejected: () => void;
 }
 
 export interface Socket {
   frames: Emitter<ServerFrame>;
-  /** The line dropped, or could not be opened. It is tried again, ever more slowly. */
+  /** The connection dropped, or could not be opened. It is retried with backoff. */
   outages: Emitter<void>;
   /** Connects now, without waiting out a backoff, and stays connected. */
   connect: () => void;
@@ -31,14 +32,14 @@ export interface Socket {
   ask: <Reply>(frame: ClientFrame, pick: (reply: ServerFrame) => Reply | undefined) => Promise<Reply>;
 }
 
-interface Line {
+interface Connection {
   socket?: WebSocket;
   isReady: boolean;
 }
 
 function parseFrame(data: unknown): ServerFrame | undefined {
   try {
-    return serverFrame.parse(JSON.parse(String(data)));
+    return parseTolerantly(serverFrame, JSON.parse(String(data)));
   } catch {
     // A newer server may send frames that this app does not know.
     return undefined;
@@ -49,7 +50,7 @@ export function createSocket(credentials: Credentials): Socket {
   const frames = createEmitter<ServerFrame>();
   const drops = createEmitter();
   const outages = createEmitter();
-  let line: Line | null = null;
+  let connection: Connection | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
 
@@ -60,8 +61,8 @@ export function createSocket(credentials: Credentials): Socket {
 
   function disconnect(): void {
     clearTimeout(timer);
-    const socket = line?.socket;
-    line = null;
+    const socket = connection?.socket;
+    connection = null;
     socket?.close();
     drops.emit();
   }
@@ -73,35 +74,35 @@ export function createSocket(credentials: Credentials): Socket {
   }
 
   function ping(): void {
-    line?.socket?.send(JSON.stringify({ type: 'ping' } satisfies ClientFrame));
+    connection?.socket?.send(JSON.stringify({ type: 'ping' } satisfies ClientFrame));
     schedule(retry, TIMEOUT_MS);
   }
 
   function connect(): void {
-    if (line) return;
-    const mine: Line = { isReady: false };
-    line = mine;
+    if (connection) return;
+    const attempt: Connection = { isReady: false };
+    connection = attempt;
     schedule(retry, TIMEOUT_MS);
 
     const open = (token: string): void => {
-      if (line !== mine) return;
-      const socket = (mine.socket = new WebSocket(SERVER_URL.replace(/^http/, 'ws') + SOCKET_PATH));
+      if (connection !== attempt) return;
+      const socket = (attempt.socket = new WebSocket(SERVER_URL.replace(/^http/, 'ws') + SOCKET_PATH));
       socket.onopen = () => socket.send(JSON.stringify({ type: 'auth', token } satisfies ClientFrame));
       socket.onmessage = ({ data }) => {
         const frame = parseFrame(data);
-        if (line !== mine || !frame) return;
-        mine.isReady = true;
+        if (connection !== attempt || !frame) return;
+        attempt.isReady = true;
         failures = 0;
         schedule(ping, PING_EVERY_MS);
         frames.emit(frame);
       };
       socket.onclose = ({ code }) => {
-        if (line !== mine) return;
+        if (connection !== attempt) return;
         retry();
         if (code === SOCKET_UNAUTHORIZED) credentials.onTokenRejected();
       };
     };
-    credentials.token().then(open, () => line === mine && retry());
+    credentials.token().then(open, () => connection === attempt && retry());
   }
 
   return {
@@ -111,8 +112,8 @@ export function createSocket(credentials: Credentials): Socket {
     disconnect,
     ask: (frame, pick) =>
       new Promise((resolve, reject) => {
-        if (!line?.isReady) throw new NetworkError('The socket is not connected.');
-        line.socket?.send(JSON.stringify(frame));
+        if (!connection?.isReady) throw new NetworkError('The socket is not connected.');
+        connection.socket?.send(JSON.stringify(frame));
         const deadline = setTimeout(retry, TIMEOUT_MS);
         const stopWaiting = (): void => {
           clearTimeout(deadline);

@@ -1,10 +1,9 @@
-import { api, type Product } from '@scanner/domain';
+import { api, type Product, type SheetLookup } from '@scanner/domain';
 
 import type { SavedThread } from '../../types/chat';
 import { createQueue } from '../../utils/tasks';
 import { ApiError, isPermanentError, isApiError, NetworkError } from '../api/errors';
 import { newId } from '../device/ids';
-import type { Sheets } from '../shopper/sheets';
 import { secrets } from '../storage/secrets';
 import { chatLane, type Conversations, createConversations, type OutgoingMessage } from './conversations';
 import { sealing } from './sealing';
@@ -22,7 +21,10 @@ export interface ShopperChat {
   forgetKeys: () => Promise<void>;
 }
 
-export function createShopperChat(context: ChatContext, sheets: Sheets): ShopperChat {
+export function createShopperChat(
+  context: ChatContext,
+  fetchSheet: (barcode: string) => Promise<SheetLookup>,
+): ShopperChat {
   const { outbox, call } = context;
   const threadStore = createThreadStore(context);
   const keys = new Map<string, string | null>();
@@ -81,7 +83,7 @@ export function createShopperChat(context: ChatContext, sheets: Sheets): Shopper
       if (original && original.stage !== 'closed' && (await sendInto(original, message))) return;
 
       // Sealed again for the same maker's new key, and never for anyone else.
-      const { product } = await sheets.fetch(barcode);
+      const { product } = await fetchSheet(barcode);
       const text = await conversations.unseal(message, 'user');
       if (text === null || !product || product.makerId !== original?.makerId)
         throw new ApiError(409, 'maker_changed');

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyState } from '../../types/chat';
+import { CancelledError } from '../../utils/errors';
 import { coalesce, createQueue } from '../../utils/tasks';
 import { isApiError } from '../api/errors';
 import type { Call } from '../api/request';
@@ -55,7 +56,7 @@ export function createKeyring(
 
   const edit = (change: (ring: Ring) => Partial<Ring>): Promise<void> =>
     enqueue(async () => {
-      if (isForgotten) throw new Error('The representative has signed out.');
+      if (isForgotten) throw new CancelledError('The representative has signed out.');
       const ring = await read();
       await secrets.set(secretName, JSON.stringify({ ...ring, ...change(ring) }));
     });

@@ -2,7 +2,7 @@ import type { Alert } from '@scanner/domain';
 
 import { createEmitter, type Unsubscribe } from '../../utils/emitter';
 import { newId } from '../device/ids';
-import type { Alerts } from '../shopper/alerts';
+import type { LazyRows } from '../storage/collection';
 import { notifications } from './notifications';
 
 export interface PushGateway {
@@ -13,7 +13,7 @@ export interface PushGateway {
 }
 
 /** No push vendor: it passes on the alerts that the socket's frames and the polls of the API bring in. */
-export function createServerGateway(alerts: Alerts): PushGateway {
+export function createServerGateway(alerts: LazyRows<Alert>): PushGateway {
   return {
     register: async () => ((await notifications.ask()) ? `direct:${newId()}` : null),
     onAlert: (handler) => alerts.rows.subscribe((rows) => rows?.forEach((alert) => handler(alert))),

@@ -65,7 +65,7 @@ async function play(steps) {
     remove: (step) => lists.remove(entries(step)),
     clearTicked: (step) => lists.clearTicked(step.list),
     loseReply: (step) => backend.loseReply(step.endpoint),
-    fail: (step) => backend.refuse(step.endpoint, 503, 'unavailable', { times: 1 }),
+    fail: (step) => backend.refuse(step.endpoint, 503, 'database_unavailable', { times: 1 }),
     hold: (step) => held.push(backend.hold(step.endpoint)),
     release: () => held.shift()?.release(),
     refresh: () => void lists.refresh().catch(() => undefined),

@@ -1,3 +1,4 @@
+import { productSummary, recall } from '@scanner/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
@@ -6,8 +7,25 @@ import { inBackground } from '../../utils/tasks';
 import type { KeyValueStore } from '../storage/keyValueStore';
 
 /** The only queries kept across restarts. Sheets are too many for one key, and have their own. */
-const PERSISTED = ['latest', 'recall'];
+const PERSISTED: Record<string, z.ZodType> = { latest: z.array(productSummary), recall };
 const KEY = 'queries';
+
+const savedQuery = z.union(
+  Object.entries(PERSISTED).map(([name, data]) =>
+    z.looseObject({
+      queryKey: z.tuple([z.literal(name)], z.unknown()),
+      queryHash: z.string(),
+      state: z.looseObject({ data, dataUpdatedAt: z.number() }),
+    }),
+  ),
+);
+
+/** The fields left unchecked are react-query's own bookkeeping. */
+const savedClient: z.ZodType = z.object({
+  timestamp: z.number(),
+  buster: z.string(),
+  clientState: z.object({ mutations: z.array(z.never()), queries: z.array(savedQuery) }),
+});
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -27,7 +45,7 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStore)
     maxAge: Infinity,
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
-        PERSISTED.includes(String(queryKey[0])) && state.data !== undefined,
+        String(queryKey[0]) in PERSISTED && state.data !== undefined,
       shouldDehydrateMutation: () => false,
     },
     persister: {
@@ -37,7 +55,7 @@ export function persistQueries(queryClient: QueryClient, storage: KeyValueStore)
         if (stamp !== saved) inBackground(storage.write([[KEY, client]]));
         saved = stamp;
       },
-      restoreClient: () => storage.read(KEY, z.custom<PersistedClient>()),
+      restoreClient: () => storage.read(KEY, savedClient as z.ZodType<PersistedClient>),
       removeClient: () => storage.write([[KEY, undefined]]),
     },
   });

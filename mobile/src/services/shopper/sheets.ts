@@ -2,6 +2,7 @@ import {
   api,
   LIMITS,
   nameInRecalls,
+  parseTolerantly,
   type ProductScore,
   type ProductSheet,
   type ProductSummary,
@@ -76,7 +77,7 @@ export function createSheets(
   async function fetch(barcode: string): Promise<SavedSheet> {
     const lookup = await call(api.getSheet, { params: { barcode } }).then(lookupOf, (error: unknown) => {
       if (!isApiError(error, 'product_unknown')) throw error;
-      return { barcode, product: null, ...recallCheck.parse(error.extra.body) };
+      return { barcode, product: null, ...parseTolerantly(recallCheck, error.extra.body) };
     });
     const sheet = dated(lookup);
     // A full phone must still show the sheet.

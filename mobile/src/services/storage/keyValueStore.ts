@@ -1,17 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { AppProblem } from '../../types/feedback';
+import { CancelledError, ExpectedError } from '../../utils/errors';
 import { inBackground, inBatches } from '../../utils/tasks';
+import { deserialize, serialize } from './migrations';
 import { watchOtherTabs } from './otherTabs';
 
-const FORMAT_VERSION = 1;
 /** `multiGet` compares each key with all the others, so its time grows with their square. */
 const KEYS_PER_READ = 250;
-const envelope = z.object({ v: z.literal(FORMAT_VERSION), data: z.unknown() });
-
-const unwrap = <Value>(raw: string, schema: z.ZodType<Value>): Value =>
-  schema.parse(envelope.parse(JSON.parse(raw)).data);
 
 /** A key with its new value; undefined removes it. */
 export type Edit<Value = unknown> = readonly [key: string, value: Value | undefined];
@@ -24,7 +21,7 @@ export interface KeyValueStore {
   write: (edits: readonly Edit[]) => Promise<void>;
   /** Passes on what another browser tab writes under `prefix`, with the rest of each key. */
   follow: <Value>(prefix: string, schema: z.ZodType<Value>, apply: (edit: Edit<Value>) => void) => void;
-  /** Empties the shelf for good: work still under way can no longer write to it. */
+  /** Empties the store for good: work still under way can no longer write to it. */
   destroy: () => Promise<void>;
 }
 
@@ -55,7 +52,7 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
     for (const [key, raw] of pairs) {
       if (raw === null) continue;
       try {
-        values.set(key.slice(prefix.length), unwrap(raw, schema));
+        values.set(key.slice(prefix.length), deserialize(key, raw, schema));
       } catch {
         // With no room for the copy, the value stays where it is and the rest is still read.
         await quarantine(key, raw).catch(() => undefined);
@@ -71,11 +68,11 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
     keysIn: (folder) => keysUnder(`${root}${folder}/`),
 
     async write(edits) {
-      if (isDestroyed) throw new Error('This storage was wiped.');
+      if (isDestroyed) throw new CancelledError('This storage was wiped.');
       const latest = [...new Map(edits)];
       const saved = latest
         .filter(([, data]) => data !== undefined)
-        .map(([key, data]): [string, string] => [root + key, JSON.stringify({ v: FORMAT_VERSION, data })]);
+        .map(([key, data]): [string, string] => [root + key, serialize(data)]);
       const removed = latest.filter(([, data]) => data === undefined).map(([key]) => root + key);
       try {
         await Promise.all([
@@ -84,7 +81,7 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
         ]);
       } catch (error) {
         report({ kind: 'storageFull' });
-        throw error;
+        throw new ExpectedError('Storage is full.', { cause: error });
       }
     },
 
@@ -92,11 +89,14 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
       watchOtherTabs((key) => {
         if (!key.startsWith(root + prefix)) return;
         const name = key.slice((root + prefix).length);
-        // A value that a newer app has written in that tab is left alone.
         inBackground(
-          AsyncStorage.getItem(key).then((raw) =>
-            apply([name, raw === null ? undefined : unwrap(raw, schema)]),
-          ),
+          AsyncStorage.getItem(key)
+            .then((raw) => (raw === null ? undefined : deserialize(key, raw, schema)))
+            // That tab may run a newer release, whose values this one must leave alone.
+            .then(
+              (value) => apply([name, value]),
+              () => undefined,
+            ),
         );
       }),
 

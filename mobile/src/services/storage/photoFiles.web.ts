@@ -9,8 +9,13 @@ export const photoFiles = {
 
   async keepOnly(photoUrls: string[]): Promise<void> {
     for (const photoUrl of photoUrls.filter((url) => !fetched.has(url))) {
-      await (await fetch(photoUrl, { cache: 'force-cache' })).blob();
-      fetched.add(photoUrl);
+      try {
+        await (await fetch(photoUrl, { cache: 'force-cache' })).blob();
+        fetched.add(photoUrl);
+      } catch {
+        // Offline: the next refresh tries again.
+        return;
+      }
     }
   },
 

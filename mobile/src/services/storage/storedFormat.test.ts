@@ -6,7 +6,22 @@ import { A, B, backend } from '../../../test/backend';
 import { phone } from '../../../test/phone';
 import { listsOf, pass, startServices, waitingKinds } from '../../../test/startServices';
 import stored from '../../../test/storedFormat1.json';
-import { change } from '../../types/change';
+
+const RELEASED_KINDS = [
+  'alert.read',
+  'list.put',
+  'list.remove',
+  'message.send',
+  'product.submit',
+  'rating.delete',
+  'rating.put',
+  'scan.add',
+  'scan.delete',
+  'scans.clear',
+  'scans.restore',
+  'settings',
+  'thread.read',
+];
 
 const LISTS = Object.fromEntries(
   [`repurchase/${A}`, 'repurchase/bananes', `favourite/${B}`].map((key) => [
@@ -24,7 +39,7 @@ beforeEach(() => {
 test('every kind of key and of change that format 1 stored still opens', async () => {
   const multiGet = jest.spyOn(AsyncStorage, 'multiGet');
   const { app, shopper, problems } = await startServices();
-  expect(waitingKinds(shopper).sort()).toEqual(change.options.map(({ shape }) => shape.kind.value).sort());
+  expect(waitingKinds(shopper).sort()).toEqual(RELEASED_KINDS);
   expect(app.preferences.getState()).toMatchObject({ language: 'fr', handedness: 'left', theme: 'light' });
   expect(listsOf(await shopper.lists.load())).toEqual(LISTS);
   expect([...(await shopper.history.load()).values()].map((scan) => scan.barcode)).toEqual([A, B]);
@@ -41,11 +56,11 @@ test('every kind of key and of change that format 1 stored still opens', async (
   await app.maker.load();
   const services = app.maker.services.getState();
   expect((await services.account.load()).storeUrl).toBe('https://miel.example/');
-  const books = [shopper.chat.threadStore, services.threadStore].flatMap(({ threads, messages }) => [
+  const chats = [shopper.chat.threadStore, services.threadStore].flatMap(({ threads, messages }) => [
     threads,
     messages,
   ]);
-  for (const rows of [...books, shopper.alerts, shopper.outbox.refused])
+  for (const rows of [...chats, shopper.alerts, shopper.outbox.refused])
     expect((await rows.load()).size).toBe(1);
 
   // One key is read only before the first request.

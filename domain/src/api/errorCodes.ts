@@ -1,0 +1,33 @@
+/** Every `error` that the server answers with. A newer server may send others. */
+export const ERROR_CODES = [
+  'barcode_invalid',
+  'barcode_not_submittable',
+  'body_too_large',
+  'code_invalid',
+  'cursor_invalid',
+  'database_unavailable',
+  'internal',
+  'json_expected',
+  'key_changed',
+  'key_exists',
+  'limit_reached',
+  'list_full',
+  'mail_unavailable',
+  'maker_unknown',
+  'not_found',
+  'photo_invalid',
+  'photo_unknown',
+  'product_known',
+  'product_pending',
+  'product_unknown',
+  'recall_unknown',
+  'request_invalid',
+  'share_expired',
+  'share_unknown',
+  'store_url_invalid',
+  'thread_exists',
+  'thread_unknown',
+  'unauthorized',
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
