@@ -1,0 +1,46 @@
+import { cachedByWord } from '../text/caching';
+import { OF, type Word } from '../text/words';
+import { CATION_SPELLINGS } from './saltNames';
+
+const SMALL_WORDS = new Set([OF, ...'l la au en em in et and e y und der degli dell delle 1 4 5'.split(' ')]);
+const CATION_PATTERNS = Object.entries(CATION_SPELLINGS).map(([cation, spellings]) => ({
+  cation,
+  pattern: new RegExp(`^(?:mono|dis?|tris?|tetra|penta)?(?:${spellings})`),
+}));
+
+/** One key for a chemical word across languages and slips: "phosphates", "fosfato" and "fosfaat" are all "fosfat". */
+function looseSpelling(word: string): string {
+  return word
+    .replace(/ph/g, 'f')
+    .replace(/y/g, 'i')
+    .replace(/que$|k/g, 'c')
+    .replace(/([tgc])h/g, '$1')
+    .replace(/([a-z])\1/g, '$1')
+    .replace(/(.{3})(?:en|[aeio])$/, '$1');
+}
+
+const keysOf = cachedByWord((key): string[] => {
+  if (SMALL_WORDS.has(key)) return [];
+  const metal = CATION_PATTERNS.find(({ pattern }) => pattern.test(key));
+  if (!metal) return [looseSpelling(key)];
+  const rest = key.replace(metal.pattern, '');
+  return rest ? [metal.cation, looseSpelling(rest)] : [metal.cation];
+});
+
+/** Words as additive names are compared: no small words, loose spelling, and "Dinatriumphosphat" as "Na" and "fosfat". */
+export function toChemicalWords(words: Word[]): Word[] {
+  const chemical: Word[] = [];
+  let startsItem = false;
+  let gap = '';
+  for (const word of words) {
+    // The dash of "mono - et diglycérides" separates nothing.
+    startsItem ||= word.startsItem && chemical[chemical.length - 1]?.folded !== 'mono';
+    gap += word.gap;
+    for (const key of keysOf(word.key)) {
+      chemical.push({ folded: word.folded, key, start: word.start, end: word.end, gap, startsItem });
+      startsItem = false;
+      gap = '';
+    }
+  }
+  return chemical;
+}

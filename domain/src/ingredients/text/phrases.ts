@@ -1,0 +1,74 @@
+import { entriesOf, expandChoices } from './tables';
+import { isNumber, splitWords, type Word, wordAfter, wordBefore, type WordRange } from './words';
+
+export interface Hit<Meaning> extends WordRange {
+  meaning: Meaning;
+}
+
+/** A trie of words. */
+export interface PhraseIndex<Meaning> {
+  next?: Map<string, PhraseIndex<Meaning>>;
+  meanings?: Meaning[];
+  /** What the phrase means only when it is a whole item: "bar" is a fish, "chocolate bar" is not. */
+  meaningsAlone?: Meaning[];
+}
+
+/** Indexes comma-separated phrases by their meaning. "{a|b}" offers choices; a leading "=" asks for a whole item. */
+export function indexPhrases<Meaning extends string>(
+  tables: Partial<Record<Meaning, string>>[],
+  toWords = splitWords,
+): PhraseIndex<Meaning> {
+  const root: PhraseIndex<Meaning> = {};
+  for (const [meaning, list] of tables.flatMap((table) => Object.entries(table) as [Meaning, string][])) {
+    for (const phrase of entriesOf(list).flatMap(expandChoices)) {
+      let node = root;
+      for (const { key } of toWords(phrase)) {
+        node.next ??= new Map();
+        const child = node.next.get(key) ?? {};
+        node.next.set(key, child);
+        node = child;
+      }
+      const meanings = phrase.startsWith('=') ? (node.meaningsAlone ??= []) : (node.meanings ??= []);
+      if (!meanings.includes(meaning)) meanings.push(meaning);
+    }
+  }
+  return root;
+}
+
+const ITEM_EDGES = new Set(['et', 'and', 'bio', 'biologique', 'organic', 'ingredient']);
+const isItemEdge = (word: Word | undefined): boolean => !word || isNumber(word) || ITEM_EDGES.has(word.key);
+
+function longestAt<Meaning>(index: PhraseIndex<Meaning>, words: Word[], first: number): Hit<Meaning>[] {
+  let hits: Hit<Meaning>[] = [];
+  let node = index.next?.get(words[first]?.key ?? '');
+  for (let last = first; node; last++) {
+    const next = wordAfter(words, last);
+    const isAlone = node.meaningsAlone && isItemEdge(wordBefore(words, first)) && isItemEdge(next);
+    const meanings = isAlone ? node.meaningsAlone : node.meanings;
+    if (meanings) hits = meanings.map((meaning) => ({ meaning, first, last }));
+    node = next && node.next?.get(next.key);
+  }
+  return hits;
+}
+
+/**
+ * The phrases in a text, left to right. The longest wins, which is how "noix de coco" hides "noix".
+ * `guess` is asked about each word that starts no phrase.
+ */
+export function findPhrases<Meaning>(
+  index: PhraseIndex<Meaning>,
+  words: Word[],
+  guess?: (key: string) => Meaning[],
+): Hit<Meaning>[] {
+  const found: Hit<Meaning>[] = [];
+  for (let at = 0; at < words.length; at++) {
+    const hits = longestAt(index, words, at);
+    if (hits[0]) {
+      found.push(...hits);
+      at = hits[0].last;
+    } else if (guess) {
+      for (const meaning of guess(words[at]?.key ?? '')) found.push({ meaning, first: at, last: at });
+    }
+  }
+  return found;
+}

@@ -1,0 +1,34 @@
+import type { ProductKind } from '../../schemas/product';
+import { lazy } from './caching';
+import { EVERYDAY_WORDS } from './everydayWords';
+import { isNumber, type Span, splitWords, type Word } from './words';
+
+const keysOf = (list: string): Set<string> => new Set(splitWords(list).map(({ key }) => key));
+const vocabulary = lazy(() => ({
+  food: keysOf(EVERYDAY_WORDS.food),
+  beauty: keysOf(`${EVERYDAY_WORDS.food} ${EVERYDAY_WORDS.beauty}`),
+  foreign: keysOf(EVERYDAY_WORDS.foreign),
+}));
+
+const MIN_KNOWN_SHARE = 0.2;
+/** So many different known words make a list of their own, whatever other languages the pack adds. */
+const WORDS_OF_A_LIST = 8;
+const FOREIGN_LETTER = /[ąćęłńśźżčďěňřšťůžőűășțşğıåøþð\u0370-\u1fff\u3040-\ud7ff]/;
+
+/** Whether finding nothing in a text means something. `recognised` is what the tables found in it. */
+export function isReadableText(text: string, words: Word[], kind: ProductKind, recognised: Span[]): boolean {
+  const { [kind]: everyday, foreign } = vocabulary();
+  const long = words.filter((word) => word.key.length > 2 && !isNumber(word));
+  const known = new Set(long.filter(({ key }) => everyday.has(key)).map(({ key }) => key));
+  if (known.size >= WORDS_OF_A_LIST) return true;
+
+  const foreignCount = long.filter(
+    ({ key, start, end }) => foreign.has(key) || FOREIGN_LETTER.test(text.slice(start, end).toLowerCase()),
+  ).length;
+  if (foreignCount * 2 >= Math.max(known.size, 1)) return false;
+
+  const understood = long.filter(
+    ({ key, start }) => known.has(key) || recognised.some((span) => span.start <= start && start < span.end),
+  );
+  return understood.length > 0 && understood.length >= long.length * MIN_KNOWN_SHARE;
+}
