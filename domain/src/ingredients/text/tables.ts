@@ -1,4 +1,5 @@
 import type { Language } from '../../rules/vocabulary';
+import { lazy } from './caching';
 
 /** The order of the language columns in every table. */
 const COLUMNS: Record<Language, number> = { en: 0, fr: 1, it: 2, de: 3, es: 4, pt: 5, nl: 6 };
@@ -35,3 +36,15 @@ export function expandChoices(pattern: string): string[] {
     .split('|')
     .flatMap((choice) => endings.map((ending) => pattern.slice(0, open) + choice + ending));
 }
+
+/** Looks up a table of texts, which is parsed on first use. */
+export function textLookup(table: string): (key: string, language: Language) => string | null {
+  const rows = lazy(() => rowsOf(table));
+  return (key, language) => {
+    const cells = rows().get(key);
+    return cells ? inLanguage(cells, language) : null;
+  };
+}
+
+export const withCapital = (text: string): string =>
+  text.replace(/^(?:ij|.)/, (initial) => initial.toUpperCase());

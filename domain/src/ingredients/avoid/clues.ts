@@ -1,0 +1,125 @@
+import type { Allergen } from '../../rules/vocabulary';
+import { additiveCode, familyCode, mergeAdditives } from '../additives/codes';
+import { markTraces } from '../allergens/traces';
+import { compactName, namesOfItem } from '../cosmetics/names';
+import { splitCosmetics } from '../cosmetics/split';
+import { type IngredientFacts, type IngredientReading, readIngredients } from '../readIngredients';
+import { lazy } from '../text/caching';
+import { withoutNegated } from '../text/negations';
+import { type Span, spanOf, splitWords, type Word, type WordRange } from '../text/words';
+
+/** Strongest first. "possible" is an ingredient whose origin the label does not give, such as plain gelatine. */
+export const EVIDENCE = ['declared', 'named', 'trace', 'possible'] as const;
+export type Evidence = (typeof EVIDENCE)[number];
+
+/** One sign that a product holds something. It has no span when it is not in the ingredient text. */
+export interface Clue {
+  evidence: Evidence;
+  span?: Span;
+}
+
+/** A product's facts, read once for all the questions asked of them. */
+export interface Label {
+  facts: IngredientFacts;
+  text: string;
+  words: Word[];
+  reading: IngredientReading;
+  /** Declared or named. */
+  additives: string[];
+  traces: () => boolean[];
+  cosmetics: () => { span: Span; names: string[] }[];
+}
+
+export function readLabel(facts: IngredientFacts): Label {
+  const text = facts.ingredients ?? '';
+  const words = splitWords(text);
+  const reading = readIngredients(text, facts.kind);
+  return {
+    facts,
+    text,
+    words,
+    reading,
+    additives: mergeAdditives(facts.additives, reading.additives),
+    traces: lazy(() => markTraces(words)),
+    cosmetics: lazy(() =>
+      splitCosmetics(text)
+        .lists.flatMap(({ items }) => items)
+        .map((span) => ({ span, names: namesOfItem(span.word).map(compactName) })),
+    ),
+  };
+}
+
+const bareSpan = ({ word, start, end }: Span): Span => ({ word, start, end });
+
+export function allergenClues({ facts, reading }: Label, allergen: Allergen): Clue[] {
+  const clues = reading.allergenWords
+    .filter((word) => word.allergen === allergen)
+    .map((word): Clue => ({ evidence: word.isTrace ? 'trace' : 'named', span: bareSpan(word) }));
+  if (facts.allergens.includes(allergen)) clues.push({ evidence: 'declared' });
+  if (facts.traces.includes(allergen)) clues.push({ evidence: 'trace' });
+  return clues;
+}
+
+/** Avoiding E150 covers E150d. A label that says only E150 may mean the E150d that is avoided. */
+export function additiveClues({ additives, reading }: Label, avoided: string): Clue[] {
+  const wanted = additiveCode(avoided);
+  return additives.flatMap((code): Clue[] => {
+    const isCertain = code === wanted || familyCode(code) === wanted;
+    if (!isCertain && code !== familyCode(wanted)) return [];
+    const spans = reading.additiveWords.filter((word) => word.code === code).map(bareSpan);
+    if (spans.length === 0) return [{ evidence: isCertain ? 'declared' : 'possible' }];
+    return spans.map((span) => ({ evidence: isCertain ? 'named' : 'possible', span }));
+  });
+}
+
+/** Shorter words are inside too many others: "ail" is in "volaille". */
+const MIN_PART_LENGTH = 6;
+const withoutEnding = (key: string): string => (key.length > 4 ? key.replace(/(?:e|x|en)$/, '') : key);
+
+function findTyped(words: Word[], typed: string): WordRange[] {
+  const wanted = splitWords(typed).map(({ key }) => withoutEnding(key));
+  const matches = (word: Word | undefined, key: string): boolean =>
+    word !== undefined &&
+    (key.length >= MIN_PART_LENGTH ? word.key.includes(key) : withoutEnding(word.key) === key);
+  const ranges = words.flatMap((_, first) =>
+    wanted.length > 0 && wanted.every((key, at) => matches(words[first + at], key))
+      ? { first, last: first + wanted.length - 1 }
+      : [],
+  );
+  return withoutNegated(words, ranges);
+}
+
+function textClues({ text, words, traces }: Label, typed: string): Clue[] {
+  return findTyped(words, typed).map((range) => ({
+    evidence: traces()[range.first] ? 'trace' : 'named',
+    span: spanOf(text, words, range),
+  }));
+}
+
+/** The shopper's own word, whatever its case, accents or plural. A typed E number is found under its name too. */
+export function ownWordClues(label: Label, typed: string): Clue[] {
+  const isIn = (names: readonly string[]): boolean =>
+    names.some((name) => findTyped(splitWords(name), typed).length > 0);
+  const clues = [
+    ...textClues(label, typed),
+    ...additiveClues(label, typed.trim()),
+    ...listedClues(label, typed),
+  ];
+  if (isIn(label.facts.allergens)) clues.push({ evidence: 'declared' });
+  if (isIn(label.facts.traces)) clues.push({ evidence: 'trace' });
+  return clues;
+}
+
+function listedClues({ facts, cosmetics }: Label, name: string): Clue[] {
+  if (facts.kind !== 'beauty') return [];
+  const wanted = namesOfItem(name).map(compactName);
+  return cosmetics()
+    .filter(({ names }) => names.some((listed) => wanted.includes(listed)))
+    .map(({ span }) => ({ evidence: 'named', span }));
+}
+
+/** Whole items are compared, so that "alcohol" is not found in "cetearyl alcohol". A text that is no list is searched. */
+export function cosmeticClues(label: Label, name: string): Clue[] {
+  const isUnsplit = label.facts.kind === 'beauty' && label.cosmetics().length === 0;
+  return isUnsplit ? textClues(label, name) : listedClues(label, name);
+}

@@ -1,0 +1,48 @@
+import { foldText } from '../../rules/text';
+import { lazy } from '../text/caching';
+import { entriesOf, rowsOf } from '../text/tables';
+import { COSMETIC_SYNONYMS } from './synonyms';
+
+/** A name as it is compared: "Peg - 100 Stearate" and "PEG-100 stearate" are the same. */
+export function compactName(name: string): string {
+  return foldText(name)
+    .replace(/[^a-z0-9]/g, '')
+    .replaceAll('sulph', 'sulf');
+}
+
+const inciBySynonym = lazy(
+  () =>
+    new Map(
+      [...rowsOf(COSMETIC_SYNONYMS)].flatMap(([inci, [synonyms = '']]) =>
+        entriesOf(synonyms).map((synonym) => [compactName(synonym), inci] as const),
+      ),
+    ),
+);
+
+/** Scans of labels read "CI" as "Cl" or "C1". */
+const COLOUR_INDEX = /\bc\.?[il1]\.?[\s-]?(\d{5})\b/g;
+const BRACKETS = /[([]([^)\]]*)[)\]]/g;
+const MARKS = /[*°†¹²³_]|\d+(?:[.,]\d+)? ?%|\bf?d ?& ?c\b|\blake\b/g;
+
+function inciName(name: string): string {
+  const tidy = name.replace(/\s+/g, ' ').replace(/^[ .]+|[ .]+$/g, '');
+  return inciBySynonym().get(compactName(tidy)) ?? tidy;
+}
+
+/** The names that one item may be known by, likeliest first. Labels add translations in brackets and after slashes. */
+export function namesOfItem(item: string): string[] {
+  const name = foldText(item).replace(MARKS, '');
+  const colours = [...name.matchAll(COLOUR_INDEX)].map(([, number]) => `ci ${number}`);
+  const unbracketed = name.replace(BRACKETS, ' ');
+  const bracketed = [...name.matchAll(BRACKETS)].flatMap(([, inside = '']) => inside.split(', '));
+  // "Dimethicone/Vinyl Dimethicone Crosspolymer" is one substance, and not another name for dimethicone.
+  const alternatives = /polymer|glyceride/.test(name) ? [] : unbracketed.split('/');
+  return [...new Set([...colours, unbracketed, ...alternatives, ...bracketed].map(inciName))].filter(Boolean);
+}
+
+/** An ingredient's name in "What I avoid". */
+export function cosmeticKey(item: string): string {
+  const [first = '', ...others] = namesOfItem(item);
+  // Both halves of "Aqua/Water" come to one name.
+  return first.includes('/') && others.length === 1 ? (others[0] ?? first) : first;
+}
