@@ -132,7 +132,7 @@ export const OTHER_ASSESSMENTS: OtherAssessment[] = [
     numbers: '249-252',
     source: 'ANSES',
     date: '2022-07',
-    url: 'https://www.anses.fr/en/content/reducing-dietary-exposure-nitrites-and-nitrates',
+    url: 'https://www.anses.fr/en/news/reducing-dietary-exposure-nitrites-and-nitrates',
   },
   { kind: 'childAttention', numbers: '102 104 110 122 124 129', ...regulation(2008, 1333) },
   { kind: 'sulphites', numbers: '220-228', ...regulation(2011, 1169) },
