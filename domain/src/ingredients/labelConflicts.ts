@@ -28,7 +28,10 @@ function glutenClues(label: Label): Clue[] {
 
 function additivesLike(label: Label, codes: RegExp): Record<string, Clue[]> {
   return Object.fromEntries(
-    label.additives.filter((code) => codes.test(code)).map((code) => [code, additiveClues(label, code)]),
+    label
+      .additives()
+      .filter((code) => codes.test(code))
+      .map((code) => [code, additiveClues(label, code)]),
   );
 }
 

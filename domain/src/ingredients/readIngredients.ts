@@ -3,8 +3,10 @@ import type { ProductKind } from '../schemas/product';
 import { mergeAdditives } from './additives/codes';
 import { type AdditiveWord, findAdditives } from './additives/findAdditives';
 import { type AllergenWord, findAllergens } from './allergens/findAllergens';
+import { markTraces } from './allergens/traces';
+import { lazy } from './text/caching';
 import { isReadableText } from './text/readable';
-import { splitWords } from './text/words';
+import { splitWords, type Word } from './text/words';
 
 /** What a product's source says of its contents. */
 export interface IngredientFacts {
@@ -26,15 +28,37 @@ export interface IngredientReading {
   additiveWords: AdditiveWord[];
 }
 
-export function readIngredients(ingredients: string | null, kind: ProductKind): IngredientReading {
+/** A text whose parts are read on demand: a list row that asks about milk never builds the additives' index. */
+export interface IngredientText {
+  text: string;
+  words: Word[];
+  /** For each word, whether it is in a warning about traces. */
+  traces: () => boolean[];
+  allergenWords: () => AllergenWord[];
+  additiveWords: () => AdditiveWord[];
+  isReadable: () => boolean;
+}
+
+export function parseIngredientText(ingredients: string | null, kind: ProductKind): IngredientText {
   const text = ingredients ?? '';
   const words = splitWords(text);
-  const allergenWords = findAllergens(text, words, kind);
-  const additiveWords = kind === 'food' ? findAdditives(text, words) : [];
+  const traces = lazy(() => markTraces(words));
+  const allergenWords = lazy(() => findAllergens(text, words, traces(), kind));
+  const additiveWords = lazy(() => (kind === 'food' ? findAdditives(text, words) : []));
+  const isReadable = (): boolean =>
+    isReadableText(text, words, kind, () => [...allergenWords(), ...additiveWords()]);
+  return { text, words, traces, allergenWords, additiveWords, isReadable };
+}
+
+/** The allergens, traces and additives that an ingredient text names, with the words that name them. */
+export function readIngredients(ingredients: string | null, kind: ProductKind): IngredientReading {
+  const parsed = parseIngredientText(ingredients, kind);
+  const allergenWords = parsed.allergenWords();
+  const additiveWords = parsed.additiveWords();
   const mentioned = new Set(allergenWords.map(({ allergen }) => allergen));
   const named = new Set(allergenWords.filter(({ isTrace }) => !isTrace).map(({ allergen }) => allergen));
   return {
-    isReadable: isReadableText(text, words, kind, [...allergenWords, ...additiveWords]),
+    isReadable: parsed.isReadable(),
     namedAllergens: [...named],
     namedTraces: [...mentioned].filter((allergen) => !named.has(allergen)),
     allergenWords,

@@ -2,10 +2,15 @@ import { cachedByWord } from '../text/caching';
 import { OF, type Word } from '../text/words';
 import { CATION_SPELLINGS } from './saltNames';
 
-const SMALL_WORDS = new Set([OF, ...'l la au en em in et and e y und der degli dell delle 1 4 5'.split(' ')]);
+const SMALL_WORDS = new Set([
+  OF,
+  ...'l la au en em in et ou and e y und der degli dell delle 1 4 5'.split(' '),
+]);
+/** Spelt loosely, a carrot would be a carotene. */
+const FOOD_WORD = /^(?:[ck]arr?ott?[ae]?|karotten)$/;
 const CATION_PATTERNS = Object.entries(CATION_SPELLINGS).map(([cation, spellings]) => ({
   cation,
-  pattern: new RegExp(`^(?:mono|dis?|tris?|tetra|penta)?(?:${spellings})`),
+  pattern: new RegExp(`^(?:monos?|bi|dis?|tris?|tetra|penta)?(?:${spellings})`),
 }));
 
 /** One key for a chemical word across languages and slips: "phosphates", "fosfato" and "fosfaat" are all "fosfat". */
@@ -21,6 +26,7 @@ function looseSpelling(word: string): string {
 
 const keysOf = cachedByWord((key): string[] => {
   if (SMALL_WORDS.has(key)) return [];
+  if (FOOD_WORD.test(key)) return [`${key} (food)`];
   const metal = CATION_PATTERNS.find(({ pattern }) => pattern.test(key));
   if (!metal) return [looseSpelling(key)];
   const rest = key.replace(metal.pattern, '');

@@ -13,7 +13,7 @@ export interface AdditiveWord extends Span {
 
 /** Not "vitamine E 100 mg", the "e" of "250 g e", or the Italian and Portuguese for "and 100 %". */
 const E_NUMBER =
-  /(vitamin[ea]?s?\s+)?\b(?:e|ins|sin)[\s.-]{0,2}((?:1[0-5]|[1-9])[\do]{2})(?!\d)(?:([a-h])|\s([a-f])(?=\s*(?:[,;.)]|$)))?(?:\s?\((?:i{1,3}|iv|vi{0,3})\)|i{1,3}|iv|vi{0,3})?(?![a-zà-ÿ])/gi;
+  /(vitamin[ea]?s?\s+)?(?<![a-zà-ÿ])(?:[eé£]|ins|sin)[\s.-]{0,2}((?:1[0-5]|[1-9])[\do]{2})(?!\d)(?:([a-h])|\s([a-f])(?=\s*(?:[,;.)]|$)))?(?:\s?\((?:i{1,3}|iv|vi{0,3})\)|i{1,3}|iv|vi{0,3})?(?![a-zà-ÿ])/gi;
 const QUANTITY = /^\s*(?:%|(?:[mµk]?g|[mc]?l|kcal|kj|ui|iu)\b)/i;
 /** How many words a function such as "colorants :" reaches. */
 const FUNCTION_REACH = 6;
@@ -23,9 +23,9 @@ const indexNames = (tables: Record<string, string>[]): PhraseIndex<string> =>
 
 function ownNames(neededFunction?: string): Record<string, string> {
   const rows = [...namesByCode()].filter(([code]) => NEEDS_FUNCTION[code] === neededFunction);
-  return Object.fromEntries(
-    rows.map(([code, names]) => [code, names.map((name) => name.replaceAll(',', '')).join()]),
-  );
+  // The French for gold must be a whole item, or "annatto or paprika" would name it.
+  const toPhrase = (name: string): string => (name === 'or' ? '=or' : name.replaceAll(',', ''));
+  return Object.fromEntries(rows.map(([code, names]) => [code, names.map(toPhrase).join()]));
 }
 
 const indexes = lazy(() => ({
@@ -48,7 +48,7 @@ function findNumbers(text: string): AdditiveWord[] {
     const [word, vitamin, digits = '', letter, spacedLetter] = match;
     const end = match.index + word.length;
     const afterDigits = match.index + word.indexOf(digits) + digits.length;
-    const isSpaced = !/^e\d/i.test(word);
+    const isSpaced = !/^.\d/.test(word);
     if (isSpaced && QUANTITY.test(text.slice(afterDigits, afterDigits + 8))) return [];
     if (vitamin && /e\s/i.test(word.slice(vitamin.length))) return [];
     const code = additiveCode(`E${digits.replace(/o/gi, '0')}${letter ?? spacedLetter ?? ''}`);

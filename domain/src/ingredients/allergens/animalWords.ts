@@ -10,7 +10,9 @@ const CHEESES = `
   paneer, parmesan, parmesano, parmigiano, pecorino, pélardon, picodon, pont l'évêque, provolone, raclette,
   reblochon, red leicester, ricotta, rocamadour, roquefort, {saint|st} {nectaire|marcellin|félicien|paulin|môret},
   sainte maure, scamorza, stilton, stracchino, stracciatella, taleggio, tilsit, tomme, tome, vacherin,
-  ={bleu|chèvre|chèvre frais}, bleu de {auvergne|causses|gex|bresse|vercors|brebis}, {bûche|bûchette} de chèvre`;
+  boursin, bryndza, colby, cotija, double gloucester, edamer, edammer, etorki, gaperon, greyerzer, gruviera, jarlsberg,
+  kiri, labneh, maasdammer, metton, monterey jack, montasio, pouligny, rigotte, sbrinz, soumaintrain, tête de moine,
+  tilsiter, tommette, valençay, wensleydale, ={bleu|chèvre|chèvre frais|brebis|salers|langres|romano}, bleu de {auvergne|causses|gex|bresse|vercors|brebis}, {bûche|bûchette} de chèvre`;
 
 const FISH = `
   aiglefin, églefin, anchois, anchoïade, anguille, barbue, baudroie, bonite, boutargue, poutargue, brochet,
@@ -21,7 +23,11 @@ const FISH = `
   silure, sprat, tacaud, thon, albacore, germon, tilapia, truite, turbot, vivaneau, surimi, tarama, nuoc mam,
   lieu {noir|jaune}, loup de {mer|atlantique}, {filet|chair|pavé|dos} de {bar|lieu|loup|julienne|saint pierre},
   ={bar|lieu|loup|saint pierre}, katsuobushi, gadus, thunnus, katsuwonus, salmo, oncorhynchus, theragra,
-  merluccius, scomber, clupea, engraulis, pollachius`;
+  merluccius, scomber, clupea, engraulis, pollachius, micromesistius, nemipterus, nemipteridae, macruronus, limanda,
+  melanogrammus, pleuronectes, sprattus, dicentrarchus, cyclopterus, mallotus, acipenser, trachurus,
+  alose, brème, brosme, cardine, corégone, féra, flet, goujon, lamproie, merluche, orphie, pageot, pagre, tanche, thazard,
+  brandade, gravlax, rollmops, kamaboko, garum, =fumet, bar {commun|rayé|cru|sauvage|de ligne|de élevage},
+  lieu de alaska, loup {tacheté|de l'atlantique|de méditerranée}, grenadier {bleu|patagonien}`;
 
 /** Allergens of Regulation (EU) 1169/2011, Annex II, that come from animals, in the app's seven languages. */
 export const ANIMAL_WORDS: WordTable<Allergen> = {
@@ -29,15 +35,20 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     lait, laitier, laitière, laitage, lacté, lactée, lactose, lactosérum, lactoprotéine, lactalbumine,
     lactoglobuline, lactoferrine, babeurre, beurre, beurre noisette, crème, chantilly, fromage, fromager,
     fromagère, caséine, caséinate, yaourt, yogourt, yoghourt, kéfir, skyr, ghee, béchamel, petit suisse,
+    képhir, ghi, smetana, séré, yahourt, yahout, aligot, ganache, tzatziki, chocolat blanc, {graisse|grasse|huile} butyrique,
     {protéine|matière grasse} lactique, iait, lalt, 1ait, la1t, laît, ${CHEESES},
     milk, dairy, butter, buttermilk, butterfat, butteroil, cream, cheese, whey, curd, casein, yogurt, yoghurt,
+    white chocolate, cioccolato bianco, weiße schokolade, chocolate {blanco|branco}, witte chocolade,
     latte, lattosio, latticini, latticello, burro, panna, formaggio, formaggi, caseina, caseinato, =crema,
+    besciamella, siero innesto,
     milch, sahne, rahm, käse, molke, quark, schmand, obers, topfen,
-    leche, lácteo, láctea, lactosa, lactosuero, mantequilla, nata, queso, yogur, requesón, cuajada,
-    leite, leitelho, manteiga, queijo, iogurte, requeijão, laticínio,
+    leche, lácteo, láctea, lactosa, lactosuero, mantequilla, nata, queso, yogur, requesón, cuajada, suero,
+    crema {agria|fresca|batida|doble}, grasa {láctica|butírica},
+    leite, leitelho, manteiga, queijo, iogurte, requeijão, laticínio, lacticínio, lactossoro, lactosoro,
     melk, boter, room, kaas, wei, kwark, zuivel`,
   eggs: `
-    œuf, ovoproduit, ovalbumine, albumine, albumen, lysozyme, e 1105, mayonnaise, meringue, ceuf, 0euf, euf, uf, ouef,
+    œuf, ovoproduit, ovalbumine, albumine, albumen, lysozyme, e 1105, mayonnaise, meringue, omelette,
+    omelett, omelet, omelete, meringa, merengue, ceuf, 0euf, euf, uf, ouef,
     oeut, qeuf, {jaune|blanc} de {ouf|oef|oeu|cuf}, egg, yolk, uovo, uova, tuorlo, tuorli, albume, lisozima, maionese,
     ei, eier, eiern, lysozym, huevo, yema, mayonesa, ovo, eieren`,
   fish: `
@@ -45,26 +56,36 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     œuf de {lump|lompe|poisson|saumon|truite|cabillaud|morue|capelan|hareng|esturgeon|mulet|brochet|colin|lieu},
     fish, fish egg, anchovy, anchovies, cod, coley, hake, halibut, herring, kipper, mackerel, plaice, pollock,
     pollack, salmon, sea {bass|bream}, trout, tuna, skipjack, whiting, eel, carp, bonito, roe, snapper,
+    bass, seabass, bream, seabream, capelin, flounder, grouper, gurnard, mahi mahi, mullet, perch, saithe, arctic char,
+    {tuna|lumpfish|salmon|trout|cod} egg,
     pesce, pesci, acciuga, acciughe, alici, aringa, baccalà, branzino, spigola, merluzzo, nasello, orata, salmone,
-    sardina, sgombro, sgombri, tonno, tonnetto, trota, bottarga, uova di {pesce|lompo|salmone},
+    sardina, sgombro, sgombri, tonno, tonnetto, trota, bottarga, uova di {pesce|lompo|salmone|tonno|merluzzo},
+    cernia, dentice, pangasio, platessa, scorfano, sogliola, spratto, triglia,
     fisch, aal, karpfen, zander, scholle,
-    pescado, anchoa, arenque, atún, bacalao, boquerones, caballa, lubina, merluza, trucha, abadejo, pez espada,
-    peixe, anchova, atum, bacalhau, cavala, pescada, salmão, sardinha, truta, carapau, vis, paling, schol`,
+    pescado, anchoa, arenque, atún, bacalao, boquerones, caballa, lubina, merluza, trucha, abadejo, pez,
+    anchoveta, boquerón, congrio, eglefino, lenguado, perca, pescadilla,
+    peixe, anchova, atum, bacalhau, cavala, pescada, salmão, sardinha, truta, carapau, espadarte, linguado, robalo, solha,
+    vis, paling, schol, heek, sprot, wijting`,
   crustaceans: `
     crustacé, crevette, gambas, crabe, homard, langouste, langoustine, écrevisse, étrille, krill, scampi,
     ={tourteau|tourteaux}, {chair|pince} de {tourteau|tourteaux}, {araignée|cigale} de mer, penaeus, litopenaeus, pandalus,
+    penaeidae, parapenaeopsis, metapenaeus, heterocarpus, crangon, homarus, nephrops, panulirus, procambarus, cancer pagurus,
     crustacean, crustacea, shrimp, prawn, crab, crabmeat, lobster, crayfish, crawfish,
-    crostacei, gambero, gamberi, gamberetti, gamberetto, gamberoni, mazzancolle, granchio, aragosta, astice,
-    crustáceo, langostino, camarón, camarones, cangrejo, langosta, bogavante, cigala,
-    camarão, camarões, caranguejo, lagosta, lagostim, krab,
+    crostacei, gambero, gamberi, gamberetti, gamberetto, gamberoni, scampo, mazzancolle, granchio, aragosta, astice,
+    crustáceo, langostino, camarón, camarones, cangrejo, langosta, bogavante, cigala, gambón, buey de mar,
+    camarão, camarões, caranguejo, lagosta, lagostim, lavagante, krab,
     fruit de mer, shellfish, seafood, frutti di mare, meeresfrüchte, marisco, zeevruchten, schaal en {schelpdieren|weekdieren}`,
   molluscs: `
     mollusque, coquillage, moule, huître, palourde, praire, bulot, bigorneau, bigorneaux, buccin, ormeau, ormeaux,
-    telline, pétoncle, {noix de|noix|coquille|} {saint|st} jacques, noix de pétoncle, amande de mer, ={coques|couteaux},
+    telline, pétoncle, {noix de|noix|coquille|} {saint|st} jacques, noix de {pétoncle|coquille saint jacques|coquille st jacques},
+    amande de mer, ={coques|couteaux},
     calmar, calamar, encornet, seiche, supion, poulpe, pieuvre, escargot, mytilus, pecten, chlamys, zygochlamys, loligo,
+    argopecten, placopecten, crassostrea, dosidicus, illex, todarodes, uroteuthis, sepiella, eledone, paratapes, cerastoderma,
+    céphalopode, chipiron, clovisse,
     mollusc, mollusk, mussel, oyster, clam, cockle, scallop, squid, cuttlefish, octopus, snail, whelk, abalone,
     molluschi, cozze, vongole, ostrica, ostriche, capesante, calamari, calamaro, totano, totani, seppia, seppie, polpo,
-    molusco, mejillón, mejillones, almeja, berberecho, ostra, vieira, calamares, chipirones, sepia, pulpo, pota,
-    mexilhão, mexilhões, amêijoa, berbigão, lula, polvo cozido, =polvo,
+    polpi, cozza, vongola, capasanta, mitili, moscardino, moscardini, calamaretti, lumache,
+    molusco, mejillón, mejillones, almeja, berberecho, ostra, vieira, calamares, chipirones, sepia, pulpo, pota, jibia, caracol, caracoles,
+    mexilhão, mexilhões, amêijoa, berbigão, lula, polvo cozido, =polvo, krake, kraken, slakken,
     fruit de mer, shellfish, seafood, frutti di mare, meeresfrüchte, marisco, zeevruchten, schaal en {schelpdieren|weekdieren}`,
 };

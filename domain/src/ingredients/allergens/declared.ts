@@ -38,7 +38,7 @@ export function readAllergenCell(cell: string): DeclaredAllergens {
   const words = splitWords(text);
   const isTrace = markTraces(words);
   const oats = [...text.matchAll(GLUTEN_FREE_OATS)];
-  const found = findAllergens(text, words, 'food');
+  const found = findAllergens(text, words, isTrace, 'food');
 
   let start = 0;
   for (const { index: end, 0: separator } of text.matchAll(SEPARATOR)) {

@@ -6,7 +6,6 @@ import { ANIMAL_WORDS } from './animalWords';
 import { INCI_ALLERGEN_STEMS, INCI_ALLERGEN_WORDS, INCI_PLANT_MILKS } from './inciWords';
 import { ACCENTED_LOOK_ALIKES, LOOK_ALIKE_WORDS } from './lookAlikeWords';
 import { PLANT_WORDS } from './plantWords';
-import { markTraces } from './traces';
 import { ALLERGEN_STEMS, OFTEN_MISSPELT } from './wordParts';
 
 export interface AllergenWord extends Span {
@@ -26,8 +25,12 @@ const SEARCHES = {
   }),
 };
 
-export function findAllergens(text: string, words: Word[], kind: ProductKind): AllergenWord[] {
-  const traces = markTraces(words);
+export function findAllergens(
+  text: string,
+  words: Word[],
+  traces: boolean[],
+  kind: ProductKind,
+): AllergenWord[] {
   return SEARCHES[kind](words)
     .map((hit) => ({
       allergen: hit.meaning,

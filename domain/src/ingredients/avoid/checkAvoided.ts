@@ -34,8 +34,8 @@ export interface AvoidCheck {
 const byEvidence = (a: { evidence: Evidence }, b: { evidence: Evidence }): number =>
   EVIDENCE.indexOf(a.evidence) - EVIDENCE.indexOf(b.evidence);
 
-function missingData({ facts, reading }: Label, choices: AvoidChoices): AvoidCheck['missing'] {
-  if (reading.isReadable) return null;
+function missingData({ facts, isReadable }: Label, choices: AvoidChoices): AvoidCheck['missing'] {
+  if (isReadable()) return null;
   const declaresAllergens = ALLERGENS.some((allergen) => facts.allergens.includes(allergen));
   if (choices.allergens.length > 0 && !declaresAllergens) return 'allergens';
   const applicable =

@@ -1,9 +1,8 @@
 import type { Allergen } from '../../rules/vocabulary';
 import { additiveCode, familyCode, mergeAdditives } from '../additives/codes';
-import { markTraces } from '../allergens/traces';
 import { compactName, namesOfItem } from '../cosmetics/names';
 import { splitCosmetics } from '../cosmetics/split';
-import { type IngredientFacts, type IngredientReading, readIngredients } from '../readIngredients';
+import { type IngredientFacts, type IngredientText, parseIngredientText } from '../readIngredients';
 import { lazy } from '../text/caching';
 import { withoutNegated } from '../text/negations';
 import { type Span, spanOf, splitWords, type Word, type WordRange } from '../text/words';
@@ -19,30 +18,26 @@ export interface Clue {
 }
 
 /** A product's facts, read once for all the questions asked of them. */
-export interface Label {
+export interface Label extends IngredientText {
   facts: IngredientFacts;
-  text: string;
-  words: Word[];
-  reading: IngredientReading;
   /** Declared or named. */
-  additives: string[];
-  traces: () => boolean[];
+  additives: () => string[];
   cosmetics: () => { span: Span; names: string[] }[];
 }
 
 export function readLabel(facts: IngredientFacts): Label {
-  const text = facts.ingredients ?? '';
-  const words = splitWords(text);
-  const reading = readIngredients(text, facts.kind);
+  const parsed = parseIngredientText(facts.ingredients, facts.kind);
   return {
+    ...parsed,
     facts,
-    text,
-    words,
-    reading,
-    additives: mergeAdditives(facts.additives, reading.additives),
-    traces: lazy(() => markTraces(words)),
+    additives: lazy(() =>
+      mergeAdditives(
+        facts.additives,
+        parsed.additiveWords().map(({ code }) => code),
+      ),
+    ),
     cosmetics: lazy(() =>
-      splitCosmetics(text)
+      splitCosmetics(parsed.text)
         .lists.flatMap(({ items }) => items)
         .map((span) => ({ span, names: namesOfItem(span.word).map(compactName) })),
     ),
@@ -51,8 +46,8 @@ export function readLabel(facts: IngredientFacts): Label {
 
 const bareSpan = ({ word, start, end }: Span): Span => ({ word, start, end });
 
-export function allergenClues({ facts, reading }: Label, allergen: Allergen): Clue[] {
-  const clues = reading.allergenWords
+export function allergenClues({ facts, allergenWords }: Label, allergen: Allergen): Clue[] {
+  const clues = allergenWords()
     .filter((word) => word.allergen === allergen)
     .map((word): Clue => ({ evidence: word.isTrace ? 'trace' : 'named', span: bareSpan(word) }));
   if (facts.allergens.includes(allergen)) clues.push({ evidence: 'declared' });
@@ -61,12 +56,14 @@ export function allergenClues({ facts, reading }: Label, allergen: Allergen): Cl
 }
 
 /** Avoiding E150 covers E150d. A label that says only E150 may mean the E150d that is avoided. */
-export function additiveClues({ additives, reading }: Label, avoided: string): Clue[] {
+export function additiveClues({ additives, additiveWords }: Label, avoided: string): Clue[] {
   const wanted = additiveCode(avoided);
-  return additives.flatMap((code): Clue[] => {
+  return additives().flatMap((code): Clue[] => {
     const isCertain = code === wanted || familyCode(code) === wanted;
     if (!isCertain && code !== familyCode(wanted)) return [];
-    const spans = reading.additiveWords.filter((word) => word.code === code).map(bareSpan);
+    const spans = additiveWords()
+      .filter((word) => word.code === code)
+      .map(bareSpan);
     if (spans.length === 0) return [{ evidence: isCertain ? 'declared' : 'possible' }];
     return spans.map((span) => ({ evidence: isCertain ? 'named' : 'possible', span }));
   });

@@ -52,12 +52,12 @@ export const FOOD_ORIGINS: Lexicon<Origin> = {
   stems: {
     pork: 'schwein, schinken, speck, varken, ^spek, {achter|schouder|been}ham',
     maybePork: 'gelatine, wurst, worst',
-    meat: 'fleisch, ^rinder, hahnchen, huhner, geflugel, ^puten, vlee, ^kippen, ^runder, kalkoen',
+    meat: 'fleisch, ^rinder, hahnchen, huhner, geflugel, ^puten, vlees, ^kippen, ^runder, kalkoen',
     animal: 'honig, honing',
     palm: '^palm{ol|fett|kern|vet|pit|stearin}',
     alcohol: '{weiss|rot|brannt}wein, weinbrand, likor, likeur, alkohol',
     lookAlike:
-      'fruchtfleisch, vruchtvlee, fleischtomate, huhnerei, huhnervollei, kippenei, {weiss|rot|brannt}weinessig, alkoholessig, honigmelone',
+      'fruchtfleisch, vruchtvlees, fleischtomate, huhnerei, huhnervollei, kippenei, {weiss|rot|brannt}weinessig, alkoholessig, honigmelone',
   },
 };
 

@@ -16,7 +16,11 @@ export const EVERYDAY_WORDS = {
     tilleul camomille cannelle cumin curcuma gingembre muscade coriandre safran girofle algue canne érable agave vin
     bière houblon rhum minérale source gazeuse biologique agriculture issu pur pure végétale conservateur colorant
     émulsifiant antioxydant épaississant acidifiant édulcorant pasteurisé écrémé vache chèvre brebis poule qualité
-    supérieure dur arabica robusta rooibos basmati pignon
+    supérieure dur arabica robusta rooibos basmati pignon soluble fibre chicorée achicoria cicoria chicory fenouil anis
+    aneth estragon sauge cerfeuil oseille cresson blette panais topinambour potimarron cèpe girolle morille truffe câpre
+    rhubarbe groseille mirabelle quetsche coing grenade litchi papaye goyave pastèque canneberge baie genièvre cardamome
+    curry réglisse hibiscus jasmin spiruline chanvre pavot sorgho manioc tapioca cassonade graisse gésier magret cuisse
+    pintade caille hareng anchois dorade merlu crabe calamar gelée
 
     sugar salt water oil flour milk flavouring flavour flavor natural starch syrup powder juice acid wheat butter cream
     egg yeast vinegar spice pepper garlic onion tomato tomatoes apple potato potatoes carrot rice corn maize cocoa

@@ -3,7 +3,7 @@ import { withoutNegated } from './negations';
 import { findPhrases, type Hit, indexPhrases } from './phrases';
 import { isOneEditApart } from './spelling';
 import { entriesOf, expandChoices } from './tables';
-import type { Word } from './words';
+import { keyOf, type Word } from './words';
 
 /** Comma-separated words by their meaning. Those under `lookAlike` mean nothing, and hide what they contain. */
 export type WordTable<Meaning extends string> = Partial<Record<Meaning | 'lookAlike', string>>;
@@ -56,7 +56,8 @@ export function lexiconSearch<Meaning extends string>({
   const guess = cachedByWord((word) => {
     const inside = findStems()(word);
     if (inside.length > 0) return [...new Set(inside)];
-    const nearest = spellings().find(([spelling]) => isOneEditApart(word, spelling));
+    const key = keyOf(word);
+    const nearest = spellings().find(([spelling]) => isOneEditApart(key, spelling));
     return nearest ? [nearest[1]] : [];
   });
   return (words) =>

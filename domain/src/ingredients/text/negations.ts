@@ -3,7 +3,7 @@ import { OF, type Word, wordAfter, wordBefore, type WordRange } from './words';
 const wordSet = (list: string): Set<string> => new Set(list.split(' '));
 
 const WITHOUT = wordSet(
-  'sans ni pas aucun aucune exempt exempte exempts without no nor senza privo ohne kein keine weder noch sin libre sem isento nem zonder geen',
+  'sans ni pas aucun aucune exempt exempte exempts without no nor senza privo ohne kein keine weder sin libre sem isento nem zonder geen',
 );
 /** They negate only with a word in between: "non contiene latte" and "free from milk", but not "non OGM soja". */
 const NOT = wordSet('not non nao free frei vrij');
@@ -11,7 +11,7 @@ const NOT = wordSet('not non nao free frei vrij');
 const FILLERS = wordSet(
   'ajout adjonction addition added trace traces from contain contains contiene contem huile graisse viande olio aceite oleo',
 );
-const OR = wordSet('ou or oder o');
+const OR = wordSet('ou or oder o noch');
 const FREE = wordSet('free frei vrij');
 const NOT_ABSENCE = wordSet('range run from');
 

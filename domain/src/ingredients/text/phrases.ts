@@ -58,7 +58,7 @@ function longestAt<Meaning>(index: PhraseIndex<Meaning>, words: Word[], first: n
 export function findPhrases<Meaning>(
   index: PhraseIndex<Meaning>,
   words: Word[],
-  guess?: (key: string) => Meaning[],
+  guess?: (folded: string) => Meaning[],
 ): Hit<Meaning>[] {
   const found: Hit<Meaning>[] = [];
   for (let at = 0; at < words.length; at++) {
@@ -67,7 +67,7 @@ export function findPhrases<Meaning>(
       found.push(...hits);
       at = hits[0].last;
     } else if (guess) {
-      for (const meaning of guess(words[at]?.key ?? '')) found.push({ meaning, first: at, last: at });
+      for (const meaning of guess(words[at]?.folded ?? '')) found.push({ meaning, first: at, last: at });
     }
   }
   return found;

@@ -15,8 +15,13 @@ const MIN_KNOWN_SHARE = 0.2;
 const WORDS_OF_A_LIST = 8;
 const FOREIGN_LETTER = /[ąćęłńśźżčďěňřšťůžőűășțşğıåøþð\u0370-\u1fff\u3040-\ud7ff]/;
 
-/** Whether finding nothing in a text means something. `recognised` is what the tables found in it. */
-export function isReadableText(text: string, words: Word[], kind: ProductKind, recognised: Span[]): boolean {
+/** Whether finding nothing in a text means something. `recognised` gives what the tables find in it. */
+export function isReadableText(
+  text: string,
+  words: Word[],
+  kind: ProductKind,
+  recognised: () => Span[],
+): boolean {
   const { [kind]: everyday, foreign } = vocabulary();
   const long = words.filter((word) => word.key.length > 2 && !isNumber(word));
   const known = new Set(long.filter(({ key }) => everyday.has(key)).map(({ key }) => key));
@@ -26,9 +31,11 @@ export function isReadableText(text: string, words: Word[], kind: ProductKind, r
     ({ key, start, end }) => foreign.has(key) || FOREIGN_LETTER.test(text.slice(start, end).toLowerCase()),
   ).length;
   if (foreignCount * 2 >= Math.max(known.size, 1)) return false;
+  if (known.size > 0 && known.size >= long.length * MIN_KNOWN_SHARE) return true;
 
+  const spans = recognised();
   const understood = long.filter(
-    ({ key, start }) => known.has(key) || recognised.some((span) => span.start <= start && start < span.end),
+    ({ key, start }) => known.has(key) || spans.some((span) => span.start <= start && start < span.end),
   );
   return understood.length > 0 && understood.length >= long.length * MIN_KNOWN_SHARE;
 }

@@ -26,22 +26,25 @@ export const OF = 'de';
 const OF_WORDS = new Set(['d', 'de', 'du', 'des', 'of', 'di', 'del', 'della', 'da', 'do', 'van', 'von']);
 
 const WORD = /(?:[A-Za-zÀ-ÖØ-öø-ɏ]|[\u0300-\u036f]|\u00ad)+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
-const ITEM_BREAK = /[,;:.()[\]{}/|•·●+&!]|\s[-–—]\s/;
+const ITEM_BREAK = /[,;:.()[\]{}/|•·●+&!]|\s[-–—]|[-–—] /;
 
 const foldWord = cachedByWord((word) => foldText(word).replace(/\u00ad/g, ''));
 
-function keyOf(folded: string): string {
+export function keyOf(folded: string): string {
   if (OF_WORDS.has(folded)) return OF;
   return folded.length > 3 && folded.endsWith('s') && !folded.endsWith('ss') ? folded.slice(0, -1) : folded;
 }
 
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
+  // Among commas, a line break is only where the pack wrapped its text.
+  const hasItemPerLine = !text.includes(',');
   let end = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
     const gap = text.slice(end, match.index);
     const folded = foldWord(match[0]);
-    const startsItem = end === 0 || (gap !== ' ' && ITEM_BREAK.test(gap));
+    const startsItem =
+      end === 0 || (gap !== ' ' && (ITEM_BREAK.test(gap) || (hasItemPerLine && gap.includes('\n'))));
     end = match.index + match[0].length;
     words.push({ folded, key: keyOf(folded), start: match.index, end, gap, startsItem });
   }
