@@ -1,12 +1,15 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, type Theme, useStyles } from '../theme';
+import type { AvoidVerdict } from '../types/avoid';
 import type { ProductLine } from '../types/sheet';
+import { isCertain, matchTag } from '../utils/avoidText';
 import { unbroken } from '../utils/productText';
 import { GradeRing } from './GradeRing';
-import { Tag } from './Tag';
+import { Tag, type TagProps } from './Tag';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
@@ -27,6 +30,21 @@ interface Props {
   children?: ReactNode;
 }
 
+const MAX_AVOID_TAGS = 3;
+
+function avoidTags(verdict: AvoidVerdict | null, t: TFunction): TagProps[] {
+  if (!verdict) return [];
+  const { matches, missing } = verdict;
+  if (matches.length === 0) return missing ? [{ text: t(`avoidMissing.${missing}Tag`), tone: 'muted' }] : [];
+  const tags = matches.slice(0, MAX_AVOID_TAGS).map((match): TagProps => ({
+    text: matchTag(match, t),
+    tone: isCertain(match) ? 'danger' : 'caution',
+    icon: 'hand-left',
+  }));
+  const more = matches.length - tags.length;
+  return more > 0 ? [...tags, { text: `+${more}`, tone: 'muted' }] : tags;
+}
+
 /** A product in any list of the app. */
 export function ProductRow({
   line,
@@ -41,10 +59,12 @@ export function ProductRow({
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { name, detail, grade, recalled } = line;
+  const avoided = avoidTags(line.avoid, t);
   const spoken = [
     flag,
     name,
     recalled && t('recall.tag'),
+    ...avoided.map(({ text }) => text),
     detail,
     grade && t('sheet.nutriScoreIs', { grade }),
     quantity > 1 && t('lists.quantityIs', { quantity }),
@@ -76,9 +96,12 @@ export function ProductRow({
               {unbroken(detail)}
             </Txt>
           )}
-          {(recalled || flag) && (
+          {(recalled || avoided.length > 0 || flag) && (
             <View style={styles.tags}>
               {recalled && <Tag text={t('recall.tag')} tone="danger" icon="warning" />}
+              {avoided.map((tag, index) => (
+                <Tag key={index} {...tag} />
+              ))}
               {flag && <Tag text={flag} tone="good" />}
             </View>
           )}

@@ -5,13 +5,13 @@ import { RADIUS, useTheme, wash } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
-interface Props {
+export interface TagProps {
   text: string;
   tone: 'good' | 'caution' | 'danger' | 'muted';
   icon?: IconName;
 }
 
-export function Tag({ text, tone, icon }: Props): ReactElement {
+export function Tag({ text, tone, icon }: TagProps): ReactElement {
   const color = useTheme().colors[tone];
   return (
     <View style={[styles.tag, { borderColor: color, backgroundColor: wash(color) }]}>

@@ -1,24 +1,29 @@
 import { nameInRecalls, type ProductSummary } from '@scanner/domain';
+import type { IngredientFacts } from '@scanner/domain/ingredients';
+import { hasChoices } from '@scanner/domain/ingredients/choices';
 import { useStore } from 'zustand';
 
 import { photoFiles } from '../services/storage/photoFiles';
 import type { ProductLine, SavedSheet } from '../types/sheet';
 import { joinDetails, makerOf, productName } from '../utils/productText';
 import { useShopper } from './appServices';
+import { useAvoidChoices, useAvoidVerdictOf } from './avoid';
 import { useRow } from './rows';
+import { useLocalSheet } from './sheet';
 
 type LineMaker = (
   barcode: string,
-  product: ProductSummary | null | undefined,
+  product: ProductSummary | (ProductSummary & IngredientFacts) | null | undefined,
   standInName?: string,
 ) => ProductLine;
 
 export const photoUriOf = (product: ProductSummary | null | undefined): string | null =>
   product?.photoUrl ? photoFiles.uriOf(product.photoUrl) : null;
 
-/** For products that came with something else, such as a share. */
+/** For products that came with something else, such as a share. Those with ingredients are tagged with what is avoided. */
 export function useLineOf(): LineMaker {
   const { isRecalled } = useStore(useShopper().activeRecalls.index);
+  const verdictOf = useAvoidVerdictOf();
   return (barcode, product, standInName) => ({
     name: productName(barcode, product, standInName),
     detail: joinDetails(makerOf(product), product?.format),
@@ -26,6 +31,7 @@ export function useLineOf(): LineMaker {
     photoUri: photoUriOf(product),
     grade: product?.nutriScore ?? null,
     recalled: isRecalled(barcode),
+    avoid: product && 'ingredients' in product ? verdictOf(product) : null,
   });
 }
 
@@ -36,7 +42,12 @@ export function useProductSummary(barcode: string): ProductSummary | null {
 /** From what the phone knows, which may be only the barcode. */
 export function useProductLine(barcode: string): ProductLine {
   const summary = useRow(useShopper().sheets.summaries, barcode);
-  return useLineOf()(barcode, summary?.product, summary?.standInName);
+  const line = useLineOf()(barcode, summary?.product, summary?.standInName);
+  // Summaries hold no ingredients, so that thousands load fast. Only a row in view reads its sheet.
+  const needsSheet = hasChoices(useAvoidChoices()) && barcode !== '';
+  const sheet = useLocalSheet(needsSheet ? barcode : undefined);
+  const verdictOf = useAvoidVerdictOf();
+  return sheet === undefined ? line : { ...line, avoid: verdictOf(sheet?.product ?? null) };
 }
 
 /** For a screen that has the sheet, and need not read every saved summary. */
@@ -46,5 +57,5 @@ export function useSheetLine(barcode: string, sheet: SavedSheet | null): Product
 
 /** A list's line that is no product. */
 export function textLine(text: string): ProductLine {
-  return { name: text, detail: '', kind: 'text', photoUri: null, grade: null, recalled: false };
+  return { name: text, detail: '', kind: 'text', photoUri: null, grade: null, recalled: false, avoid: null };
 }

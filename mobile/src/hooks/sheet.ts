@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { isRecallActive, type Recall, type RecallFeedState } from '@scanner/domain';
-import { type FetchQueryOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
-import { savedSheetKey, type Sheets } from '../services/shopper/sheets';
+import { NetworkError } from '../services/api/errors';
 import type { LoadState } from '../types/loading';
+import type { Routes } from '../types/routes';
 import type { SavedSheet } from '../types/sheet';
-import { useShopper } from './appServices';
+import { useIsOnline, useShopper } from './appServices';
 import { loadStateOf } from './loadState';
+
+/** A weak signal comes back with no event from the system, so a sheet that got no answer is asked for again. */
+export const SHEET_RETRY_MS = 3000;
 
 export interface SheetRecalls {
   active: Recall[];
@@ -25,48 +29,61 @@ interface SheetState {
   waiting: LoadState;
 }
 
-function savedSheetQuery(sheets: Sheets, barcode: string): FetchQueryOptions<SavedSheet | null> {
-  return { queryKey: savedSheetKey(barcode), queryFn: () => sheets.read(barcode), staleTime: Infinity };
+/** The phone's copy, with no request: null when it has none, undefined until it has been read. */
+export function useLocalSheet(barcode: string | undefined): SavedSheet | null | undefined {
+  return useQuery({ ...useShopper().sheets.localQuery(barcode ?? ''), enabled: barcode !== undefined }).data;
 }
 
-/** The phone's copy, with no request. */
-export function useSavedSheet(barcode: string | undefined): SavedSheet | null {
-  const query = savedSheetQuery(useShopper().sheets, barcode ?? '');
-  return useQuery({ ...query, enabled: barcode !== undefined }).data ?? null;
-}
+export const useSavedSheet = (barcode: string | undefined): SavedSheet | null =>
+  useLocalSheet(barcode) ?? null;
 
 /** Reads the phone's copy first, so that a saved sheet is drawn whole in its first frame. */
-export function useOpenSheet(): (barcode: string) => void {
+export function useOpenSheet(): (barcode: string, pack?: Omit<Routes['Product'], 'barcode'>) => void {
   const { sheets, queryClient } = useShopper();
   const navigation = useNavigation();
-  return (barcode) => {
+  return (barcode, pack) => {
     // The request leaves before the screen is drawn, not after.
     void queryClient.prefetchQuery(sheets.refreshQuery(barcode));
     void queryClient
-      .prefetchQuery(savedSheetQuery(sheets, barcode))
-      .then(() => navigation.navigate('Product', { barcode }));
+      .prefetchQuery(sheets.localQuery(barcode))
+      .then(() => navigation.navigate('Product', { barcode, ...pack }));
   };
 }
 
-/** The phone's copy at once, refreshed behind the screen. */
+/** The phone's copy at once, then the server's. */
 export function useSheet(barcode: string): SheetState {
-  const { sheets, activeRecalls } = useShopper();
-  const sheet = useSavedSheet(barcode);
-  const refresh = useQuery(sheets.refreshQuery(barcode));
-  const index = useStore(activeRecalls.index);
+  const { sheets, queryClient } = useShopper();
+  const isOnline = useIsOnline();
+  const query = sheets.refreshQuery(barcode);
+  const local = useSavedSheet(barcode);
+  const refresh = useQuery({
+    ...query,
+    refetchInterval: ({ state }) => isOnline && state.error instanceof NetworkError && SHEET_RETRY_MS,
+  });
 
+  // With equal dates the phone's copy wins: it also holds the score of a rating given since.
+  const sheet = refresh.data && refresh.data.savedAt > (local?.savedAt ?? 0) ? refresh.data : local;
+  const isRetrying = refresh.isPending && refresh.errorUpdateCount > 0;
+  return {
+    sheet,
+    recalls: useSheetRecalls(barcode, sheet),
+    isStale: (refresh.isError || isRetrying) && refresh.errorUpdatedAt >= (sheet?.savedAt ?? 0),
+    waiting: {
+      // Only "Try again" brings the spinner back. Automatic retries would make the screen blink.
+      state: isRetrying ? 'offline' : loadStateOf(refresh).state,
+      retry: () => void queryClient.resetQueries({ queryKey: query.queryKey }),
+    },
+  };
+}
+
+function useSheetRecalls(barcode: string, sheet: SavedSheet | null): SheetRecalls {
+  const index = useStore(useShopper().activeRecalls.index);
   // A saved copy's own `active` is as old as the copy.
   const active = sheet?.recalls.filter((recall) => isRecallActive(recall.endDate, new Date())) ?? [];
-  const recalls = {
+  return {
     active,
     past: sheet?.recalls.filter((recall) => !active.includes(recall)) ?? [],
     isAwaitingDetails: active.length === 0 && index.isRecalled(barcode),
     feed: sheet && (sheet.recallsCheckedAt ?? '') >= (index.recallsCheckedAt ?? '') ? sheet : index,
-  };
-  return {
-    sheet,
-    recalls,
-    isStale: refresh.isError && refresh.errorUpdatedAt >= (sheet?.savedAt ?? 0),
-    waiting: loadStateOf(refresh),
   };
 }

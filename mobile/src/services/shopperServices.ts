@@ -13,6 +13,7 @@ import { createServerGateway, type PushGateway } from './push/gateway';
 import { notifications } from './push/notifications';
 import { type ActiveRecallList, createActiveRecallList } from './shopper/activeRecalls';
 import { type Alerts, createAlerts } from './shopper/alerts';
+import { type Avoid, createAvoid } from './shopper/avoid';
 import type { ShopperContext } from './shopper/context';
 import { createHistory, type History } from './shopper/history';
 import { createLists, type Lists } from './shopper/lists';
@@ -33,6 +34,7 @@ export interface Shopper extends Omit<ShopperContext, 'storage'> {
   lists: Lists;
   history: History;
   ratings: Ratings;
+  avoid: Avoid;
   alerts: Alerts;
   chat: ShopperChat;
   push: PushGateway;
@@ -77,6 +79,7 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
   const lists = createLists(context, sheets.mergeSummaries);
   const history = createHistory(context);
   const ratings = createRatings(context, sheets);
+  const avoid = createAvoid(storage);
   const alerts = createAlerts({ ...context, storage: recallStorage });
   const sheetCache = createSheetCache(sheets, lists, history);
   const chat = createShopperChat({ ...context, side: 'user', socket }, sheets.fetch);
@@ -156,9 +159,9 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
 
   return {
     ...{ outbox, call, queryClient, sheets, sheetCache, activeRecalls },
-    ...{ lists, history, ratings, alerts, chat, push },
+    ...{ lists, history, ratings, avoid, alerts, chat, push },
     submitProduct: createSubmissions(context, sheets),
-    load: () => Promise.all([outbox.load(), history.stats.load()]),
+    load: () => Promise.all([outbox.load(), history.stats.load(), avoid.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),
 
     wake() {

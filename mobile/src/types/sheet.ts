@@ -1,6 +1,8 @@
 import { type NutriScore, type ProductKind, productSummary, sheetLookup } from '@scanner/domain';
 import { z } from 'zod';
 
+import type { AvoidVerdict } from './avoid';
+
 /** The server's last word on a barcode, known or not, with the time it was said. */
 export const savedSheet = sheetLookup.extend({ savedAt: z.number() });
 export type SavedSheet = z.infer<typeof savedSheet>;
@@ -22,4 +24,5 @@ export interface ProductLine {
   photoUri: string | null;
   grade: NutriScore | null;
   recalled: boolean;
+  avoid: AvoidVerdict | null;
 }

@@ -34,5 +34,6 @@ export function soundBeep(beep: Beep): void {
 export const haptics = {
   scan: (): void => inBackground(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success)),
   warn: (): void => inBackground(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)),
+  avoid: (): void => inBackground(Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error)),
   tick: (): void => inBackground(Haptics.selectionAsync()),
 };

@@ -1,4 +1,5 @@
-import { coalesce } from '../../utils/tasks';
+import { coalesce, inBackground } from '../../utils/tasks';
+import { loadIngredientTables } from '../ingredients/loadTables';
 import { photoFiles } from '../storage/photoFiles';
 import type { History } from './history';
 import type { Lists } from './lists';
@@ -23,6 +24,8 @@ export function createSheetCache(sheets: Sheets, lists: Lists, history: History)
 
   return {
     prefetchSheets: coalesce(async () => {
+      // A browser must have the tables before it loses the network, or saved sheets could not be explained.
+      inBackground(loadIngredientTables());
       const listed = [...(await listedBarcodes())];
       // History counts only once a screen has loaded it.
       const scanned = [...history.current().values()].map((scan) => scan.barcode);

@@ -9,7 +9,9 @@ import {
   productSummary,
   recallCheck,
   type SheetLookup,
+  sheetLookup,
 } from '@scanner/domain';
+import type { FetchQueryOptions } from '@tanstack/react-query';
 
 import { type SavedSheet, savedSheet, type SavedSummary, savedSummary } from '../../types/sheet';
 import { inBackground, inBatches } from '../../utils/tasks';
@@ -18,7 +20,9 @@ import { type Collection, createCollection, isSameData } from '../storage/collec
 import type { Edit } from '../storage/keyValueStore';
 import type { ShopperContext } from './context';
 
-export const savedSheetKey = (barcode: string): [string, string] => ['savedSheet', barcode];
+const LOCAL = 'localSheet';
+const localKey = (barcode: string): [string, string] => [LOCAL, barcode];
+const refreshKey = (barcode: string): [string, string] => ['sheet', barcode];
 
 export interface Sheets {
   summaries: Collection<SavedSummary>;
@@ -27,8 +31,12 @@ export interface Sheets {
   savedBarcodes: () => Promise<string[]>;
   /** One request. A code that the catalogue lacks is an answer too, with its recalls. */
   fetch: (barcode: string) => Promise<SavedSheet>;
+  /** The saved copy, else the offline catalogue's. Saving a sheet updates it. */
+  localQuery: (barcode: string) => FetchQueryOptions<SavedSheet | null>;
+  /** For when the offline catalogue has changed. */
+  rereadLocal: () => Promise<void>;
   /** `fetch` as a query, so that all who want the same sheet share one request. */
-  refreshQuery: (barcode: string) => { queryKey: [string, string]; queryFn: () => Promise<number> };
+  refreshQuery: (barcode: string) => FetchQueryOptions<SavedSheet>;
   fetchMany: (barcodes: string[]) => Promise<void>;
   keep: (sheet: ProductSheet) => Promise<void>;
   setScore: (barcode: string, score: ProductScore) => Promise<void>;
@@ -37,9 +45,15 @@ export interface Sheets {
   evict: (barcodes: string[], options: { keepSummaries: ReadonlySet<string> }) => Promise<void>;
 }
 
-function lookupOf({ recalls, recallsCheckedAt, recallsAreSamples, ...product }: ProductSheet): SheetLookup {
-  return { barcode: product.barcode, product, recalls, recallsCheckedAt, recallsAreSamples };
-}
+/** Parsing sorts the sheet's fields into the product's and the recalls'. */
+const lookupOf = (sheet: ProductSheet): SheetLookup => sheetLookup.parse({ ...sheet, product: sheet });
+
+const dated = (lookup: SheetLookup): SavedSheet => ({ ...lookup, savedAt: Date.now() });
+
+const withScore = (sheet: SavedSheet, score: ProductScore): SavedSheet => ({
+  ...sheet,
+  product: sheet.product && { ...sheet.product, ...score },
+});
 
 function summaryOf(sheet: SavedSheet): SavedSummary {
   const known = sheet.product
@@ -51,35 +65,57 @@ function summaryOf(sheet: SavedSheet): SavedSummary {
 export function createSheets(
   { storage, call, queryClient }: ShopperContext,
   onFetched: (sheets: SheetLookup[]) => Promise<void>,
+  readOffline: (barcode: string) => Promise<SavedSheet | null> = () => Promise.resolve(null),
 ): Sheets {
   const summaries = createCollection(storage, 'summaries', savedSummary);
 
+  /** Sheets that are being written, or that a full phone could not store. */
+  const unwritten = new Map<string, SavedSheet>();
+  const latestScores = new Map<string, ProductScore>();
+
   async function read(barcode: string): Promise<SavedSheet | null> {
-    const shown = (): SavedSheet | null | undefined => queryClient.getQueryData(savedSheetKey(barcode));
+    const stored = unwritten.get(barcode) ?? (await storage.read(`sheets/${barcode}`, savedSheet));
     // The network can answer while the phone's copy is being read, and its sheet is the newer.
-    const stored = shown() ?? (await storage.read(`sheets/${barcode}`, savedSheet));
-    return shown() ?? stored ?? null;
+    return unwritten.get(barcode) ?? stored ?? null;
+  }
+
+  async function readLocal(barcode: string): Promise<SavedSheet | null> {
+    const saved = await read(barcode);
+    if (saved?.product) return saved;
+    const offline = await readOffline(barcode);
+    return offline && offline.savedAt > (saved?.savedAt ?? 0) ? offline : saved;
   }
 
   async function store(sheets: SavedSheet[]): Promise<void> {
     for (const sheet of sheets) {
-      const key = savedSheetKey(sheet.barcode);
-      if (sheets.length === 1 || queryClient.getQueryState(key)) queryClient.setQueryData(key, sheet);
+      unwritten.set(sheet.barcode, sheet);
+      const key = localKey(sheet.barcode);
+      if (queryClient.getQueryState(key)) queryClient.setQueryData(key, sheet);
     }
     await storage.write(sheets.map((sheet) => [`sheets/${sheet.barcode}`, sheet]));
+    for (const sheet of sheets) if (unwritten.get(sheet.barcode) === sheet) unwritten.delete(sheet.barcode);
     await summaries.write(sheets.map((sheet) => [sheet.barcode, summaryOf(sheet)]));
   }
 
-  const dated = (lookup: SheetLookup): SavedSheet => ({ ...lookup, savedAt: Date.now() });
+  /** Call it as a request leaves: a score that arrives before the reply is newer than the one in the reply. */
+  function keepingNewerScores(): (lookup: SheetLookup) => SavedSheet {
+    const before = new Map(latestScores);
+    return (lookup) => {
+      const score = latestScores.get(lookup.barcode);
+      return score && score !== before.get(lookup.barcode) ? withScore(dated(lookup), score) : dated(lookup);
+    };
+  }
+
   const save = async (sheets: SavedSheet[]): Promise<void> =>
     void (await Promise.all([store(sheets), onFetched(sheets)]));
 
   async function fetch(barcode: string): Promise<SavedSheet> {
+    const toSaved = keepingNewerScores();
     const lookup = await call(api.getSheet, { params: { barcode } }).then(lookupOf, (error: unknown) => {
       if (!isApiError(error, 'product_unknown')) throw error;
       return { barcode, product: null, ...parseTolerantly(recallCheck, error.extra.body) };
     });
-    const sheet = dated(lookup);
+    const sheet = toSaved(lookup);
     // A full phone must still show the sheet.
     inBackground(save([sheet]));
     return sheet;
@@ -91,22 +127,27 @@ export function createSheets(
     savedBarcodes: () => storage.keysIn('sheets'),
 
     fetch,
-    refreshQuery: (barcode) => ({
-      queryKey: ['sheet', barcode],
-      queryFn: async () => (await fetch(barcode)).savedAt,
+    localQuery: (barcode) => ({
+      queryKey: localKey(barcode),
+      queryFn: () => readLocal(barcode),
+      staleTime: Infinity,
     }),
+    rereadLocal: () => queryClient.invalidateQueries({ queryKey: [LOCAL] }),
+    refreshQuery: (barcode) => ({ queryKey: refreshKey(barcode), queryFn: () => fetch(barcode) }),
 
     async fetchMany(barcodes) {
       for (const batch of inBatches(barcodes, LIMITS.sheetsPerLookup)) {
-        await save((await call(api.lookUpSheets, { body: { barcodes: batch } })).items.map(dated));
+        const toSaved = keepingNewerScores();
+        await save((await call(api.lookUpSheets, { body: { barcodes: batch } })).items.map(toSaved));
       }
     },
 
     keep: (sheet) => save([dated(lookupOf(sheet))]),
 
     async setScore(barcode, score) {
+      latestScores.set(barcode, score);
       const sheet = await read(barcode);
-      if (sheet?.product) await store([{ ...sheet, product: { ...sheet.product, ...score } }]);
+      if (sheet?.product) await store([withScore(sheet, score)]);
     },
 
     async mergeSummaries(products) {
@@ -118,6 +159,9 @@ export function createSheets(
 
     async evict(barcodes, { keepSummaries }) {
       const known = await summaries.load();
+      const evicted = new Set<unknown>(barcodes);
+      for (const barcode of barcodes) unwritten.delete(barcode);
+      queryClient.removeQueries({ predicate: ({ queryKey }) => evicted.has(queryKey[1]) });
       await storage.write(barcodes.map((barcode) => [`sheets/${barcode}`, undefined]));
       await summaries.write(
         barcodes.map((barcode): Edit<SavedSummary> => {

@@ -1,0 +1,10 @@
+// Imported only by `loadTables.ts`: any other import would put the word tables in the app's first JavaScript.
+export { explainAdditive, listAdditives } from '@scanner/domain/additives';
+export { explainCosmetic, listCosmetics } from '@scanner/domain/cosmetics';
+export {
+  checkAvoided,
+  findLabelConflicts,
+  mergeAdditives,
+  readIngredients,
+  splitCosmetics,
+} from '@scanner/domain/ingredients';

@@ -1,0 +1,14 @@
+import type { AvoidCheck, AvoidMatch } from '@scanner/domain/ingredients';
+import type { AvoidChoices } from '@scanner/domain/ingredients/choices';
+
+/** One entry of "What I avoid", with the list that holds it. */
+export type AvoidChoice = {
+  [List in keyof AvoidChoices]: { list: List; key: AvoidChoices[List][number] };
+}[keyof AvoidChoices];
+
+/** A product compared with "What I avoid". Having no match never means that it is suitable. */
+export interface AvoidVerdict {
+  matches: AvoidMatch[];
+  /** "unchecked": the data may exist, but this phone does not have it. */
+  missing: AvoidCheck['missing'] | 'unchecked';
+}
