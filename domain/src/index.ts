@@ -22,3 +22,4 @@ export * from './schemas/scan';
 export * from './schemas/share';
 export * from './schemas/tolerant';
 export * from './schemas/user';
+export * from './search';

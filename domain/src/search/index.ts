@@ -1,0 +1,3 @@
+export * from './matching';
+export * from './query';
+export { isStopWord, searchWords } from './words';

@@ -1,0 +1,95 @@
+import type { ProductSummary } from '../schemas/product';
+import { correctionsOf, type SearchTerm, searchTerms } from './query';
+import { isStopWord, searchWords, splitWords, stemOf } from './words';
+
+/** A product, or anything else that has a name, such as a list's text line or a recall. */
+export type Searchable = Partial<Pick<ProductSummary, 'name' | 'brand' | 'makerName' | 'format'>> & {
+  barcode?: string | null;
+};
+
+/** Each kind of difference outweighs those before it. */
+const DISTANCE = { longerName: 1, completed: 2, shortened: 4, typo: 16 };
+
+/** Fewer digits are more likely a format or a name, such as "1664". */
+const BARCODE_PART = /^\d{5,14}$/;
+
+/** With fewer matches than this, a query is also read as mistyped. A catalogue has its own typos, so one is not enough. */
+export const FEW_MATCHES = 5;
+
+export function wordsOfItem({ name = '', brand = '', makerName = '', format = '' }: Searchable): string[] {
+  return searchWords(`${brand} ${name} ${makerName} ${format}`);
+}
+
+/** Equal for two texts that have the same words, in any order. */
+export function nameKey(text: string): string {
+  const words = splitWords(text).filter((word) => !isStopWord(word));
+  return [...new Set(words.map(stemOf))].sort().join(' ');
+}
+
+function barcodeMatcher(query: string): (item: Searchable) => boolean {
+  const digits = query.replace(/[\s-]/g, '');
+  return BARCODE_PART.test(digits) ? ({ barcode }) => barcode?.includes(digits) ?? false : () => false;
+}
+
+/** Filters rows: each word typed starts one of the item's words, or the digits typed are in its barcode. */
+export function searchMatcher(query: string): (item: Searchable) => boolean {
+  const terms = searchTerms(query);
+  if (terms.length === 0) return ({ name = '' }) => name.includes(query.trim());
+  const hasBarcode = barcodeMatcher(query);
+  return (item) => {
+    const words = wordsOfItem(item);
+    return (
+      hasBarcode(item) ||
+      terms.every(({ typed, stem }) => words.some((word) => word === stem || word.startsWith(typed)))
+    );
+  };
+}
+
+function termDistance(term: SearchTerm): (words: string[]) => number {
+  const { typed, stem, isLast } = term;
+  let corrections: { words: Set<string>; prefixes: Set<string> } | undefined;
+  return (words) => {
+    if (words.includes(stem) && !isStopWord(typed)) return 0;
+    if (words.some((word) => word.startsWith(typed))) return isLast ? DISTANCE.completed : DISTANCE.shortened;
+
+    if (!corrections) {
+      const all = correctionsOf(term);
+      corrections = { words: new Set(all.words), prefixes: new Set(all.prefixes) };
+    }
+    const { words: meant, prefixes } = corrections;
+    if (words.some((word) => meant.has(word))) return DISTANCE.typo;
+    const startsAsMeant = (word: string): boolean =>
+      [-1, 0, 1].some((more) => prefixes.has(word.slice(0, typed.length + more)));
+    return words.some(startsAsMeant) ? DISTANCE.typo + DISTANCE.completed : Infinity;
+  };
+}
+
+/** How far an item is from a query: 0 when its whole name was typed, Infinity when it does not match. */
+export function searchDistance(query: string): (item: Searchable, words?: string[]) => number {
+  const terms = searchTerms(query);
+  const distances = terms.map(termDistance);
+  const hasBarcode = barcodeMatcher(query);
+
+  return (item, words = wordsOfItem(item)) => {
+    if (hasBarcode(item)) return 0;
+    const total = distances.reduce((sum, distanceTo) => sum + distanceTo(words), 0);
+    if (terms.length === 0 || total === Infinity) return Infinity;
+
+    const wasTyped = (word: string): boolean => distances.some((distanceTo) => distanceTo([word]) <= total);
+    return nameKey(item.name ?? '')
+      .split(' ')
+      .every(wasTyped)
+      ? total
+      : total + DISTANCE.longerName;
+  };
+}
+
+/** The matches among `items`, closest first. Equally close ones keep their order. */
+export function closestFirst<Item>(items: Item[], distanceOf: (item: Item) => number): Item[] {
+  const matches = items
+    .map((item) => ({ item, distance: distanceOf(item) }))
+    .filter(({ distance }) => distance < Infinity)
+    .sort((one, other) => one.distance - other.distance);
+  const asTyped = matches.filter(({ distance }) => distance < DISTANCE.typo);
+  return (asTyped.length < FEW_MATCHES ? matches : asTyped).map(({ item }) => item);
+}
