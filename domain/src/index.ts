@@ -1,4 +1,5 @@
 export * from './api';
+export * from './lists';
 export * from './rules/appLinks';
 export * from './rules/barcode';
 export * from './rules/limits';

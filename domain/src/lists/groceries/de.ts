@@ -1,0 +1,28 @@
+import type { AisleTable } from '../aisles';
+
+export const de: AisleTable = {
+  produce: `Obst, Gemüse, Apfel, Birne, Banane, Orange, Zitrone, Mandarine, Traube, Beere, Kirsche,
+    Pfirsich, Aprikose, Pflaume, Melone, Tomate, Salat, Karotte, Möhre, Kartoffel, Zwiebel,
+    Lauch, Paprika, Gurke, Kohl, Brokkoli, Spinat, Pilz, Radieschen, Sellerie, Kürbis, Spargel,
+    Petersilie, Basilikum, Ingwer`,
+  bakery: `Brot, Brötchen, Semmel, Toast, Brezel`,
+  meat: `Fleisch, Hähnchen, Hähnchenbrust, Huhn, Pute, Rind, Schwein, Lamm, Schnitzel, Hack,
+    Bratwurst, Fisch, Lachs, Garnele`,
+  deli: `Schinken, Wurst, Würstchen, Aufschnitt, Speck, Teig`,
+  dairy: `Milch, Butter, Sahne, Schmand, Ei, Eier, Joghurt, Quark, Käse`,
+  pantry: `Nudel, Reis, Linse, Erbse, Bohne, Mais, Thunfisch, Suppe, Tomatenmark, Kokosmilch`,
+  condiments: `Öl, Olivenöl, Rapsöl, Sonnenblumenöl, Essig, Salz, Pfeffer, Gewürz, Zimt, Senf, Soße, Sauce,
+    Brühe`,
+  baking: `Mehl, Zucker, Hefe, Backpulver`,
+  breakfast: `Kaffee, Tee, Kakao, Müsli, Haferflocken, Marmelade, Honig, Erdnussbutter, Zwieback`,
+  sweets: `Keks, Kuchen, Waffel, Schokolade, Gummibärchen, Süßigkeit, Apfelmus`,
+  snacks: `Nuss, Mandel, Salzstange, Rosine`,
+  drinks: `Wasser, Saft, Schorle, Sprudel, Eistee, Bier, Wein, Sekt`,
+  baby: `Windel, Feuchttücher, Babybrei`,
+  hygiene: `Seife, Duschgel, Zahnpasta, Zahnbürste, Deo, Rasierer, Taschentücher, Toilettenpapier,
+    Klopapier, Binde, Sonnencreme, Handcreme, Pflaster`,
+  cleaning: `Waschmittel, Weichspüler, Spülmittel, Schwamm, Müllbeutel, Küchenrolle, Reiniger, Folie,
+    Backpapier, Batterie, Glühbirne, Kerze`,
+  pets: `Futter, Katzenstreu`,
+  frozen: `Eis, Eiscreme, Pommes, Fischstäbchen`,
+};

@@ -1,0 +1,28 @@
+import type { AisleTable } from '../aisles';
+
+export const es: AisleTable = {
+  produce: `fruta, verdura, manzana, pera, plátano, naranja, limón, mandarina, uva, fresa, cereza,
+    melocotón, albaricoque, ciruela, piña, melón, sandía, aguacate, tomate, ensalada, lechuga,
+    zanahoria, patata, cebolla, ajo, puerro, calabacín, berenjena, pimiento, pepino, col,
+    coliflor, espinaca, judía verde, champiñón, seta, apio, calabaza, perejil, albahaca`,
+  bakery: `pan, bollo, cruasán`,
+  meat: `carne, pollo, pavo, ternera, cerdo, cordero, salchicha, pescado, salmón, merluza, bacalao,
+    gamba, mejillón`,
+  deli: `jamón, salchichón, embutido, beicon, gazpacho, hojaldre`,
+  dairy: `leche, mantequilla, nata, huevo, yogur, queso`,
+  pantry: `pasta, macarrones, espagueti, fideo, arroz, lenteja, garbanzo, guisante, alubia, maíz, atún,
+    sardina, sopa, tomate frito, leche de coco`,
+  condiments: `aceite, vinagre, sal, pimienta, pimentón, especia, mostaza, mayonesa, salsa, caldo`,
+  baking: `harina, azúcar, levadura, pan rallado`,
+  breakfast: `café, té, infusión, cereales, avena, mermelada, miel`,
+  sweets: `galleta, bizcocho, magdalena, chocolate, caramelo, turrón`,
+  snacks: `patatas fritas, cacahuete, nuez, nueces, almendra, aceituna, frutos secos`,
+  drinks: `agua, zumo, jugo, refresco, cerveza, vino, sidra`,
+  baby: `pañal, toallita, potito`,
+  hygiene: `jabón, champú, gel de ducha, pasta de dientes, dentífrico, cepillo de dientes, desodorante,
+    cuchilla, pañuelo, papel higiénico, compresa, crema solar`,
+  cleaning: `detergente, suavizante, lavavajillas, estropajo, esponja, bolsa de basura, papel de cocina,
+    lejía, pila, bombilla`,
+  pets: `pienso, arena para gatos, comida para gatos, comida para perros`,
+  frozen: `helado, hielo`,
+};

@@ -1,0 +1,27 @@
+import type { AisleTable } from '../aisles';
+
+export const it: AisleTable = {
+  produce: `frutta, verdura, mela, pera, banana, arancia, arance, limone, mandarino, uva, fragola,
+    ciliegia, pesca, pesche, albicocca, albicocche, melone, anguria, pomodoro, pomodorino,
+    insalata, lattuga, rucola, carota, patata, cipolla, aglio, porro, zucchina, melanzana,
+    peperone, cetriolo, cavolo, cavolfiore, spinaci, fagiolini, funghi, sedano, finocchio,
+    zucca, prezzemolo, basilico`,
+  bakery: `pane, panino, cornetto, focaccia, piadina, grissini`,
+  meat: `carne, pollo, tacchino, manzo, vitello, maiale, agnello, bistecca, macinato, salsiccia,
+    salsicce, pesce, salmone, merluzzo, gamberi, cozze`,
+  deli: `prosciutto, salame, mortadella, pancetta, bresaola, speck, pasta sfoglia`,
+  dairy: `latte, burro, panna, uovo, formaggio, parmigiano, pecorino, gorgonzola`,
+  pantry: `pasta, riso, lenticchie, ceci, piselli, fagioli, tonno, zuppa, passata, pelati, polenta`,
+  condiments: `olio, aceto, sale, pepe, spezie, origano, senape, maionese, salsa, sugo, dado`,
+  baking: `farina, zucchero, lievito, pangrattato`,
+  breakfast: `caffè, tè, tisana, cereali, marmellata, miele, fette biscottate`,
+  sweets: `biscotto, torta, merendina, cioccolato, caramella`,
+  snacks: `patatine, arachidi, noci, mandorle, taralli`,
+  drinks: `acqua, succo, succhi, bibita, birra, vino, spumante`,
+  baby: `pannolino, salviette, omogeneizzato`,
+  hygiene: `sapone, bagnoschiuma, dentifricio, spazzolino, deodorante, rasoio, fazzoletti,
+    carta igienica, assorbenti, crema solare`,
+  cleaning: `detersivo, ammorbidente, spugna, sacchetti, carta da cucina, candeggina, lampadina`,
+  pets: `crocchette, lettiera, cibo per gatti, cibo per cani`,
+  frozen: `gelato, ghiaccio`,
+};

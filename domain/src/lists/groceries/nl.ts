@@ -1,0 +1,26 @@
+import type { AisleTable } from '../aisles';
+
+export const nl: AisleTable = {
+  produce: `fruit, groente, appel, peer, peren, banaan, bananen, citroen, mandarijn, druif, druiven,
+    aardbei, kers, perzik, pruim, meloen, tomaat, tomaten, sla, wortel, ui, uien, knoflook,
+    prei, paprika, komkommer, kool, spinazie, sperziebonen, witlof, pompoen, peterselie`,
+  bakery: `brood, broodje, bolletje, krentenbol`,
+  meat: `vlees, kip, kipfilet, kalkoen, biefstuk, gehakt, worst, vis, zalm, kabeljauw, garnalen,
+    mossel`,
+  deli: `ham, spek, spekjes, vleeswaren, deeg`,
+  dairy: `melk, boter, room, ei, eieren, yoghurt, kwark, vla, kaas`,
+  pantry: `pasta, rijst, linzen, erwt, bonen, tonijn, soep, tomatenpuree, kokosmelk`,
+  condiments: `olie, azijn, zout, peper, kruiden, kaneel, mosterd, mayonaise, saus`,
+  baking: `bloem, meel, suiker, gist, bakpoeder`,
+  breakfast: `koffie, thee, havermout, ontbijtgranen, jam, honing, pindakaas, hagelslag, beschuit`,
+  sweets: `koek, koekje, taart, wafel, chocolade, chocola, snoep, drop, appelmoes`,
+  snacks: `pinda, noten, nootjes, olijven, rozijn`,
+  drinks: `water, sap, appelsap, sinaasappelsap, frisdrank, bier, wijn`,
+  baby: `luier, billendoekjes, babyvoeding`,
+  hygiene: `zeep, douchegel, tandpasta, tandenborstel, scheermes, zakdoek, wc-papier, toiletpapier,
+    maandverband, zonnebrand, pleister`,
+  cleaning: `wasmiddel, wasverzachter, spons, vuilniszak, vuilniszakken, keukenrol, bleek, reiniger,
+    folie, batterij, kaars`,
+  pets: `kattenvoer, hondenvoer, kattenbakvulling`,
+  frozen: `ijs, ijsje, friet, vissticks`,
+};

@@ -1,0 +1,27 @@
+import type { AisleTable } from '../aisles';
+
+export const pt: AisleTable = {
+  produce: `fruta, legume, maçã, pera, banana, laranja, limão, limões, tangerina, uva, morango, cereja,
+    pêssego, ameixa, abacaxi, melão, melancia, abacate, tomate, salada, alface, cenoura, batata,
+    cebola, alho, curgete, beringela, pimento, pepino, couve, brócolos, espinafre, feijão verde,
+    cogumelo, abóbora, salsa, coentros`,
+  bakery: `pão, pães, broa`,
+  meat: `carne, frango, peru, vaca, vitela, porco, borrego, bife, salsicha, peixe, salmão, pescada,
+    bacalhau, camarão, camarões`,
+  deli: `fiambre, presunto, chouriço, massa folhada`,
+  dairy: `leite, manteiga, natas, ovo, iogurte, queijo`,
+  pantry: `massa, esparguete, arroz, lentilha, grão, ervilha, feijão, milho, atum, sardinha, sopa,
+    polpa de tomate, leite de coco`,
+  condiments: `azeite, óleo, vinagre, sal, pimenta, canela, mostarda, maionese, molho, caldo`,
+  baking: `farinha, açúcar, fermento, pão ralado`,
+  breakfast: `café, chá, cereais, aveia, compota, mel, tostas`,
+  sweets: `bolacha, biscoito, bolo, chocolate, rebuçado`,
+  snacks: `batatas fritas, amendoim, noz, amêndoa, azeitona`,
+  drinks: `água, sumo, suco, refrigerante, cerveja, vinho`,
+  baby: `fralda, toalhita, papa`,
+  hygiene: `sabonete, sabão, champô, gel de banho, pasta de dentes, escova de dentes, desodorizante,
+    lâmina, lenço, papel higiénico, penso, protetor solar`,
+  cleaning: `detergente, amaciador, esponja, saco do lixo, papel de cozinha, lixívia, pilha, lâmpada`,
+  pets: `ração, areia para gatos`,
+  frozen: `gelado, gelo`,
+};

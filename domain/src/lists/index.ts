@@ -1,0 +1,4 @@
+export * from './aisleOf';
+export { type Aisle, aisle, AISLES } from './aisles';
+export * from './findGrocery';
+export * from './invitationLink';
