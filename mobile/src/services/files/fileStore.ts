@@ -1,0 +1,45 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { ExpectedError } from '../../utils/errors';
+import type { FileStore } from './types';
+
+// Documents, because the system empties caches.
+const fileAt = (path: string): File => new File(Paths.document, 'files', path);
+const folderAt = (path: string): Directory => new Directory(Paths.document, 'files', path);
+
+function remove(entry: File | Directory): Promise<void> {
+  if (entry.exists) entry.delete();
+  return Promise.resolve();
+}
+
+export const fileStore: FileStore = {
+  async readText(path) {
+    const file = fileAt(path);
+    return file.exists ? file.text() : undefined;
+  },
+
+  async readBytes(path) {
+    const file = fileAt(path);
+    return file.exists ? file.bytes() : undefined;
+  },
+
+  write(path, content) {
+    try {
+      const partial = fileAt(`${path}.part`);
+      partial.parentDirectory.create({ intermediates: true, idempotent: true });
+      partial.write(content);
+      partial.moveSync(fileAt(path), { overwrite: true });
+      return Promise.resolve();
+    } catch (cause) {
+      return Promise.reject(new ExpectedError('The file could not be saved.', { cause }));
+    }
+  },
+
+  list(path) {
+    const folder = folderAt(path);
+    return Promise.resolve(folder.exists ? folder.list().map((entry) => entry.name) : []);
+  },
+
+  remove: (path) => remove(fileAt(path)),
+  removeFolder: (path) => remove(folderAt(path)),
+};
