@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../rules/limits';
-import { NUTRIENTS } from '../rules/vocabulary';
+import { ALLERGENS, NUTRIENTS } from '../rules/vocabulary';
 import { makerPublicKey } from './chat';
 import { barcodeInput, barcodeKey, day, errorReply, id, lineOfText } from './common';
 import { recallCheck } from './recall';
@@ -16,8 +16,12 @@ export type NutriScore = z.infer<typeof nutriScore>;
 export const nutrition = z.object({
   per: z.enum(['100g', '100ml']),
   values: z.partialRecord(z.enum(NUTRIENTS), z.number()),
+  lessThan: z.array(z.enum(NUTRIENTS)).default([]).describe('Those whose value is an upper limit: "< 0.5 g"'),
 });
 export type Nutrition = z.infer<typeof nutrition>;
+
+export const serving = z.object({ amount: z.number(), unit: z.enum(['g', 'ml']) });
+export type Serving = z.infer<typeof serving>;
 
 export const dataCredit = z.enum(['openFoodFacts', 'openBeautyFacts', 'maker', 'shopper', 'sample']);
 export type DataCredit = z.infer<typeof dataCredit>;
@@ -32,31 +36,59 @@ export const productSummary = z.object({
   makerName: z.string().describe("The enrolled maker's name, else the name that the source gives"),
   format: z.string(),
   photoUrl: z.string().nullable().describe('A path on this server; its content never changes'),
+  thumbnailUrl: z.string().nullable().default(null).describe('The same photo at 200 pixels, for rows'),
   nutriScore: nutriScore.nullable(),
   storeUrl: z.string().nullable().describe("The product's own page, else the maker's store"),
   makerStoreUrl: z.string().nullable(),
 });
 export type ProductSummary = z.infer<typeof productSummary>;
 
-export const product = productSummary.extend({
+/** A summary, with the facts that the phone compares with what its owner avoids. */
+export const productPreview = productSummary.extend({
+  ingredients: z.string().nullable().default(null),
+  allergens: z.array(z.string()).default([]).describe('As declared. An empty list does not mean "none"'),
+  traces: z.array(z.string()).default([]),
+  additives: z
+    .array(z.string())
+    .default([])
+    .describe('E-numbers. A sheet adds those that its ingredients name'),
+});
+export type ProductPreview = z.infer<typeof productPreview>;
+
+const allergen = z.enum(ALLERGENS);
+const ingredientWord = z.object({ word: z.string(), start: z.int(), end: z.int() });
+
+export const product = productPreview.extend({
   source: unknownAs('provider', z.enum(['provider', 'user'])),
   makerId: id.nullable(),
   maker: z.object({ id, name: z.string() }).nullable(),
   makerKey: makerPublicKey.nullable().describe('Null until the maker has joined the chat'),
   packaging: z.string(),
+  categories: z.array(z.string()).default([]).describe("Open Food Facts' tags, from general to specific"),
+  photoCredit: dataCredit
+    .nullable()
+    .default(null)
+    .describe("Open data's photos are CC BY-SA: show this beside them"),
   nutriScoreApplies: z.boolean().describe('False for beauty, and where the source says "not applicable"'),
   nova: z.int().nullable(),
   scoreAvg: z.number().nullable(),
   voteCount: z.int(),
-  ingredients: z.string().nullable(),
   ingredientMarks: z
     .array(z.array(z.int()).length(2))
     .describe('Start and end, in UTF-16 units, of each allergen that the source marks in the ingredients'),
-  allergens: z.array(z.string()).describe('As declared. Empty means not provided, never "none"'),
-  traces: z.array(z.string()),
-  additives: z.array(z.string()),
+  ingredientsReadable: z
+    .boolean()
+    .default(false)
+    .describe('False without a text, or in a language that is not read: naming nothing then proves nothing'),
+  declaresNoAllergens: z.boolean().default(false).describe('The maker wrote "none"'),
+  declaresNoTraces: z.boolean().default(false),
+  namedAllergens: z.array(allergen).default([]).describe('Named in the ingredients, declared or not'),
+  namedTraces: z.array(allergen).default([]).describe('Named there only in a warning about traces'),
+  allergenWords: z.array(ingredientWord.extend({ allergen, isTrace: z.boolean() })).default([]),
+  additiveWords: z.array(ingredientWord.extend({ code: z.string() })).default([]),
   labels: z.array(z.string()),
   nutrition: nutrition.nullable(),
+  serving: serving.nullable().default(null),
   credits: z.array(dataCredit),
   dataUpdatedOn: day.nullable(),
 });

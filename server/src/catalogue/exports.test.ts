@@ -77,8 +77,12 @@ test('the dump loads both nutrition schemas, without estimates', async () => {
       },
     ),
   );
-  expect((await sheetOf(A)).nutrition).toEqual({ per: '100g', values: { energyKcal: 486, fat: 24 } });
-  expect((await sheetOf(B)).nutrition).toEqual({ per: '100ml', values: { sugars: 9.5 } });
+  expect((await sheetOf(A)).nutrition).toEqual({
+    per: '100g',
+    values: { energyKcal: 486, fat: 24 },
+    lessThan: [],
+  });
+  expect((await sheetOf(B)).nutrition).toEqual({ per: '100ml', values: { sugars: 9.5 }, lessThan: [] });
   expect((await sheetOf(C)).nutrition).toBeNull();
 });
 

@@ -39,7 +39,7 @@ async function importPhoto(db: Db, barcode: string, file: string): Promise<'stor
   });
   const photo = await preparePhoto(picture);
   if (photo.digest === product.photoDigest) return 'unchanged';
-  await storePhoto(db, barcode, photo);
+  await storePhoto(db, barcode, photo, 'supplied');
   return 'stored';
 }
 

@@ -109,7 +109,7 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
     db,
     sql`update products p
       set open_facts = ${MERGED_OPEN}, supplied_facts = ${MERGED_SUPPLIED}, source = 'provider',
-        maker_id = ${makerOf(sql`p.barcode`, MERGED_SUPPLIED, MERGED_OPEN)}
+        maker_id = ${makerOf(sql`p.barcode`, sql`p.console_facts`, MERGED_SUPPLIED, MERGED_OPEN)}
       from staged_products s
       where p.barcode = s.barcode and p.status = 'verified'
         and (not s.is_open or s.facts is distinct from p.open_facts)

@@ -43,7 +43,7 @@ export async function lockLinks(tx: Db): Promise<void> {
 
 /** Applies the rules to the whole catalogue, or to one product. Pending submissions never link. */
 export async function relinkProducts(db: Db, barcode?: string): Promise<void> {
-  const maker = makerOf(sql`p.barcode`, sql`p.supplied_facts`, sql`p.open_facts`);
+  const maker = makerOf(sql`p.barcode`, sql`p.console_facts`, sql`p.supplied_facts`, sql`p.open_facts`);
   await db.execute(
     sql`with ${MAKER_RULES} update products p set maker_id = ${maker}
       where p.status = 'verified' and p.maker_id is distinct from ${maker}

@@ -1,16 +1,26 @@
-import { communityScore, NUTRIENTS, type Nutrition, type Product } from '@scanner/domain';
+import {
+  communityScore,
+  type DataCredit,
+  NUTRIENTS,
+  type Nutrition,
+  type Product,
+  type ProductPreview,
+} from '@scanner/domain';
+import { mergeAdditives, readIngredients } from '@scanner/domain/ingredients';
 
-import type { ProductFacts } from './facts';
+import { type Layer, numberOf, openCreditOf, type ProductFacts } from './facts';
 
 /** A product with its maker, page and score, as `productRecord` selects it. */
 export interface ProductRecord {
   barcode: string;
-  open: ProductFacts | null;
-  supplied: ProductFacts | null;
+  /** Every layer, merged. */
+  facts: ProductFacts;
+  /** One for each of `LAYERS`; null where the product lacks that layer. */
+  credits: (DataCredit | null)[];
   status: Product['status'];
-  source: Product['source'];
   submittedBy: string | null;
   photoDigest: string | null;
+  photoLayer: Layer | null;
   maker: {
     id: string;
     name: string;
@@ -23,57 +33,91 @@ export interface ProductRecord {
 }
 
 function nutritionOf(facts: ProductFacts): Nutrition | null {
-  const values: Nutrition['values'] = {};
-  for (const name of NUTRIENTS) if (facts[name] !== undefined) values[name] = facts[name];
-  return Object.keys(values).length > 0 ? { per: facts.nutritionPer ?? '100g', values } : null;
+  const nutrition: Nutrition = { per: facts.nutritionPer ?? '100g', values: {}, lessThan: [] };
+  for (const name of NUTRIENTS) {
+    const amount = facts[name];
+    if (amount !== undefined) nutrition.values[name] = numberOf(amount);
+    if (typeof amount === 'object') nutrition.lessThan.push(name);
+  }
+  return Object.keys(nutrition.values).length > 0 ? nutrition : null;
 }
 
 export function photoPath(barcode: string, digest: string): string {
   return `/photos/${barcode}/${digest}.jpg`;
 }
 
-export function pageUrlOf({ page, supplied }: ProductRecord): string | null {
-  return page ? page.url : (supplied?.pageUrl ?? null);
+function photoCreditOf({ photoLayer, credits, facts }: ProductRecord): DataCredit | null {
+  if (photoLayer === 'supplied') return credits[1] ?? null;
+  if (photoLayer === 'open') return openCreditOf(facts.kind);
+  return photoLayer === 'console' ? 'maker' : photoLayer;
 }
 
-/** `viewerId` is the shopper asking: until approval, only its sender sees a submission's photo. */
-export function presentProduct(record: ProductRecord, viewerId?: string | null): Product {
-  const { barcode, open, supplied, status, maker, score, photoDigest } = record;
-  const facts = open && supplied ? { ...open, ...supplied } : (open ?? supplied ?? {});
-  const kind = facts.kind ?? 'food';
-  const grade = kind === 'food' ? facts.nutriScore : 'notApplicable';
-  const showsPhoto = photoDigest !== null && (status === 'verified' || record.submittedBy === viewerId);
-  const sources = [supplied, open].filter((source) => source !== null);
+export function pageUrlOf({ page, facts, maker }: ProductRecord): string | null {
+  if (page) return page.url;
+  const { pageUrl, pagePath } = facts;
+  return pageUrl ?? (pagePath && maker?.storeUrl ? new URL(pagePath, maker.storeUrl).href : null);
+}
 
+/** For rows: it leaves the ingredient text unread, which is most of a sheet's cost. */
+export function presentPreview(record: ProductRecord, viewerId?: string | null): ProductPreview {
+  const { barcode, facts, status, maker } = record;
+  const kind = facts.kind ?? 'food';
+  const photoDigest = status === 'verified' || record.submittedBy === viewerId ? record.photoDigest : null;
   return {
     barcode,
     name: facts.name ?? '',
     kind,
     status,
-    source: record.source,
     brand: facts.brand ?? '',
-    makerId: maker?.id ?? null,
-    maker: maker && { id: maker.id, name: maker.name },
     makerName: maker?.name ?? facts.makerName ?? '',
-    makerKey: maker?.publicKey ? { version: maker.keyVersion, publicKey: maker.publicKey } : null,
+    format: facts.format ?? '',
+    photoUrl: photoDigest && photoPath(barcode, photoDigest),
+    thumbnailUrl: photoDigest && photoPath(barcode, `small/${photoDigest}`),
+    nutriScore: kind !== 'food' || facts.nutriScore === 'notApplicable' ? null : (facts.nutriScore ?? null),
     storeUrl: pageUrlOf(record) ?? maker?.storeUrl ?? null,
     makerStoreUrl: maker?.storeUrl ?? null,
-    packaging: facts.packaging ?? '',
-    format: facts.format ?? '',
-    photoUrl: showsPhoto ? photoPath(barcode, photoDigest) : null,
-    nutriScore: grade === 'notApplicable' ? null : (grade ?? null),
-    nutriScoreApplies: grade !== 'notApplicable',
-    nova: kind === 'food' ? (facts.nova ?? null) : null,
-    scoreAvg: score && communityScore(score.totalPoints, score.voteCount),
-    voteCount: score?.voteCount ?? 0,
     ingredients: facts.ingredients ?? null,
-    ingredientMarks: facts.ingredientMarks ?? [],
     allergens: facts.allergens ?? [],
     traces: facts.traces ?? [],
-    additives: facts.additives ?? [],
-    labels: facts.labels ?? [],
-    nutrition: kind === 'food' ? nutritionOf(facts) : null,
-    credits: sources.flatMap((source) => source.credit ?? []),
-    dataUpdatedOn: facts.updatedOn ?? null,
+    // Open Beauty Facts gives food additives' numbers to ingredients such as glycerin.
+    additives: kind === 'food' ? (facts.additives ?? []) : [],
   };
+}
+
+/** What the text names is read now, never stored, so that every product follows today's word tables. */
+export function presentProduct(record: ProductRecord, viewerId?: string | null): Product {
+  const { facts, maker, score } = record;
+  const preview = presentPreview(record, viewerId);
+  const isFood = preview.kind === 'food';
+  const reading = readIngredients(preview.ingredients, preview.kind);
+  const credits = [...new Set(record.credits)].filter((credit) => credit !== null);
+
+  // Copying so many fields with a spread is a visible part of a sheet's time.
+  return Object.assign(preview, {
+    source: credits[0] === 'shopper' ? ('user' as const) : ('provider' as const),
+    makerId: maker?.id ?? null,
+    maker: maker && { id: maker.id, name: maker.name },
+    makerKey: maker?.publicKey ? { version: maker.keyVersion, publicKey: maker.publicKey } : null,
+    packaging: facts.packaging ?? '',
+    categories: facts.categories ?? [],
+    photoCredit: photoCreditOf(record),
+    nutriScoreApplies: isFood && facts.nutriScore !== 'notApplicable',
+    nova: isFood ? (facts.nova ?? null) : null,
+    scoreAvg: score && communityScore(score.totalPoints, score.voteCount),
+    voteCount: score?.voteCount ?? 0,
+    ingredientMarks: facts.ingredientMarks ?? [],
+    ingredientsReadable: reading.isReadable,
+    declaresNoAllergens: facts.allergens?.length === 0,
+    declaresNoTraces: facts.traces?.length === 0,
+    namedAllergens: reading.namedAllergens,
+    namedTraces: reading.namedTraces,
+    allergenWords: reading.allergenWords,
+    additives: mergeAdditives([...preview.additives, ...reading.additives]),
+    additiveWords: reading.additiveWords,
+    labels: facts.labels ?? [],
+    nutrition: isFood ? nutritionOf(facts) : null,
+    serving: isFood ? (facts.serving ?? null) : null,
+    credits,
+    dataUpdatedOn: facts.updatedOn ?? null,
+  });
 }

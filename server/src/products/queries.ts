@@ -13,8 +13,10 @@ import { presentProduct, type ProductRecord } from './present';
 export function productRecord(barcode: SQLWrapper): SQL<ProductRecord | null> {
   return sql`(
     select json_build_object(
-      'barcode', p.barcode, 'open', p.open_facts, 'supplied', p.supplied_facts, 'status', p.status,
-      'source', p.source, 'submittedBy', p.submitted_by, 'photoDigest', p.photo_digest,
+      'barcode', p.barcode, 'facts', product_facts(p), 'photoDigest', p.photo_digest, 'photoLayer', p.photo_layer,
+      'status', p.status, 'submittedBy', p.submitted_by,
+      'credits', array[
+        p.console_facts ->> 'credit', p.supplied_facts ->> 'credit', p.open_facts ->> 'credit', p.shopper_facts ->> 'credit'],
       'maker', (
         select json_build_object(
           'id', m.id, 'name', m.name, 'storeUrl', m.store_url, 'keyVersion', m.key_version, 'publicKey', m.public_key)

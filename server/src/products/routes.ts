@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { HttpError, unauthorized } from '../http/httpError';
 import { route } from '../http/route';
 import { bearerTokenHash } from '../http/tokens';
-import { readPhoto } from './photos';
+import { readPhoto, readThumbnail } from './photos';
 import { prepareSheetReader } from './queries';
 import { submitProduct } from './submissions';
 
@@ -13,6 +13,15 @@ import { submitProduct } from './submissions';
 const SUBMISSION_BYTES = Math.ceil((LIMITS.photoBytes * 4) / 3) + 16 * 1024;
 
 const photoParams = z.object({ barcode: barcodeInput, digest: z.string().regex(/^[\da-f]+$/) });
+
+const PHOTO_ROUTES = [
+  { path: '/photos/:barcode/:digest.jpg', summary: "The picture at a sheet's photoUrl", read: readPhoto },
+  {
+    path: '/photos/:barcode/small/:digest.jpg',
+    summary: 'The picture at its thumbnailUrl',
+    read: readThumbnail,
+  },
+];
 
 export function productRoutes(app: FastifyInstance): void {
   const { database, clock } = app.deps;
@@ -57,17 +66,19 @@ export function productRoutes(app: FastifyInstance): void {
     { bodyLimit: SUBMISSION_BYTES },
   );
 
-  // An image tag sends no token. Only its sender is told the digest of a pending photo.
-  app.get<{ Params: z.output<typeof photoParams> }>(
-    '/photos/:barcode/:digest.jpg',
-    { schema: { summary: "The picture at a sheet's photoUrl", security: [], params: photoParams } },
-    async ({ params }, reply) => {
-      const jpeg = await readPhoto(database.db, params.barcode, params.digest);
-      if (!jpeg) throw new HttpError(404, 'photo_unknown', 'No such photo. It may have been replaced.');
-      return reply
-        .type('image/jpeg')
-        .header('cache-control', 'public, max-age=31536000, immutable')
-        .send(jpeg);
-    },
-  );
+  // An image tag sends no token.
+  for (const { path, summary, read } of PHOTO_ROUTES) {
+    app.get<{ Params: z.output<typeof photoParams> }>(
+      path,
+      { schema: { summary, security: [], params: photoParams } },
+      async ({ params }, reply) => {
+        const jpeg = await read(database.db, params.barcode, params.digest);
+        if (!jpeg) throw new HttpError(404, 'photo_unknown', 'No such photo. It may have been replaced.');
+        return reply
+          .type('image/jpeg')
+          .header('cache-control', 'public, max-age=31536000, immutable')
+          .send(jpeg);
+      },
+    );
+  }
 }

@@ -3,24 +3,36 @@ import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { barcodeColumn, bytesColumn, instantColumn } from '../database/columns';
 import { users } from '../users/tables';
-import type { ProductFacts } from './facts';
+import type { ConsoleAuthors, ConsoleFacts, Layer, ProductFacts } from './facts';
+
+const contentColumns = {
+  barcode: barcodeColumn().primaryKey(),
+  /** From a maker's edits and uploads. Each fact here outranks the same fact in the layers below. */
+  consoleFacts: jsonb().$type<ConsoleFacts>(),
+  consoleAuthors: jsonb().$type<ConsoleAuthors>(),
+  /** From the operator's spreadsheets. */
+  suppliedFacts: jsonb().$type<ProductFacts>(),
+  /** From the Open Food Facts and Open Beauty Facts exports. */
+  openFacts: jsonb().$type<ProductFacts>(),
+  /** From a shopper's approved submission. */
+  shopperFacts: jsonb().$type<ProductFacts>(),
+  photoDigest: text(),
+  photoLayer: text().$type<Layer>(),
+};
 
 export const products = pgTable(
   'products',
   {
-    barcode: barcodeColumn().primaryKey(),
-    /** From the Open Food Facts and Open Beauty Facts exports. */
-    openFacts: jsonb().$type<ProductFacts>(),
-    /** From a spreadsheet or a shopper. Each fact here outranks the open one. */
-    suppliedFacts: jsonb().$type<ProductFacts>(),
+    ...contentColumns,
     status: text().$type<'verified' | 'pending'>().notNull().default('verified'),
     source: text().$type<'provider' | 'user'>().notNull().default('provider'),
     /** Set only while pending, so that deleting the shopper deletes the submission. */
     submittedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
     submittedAt: instantColumn(),
-    photoDigest: text(),
     // No foreign key: makers are never deleted, and the check would slow every imported row.
     makerId: uuid(),
+    /** A trigger sets it to the start of the transaction that last wrote the row. */
+    changedAt: instantColumn().notNull().defaultNow(),
   },
   (table) => [
     index('products_by_maker')
@@ -37,4 +49,13 @@ export const photos = pgTable('photos', {
     .primaryKey()
     .references(() => products.barcode, { onDelete: 'cascade' }),
   jpeg: bytesColumn().notNull(),
+  /** Made on first request where it is missing. */
+  thumbnail: bytesColumn(),
+});
+
+/** A removed product leaves `products`, so that no query can show it by mistake. Imports skip these barcodes. */
+export const removedProducts = pgTable('removed_products', {
+  ...contentColumns,
+  jpeg: bytesColumn(),
+  removedAt: instantColumn().notNull().defaultNow(),
 });
