@@ -22,6 +22,7 @@ const newPhone = () => ({
   keychain: new Map(),
   /** The props of the camera view while one is mounted. */
   camera: null,
+  cameraMounts: 0,
   /** File names, such as 'classic.wav'. */
   sounds: [],
   haptics: [],
@@ -53,8 +54,8 @@ export const phone = {
   taskBodies: new Map(),
 
   /** One frame in which the camera reads a code. */
-  showBarcode(data, type = data.length === 8 ? 'ean8' : 'ean13') {
-    if (phone.camera?.active !== false) phone.camera?.onBarcodeScanned?.({ data, type });
+  showBarcode(data, type = data.length === 8 ? 'ean8' : 'ean13', details = {}) {
+    phone.camera?.onBarcodeScanned?.({ data, type, ...details });
   },
 
   /** Changes what the system reports. Whether requests get through is msw's business. */

@@ -17,7 +17,7 @@ export async function typeCode(code) {
   await submit('Type a barcode');
 }
 
-export const show = (code) => settle(() => phone.showBarcode(code));
+export const show = (...code) => settle(() => phone.showBarcode(...code));
 
 /** Starts the app by one of its links. */
 export function launchAt(path, options = undefined) {

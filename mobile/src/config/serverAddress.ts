@@ -1,8 +1,13 @@
-import Constants from 'expo-constants';
+import { TurboModuleRegistry } from 'react-native';
+
+/** Expo's `hostUri` is missing in a development build, but the bundle's own address never is. */
+function bundleHost(): string {
+  const source = TurboModuleRegistry.get<{ getConstants: () => { scriptURL: string | null } }>('SourceCode');
+  const address = source?.getConstants().scriptURL;
+  return address?.startsWith('http') ? new URL(address).hostname : '127.0.0.1';
+}
 
 /** In development the API runs on the machine that serves the bundle. A release build always sets the address. */
-const devHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? '127.0.0.1';
-
 export const SERVER_URL = (
-  process.env.EXPO_PUBLIC_API_URL || `http://${devHost}:${process.env.EXPO_PUBLIC_API_PORT || 8080}`
+  process.env.EXPO_PUBLIC_API_URL || `http://${bundleHost()}:${process.env.EXPO_PUBLIC_API_PORT || 8080}`
 ).replace(/\/$/, '');

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { haptics, prepareBeep, soundBeep } from '../services/device/beeps';
 import type { CameraAccess } from '../services/device/camera';
+import type { PackCode } from '../utils/packCode';
 import { inBackground } from '../utils/tasks';
 import { useAppServices, usePreferences, useShopper } from './appServices';
 
@@ -12,18 +13,29 @@ export { openSystemSettings } from '../services/device/systemSettings';
 
 export const useCameraAccess = (): CameraAccess => useStore(useAppServices().camera.access);
 
+export const useAskForCamera = (): (() => Promise<void>) => useAppServices().camera.ask;
+
 export const useLastBarcode = (): string | null =>
   useStore(useShopper().history.stats.value, (stats) => stats.lastBarcode);
 
-/** The beep comes before any lookup. */
-export function useRecordScan(): (barcode: string) => void {
-  const { beep } = usePreferences();
-  const { history } = useShopper();
-  useEffect(() => void prepareBeep(beep), [beep]);
+interface ScanRecorder {
+  /** The beep comes before any lookup. */
+  recordScan: (code: PackCode) => void;
+  recordLot: (code: PackCode) => void;
+}
 
-  return (barcode) => {
+export function useScanRecorder(): ScanRecorder {
+  const { beep } = usePreferences();
+  const { history, scannedLots } = useShopper();
+  useEffect(() => void prepareBeep(beep), [beep]);
+  const recordLot = (code: PackCode): void => inBackground(scannedLots.add(code));
+
+  function recordScan(code: PackCode): void {
     soundBeep(beep);
     haptics.scan();
-    inBackground(history.record(barcode));
-  };
+    inBackground(history.record(code.barcode));
+    recordLot(code);
+  }
+
+  return { recordScan, recordLot };
 }

@@ -9,6 +9,8 @@ jest.mock('@sentry/react-native', () => {
   return jest.requireActual('@sentry/react-native');
 });
 
+jest.mock('expo-constants', () => ({ expoConfig: { slug: 'product-scanner', version: '2.0.0' } }));
+
 const [BARCODE, TOKEN, USER] = ['9521234000013', 'secret-token', '7f6c1f0e-shopper'];
 
 test('without a DSN the SDK is not even loaded', async () => {
@@ -56,9 +58,11 @@ test('what the real SDK sends says where the error was, and holds no identifier,
     'exception',
     'level',
     'platform',
+    'release',
     'sdk',
     'timestamp',
   ]);
+  expect(event.release).toBe('product-scanner@2.0.0');
   expect(event.sdk.settings).toEqual({ infer_ip: 'never' });
   expect(event.exception.values[0]).toMatchObject({
     type: 'TypeError',

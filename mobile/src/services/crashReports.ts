@@ -1,4 +1,5 @@
 import type { ErrorEvent, StackFrame } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 import { unexpectedErrors } from '../utils/errors';
 
@@ -24,6 +25,8 @@ export async function startCrashReports(dsn: string | undefined): Promise<void> 
   unexpectedErrors.listen((error) => Sentry.captureException(error));
   Sentry.init({
     dsn,
+    // Without the native side the SDK finds no release, and a trace cannot be matched with its source map.
+    release: `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`,
     // The native side adds an installation id, and its reports skip `beforeSend`.
     enableNative: false,
     enableAutoSessionTracking: false,

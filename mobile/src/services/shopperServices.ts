@@ -19,6 +19,7 @@ import { createHistory, type History } from './shopper/history';
 import { createLists, type Lists } from './shopper/lists';
 import { createQueryClient, persistQueries } from './shopper/queryCache';
 import { createRatings, type Ratings } from './shopper/ratings';
+import { createScannedLots, type ScannedLots } from './shopper/scannedLots';
 import { createSheetCache, type SheetCache } from './shopper/sheetCache';
 import { createSheets, type Sheets } from './shopper/sheets';
 import { createSubmissions, type SubmitProduct } from './shopper/submissions';
@@ -33,6 +34,7 @@ export interface Shopper extends Omit<ShopperContext, 'storage'> {
   activeRecalls: ActiveRecallList;
   lists: Lists;
   history: History;
+  scannedLots: ScannedLots;
   ratings: Ratings;
   avoid: Avoid;
   alerts: Alerts;
@@ -160,6 +162,7 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
   return {
     ...{ outbox, call, queryClient, sheets, sheetCache, activeRecalls },
     ...{ lists, history, ratings, avoid, alerts, chat, push },
+    scannedLots: createScannedLots(storage),
     submitProduct: createSubmissions(context, sheets),
     load: () => Promise.all([outbox.load(), history.stats.load(), avoid.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),

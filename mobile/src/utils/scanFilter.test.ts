@@ -2,13 +2,22 @@ import { createScanFilter } from './scanFilter';
 
 const [A, B, SHORT] = ['9521234000013', '9521234000020', '95212340'];
 
-/** What comes of reads 500 ms apart; null is a moment with no code in view. */
+const inside = (read) =>
+  read.text ? read : { text: read, type: read.length === 8 ? 'ean8' : 'ean13', distance: 0.2 };
+const outside = (read, distance = 2) => ({ ...inside(read), distance });
+const matrix = (lot) => ({ text: `010${A}10${lot}`, type: 'datamatrix', distance: 0.6 });
+const ADVERT = { text: 'https://jeu.example', type: 'qr', distance: 0 };
+
+function describeResult({ kind, code }) {
+  if (kind === 'completed') return `+${code.lot}`;
+  return code ? [code.barcode.replace(/^0+/, ''), code.lot].join(' ').trim() : kind;
+}
+
+/** What comes of frames 500 ms apart. A frame holds one read, several, or none (null). */
 function film(filter, reads, start = 0) {
   return reads.flatMap((raw, index) => {
-    const verdict = raw && filter.read(raw, start + index * 500);
-    return !verdict || verdict.kind === 'ignored'
-      ? []
-      : (verdict.barcode?.replace(/^0+/, '') ?? verdict.kind);
+    const results = [raw ?? []].flat().map((read) => filter.read(inside(read), start + index * 500));
+    return results.filter(({ kind }) => kind !== 'ignored').map(describeResult);
   });
 }
 
@@ -19,6 +28,31 @@ test.each([
   ['a short code read once is ignored', [SHORT, A], [A]],
   ['a short code needs two reads in a row', [SHORT, SHORT, SHORT], [SHORT]],
   ['two spellings of a UPC-A are one code', ['012345006784', '0012345006784'], ['12345006784']],
+  ['the code in the viewfinder wins over one that is read first', Array(9).fill([outside(B), A]), [A]],
+  ['of two codes outside the viewfinder, neither counts', Array(9).fill([outside(A), outside(B)]), []],
+  ['a code that passes by on the way to another does not count', [outside(B), outside(B), A], [A]],
+  ['a code that stays alone in view counts wherever it is', Array(9).fill(outside(A)), [A]],
+  [
+    'a code moved into the viewfinder counts',
+    [
+      [A, outside(B)],
+      [outside(A), B],
+    ],
+    [A, B],
+  ],
+  ['an advertising code changes nothing', [ADVERT, [ADVERT, SHORT], [ADVERT, SHORT]], [SHORT]],
+  ['an EAN then a DataMatrix are one scan with a lot', Array(9).fill([A, matrix('J204')]), [A, '+J204']],
+  ['a DataMatrix then an EAN are one scan with a lot', Array(9).fill([matrix('J204'), A]), [`${A} J204`]],
+  [
+    'the nearest lot is the pack’s own',
+    Array(9).fill([A, outside(matrix('J204'), 1.2), outside(matrix('K9'), 3)]),
+    [A, '+J204'],
+  ],
+  [
+    'a second pack of another lot is another scan',
+    [...Array(4).fill(matrix('J204')), matrix('J205')],
+    [`${A} J204`, `${A} J205`],
+  ],
   ['a wrong check digit is reported once', ['9521234000014', '9521234000014'], ['unreadable']],
 ])('%s', (_, reads, scans) => expect(film(createScanFilter(), reads)).toEqual(scans));
 
@@ -47,4 +81,19 @@ test('short looks between other scans add up to having left the view', () => {
     return opened;
   });
   expect(scans.at(-1)).toBe(A);
+});
+
+test('a code brought back soon after leaving its sheet counts again', () => {
+  const filter = createScanFilter();
+  film(filter, [A]);
+  filter.pause(50);
+  filter.resume(4000);
+  expect(film(filter, [A], 5100)).toEqual([A]);
+});
+
+test('a lot read just after the camera went off still completes the scan', () => {
+  const filter = createScanFilter();
+  film(filter, [A]);
+  filter.pause(20);
+  expect(film(filter, [[matrix('J204'), B]], 60)).toEqual(['+J204']);
 });

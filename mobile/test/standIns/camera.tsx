@@ -1,6 +1,6 @@
 import { createPermissionHook } from 'expo';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { phone } from '../phone';
 import { askPermission, readPermission } from './permissions';
@@ -19,9 +19,13 @@ export const useCameraPermissions = createPermissionHook({
 
 export function CameraView(props) {
   useEffect(() => {
-    phone.camera = props;
+    // Only iOS has the `active` property.
+    phone.camera = Platform.OS === 'ios' && props.active === false ? null : props;
     return () => void (phone.camera = null);
   });
-  useEffect(() => void phone.camera.onCameraReady?.(), []);
+  useEffect(() => {
+    phone.cameraMounts++;
+    phone.camera?.onCameraReady?.();
+  }, []);
   return <View testID="camera" style={props.style} />;
 }

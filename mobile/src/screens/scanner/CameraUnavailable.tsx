@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { useAppServices } from '../../hooks/appServices';
-import { type CameraAccess, openSystemSettings } from '../../hooks/scanning';
+import { type CameraAccess, openSystemSettings, useAskForCamera } from '../../hooks/scanning';
 import { useToast } from '../../hooks/toast';
 import { inBackground } from '../../utils/tasks';
 
@@ -18,13 +17,13 @@ interface Props {
 /** Why there is no picture, and the way to get one. */
 export function CameraUnavailable({ access, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
-  const { camera } = useAppServices();
+  const askForCamera = useAskForCamera();
   const toast = useToast();
   const texts = TEXTS[access];
 
   function ask(): void {
     onRetry();
-    inBackground(camera.ask());
+    inBackground(askForCamera());
   }
 
   async function showSettings(): Promise<void> {

@@ -1,13 +1,13 @@
-import { toBarcodeKey } from '@scanner/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
+import { type PackCode, readTypedCode } from '../../utils/packCode';
 
 interface Props {
-  onCode: (barcode: string) => void;
+  onCode: (code: PackCode) => void;
   torch?: { isOn: boolean; set: (isOn: boolean) => void };
 }
 
@@ -22,11 +22,11 @@ export function CodeField({ onCode, torch }: Props): ReactElement {
   }
 
   function submit(): void {
-    const barcode = toBarcodeKey(typed);
-    if (barcode === null) return setRefused(typed !== '');
+    const code = readTypedCode(typed);
+    if (code === null) return setRefused(typed !== '');
     type('');
     Keyboard.dismiss();
-    onCode(barcode);
+    onCode(code);
   }
 
   return (

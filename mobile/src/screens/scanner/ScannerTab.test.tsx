@@ -20,7 +20,15 @@ test('check 1: a fresh install asks for the camera, beeps on a scan and opens th
   await launchApp({ preferences: { onboarded: false } });
   expect(phone.camera).toBeNull();
   await press('Start scanning');
-  expect(phone.camera.barcodeScannerSettings.barcodeTypes).toEqual(['ean13', 'ean8', 'upc_a']);
+  expect(phone.camera.barcodeScannerSettings.barcodeTypes).toEqual([
+    'ean13',
+    'ean8',
+    'upc_a',
+    'upc_e',
+    'datamatrix',
+    'code128',
+    'qr',
+  ]);
 
   await show(HONEY);
   expect(sheetOf('Miel de lavande')).toBeOnTheScreen();

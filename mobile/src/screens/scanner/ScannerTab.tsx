@@ -22,7 +22,7 @@ export function ScannerTab(): ReactElement {
     </View>
   );
   return (
-    <ScanningPage header={brand} onScan={openSheet}>
+    <ScanningPage header={brand} onScan={openSheet} onScanCompleted={openSheet}>
       <LastScanChip />
     </ScanningPage>
   );

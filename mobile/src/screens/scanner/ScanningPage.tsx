@@ -1,16 +1,20 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Page } from '../../components/Page';
-import { useCameraAccess, useRecordScan } from '../../hooks/scanning';
+import { useCameraAccess, useScanRecorder } from '../../hooks/scanning';
 import { ThemeContext, themeFor, useTheme } from '../../theme';
+import type { PackCode } from '../../utils/packCode';
 import { CameraBackdrop } from './CameraBackdrop';
 import { CameraUnavailable } from './CameraUnavailable';
 import { CodeField } from './CodeField';
+import { CLOSE_UP_ZOOM, ZoomSwitch } from './ZoomSwitch';
 
 interface Props {
   header: ReactNode;
   /** After the beep, for a code that was read or typed. */
-  onScan: (barcode: string) => void;
+  onScan: (barcode: string, pack: PackCode) => void;
+  /** The same scan again, now with the lot from the pack's second code. */
+  onScanCompleted?: (barcode: string, pack: PackCode) => void;
   /** While the shopper has a question to answer. */
   isPaused?: boolean;
   /** Shown above the code field. */
@@ -18,19 +22,31 @@ interface Props {
 }
 
 /** The camera, with a code field that works whatever the camera does. */
-export function ScanningPage({ header, onScan, isPaused = false, children }: Props): ReactElement {
+export function ScanningPage({
+  header,
+  onScan,
+  onScanCompleted,
+  isPaused = false,
+  children,
+}: Props): ReactElement {
   const theme = useTheme();
-  const recordScan = useRecordScan();
+  const { recordScan, recordLot } = useScanRecorder();
   const permitted = useCameraAccess();
   const [isTorchOn, setTorchOn] = useState(false);
+  const [isZoomed, setZoomed] = useState(false);
   const [hasFailed, setFailed] = useState(false);
 
   const access = hasFailed ? 'broken' : permitted;
   const hasCamera = access === 'granted' || access === 'checking';
 
-  function scan(barcode: string): void {
-    recordScan(barcode);
-    onScan(barcode);
+  function scan(code: PackCode): void {
+    recordScan(code);
+    onScan(code.barcode, code);
+  }
+
+  function completeScan(code: PackCode): void {
+    recordLot(code);
+    onScanCompleted?.(code.barcode, code);
   }
 
   const backdrop = hasCamera && (
@@ -38,13 +54,16 @@ export function ScanningPage({ header, onScan, isPaused = false, children }: Pro
       isAllowed={access === 'granted'}
       isPaused={isPaused}
       isTorchOn={isTorchOn}
+      zoom={isZoomed ? CLOSE_UP_ZOOM : 0}
       onScan={scan}
+      onScanCompleted={completeScan}
       onFailure={() => setFailed(true)}
       onStop={() => setTorchOn(false)}
     />
   );
   const footer = (
     <>
+      {access === 'granted' && CLOSE_UP_ZOOM > 0 && <ZoomSwitch isOn={isZoomed} onChange={setZoomed} />}
       {children}
       <CodeField
         onCode={scan}

@@ -6,10 +6,11 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Txt } from '../../components/Txt';
 import { PALETTES, SPACE } from '../../theme';
+import { VIEWFINDER, viewfinderOrigin } from '../../utils/viewfinder';
 
 const { ground, selected } = PALETTES.dark;
-const [WIDTH, HEIGHT, CORNER] = [264, 160, 24];
-const ROOM_FOR_CONTROLS = 310;
+const { width: WIDTH, height: HEIGHT } = VIEWFINDER;
+const CORNER = 24;
 const TRAVEL = HEIGHT / 2 - CORNER;
 
 const SWEEP: CSSAnimationProperties = {
@@ -38,8 +39,8 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const isStill = useReducedMotion() || !isSweeping;
-  const top = Math.min((height - HEIGHT) / 2, height - HEIGHT - ROOM_FOR_CONTROLS);
-  const frame = frameAt((width - WIDTH) / 2, top);
+  const { x: left, y: top } = viewfinderOrigin({ width, height });
+  const frame = frameAt(left, top);
 
   return (
     <View style={[styles.stage, { paddingTop: top }]}>

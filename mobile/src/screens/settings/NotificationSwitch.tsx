@@ -4,8 +4,9 @@ import { StyleSheet, Switch, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
-import { useAppServices, usePreferences } from '../../hooks/appServices';
+import { usePreferences } from '../../hooks/appServices';
 import { openSystemSettings } from '../../hooks/scanning';
+import { useSetNotifications } from '../../hooks/settings';
 import { useToast } from '../../hooks/toast';
 import { type Theme, useStyles, useTheme } from '../../theme';
 import { inBackground } from '../../utils/tasks';
@@ -14,7 +15,7 @@ export function NotificationSwitch(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const { colors } = useTheme();
-  const { setNotifications } = useAppServices();
+  const setNotifications = useSetNotifications();
   const { notificationsOn } = usePreferences();
   const toast = useToast();
 

@@ -6,7 +6,7 @@ import { Confirmation } from '../../components/Confirmation';
 import { MenuRow } from '../../components/MenuRow';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { useAppServices } from '../../hooks/appServices';
+import { useDeleteMyData } from '../../hooks/settings';
 import { useToast } from '../../hooks/toast';
 import { NotificationSwitch } from './NotificationSwitch';
 import { BeepChoice, HandChoice, LanguageChoice, LogoChoice, ThemeChoice } from './PreferenceChoices';
@@ -39,7 +39,7 @@ export function SettingsTab(): ReactElement {
 
 function DeleteMyData(): ReactElement {
   const { t } = useTranslation();
-  const { deleteMyData } = useAppServices();
+  const deleteMyData = useDeleteMyData();
   const toast = useToast();
   const [isAsking, setAsking] = useState(false);
 

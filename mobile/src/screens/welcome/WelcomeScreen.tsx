@@ -7,7 +7,8 @@ import { Button } from '../../components/Button';
 import { Logo } from '../../components/Logo';
 import { Page } from '../../components/Page';
 import { Txt } from '../../components/Txt';
-import { useAppServices, usePreferences } from '../../hooks/appServices';
+import { usePreferences } from '../../hooks/appServices';
+import { useFinishOnboarding } from '../../hooks/settings';
 import { inBackground } from '../../utils/tasks';
 import { HandChoice, LanguageChoice } from '../settings/PreferenceChoices';
 
@@ -18,7 +19,7 @@ interface Props {
 
 export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
   const { t } = useTranslation();
-  const services = useAppServices();
+  const finishOnboarding = useFinishOnboarding();
   const { logo } = usePreferences();
 
   useEffect(() => {
@@ -31,14 +32,10 @@ export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
     return () => leaving.remove();
   }, []);
 
-  async function start(): Promise<void> {
-    await services.prefer({ onboarded: true });
-    if (leadsToScanner) await services.camera.ask();
-    await services.setNotifications(true);
-  }
+  const start = (): void => inBackground(finishOnboarding({ asksForCamera: leadsToScanner }));
 
   return (
-    <Page footer={<Button label={t('welcome.start')} onPress={() => inBackground(start())} />}>
+    <Page footer={<Button label={t('welcome.start')} onPress={start} />}>
       <View style={styles.pitch}>
         <Logo variant={logo} size={96} />
         <Txt variant="title" role="heading" aria-level={1} centered>

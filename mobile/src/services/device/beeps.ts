@@ -21,7 +21,8 @@ const setAudioMode = onceUntilSuccess(() =>
 export function prepareBeep(beep: Beep): AudioPlayer | undefined {
   if (beep === 'silent') return undefined;
   inBackground(setAudioMode());
-  const player = players.get(beep) ?? createAudioPlayer(SOUNDS[beep]);
+  // iOS would otherwise close the audio session after each beep, and the next would be late.
+  const player = players.get(beep) ?? createAudioPlayer(SOUNDS[beep], { keepAudioSessionActive: true });
   players.set(beep, player);
   return player;
 }

@@ -1,4 +1,5 @@
 import { Camera, type PermissionResponse, PermissionStatus } from 'expo-camera';
+import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { loadDecoder } from './decoder';
@@ -15,7 +16,8 @@ export interface CameraPermission {
 function accessOf({ granted, status, canAskAgain }: PermissionResponse): CameraAccess {
   if (granted) return 'granted';
   if (status === PermissionStatus.UNDETERMINED) return 'unasked';
-  return canAskAgain ? 'denied' : 'blocked';
+  // Android also says "never again" after a prompt that was only dismissed.
+  return canAskAgain || Platform.OS === 'android' ? 'denied' : 'blocked';
 }
 
 export function createCameraPermission(): CameraPermission {

@@ -1,2 +1,2 @@
 /** Phones decode barcodes natively. */
-export const loadDecoder = (): Promise<void> => Promise.resolve();
+export const loadDecoder = (): Promise<unknown> => Promise.resolve();
