@@ -1,8 +1,9 @@
-import { de } from '../../mobile/src/i18n/locales/de';
-import { en } from '../../mobile/src/i18n/locales/en';
 import { inspect } from '../support/inspect';
 import { button, fillList, SAMPLE_LIST, SAMPLES, shown, tab, tokenOf } from '../support/shopper';
 import { expect, test } from '../support/test';
+import { textsIn } from '../support/texts';
+
+const [de, en] = ['de', 'en'].map(textsIn);
 
 const LOOKS = [
   { texts: en, locale: 'en-GB', theme: 'dark', hand: 'right', width: 390, height: 844 },

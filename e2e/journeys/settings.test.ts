@@ -1,4 +1,3 @@
-import { it } from '../../mobile/src/i18n/locales/it';
 import {
   button,
   sampleBarcode,
@@ -11,6 +10,9 @@ import {
   typeCode,
 } from '../support/shopper';
 import { expect, test } from '../support/test';
+import { textsIn } from '../support/texts';
+
+const it = textsIn('it');
 
 test('check 9: the tenth scan earns the bronze medal, which outlives the history', async ({ openPhone }) => {
   const { page } = await openPhone();

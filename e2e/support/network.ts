@@ -12,6 +12,7 @@ export async function guardNetwork(context, serverUrl) {
   let offline = false;
 
   context.on('weberror', (failure) => faults.push(`page error: ${failure.error().stack ?? failure.error()}`));
+  context.on('console', (line) => line.text().startsWith('Unexpected error:') && faults.push(line.text()));
 
   await context.route(/^https?:/, async (route) => {
     const address = route.request().url();

@@ -21,6 +21,8 @@ export async function startPhone(serverUrl, video, options = {}) {
     timezoneId: timezone,
     colorScheme: 'dark',
     hasTouch: true,
+    // Its requests would pass the guard unseen.
+    serviceWorkers: 'block',
     // A page reloaded in airplane mode has no address of its own, and must ask before its socket reaches loopback.
     permissions: ['local-network-access', 'clipboard-read', 'clipboard-write', ...(denied ? [] : ['camera'])],
     ...contextOptions,
