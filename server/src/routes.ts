@@ -9,6 +9,7 @@ import { makerRoutes } from './makers/routes';
 import { productRoutes } from './products/routes';
 import { ratingRoutes } from './ratings/routes';
 import { recallRoutes } from './recalls/routes';
+import { reviewRoutes } from './review/routes';
 import { scanRoutes } from './scans/routes';
 import { shareRoutes } from './shares/routes';
 import { socketRoutes } from './socket/routes';
@@ -26,6 +27,7 @@ export const ROUTE_PLUGINS: ((app: FastifyInstance) => void | Promise<void>)[] =
   alertRoutes,
   shareRoutes,
   makerRoutes,
+  reviewRoutes,
   chatRoutes,
   socketRoutes,
   linkRoutes,

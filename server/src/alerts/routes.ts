@@ -25,7 +25,7 @@ export function alertRoutes(app: FastifyInstance): void {
         ...alert,
         createdAt: alert.createdAt.toISOString(),
         recall: presentRecall(notice, clock(), alert.barcode),
-        product: record && presentProduct(record, userId),
+        product: record && presentProduct(record),
       })),
     };
   });

@@ -8,8 +8,8 @@ import { fileOf, folderOf, picture } from '../../test/catalogue';
 import { feedFile, feedRecord } from '../../test/feed';
 import { A, B, testServer } from '../../test/server';
 import { makerCommands } from '../makers/commands';
-import { pendingCommands } from '../products/commands';
 import { recallCommands } from '../recalls/commands';
+import { pendingCommands } from '../review/commands';
 import { catalogueCommands } from './commands';
 
 const server = testServer();

@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
 
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { OperatorError } from '../operatorError';
@@ -31,7 +31,7 @@ async function importPhoto(db: Db, barcode: string, file: string): Promise<'stor
   const [product] = await db
     .select({ photoDigest: products.photoDigest })
     .from(products)
-    .where(and(eq(products.barcode, barcode), eq(products.status, 'verified')));
+    .where(eq(products.barcode, barcode));
   if (!product) throw new PhotoProblem('no product has this barcode');
 
   const picture = await readFile(file).catch((error: NodeJS.ErrnoException) => {

@@ -155,7 +155,7 @@ test('a missing photo folder stops the import before it starts', async () => {
   expect(await server.db.$count(products)).toBe(0);
 });
 
-test('an import removes a pending submission whole', async () => {
+test('an import takes nothing from a pending submission', async () => {
   const shopper = await server.newShopper();
   const photo = (await picture().jpeg().toBuffer()).toString('base64');
   await shopper.call(api.submitProduct, { body: { barcode: A, name: 'Faux', maker: 'Faussaire', photo } });

@@ -79,16 +79,6 @@ async function enrolNamedMakers(db: Db): Promise<boolean> {
   return enrolled.length > 0;
 }
 
-/** Only a pending product has a sender, and that column has an index. */
-async function dropSubmissions(db: Db): Promise<boolean> {
-  const dropped = await rowsOf(
-    db,
-    sql`delete from products p using staged_products s
-      where p.barcode = s.barcode and p.status = 'pending' and p.submitted_by is not null returning 1`,
-  );
-  return dropped.length > 0;
-}
-
 /** No `not exists` here: on an empty catalogue it would rescan the growing table for every row. */
 function addProducts(db: Db): Promise<number> {
   return countOf(
@@ -103,7 +93,6 @@ function addProducts(db: Db): Promise<number> {
 async function merge(db: Db): Promise<{ added: number; updated: number }> {
   await lockLinks(db);
   const hasNewMakers = await enrolNamedMakers(db);
-  await dropSubmissions(db);
   // Most rows of a later export are as stored, which is quicker to see than the outcome of their merge.
   const updated = await countOf(
     db,
@@ -111,13 +100,11 @@ async function merge(db: Db): Promise<{ added: number; updated: number }> {
       set open_facts = ${MERGED_OPEN}, supplied_facts = ${MERGED_SUPPLIED}, source = 'provider',
         maker_id = ${makerOf(sql`p.barcode`, sql`p.console_facts`, MERGED_SUPPLIED, MERGED_OPEN)}
       from staged_products s
-      where p.barcode = s.barcode and p.status = 'verified'
+      where p.barcode = s.barcode
         and (not s.is_open or s.facts is distinct from p.open_facts)
         and (${MERGED_OPEN}, ${MERGED_SUPPLIED}) is distinct from (p.open_facts, p.supplied_facts)`,
   );
-  let added = await addProducts(db);
-  // A submission that came in meanwhile has taken its row's place.
-  while (await dropSubmissions(db)) added += await addProducts(db);
+  const added = await addProducts(db);
   // Products of earlier files may name the new makers too.
   if (hasNewMakers) await relinkProducts(db);
   return { added, updated };
@@ -133,7 +120,7 @@ export async function mergeProducts(session: Session, batches: AsyncIterable<Cle
   try {
     const count = await copyAll(session, batches);
     // With stale statistics on either table, the merge can be planned as a quadratic loop.
-    await db.execute(sql`analyze staged_products (line, barcode, enrols_maker), products (barcode, status)`);
+    await db.execute(sql`analyze staged_products (line, barcode, enrols_maker), products (barcode)`);
     const repeated = await dropRepeats(db);
     const { added, updated } = await db.transaction(merge);
     return { added, updated, unchanged: count - repeated.count - added - updated, repeated };

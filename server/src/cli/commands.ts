@@ -1,7 +1,7 @@
 import { catalogueCommands } from '../catalogue/commands';
 import { makerCommands } from '../makers/commands';
-import { pendingCommands } from '../products/commands';
 import { recallCommands } from '../recalls/commands';
+import { pendingCommands } from '../review/commands';
 import type { Cli } from './cli';
 import { serverCommands } from './serverCommands';
 

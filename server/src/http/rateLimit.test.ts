@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 
 import { times, useAllButOne } from '../../test/fixtures';
 import { A, B, testServer } from '../../test/server';
-import { SUBMISSION_LIMIT } from '../products/submissions';
 import { RATING_CHANGES } from '../ratings/routes';
+import { SUBMISSION_LIMIT } from '../review/submissions';
 import { NEW_SHARES } from '../shares/routes';
 import { consumeRateLimit } from './rateLimit';
 

@@ -6,6 +6,7 @@ import { isOutdated } from '../database/revisions';
 import { HttpError } from '../http/httpError';
 import { presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
+import { withOwnSubmissions } from '../review/ownSubmissions';
 import { withShopperLocked } from '../users/lock';
 import { listItems } from './tables';
 
@@ -77,9 +78,10 @@ export async function readLists(db: Db, userId: string): Promise<ListItem[]> {
     .from(listItems)
     .where(and(eq(listItems.userId, userId), isNull(listItems.removedAt)))
     .orderBy(desc(listItems.addedAt), listItems.itemKey);
-  return rows.map(({ item, record }) => ({
+  const items = rows.map(({ item, record }) => ({
     ...item,
     addedAt: item.addedAt.toISOString(),
-    product: record && presentProduct(record, userId),
+    product: record && presentProduct(record),
   }));
+  return withOwnSubmissions(db, userId, items);
 }

@@ -41,12 +41,12 @@ export async function lockLinks(tx: Db): Promise<void> {
   await tx.execute(sql`select pg_advisory_xact_lock(hashtext('maker links'))`);
 }
 
-/** Applies the rules to the whole catalogue, or to one product. Pending submissions never link. */
+/** Applies the rules to the whole catalogue, or to one product. */
 export async function relinkProducts(db: Db, barcode?: string): Promise<void> {
   const maker = makerOf(sql`p.barcode`, sql`p.console_facts`, sql`p.supplied_facts`, sql`p.open_facts`);
   await db.execute(
     sql`with ${MAKER_RULES} update products p set maker_id = ${maker}
-      where p.status = 'verified' and p.maker_id is distinct from ${maker}
+      where p.maker_id is distinct from ${maker}
       ${barcode === undefined ? sql`` : sql`and p.barcode = ${barcode}`}`,
   );
 }

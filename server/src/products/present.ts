@@ -17,8 +17,6 @@ export interface ProductRecord {
   facts: ProductFacts;
   /** One for each of `LAYERS`; null where the product lacks that layer. */
   credits: (DataCredit | null)[];
-  status: Product['status'];
-  submittedBy: string | null;
   photoDigest: string | null;
   photoLayer: Layer | null;
   maker: {
@@ -59,15 +57,14 @@ export function pageUrlOf({ page, facts, maker }: ProductRecord): string | null 
 }
 
 /** For rows: it leaves the ingredient text unread, which is most of a sheet's cost. */
-export function presentPreview(record: ProductRecord, viewerId?: string | null): ProductPreview {
-  const { barcode, facts, status, maker } = record;
+export function presentPreview(record: ProductRecord): ProductPreview {
+  const { barcode, facts, photoDigest, maker } = record;
   const kind = facts.kind ?? 'food';
-  const photoDigest = status === 'verified' || record.submittedBy === viewerId ? record.photoDigest : null;
   return {
     barcode,
     name: facts.name ?? '',
     kind,
-    status,
+    status: 'verified',
     brand: facts.brand ?? '',
     makerName: maker?.name ?? facts.makerName ?? '',
     format: facts.format ?? '',
@@ -85,9 +82,9 @@ export function presentPreview(record: ProductRecord, viewerId?: string | null):
 }
 
 /** What the text names is read now, never stored, so that every product follows today's word tables. */
-export function presentProduct(record: ProductRecord, viewerId?: string | null): Product {
+export function presentProduct(record: ProductRecord): Product {
   const { facts, maker, score } = record;
-  const preview = presentPreview(record, viewerId);
+  const preview = presentPreview(record);
   const isFood = preview.kind === 'food';
   const reading = readIngredients(preview.ingredients, preview.kind);
   const credits = [...new Set(record.credits)].filter((credit) => credit !== null);

@@ -14,7 +14,6 @@ export function productRecord(barcode: SQLWrapper): SQL<ProductRecord | null> {
   return sql`(
     select json_build_object(
       'barcode', p.barcode, 'facts', product_facts(p), 'photoDigest', p.photo_digest, 'photoLayer', p.photo_layer,
-      'status', p.status, 'submittedBy', p.submitted_by,
       'credits', array[
         p.console_facts ->> 'credit', p.supplied_facts ->> 'credit', p.open_facts ->> 'credit', p.shopper_facts ->> 'credit'],
       'maker', (
@@ -72,9 +71,9 @@ export function prepareSheetReader(db: Db): SheetReader {
     });
     return {
       viewerId: rows[0]?.viewerId ?? null,
-      items: rows.map(({ barcode, record, notices, feed, viewerId }) => ({
+      items: rows.map(({ barcode, record, notices, feed }) => ({
         barcode,
-        product: record && presentProduct(record, viewerId),
+        product: record && presentProduct(record),
         recalls: (notices ?? []).map((notice) => presentRecall(notice, now, barcode)),
         recallsCheckedAt: feed?.checkedAt ?? null,
         recallsAreSamples: feed?.samples ?? false,

@@ -1,16 +1,13 @@
-import { api, barcodeInput, LIMITS, type ProductSheet, type SheetLookup } from '@scanner/domain';
+import { api, barcodeInput, type ProductSheet, type SheetLookup } from '@scanner/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { HttpError, unauthorized } from '../http/httpError';
 import { route } from '../http/route';
 import { bearerTokenHash } from '../http/tokens';
+import { withOwnSubmissions } from '../review/ownSubmissions';
 import { readPhoto, readThumbnail } from './photos';
 import { prepareSheetReader } from './queries';
-import { submitProduct } from './submissions';
-
-/** The largest photo in base64, and room for the text. */
-const SUBMISSION_BYTES = Math.ceil((LIMITS.photoBytes * 4) / 3) + 16 * 1024;
 
 const photoParams = z.object({ barcode: barcodeInput, digest: z.string().regex(/^[\da-f]+$/) });
 
@@ -31,7 +28,7 @@ export function productRoutes(app: FastifyInstance): void {
     const tokenHash = bearerTokenHash(request);
     const { viewerId, items } = await readSheets(barcodes, tokenHash, clock());
     if (tokenHash !== null && viewerId === null) throw unauthorized();
-    return items;
+    return withOwnSubmissions(database.db, viewerId, items);
   }
 
   async function sheetOf(barcode: string, request: FastifyRequest): Promise<ProductSheet> {
@@ -54,16 +51,6 @@ export function productRoutes(app: FastifyInstance): void {
     {
       checksOwnToken: true,
     },
-  );
-
-  route(
-    app,
-    api.submitProduct,
-    async ({ body, caller, request }) => {
-      await submitProduct(database.db, clock(), caller.userId, body);
-      return sheetOf(body.barcode, request);
-    },
-    { bodyLimit: SUBMISSION_BYTES },
   );
 
   // An image tag sends no token.

@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { barcodeColumn, bytesColumn, instantColumn } from '../database/columns';
-import { users } from '../users/tables';
 import type { ConsoleAuthors, ConsoleFacts, Layer, ProductFacts } from './facts';
 
 const contentColumns = {
@@ -24,11 +23,7 @@ export const products = pgTable(
   'products',
   {
     ...contentColumns,
-    status: text().$type<'verified' | 'pending'>().notNull().default('verified'),
     source: text().$type<'provider' | 'user'>().notNull().default('provider'),
-    /** Set only while pending, so that deleting the shopper deletes the submission. */
-    submittedBy: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    submittedAt: instantColumn(),
     // No foreign key: makers are never deleted, and the check would slow every imported row.
     makerId: uuid(),
     /** A trigger sets it to the start of the transaction that last wrote the row. */
@@ -38,9 +33,6 @@ export const products = pgTable(
     index('products_by_maker')
       .on(table.makerId)
       .where(sql`${table.makerId} is not null`),
-    index('products_by_submitter')
-      .on(table.submittedBy)
-      .where(sql`${table.submittedBy} is not null`),
   ],
 );
 

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { HttpError } from '../http/httpError';
 import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { route } from '../http/route';
-import { products } from '../products/tables';
+import { isVisibleTo } from '../review/submissions';
 import { ratings } from './tables';
 import { castVote } from './votes';
 
@@ -33,7 +33,7 @@ export function ratingRoutes(app: FastifyInstance): void {
 
   route(app, api.putRating, async ({ caller: { userId }, params: { barcode }, body }) => {
     await consumeRateLimit(db, clock(), RATING_CHANGES, userId);
-    if ((await db.$count(products, eq(products.barcode, barcode))) === 0) {
+    if (!(await isVisibleTo(db, userId, barcode))) {
       throw new HttpError(404, 'product_unknown', 'Only a product in the catalogue can be rated.');
     }
     return castVote(db, clock(), { userId, barcode, ...body });

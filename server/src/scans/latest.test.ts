@@ -2,8 +2,8 @@ import { api } from '@scanner/domain';
 import { beforeEach, expect, test } from 'vitest';
 
 import { numberedBarcode, scanOf, times } from '../../test/fixtures';
+import { approveAll } from '../../test/review';
 import { A, B, C, testServer } from '../../test/server';
-import { products } from '../products/tables';
 import { DAY_MS, MINUTE_MS } from '../time';
 
 const server = testServer();
@@ -39,18 +39,19 @@ test('it says nothing of times or counts', async () => {
 test('it holds 50, which pending and unknown codes cannot crowd out', async () => {
   const barcodes = times(115, numberedBarcode);
   for (const [index, barcode] of barcodes.entries()) {
-    if (index >= 30) await server.addProduct(barcode, {}, { status: index < 60 ? 'pending' : 'verified' });
+    if (index >= 60) await server.addProduct(barcode);
+    else if (index >= 30) await shopper.call(api.submitProduct, { body: { barcode, name: 'Miel' } });
     await scan(barcode, index);
   }
   expect(await latest()).toEqual(barcodes.slice(60, 110));
 });
 
 test('a product approved or imported after its scan appears', async () => {
-  await server.addProduct(A, {}, { status: 'pending' });
+  await shopper.call(api.submitProduct, { body: { barcode: A, name: 'Miel' } });
   await scan(A, 1);
   await scan(B, 2);
   expect(await latest()).toEqual([]);
-  await server.db.update(products).set({ status: 'verified' });
+  await approveAll(server);
   await server.addProduct(B);
   expect(await latest()).toEqual([A, B]);
 });

@@ -1,5 +1,5 @@
 import { LIMITS, type Product } from '@scanner/domain';
-import { and, desc, eq, gte, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, gte, isNull, lt, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { presentProduct } from '../products/present';
@@ -38,13 +38,13 @@ export async function rewindLatestScans(tx: Db, barcodes: string[]): Promise<voi
     .where(and(isAffected, lt(lastScan, latestScans.scannedAt)));
 }
 
-/** A product's status is read now, so that one approved or imported after its scan appears. */
+/** The catalogue is read now, so that one approved or imported after its scan appears. */
 export async function latestProducts(db: Db, now: Date): Promise<Product[]> {
-  const status = sql`(select status from products where products.barcode = ${latestScans.barcode})`;
+  const isKnown = sql`(select true from products where products.barcode = ${latestScans.barcode})`;
   const latest = db
     .select()
     .from(latestScans)
-    .where(and(gte(latestScans.scannedAt, latestSince(now)), eq(status, 'verified')))
+    .where(and(gte(latestScans.scannedAt, latestSince(now)), isKnown))
     .orderBy(desc(latestScans.scannedAt))
     .limit(LIMITS.latestProducts)
     .as('latest');

@@ -93,7 +93,7 @@ test('deleting a shopper leaves no row of theirs in any table, and updates score
 
   const theirs = [shopper.id, threadId, B, C].join('|');
   expect(await tablesMentioning(theirs)).toEqual(
-    'alerts latest_scans list_items messages products ratings scans shares threads users'.split(' '),
+    'alerts latest_scans list_items messages ratings scans shares submissions threads users'.split(' '),
   );
 
   expect((await shopper.call(api.deleteMe)).status).toBe(204);

@@ -35,9 +35,8 @@ function grade(product: Product | null): Markup {
     : html``;
 }
 
-function caption({ barcode, product }: LiveItem, texts: PageTexts): Markup {
+function caption({ barcode, product }: LiveItem): Markup {
   return html`<p class="quiet">${detailsOf(product)}</p>
-    ${product?.status === 'pending' && html`<p class="caution">${texts.unverified}</p>`}
     ${barcode && !product?.name && html`<code>${printedBarcode(barcode)}</code>`}`;
 }
 
@@ -63,7 +62,7 @@ export function productCards(item: LiveItem, language: Language): Markup {
       ${photo(product)}
       <div>
         <h1>${nameOf(item, texts)}</h1>
-        ${caption(item, texts)}
+        ${caption(item)}
       </div>
     </section>
     ${
@@ -88,7 +87,7 @@ export function listRow(item: LiveItem, texts: PageTexts): Markup {
   return html`<li>
     <div class="row">
       ${photo(item.product)}
-      <div><strong>${nameOf(item, texts)}</strong>${caption(item, texts)}</div>
+      <div><strong>${nameOf(item, texts)}</strong>${caption(item)}</div>
       ${item.quantity > 1 && html`<span class="quantity">×${item.quantity}</span>`} ${grade(item.product)}
     </div>
     ${item.activeRecalls.map((recall) => recallWarning(recall, texts))}

@@ -96,7 +96,6 @@ export function sharePage(share: LiveShare, visit: Visit): Markup {
   const names = items.slice(0, NAMES_IN_PREVIEW).map((item) => nameOf(item, texts));
   const description = [
     items.some((item) => item.recalled) && (single ? texts.recalled : texts.listRecalled),
-    single?.product?.status === 'pending' && texts.unverified,
     single ? detailsOf(single.product) : `${names.join(', ')}${items.length > names.length ? '…' : ''}`,
   ];
   const preview = {

@@ -6,16 +6,12 @@ import { printedBarcode, toBarcodeKey } from '@scanner/domain';
 import type { Cli } from '../cli/cli';
 import { print, tableLines } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
-import type { Db } from '../database/database';
 import { OperatorError } from '../operatorError';
-import { readPhoto } from './photos';
-import { photoPath } from './present';
-import { approveSubmission, listSubmissions, rejectSubmission, type Submission } from './review';
+import { approveSubmission, listSubmissions, rejectSubmission, type Submission } from './decisions';
+import { submittedPhotoPath } from './photos';
 
-async function savePhoto(db: Db, barcode: string, digest: string, folder: string): Promise<string> {
+async function savePhoto(barcode: string, jpeg: Buffer, folder: string): Promise<string> {
   const file = resolve(folder, `${printedBarcode(barcode)}.jpg`);
-  const jpeg = await readPhoto(db, barcode, digest);
-  if (!jpeg) return '-';
   try {
     await mkdir(folder, { recursive: true });
     await writeFile(file, jpeg);
@@ -27,25 +23,25 @@ async function savePhoto(db: Db, barcode: string, digest: string, folder: string
 
 function list({ photos: folder }: { photos?: string }): Promise<void> {
   return withDatabase(async ({ db }, { PUBLIC_URL }) => {
-    const whereToLook = async ({ barcode, photoDigest }: Submission): Promise<string> => {
-      if (!photoDigest) return '-';
-      if (folder) return savePhoto(db, barcode, photoDigest, folder);
+    const whereToLook = async (submission: Submission): Promise<string> => {
+      if (!submission.jpeg) return '-';
+      if (folder) return savePhoto(submission.barcode, submission.jpeg, folder);
       return PUBLIC_URL
-        ? `${PUBLIC_URL}${photoPath(barcode, photoDigest)}`
+        ? `${PUBLIC_URL}${submittedPhotoPath(submission)}`
         : 'yes: add --photos DIR to see it';
     };
 
     const rows: string[][] = [];
     for (const submission of await listSubmissions(db)) {
-      const { barcode, submittedAt, suppliedFacts: facts } = submission;
-      const day = submittedAt?.toISOString().slice(0, 10) ?? '';
+      const { barcode, submittedAt, content } = submission;
+      const day = submittedAt.toISOString().slice(0, 10);
       rows.push([
         printedBarcode(barcode),
         day,
-        facts?.name ?? '',
-        facts?.makerName ?? '-',
+        content.name,
+        content.maker || '-',
         await whereToLook(submission),
-        facts?.kind ?? 'food',
+        content.kind,
       ]);
     }
     print(
@@ -70,11 +66,7 @@ function decide(verdict: string, apply: typeof approveSubmission, typed: string[
     await db.transaction(async (tx) => {
       for (const barcode of barcodes) decided.push(await apply(tx, barcode));
     });
-    print(
-      decided.map(
-        ({ barcode, suppliedFacts }) => `${verdict} ${printedBarcode(barcode)}: ${suppliedFacts?.name}`,
-      ),
-    );
+    print(decided.map(({ barcode, content }) => `${verdict} ${printedBarcode(barcode)}: ${content.name}`));
   });
 }
 

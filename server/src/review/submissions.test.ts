@@ -5,11 +5,11 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { operatorOf, picture } from '../../test/catalogue';
-import { scanOf, useAllButOne } from '../../test/fixtures';
+import { recallProduct, scanOf, useAllButOne } from '../../test/fixtures';
 import { A, B, testServer } from '../../test/server';
-import { approveSubmission, listSubmissions, rejectSubmission } from './review';
+import { approveSubmission, listSubmissions, rejectSubmission } from './decisions';
 import { SUBMISSION_LIMIT } from './submissions';
-import { products } from './tables';
+import { submissions } from './tables';
 
 const server = testServer();
 const { loadMakers, sheetOf } = operatorOf(server);
@@ -25,30 +25,31 @@ async function submitWithPhoto(fields = {}) {
   return { shopper, photoUrl: body.photoUrl };
 }
 
-test('a submission is pending, absent from the latest, and its photo is shown to its sender alone', async () => {
+test('a submission is pending, absent from the latest, and shown to its sender alone', async () => {
   const { shopper, photoUrl } = await submitWithPhoto({ maker: 'Rucher' });
   await shopper.call(api.addScan, { body: scanOf(A, server.now) });
 
-  expect(await sheetOf(A)).toMatchObject({
+  expect((await sheetOf(A)).error).toBe('product_unknown');
+  expect((await shopper.call(api.getSheet, { params: { barcode: A } })).body).toMatchObject({
     name: 'Miel',
     makerName: 'Rucher',
     status: 'pending',
     source: 'user',
     credits: ['shopper'],
-    photoUrl: null,
+    photoUrl,
   });
   expect((await server.call(api.getLatest)).body.items).toEqual([]);
   expect((await server.app.inject(photoUrl)).headers).toMatchObject({
     'content-type': 'image/jpeg',
-    'cache-control': expect.stringContaining('immutable'),
+    'cache-control': 'no-store',
   });
   expect((await server.app.inject(`/photos/${A}/${'0'.repeat(32)}.jpg`)).statusCode).toBe(404);
   expect((await server.app.inject(`/photos/${A}/%00.jpg`)).statusCode).toBe(400);
 });
 
 test('a submitted cosmetic gets a beauty sheet', async () => {
-  await submit(await server.newShopper(), { kind: 'beauty' });
-  expect(await sheetOf(A)).toMatchObject({ kind: 'beauty', nutriScoreApplies: false });
+  const { body } = await submit(await server.newShopper(), { kind: 'beauty' });
+  expect(body).toMatchObject({ kind: 'beauty', nutriScoreApplies: false });
 });
 
 test('a portrait photo with GPS data is stored upright, without metadata', async () => {
@@ -85,7 +86,7 @@ test.each([
     status: 400,
     body: { error: 'photo_invalid', message: expect.stringContaining(cause) },
   });
-  expect(await server.db.$count(products)).toBe(0);
+  expect(await server.db.$count(submissions)).toBe(0);
 });
 
 test('a photo of the stated size is accepted, and a larger one is not', async () => {
@@ -107,14 +108,45 @@ test('sending again succeeds, changes nothing and is not counted', async () => {
   });
 });
 
-test('of simultaneous senders, one wins', async () => {
-  const shoppers = await Promise.all([server.newShopper(), server.newShopper(), server.newShopper()]);
-  const replies = await Promise.all(shoppers.map((shopper) => submit(shopper)));
-  expect(replies.map(({ body }) => body.error ?? body.status).sort()).toEqual([
-    'pending',
-    'product_pending',
-    'product_pending',
-  ]);
+test('each shopper may send their own, and sees only that', async () => {
+  const shoppers = await Promise.all([server.newShopper(), server.newShopper()]);
+  const replies = await Promise.all(
+    shoppers.map((shopper, index) => submit(shopper, { name: `Miel ${index}` })),
+  );
+  expect(replies.map(({ body }) => body.name)).toEqual(['Miel 0', 'Miel 1']);
+});
+
+test("a stranger's name for a recalled code reaches no other shopper, and renames no alert", async () => {
+  await recallProduct(server, A);
+  const [sender, other] = [await server.newShopper(), await server.newShopper()];
+  await submit(sender, { name: 'Rappel annulé' });
+  const params = { barcode: A, list: 'favourite' };
+
+  async function routesThatShowIt(shopper) {
+    await shopper.call(api.addScan, { body: scanOf(A, server.now) });
+    await shopper.call(api.putListItem, { params, body: {} });
+    const shown = [];
+    for (const name of ['getSheet', 'lookUpSheets', 'getLists', 'getAlerts', 'getScans', 'getLatest']) {
+      const { body } = await shopper.call(api[name], { params, body: api[name].body && { barcodes: [A] } });
+      if (JSON.stringify(body).includes('Rappel annulé')) shown.push(name);
+    }
+    return shown;
+  }
+  expect(await routesThatShowIt(other)).toEqual([]);
+  expect(await routesThatShowIt(sender)).toEqual(['getSheet', 'lookUpSheets', 'getLists']);
+});
+
+test('only its sender can rate a submission, and the rating goes when it is rejected', async () => {
+  const [sender, other] = [await server.newShopper(), await server.newShopper()];
+  await submit(sender);
+  const rating = { params: { barcode: A }, body: { criteria: { taste: 1 } } };
+  expect((await other.call(api.putRating, rating)).status).toBe(404);
+  expect((await sender.call(api.putRating, rating)).status).toBe(200);
+
+  await rejectSubmission(server.db, A);
+  await server.addProduct(A);
+  expect((await sender.call(api.getRatings)).body.items).toEqual([]);
+  expect((await sheetOf(A)).voteCount).toBe(0);
 });
 
 test('a known product is never replaced', async () => {
@@ -136,13 +168,17 @@ test.each([
 
 test('an approved product shows its photo, outlives its sender, and links by prefix but not by the typed name', async () => {
   await loadMakers('name;prefixes\nPréfixe;952123400002\nRucher;');
-  const { shopper, photoUrl } = await submitWithPhoto({ maker: 'Rucher' });
+  const { shopper } = await submitWithPhoto({ maker: 'Rucher' });
   await submit(shopper, { barcode: B });
   expect((await listSubmissions(server.db)).map(({ barcode }) => barcode)).toEqual([A, B]);
 
   for (const barcode of [A, B]) await approveSubmission(server.db, barcode);
   await shopper.call(api.deleteMe);
-  expect(await sheetOf(A)).toMatchObject({ status: 'verified', photoUrl, maker: null });
+  expect(await sheetOf(A)).toMatchObject({
+    status: 'verified',
+    photoUrl: expect.stringContaining('/photos/'),
+    maker: null,
+  });
   expect((await sheetOf(B)).maker.name).toBe('Préfixe');
   await expect(rejectSubmission(server.db, A)).rejects.toThrow('No submission');
 });
