@@ -1,6 +1,7 @@
 import { lazy } from '../text/caching';
 import { withoutNegated } from '../text/negations';
-import { findPhrases, type Hit, indexPhrases, type PhraseIndex } from '../text/phrases';
+import { findPhrases, type Hit, indexPhrases, type PhraseIndex, wordsOfIndex } from '../text/phrases';
+import { spellingCorrector } from '../text/spelling';
 import { type Span, spanOf, splitWords, type Word, wordAfter, wordBefore } from '../text/words';
 import { anions, namesByCode } from './catalogue';
 import { toChemicalWords } from './chemicalWords';
@@ -42,6 +43,8 @@ const indexes = lazy(() => ({
     ]),
   ),
 }));
+
+const corrector = lazy(() => spellingCorrector(new Set(wordsOfIndex(indexes().names))));
 
 function findNumbers(text: string): AdditiveWord[] {
   return [...text.matchAll(E_NUMBER)].flatMap((match) => {
@@ -94,6 +97,7 @@ function findAfterFunctions(words: Word[]): Hit<string>[] {
 /** The additives that a text gives by number or by name, in its order. */
 export function findAdditives(text: string, labelWords: Word[]): AdditiveWord[] {
   const words = toChemicalWords(labelWords);
+  for (const word of words) word.key = corrector()(word.key);
   const named = findPhrases(indexes().names, words).flatMap((hit) => {
     const anion = anions().get(hit.meaning);
     return anion ? saltsAround(words, hit, anion.codeByCation) : hit;

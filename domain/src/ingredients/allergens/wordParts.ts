@@ -21,7 +21,7 @@ export const ALLERGEN_STEMS: WordTable<Allergen> = {
   peanuts: `erdnuss, erdnussbutter, pinda, pindakaas, {aard|pinda}{noot|noten}, arachide, cacahuete, peanut, peanutbutter`,
   soybeans: `soja, soja{milch|melk|sahne|joghurt}, ^soya, soymilk, tofu, edamame, bohnenquark`,
   fish: `
-    fisch, lachs, hering, forelle, makrele, sardelle, sardine, kabeljau, dorsch, barsch, ^vis{olie|saus|filet|gelatine|bouillon|extract|eiwit|poeder},
+    fisch, lachs, ^hering, {brat|matjes|bismarck|salz}hering, forelle, makrele, sardelle, sardine, kabeljau, dorsch, barsch, ^vis{olie|saus|filet|gelatine|bouillon|extract|eiwit|poeder},
     {wit|kool|schel|stok|zwaard|zee|water}vis, ansjovis, anchovis, hecht, heilbutt, flunder, sprotte, saibling, seezunge,
     seeteufel, wittling, pangasius, tilapia, baars, {milk|butter}fish, zalm, tonijn, haring, makreel, forel, fish, poisson, saumon`,
   crustaceans: `krebs, krustentier, schalentier, languste, langoest, garnele, krabbe, ^hummer, schaaldier, garnaal, garnalen, kreeft, crustace, crevette`,
@@ -37,7 +37,7 @@ export const ALLERGEN_STEMS: WordTable<Allergen> = {
     {kakao|kokos|shea|karite|illipe|cocoa}butter, butter{nut|nuss|fly|head|bohne|pilz}, {kokos|rijst}melk, {cacao|shea|karite}boter, boterham,
     {leber|fleisch}kase, {kokos|muskat|kola|shea|tiger}nuss, erdmandel, {kokos|muskaat}{noot|noten}, nootmuska, genuss,
     laitue, laitance, laiteu, laiton, beurredecacao, boeuf, eierschwamm, flachs, austern{pilz|seitling}, oesterzwam,
-    spezifisch, pazifisch, ungeschwefelt, galactose, galaktose, sharing, gathering, {ammon|ammonium}sulfit, sulfietammoniak,
+    spezifisch, pazifisch, ungeschwefelt, galactose, galaktose, sharing, {ammon|ammonium}sulfit, sulfietammoniak,
     {hulsen|huelsen|linsen|erbsen|eisen|rosen|kosen|hasen|basen}f, rahmen, schmalz, magerst, kummelk, knoten, prunuss,
     milchling, milkcap, melkzwam, boterboon, jellyfish`,
 };

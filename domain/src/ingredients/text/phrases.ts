@@ -35,6 +35,10 @@ export function indexPhrases<Meaning extends string>(
   return root;
 }
 
+export function wordsOfIndex({ next }: PhraseIndex<unknown>): string[] {
+  return [...(next ?? [])].flatMap(([key, child]) => [key, ...wordsOfIndex(child)]);
+}
+
 const ITEM_EDGES = new Set(['et', 'and', 'bio', 'biologique', 'organic', 'ingredient']);
 const isItemEdge = (word: Word | undefined): boolean => !word || isNumber(word) || ITEM_EDGES.has(word.key);
 
