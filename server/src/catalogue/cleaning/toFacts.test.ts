@@ -68,7 +68,7 @@ test.each([
   ['céréales contenant du gluten (blé, orge)', ['gluten']],
   ['anhydride sulfureux et sulfites', ['sulphur-dioxide-and-sulphites']],
   ['sans gluten mais contient du soja', ['soybeans']],
-  ['noix de coco, de:Hühnereiweiss, en:benzyl-alcohol', ['Noix de coco', 'Hühnereiweiss', 'Benzyl alcohol']],
+  ['noix de coco, de:Hühnereiweiss, en:benzyl-alcohol', ['Noix de coco', 'eggs', 'Benzyl alcohol']],
   [ALLERGENS.join(), ALLERGENS],
   [ALLERGENS.map((id) => `en:${id}`).join(), ALLERGENS],
   ...['en:none', 'Aucun', 'néant', 'N/A', '-', "Pas d'allergène", 'gluten-free'].map((cell) => [

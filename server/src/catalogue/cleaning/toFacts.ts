@@ -2,7 +2,7 @@ import { type DataCredit, foldText, nutriScore, type ProductKind } from '@scanne
 
 import type { ProductFacts } from '../../products/facts';
 import type { ProductCells, ProductField } from '../files/productFields';
-import { readAllergens, readTraces } from './allergens';
+import { readDeclarations } from './allergens';
 import { digitsOf } from './barcodes';
 import { readIngredients } from './ingredients';
 import { readAdditives, readLabels } from './labels';
@@ -117,8 +117,7 @@ export function toFacts(cells: ProductCells, context: RowContext): ProductFacts 
     format: readFormat(cells.format, context),
     nutriScore: readGrade(cells.nutriScore, context),
     nova: [1, 2, 3, 4].find((group) => group === Number(cells.nova)),
-    allergens: readAllergens(cells.allergens, cells.allergenTags),
-    traces: readTraces(cells.traces, cells.traceTags),
+    ...readDeclarations(cells, isOpen),
     // Open Beauty Facts gives food additives' numbers to ingredients such as glycerin.
     additives: kind === 'beauty' ? undefined : readAdditives(cells.additives),
     labels: readLabels(cells.labels, cells.labelTags),
