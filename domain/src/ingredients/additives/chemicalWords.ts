@@ -6,8 +6,8 @@ const SMALL_WORDS = new Set([
   OF,
   ...'l la au en em in et ou and e y und der degli dell delle 1 4 5'.split(' '),
 ]);
-/** Spelt loosely, a carrot would be a carotene. */
-const FOOD_WORD = /^(?:[ck]arr?ott?[ae]?|karotten)$/;
+/** Spelt loosely or corrected, these would be additives: a carrot would be a carotene. */
+const FOOD_WORD = /^(?:[ck]arr?ott?[ae]?|karotten|advantage|carbonero|citroenpuree|milchsauer)$/;
 const CATION_PATTERNS = Object.entries(CATION_SPELLINGS).map(([cation, spellings]) => ({
   cation,
   pattern: new RegExp(`^(?:monos?|bi|dis?|tris?|tetra|penta)?(?:${spellings})`),

@@ -6,7 +6,13 @@ import { type Span, spanOf, splitWords, type Word, wordAfter, wordBefore } from 
 import { anions, namesByCode } from './catalogue';
 import { toChemicalWords } from './chemicalWords';
 import { additiveCode } from './codes';
-import { ADDITIVE_SYNONYMS, FUNCTION_WORDS, NEEDS_FUNCTION, SYNONYMS_BY_FUNCTION } from './synonyms';
+import {
+  ADDITIVE_SYNONYMS,
+  AMERICAN_DYES,
+  FUNCTION_WORDS,
+  NEEDS_FUNCTION,
+  SYNONYMS_BY_FUNCTION,
+} from './synonyms';
 
 export interface AdditiveWord extends Span {
   code: string;
@@ -15,7 +21,7 @@ export interface AdditiveWord extends Span {
 /** Not "vitamine E 100 mg", the "e" of "250 g e", or the Italian and Portuguese for "and 100 %". */
 const E_NUMBER =
   /(vitamin[ea]?s?\s+)?(?<![a-zà-ÿ])(?:[eé£]|ins|sin)[\s.-]{0,2}((?:1[0-5]|[1-9])[\do]{2})(?!\d)(?:([a-h])|\s([a-f])(?=\s*(?:[,;.)]|$)))?(?:\s?\((?:i{1,3}|iv|vi{0,3})\)|i{1,3}|iv|vi{0,3})?(?![a-zà-ÿ])/gi;
-const QUANTITY = /^\s*(?:%|(?:[mµk]?g|[mc]?l|kcal|kj|ui|iu)\b)/i;
+const QUANTITY = /^(?:[.,]\d+)?\s*(?:%|(?:[mµk]?g|[mc]?l|kcal|kj|ui|iu)\b)/i;
 /** How many words a function such as "colorants :" reaches. */
 const FUNCTION_REACH = 6;
 
@@ -35,6 +41,7 @@ const indexes = lazy(() => ({
     ADDITIVE_SYNONYMS,
     Object.fromEntries([...anions()].map(([key, { names, synonyms }]) => [key, [...names, synonyms].join()])),
   ]),
+  dyes: indexPhrases<string>([AMERICAN_DYES]),
   functions: indexNames([FUNCTION_WORDS]),
   afterFunction: new Map(
     Object.entries(SYNONYMS_BY_FUNCTION).map(([name, synonyms]) => [
@@ -46,17 +53,26 @@ const indexes = lazy(() => ({
 
 const corrector = lazy(() => spellingCorrector(new Set(wordsOfIndex(indexes().names))));
 
+const isQuantity = (text: string, numberEnd: number): boolean =>
+  QUANTITY.test(text.slice(numberEnd, numberEnd + 10));
+
 function findNumbers(text: string): AdditiveWord[] {
   return [...text.matchAll(E_NUMBER)].flatMap((match) => {
     const [word, vitamin, digits = '', letter, spacedLetter] = match;
     const end = match.index + word.length;
     const afterDigits = match.index + word.indexOf(digits) + digits.length;
     const isSpaced = !/^.\d/.test(word);
-    if (isSpaced && QUANTITY.test(text.slice(afterDigits, afterDigits + 8))) return [];
+    if (isSpaced && isQuantity(text, afterDigits)) return [];
     if (vitamin && /e\s/i.test(word.slice(vitamin.length))) return [];
     const code = additiveCode(`E${digits.replace(/o/gi, '0')}${letter ?? spacedLetter ?? ''}`);
     return { code, word, start: match.index, end };
   });
+}
+
+function findDyes(text: string, words: Word[]): AdditiveWord[] {
+  return withoutNegated(words, findPhrases(indexes().dyes, words))
+    .map((hit) => ({ code: hit.meaning, ...spanOf(text, words, hit) }))
+    .filter(({ end }) => !isQuantity(text, end));
 }
 
 /** The salts named around an anion: "sodium nitrite", or both of "carbonates de sodium et d'ammonium". */
@@ -108,6 +124,6 @@ export function findAdditives(text: string, labelWords: Word[]): AdditiveWord[] 
   return [...withoutNegated(words, named), ...implied]
     .filter(({ meaning }) => meaning !== 'lookAlike')
     .map((hit) => ({ code: hit.meaning, ...spanOf(text, words, hit) }))
-    .concat(findNumbers(text))
+    .concat(findNumbers(text), findDyes(text, labelWords))
     .sort((a, b) => a.start - b.start);
 }

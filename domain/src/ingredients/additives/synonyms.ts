@@ -97,6 +97,16 @@ export const ADDITIVE_SYNONYMS: Record<string, string> = {
     {di|pyro}phosphate {ferrique|de fer}, {iron|ferric} {di|pyro}phosphate, isomalto oligosaccharide`,
 };
 
+/** As imported packs name them. Their numbers matter, unlike those inside chemical names. */
+export const AMERICAN_DYES = {
+  E102: 'yellow {|no} 5',
+  E110: 'yellow {|no} 6',
+  E127: 'red {|no} 3',
+  E129: 'red {|no} 40',
+  E132: 'blue {|no} 2',
+  E133: 'blue {|no} 1',
+};
+
 /** Foods and nutrients that are additives only after the name of a function, as in "colorant : caramel". */
 export const SYNONYMS_BY_FUNCTION = {
   colour: {

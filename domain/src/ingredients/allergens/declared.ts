@@ -23,7 +23,8 @@ const GLUTEN_FREE_OATS =
 
 function ownWords(clause: string): string[] {
   const name = clause.replace(/[*_]/g, '').trim().replace(LEAD_IN, '');
-  if (splitWords(name).every(({ key }) => /^([a-z]|\d+)$/.test(key)) || NOTHING.test(foldText(name))) return [];
+  if (splitWords(name).every(({ key }) => /^([a-z]|\d+)$/.test(key)) || NOTHING.test(foldText(name)))
+    return [];
   return [name.charAt(0).toUpperCase() + name.slice(1)];
 }
 

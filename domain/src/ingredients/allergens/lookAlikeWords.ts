@@ -24,6 +24,8 @@ export const LOOK_ALIKE_WORDS: WordTable<Allergen> = {
     crème de {cassis|marron|châtaigne|tartre|mûre|framboise|pêche|menthe|pruneau|pruneaux|balsamique|vinaigre|artichaut},
     crème balsamique, kéfir de fruit, {cochon|agneau|veau} de lait, lait de chaux,
     {coconut|cocoa|cacao|shea|rice|hemp|mango|plant|vegetable} ${ENGLISH}, butter {bean|lettuce}, cream of tartar,
+    {ferment|ferment vivant|ferment lactique|culture} de {yaourt|kéfir}, {yogurt|yoghurt|kefir} {culture|ferment},
+    {fermento|cultivo|fermenti} de {yogur|yogurt|iogurte},
     milk thistle, room temperature, ${ITALIAN} {cocco|cacao|riso|karitè}, ${IBERIAN} {coco|cacao|cacau|arroz|karité},
     {kakao|kokos} {butter|milch}, {cacao|kokos} {boter|melk},
 

@@ -39,7 +39,7 @@ export const ALLERGEN_STEMS: WordTable<Allergen> = {
     laitue, laitance, laiteu, laiton, beurredecacao, boeuf, eierschwamm, flachs, austern{pilz|seitling}, oesterzwam,
     spezifisch, pazifisch, ungeschwefelt, galactose, galaktose, sharing, {ammon|ammonium}sulfit, sulfietammoniak,
     {hulsen|huelsen|linsen|erbsen|eisen|rosen|kosen|hasen|basen}f, rahmen, schmalz, magerst, kummelk, knoten, prunuss,
-    milchling, milkcap, melkzwam, boterboon, jellyfish`,
+    joghurtkultur, yoghurtcultu, milchling, milkcap, melkzwam, boterboon, jellyfish`,
 };
 
 /** Words long enough to be recognised with one wrong letter. Real words that close to them are listed as look-alikes. */

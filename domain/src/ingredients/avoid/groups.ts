@@ -67,7 +67,7 @@ function fragranceClues({ text, words }: Label): Clue[] {
 function isOriginGiven(origin: Origin, text: string, span: Span | undefined): boolean {
   const after = span ? text.slice(span.end, span.end + 40) : '';
   if (origin === 'maybeAnimal') return /^[^,;.]*v[ée]g[ée]ta/i.test(after);
-  return origin === 'maybePalm' && /^[\s\d,.%*]*[(:[]|^[^,;.]*(colza|tournesol)/i.test(after);
+  return origin === 'maybePalm' && /^[\s\d,.%*]*[(:[{]|^[^,;.]*(colza|tournesol)/i.test(after);
 }
 
 function originClues(label: Label, { certain, possible }: GroupRule): Clue[] {

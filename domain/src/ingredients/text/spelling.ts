@@ -18,7 +18,9 @@ const MIN_CORRECTED_LENGTH = 8;
 export function spellingCorrector(known: Set<string>): (word: string) => string {
   const long = [...known].filter((word) => word.length >= MIN_CORRECTED_LENGTH);
   const nearest = cachedByWord((word) => {
-    const [only = word, ...others] = long.filter((other) => other[0] === word[0] && isOneEditApart(word, other));
+    const [only = word, ...others] = long.filter(
+      (other) => other[0] === word[0] && isOneEditApart(word, other),
+    );
     return others.length === 0 ? only : word;
   });
   return (word) => (word.length < MIN_CORRECTED_LENGTH - 1 || known.has(word) ? word : nearest(word));

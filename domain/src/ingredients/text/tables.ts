@@ -12,7 +12,7 @@ export function entriesOf(list: string): string[] {
     .filter(Boolean);
 }
 
-const cellsOf = (row: string): string[] => row.split(' |').map((cell) => cell.trim());
+const cellsOf = (row: string): string[] => row.split(/ \|(?= |$)/).map((cell) => cell.trim());
 
 /** A table with one row a line and " | " between cells, by its first cell. */
 export function rowsOf(table: string): Map<string, string[]> {
