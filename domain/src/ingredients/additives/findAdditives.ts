@@ -28,11 +28,16 @@ const FUNCTION_REACH = 6;
 const indexNames = (tables: Record<string, string>[]): PhraseIndex<string> =>
   indexPhrases(tables, (phrase) => toChemicalWords(splitWords(phrase)));
 
+function toPhrases(name: string): string {
+  // The French for gold must be a whole item, or "annatto or paprika" would name it.
+  if (name === 'or') return '=or';
+  // No phrase runs across a comma, so a name that holds one is also known by its end.
+  return name.includes(',') ? `${name.replaceAll(',', '')},${name.replace(/.*,/, '')}` : name;
+}
+
 function ownNames(neededFunction?: string): Record<string, string> {
   const rows = [...namesByCode()].filter(([code]) => NEEDS_FUNCTION[code] === neededFunction);
-  // The French for gold must be a whole item, or "annatto or paprika" would name it.
-  const toPhrase = (name: string): string => (name === 'or' ? '=or' : name.replaceAll(',', ''));
-  return Object.fromEntries(rows.map(([code, names]) => [code, names.map(toPhrase).join()]));
+  return Object.fromEntries(rows.map(([code, names]) => [code, names.map(toPhrases).join()]));
 }
 
 const indexes = lazy(() => ({

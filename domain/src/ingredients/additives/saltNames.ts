@@ -9,8 +9,8 @@ NH4 | ammonium | ammonium | ammonio | Ammonium | amonio | amónio | ammonium
 
 /** How a folded word for each of them starts, once "mono", "di" or "tri" is taken off. */
 export const CATION_SPELLINGS = {
-  Na: 'sodium|sodique|sodio|sodic[oa]|soude|soda$|natrium',
-  K: 'potass?ium|potassique|potass?io|potass?ic[oa]|potasse|kalium',
+  Na: 'sodium|sodique|sodio|sodic[oa]?$|soude|soda$|natrium',
+  K: 'potass?ium|potassique|potass?io|potass?ic[oa]?$|potasse|kalium',
   Ca: 'calcium|calcique|calcio|calcic[oa]|kalzium',
   Mg: 'magnesium|magnesique|magnesio|magnesic[oa]',
   NH4: 'amm?onium|amm?onio|amm?onic[oa]|ammoniaque',

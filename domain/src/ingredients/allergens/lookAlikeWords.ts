@@ -10,6 +10,7 @@ const IBERIAN = '{leche|mantequilla|nata|leite|manteiga|creme} de';
 export const LOOK_ALIKE_WORDS: WordTable<Allergen> = {
   nuts: `
     ${FRENCH} {amande|noisette|noix|cajou|noix de cajou|pistache|macadamia}, {almond|hazelnut|cashew|nut} ${ENGLISH},
+    {nugat|nougat|haselnuss|mandel} creme,
     ${ITALIAN} {mandorla|mandorle|nocciola|nocciole|anacardi}, ${IBERIAN} {almendra|avellana|amêndoa|avelã|caju}`,
   peanuts: `
     ${FRENCH} {cacahuète|cacahouète|arachide}, peanut ${ENGLISH}, ${ITALIAN} arachidi, ${IBERIAN} {cacahuete|maní|amendoim}`,

@@ -1,6 +1,6 @@
 import type { Allergen } from '../../rules/vocabulary';
 import { additiveCode, familyCode, mergeAdditives } from '../additives/codes';
-import { compactName, namesOfItem } from '../cosmetics/names';
+import { compactName, isMisspelling, namesOfItem } from '../cosmetics/names';
 import { splitCosmetics } from '../cosmetics/split';
 import { type IngredientFacts, type IngredientText, parseIngredientText } from '../readIngredients';
 import { lazy } from '../text/caching';
@@ -111,12 +111,19 @@ function listedClues({ facts, cosmetics }: Label, name: string): Clue[] {
   if (facts.kind !== 'beauty') return [];
   const wanted = namesOfItem(name).map(compactName);
   return cosmetics()
-    .filter(({ names }) => names.some((listed) => wanted.includes(listed)))
+    .filter(({ names }) => names.some((listed) => wanted.some((one) => listed === one || isMisspelling(listed, one))))
     .map(({ span }) => ({ evidence: 'named', span }));
 }
 
-/** Whole items are compared, so that "alcohol" is not found in "cetearyl alcohol". A text that is no list is searched. */
+/** Shorter names are words of other ingredients: cetearyl alcohol is not alcohol. */
+const MIN_DISTINCT_NAME_LENGTH = 12;
+
+/** Whole items are compared. A long name is found inside one too, since copied labels lose commas. */
 export function cosmeticClues(label: Label, name: string): Clue[] {
-  const isUnsplit = label.facts.kind === 'beauty' && label.cosmetics().length === 0;
-  return isUnsplit ? textClues(label, name) : listedClues(label, name);
+  if (label.facts.kind !== 'beauty') return [];
+  if (label.cosmetics().length === 0) return textClues(label, name);
+  const listed = listedClues(label, name);
+  const wanted = compactName(name);
+  if (listed.length > 0 || wanted.length < MIN_DISTINCT_NAME_LENGTH) return listed;
+  return textClues(label, name).filter(({ span }) => compactName(span?.word ?? '') === wanted);
 }

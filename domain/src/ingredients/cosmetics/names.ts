@@ -1,5 +1,6 @@
 import { foldText } from '../../rules/text';
 import { lazy } from '../text/caching';
+import { isOneEditApart } from '../text/spelling';
 import { entriesOf, rowsOf } from '../text/tables';
 import { COSMETIC_SYNONYMS } from './synonyms';
 
@@ -8,6 +9,20 @@ export function compactName(name: string): string {
   return foldText(name)
     .replace(/[^a-z0-9]/g, '')
     .replaceAll('sulph', 'sulf');
+}
+
+/** In shorter names, and in those with a number, one character makes another substance. */
+const MISSPELLABLE = /^[a-z]{12,}$/;
+
+/** For compact names. Ethyl and methyl, or sulfate and sulfite, are one letter apart and no misspellings. */
+export function isMisspelling(name: string, known: string): boolean {
+  return (
+    isOneEditApart(name, known) &&
+    MISSPELLABLE.test(name) &&
+    known.startsWith(name.slice(0, 3)) &&
+    known.endsWith(name.slice(-3)) &&
+    name.replaceAll('m', '') !== known.replaceAll('m', '')
+  );
 }
 
 const inciBySynonym = lazy(

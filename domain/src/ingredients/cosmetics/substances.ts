@@ -1,9 +1,8 @@
 import { lazy } from '../text/caching';
-import { isOneEditApart } from '../text/spelling';
 import { entriesOf, expandChoices, rowsOf } from '../text/tables';
 import * as annexes from './annexes';
 import { FRAGRANCE_ALLERGENS } from './fragranceAllergens';
-import { compactName, namesOfItem } from './names';
+import { compactName, isMisspelling, namesOfItem } from './names';
 import { PLAIN_NAMES } from './plainNames';
 import { PLANTS, SCENTED_PLANTS } from './plantNames';
 import { COLOUR_NAMES } from './texts';
@@ -86,16 +85,8 @@ export const substances = lazy(() => {
   return all;
 });
 
-/** In shorter names, and in those with a number, one character makes another substance. */
-const MISSPELLABLE = /^[a-z]{12,}$/;
-
 function misspeltSubstance(name: string): Substance | undefined {
-  if (!MISSPELLABLE.test(name)) return undefined;
-  // Ethyl and methyl, or sulfate and sulfite, are one letter apart too, so both ends must be right.
-  const near = [...substances()].filter(
-    ([known]) =>
-      known.startsWith(name.slice(0, 3)) && known.endsWith(name.slice(-3)) && isOneEditApart(known, name),
-  );
+  const near = [...substances()].filter(([known]) => isMisspelling(name, known));
   return near.length === 1 ? near[0]?.[1] : undefined;
 }
 

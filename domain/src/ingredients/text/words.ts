@@ -26,13 +26,20 @@ export const OF = 'de';
 const OF_WORDS = new Set(['d', 'de', 'du', 'des', 'of', 'di', 'del', 'della', 'da', 'do', 'van', 'von']);
 
 const WORD = /(?:[A-Za-zÀ-ÖØ-öø-ɏ]|[\u0300-\u036f]|\u00ad)+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
-const ITEM_BREAK = /[,;:.()[\]{}/|•·●+&!]|\s[-–—]|[-–—] /;
+const ITEM_BREAK = /[,;:.()[\]{}/|•·●+&!]|\s[-–—]/;
+/** After a dash, these go on with a compound: "Essig- und Weinsäure". */
+const CONJUNCTION = /^(?:und|oder|en|of|et|and|[ey])$/;
 
 const foldWord = cachedByWord((word) => foldText(word).replace(/\u00ad/g, ''));
 
 export function keyOf(folded: string): string {
   if (OF_WORDS.has(folded)) return OF;
   return folded.length > 3 && folded.endsWith('s') && !folded.endsWith('ss') ? folded.slice(0, -1) : folded;
+}
+
+function separatesItems(gap: string, nextWord: string, hasItemPerLine: boolean): boolean {
+  if (gap === '- ') return !CONJUNCTION.test(nextWord);
+  return ITEM_BREAK.test(gap) || (hasItemPerLine && gap.includes('\n'));
 }
 
 export function splitWords(text: string): Word[] {
@@ -43,8 +50,7 @@ export function splitWords(text: string): Word[] {
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
     const gap = text.slice(end, match.index);
     const folded = foldWord(match[0]);
-    const startsItem =
-      end === 0 || (gap !== ' ' && (ITEM_BREAK.test(gap) || (hasItemPerLine && gap.includes('\n'))));
+    const startsItem = end === 0 || (gap !== ' ' && separatesItems(gap, folded, hasItemPerLine));
     end = match.index + match[0].length;
     words.push({ folded, key: keyOf(folded), start: match.index, end, gap, startsItem });
   }
