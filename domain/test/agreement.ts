@@ -43,16 +43,27 @@ export function measureAgreement(): Agreement {
       const pairs = flatten(product.ingredients).flatMap(({ id, text }) =>
         keysOf(find(id)).map((key) => [key, text] as const),
       );
-      return [...new Map(pairs)].map(([key, text]) => ({ key, text, isReadable, isFound: found.includes(key) }));
+      return [...new Map(pairs)].map(([key, text]) => ({
+        key,
+        text,
+        isReadable,
+        isFound: found.includes(key),
+      }));
     };
 
-    const allergens = implied((entry) => inherited(entry, 'allergens'), allergenWords.map(({ allergen }) => allergen));
+    const allergens = implied(
+      (entry) => inherited(entry, 'allergens'),
+      allergenWords.map(({ allergen }) => allergen),
+    );
     const numbered = implied(codesOf, [...additives, ...additives.map(familyCode)]);
     agreement.allergens.push(...allergens);
     agreement.numbered.push(...numbered);
-    agreement.additives.push(...numbered.filter(({ key, text }) => explainAdditive(key, 'en') && !VITAMIN.test(text)));
+    agreement.additives.push(
+      ...numbered.filter(({ key, text }) => explainAdditive(key, 'en') && !VITAMIN.test(text)),
+    );
     for (const { allergen, isTrace, word } of allergenWords) {
-      if (!isTrace && !allergens.some(({ key }) => key === allergen)) agreement.extraWords.add(word.toLowerCase());
+      if (!isTrace && !allergens.some(({ key }) => key === allergen))
+        agreement.extraWords.add(word.toLowerCase());
     }
   }
   return agreement;

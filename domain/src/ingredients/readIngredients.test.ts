@@ -89,6 +89,7 @@ describe('additives', () => {
     ['nitrite de sodium (e250), E-250', ['E250']],
     ['E450(iii), E322i, E150d, E 160 a', ['E450', 'E322', 'E150d', 'E160a']],
     ["carbonates de sodium et d'ammonium", ['E500', 'E503']],
+    ['carbonates et citrates de sodium', ['E500', 'E331']],
     ['bisulfite de sodium ou de potassium', ['E222', 'E228']],
     ['potassium sorbate, sodium citrate', ['E202', 'E331']],
     ['Dinatriumphosphat, citroenzuur, gomma di guar', ['E339', 'E330', 'E412']],
@@ -127,12 +128,19 @@ test.each([
 describe('any label', () => {
   const RUNS = { seed: 1, numRuns: 1000 };
   const item = fc.constantFrom(
-    ...'sucre|noix de coco|sans gluten|sans|cacao|coco|de|free|12,5 %|E330|farine de blé|œufs|acide citrique'.split('|'),
+    ...'sucre|noix de coco|sans gluten|sans|cacao|coco|de|free|12,5 %|E330|farine de blé|œufs|acide citrique'.split(
+      '|',
+    ),
   );
   const items = fc.array(item, { maxLength: 6 });
 
   test('keeps an allergen, whatever its neighbours', () => {
-    const allergen = fc.constantFrom(['beurre', 'milk'], ['lait', 'milk'], ['noix', 'nuts'], ['soja', 'soybeans']);
+    const allergen = fc.constantFrom(
+      ['beurre', 'milk'],
+      ['lait', 'milk'],
+      ['noix', 'nuts'],
+      ['soja', 'soybeans'],
+    );
     const separator = fc.constantFrom(', ', ',', ' ; ', ' - ', '. ', ' • ');
     fc.assert(
       fc.property(items, allergen, items, separator, (before, [word, key], after, between) => {

@@ -29,7 +29,10 @@ test('a withdrawn additive is not called authorised, and an unknown number is no
 });
 
 test('a later opinion takes the caution off an earlier one', () => {
-  expect(findingsOn('E202').find(({ kind }) => kind === 'exceeded')).toMatchObject({ tone: 'neutral', tag: null });
+  expect(findingsOn('E202').find(({ kind }) => kind === 'exceeded')).toMatchObject({
+    tone: 'neutral',
+    tag: null,
+  });
 });
 
 test.each(LANGUAGES)('every additive is explained in %s, and read back from its name', (language) => {
@@ -48,7 +51,9 @@ describe.skipIf(!hasRealData)('against ../shared/data, where it is present', () 
   const lacking = (property, isMatch) =>
     readTaxonomy('off-additives.txt')
       .entries.map(({ names, properties }) => [additiveCode(names.en?.[0] ?? ''), properties[property]])
-      .filter(([code, value]) => value && value !== 'en:no-group' && explainAdditive(code, 'en')?.code === code)
+      .filter(
+        ([code, value]) => value && value !== 'en:no-group' && explainAdditive(code, 'en')?.code === code,
+      )
       .filter(([code, value]) => !findingsOn(code).some((finding) => isMatch(finding, value)))
       .map(([code]) => code);
 
@@ -59,7 +64,11 @@ describe.skipIf(!hasRealData)('against ../shared/data, where it is present', () 
   test('every intake that EFSA found too high is reported', () => {
     // The taxonomy marks the chlorides too, but EFSA set no acceptable daily intake for them.
     const chlorides = ['E507', 'E508', 'E509', 'E511'];
-    expect(lacking('efsa_evaluation_exposure_mean_greater_than_adi', ({ kind }) => kind === 'exceeded')).toEqual(chlorides);
-    expect(lacking('efsa_evaluation_exposure_95th_greater_than_adi', ({ kind }) => kind.startsWith('exceeded'))).toEqual(chlorides);
+    expect(
+      lacking('efsa_evaluation_exposure_mean_greater_than_adi', ({ kind }) => kind === 'exceeded'),
+    ).toEqual([]);
+    expect(
+      lacking('efsa_evaluation_exposure_95th_greater_than_adi', ({ kind }) => kind.startsWith('exceeded')),
+    ).toEqual(chlorides);
   });
 });

@@ -2,7 +2,15 @@ import { lazy } from '../text/caching';
 import { withoutNegated } from '../text/negations';
 import { findPhrases, type Hit, indexPhrases, type PhraseIndex, wordsOfIndex } from '../text/phrases';
 import { spellingCorrector } from '../text/spelling';
-import { type Span, spanOf, splitWords, type Word, wordAfter, wordBefore } from '../text/words';
+import {
+  type Span,
+  spanOf,
+  splitWords,
+  type Word,
+  wordAfter,
+  wordBefore,
+  type WordRange,
+} from '../text/words';
 import { anions, namesByCode } from './catalogue';
 import { toChemicalWords } from './chemicalWords';
 import { additiveCode } from './codes';
@@ -81,7 +89,7 @@ function findDyes(text: string, words: Word[]): AdditiveWord[] {
 }
 
 /** The salts named around an anion: "sodium nitrite", or both of "carbonates de sodium et d'ammonium". */
-function saltsAround(words: Word[], { first, last }: Hit<string>, codes: Map<string, string>): Hit<string>[] {
+function saltsAround(words: Word[], { first, last }: WordRange, codes: Map<string, string>): Hit<string>[] {
   const salts: Hit<string>[] = [];
   for (let at = last; ; at++) {
     const next = words[at + 1];
@@ -119,9 +127,19 @@ function findAfterFunctions(words: Word[]): Hit<string>[] {
 export function findAdditives(text: string, labelWords: Word[]): AdditiveWord[] {
   const words = toChemicalWords(labelWords);
   for (const word of words) word.key = corrector()(word.key);
-  const named = findPhrases(indexes().names, words).flatMap((hit) => {
-    const anion = anions().get(hit.meaning);
-    return anion ? saltsAround(words, hit, anion.codeByCation) : hit;
+  const named = findPhrases(indexes().names, words).flatMap((hit, at, hits) => {
+    const codes = anions().get(hit.meaning)?.codeByCation;
+    if (!codes) return hit;
+    const salts = saltsAround(words, hit, codes);
+    const next = hits[at + 1];
+    // "Carbonates et citrates de sodium" share their metal.
+    const sharesMetal = salts.length === 0 && next?.first === hit.last + 1 && wordAfter(words, hit.last);
+    return sharesMetal
+      ? saltsAround(words, { first: hit.first, last: next.last }, codes).map((salt) => ({
+          ...hit,
+          meaning: salt.meaning,
+        }))
+      : salts;
   });
   const implied = findAfterFunctions(words).filter(
     ({ first }) => !named.some((hit) => hit.first <= first && first <= hit.last),

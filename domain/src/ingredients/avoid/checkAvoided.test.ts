@@ -6,7 +6,11 @@ import { NO_CHOICES } from './choices';
 const NO_FACTS = { kind: 'food', ingredients: null, allergens: [], traces: [], additives: [] };
 const check = (facts, choices) => checkAvoided({ ...NO_FACTS, ...facts }, { ...NO_CHOICES, ...choices });
 const found = (facts, choices) =>
-  check(facts, choices).matches.map(({ key, evidence, words }) => [key, evidence, ...words.map(({ word }) => word)]);
+  check(facts, choices).matches.map(({ key, evidence, words }) => [
+    key,
+    evidence,
+    ...words.map(({ word }) => word),
+  ]);
 
 test('each match has its evidence and its words, strongest first', () => {
   const facts = {

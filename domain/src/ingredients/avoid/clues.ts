@@ -111,7 +111,9 @@ function listedClues({ facts, cosmetics }: Label, name: string): Clue[] {
   if (facts.kind !== 'beauty') return [];
   const wanted = namesOfItem(name).map(compactName);
   return cosmetics()
-    .filter(({ names }) => names.some((listed) => wanted.some((one) => listed === one || isMisspelling(listed, one))))
+    .filter(({ names }) =>
+      names.some((listed) => wanted.some((one) => listed === one || isMisspelling(listed, one))),
+    )
     .map(({ span }) => ({ evidence: 'named', span }));
 }
 
