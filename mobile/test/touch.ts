@@ -13,8 +13,8 @@ export const fill = (label, text) => settle(() => fireEvent.changeText(screen.ge
 export const submit = (label) => settle(() => fireEvent(screen.getByLabelText(label), 'submitEditing'));
 
 export async function typeCode(code) {
-  await fill('Type a barcode', code);
-  await submit('Type a barcode');
+  await fill(/^Type a barcode/, code);
+  await submit(/^Type a barcode/);
 }
 
 export const show = (...code) => settle(() => phone.showBarcode(...code));

@@ -11,6 +11,7 @@ import { ratingRoutes } from './ratings/routes';
 import { recallRoutes } from './recalls/routes';
 import { reviewRoutes } from './review/routes';
 import { scanRoutes } from './scans/routes';
+import { searchRoutes } from './search/routes';
 import { shareRoutes } from './shares/routes';
 import { socketRoutes } from './socket/routes';
 import { userRoutes } from './users/routes';
@@ -22,6 +23,7 @@ export const ROUTE_PLUGINS: ((app: FastifyInstance) => void | Promise<void>)[] =
   productRoutes,
   recallRoutes,
   scanRoutes,
+  searchRoutes,
   ratingRoutes,
   listRoutes,
   alertRoutes,

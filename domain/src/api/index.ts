@@ -2,11 +2,13 @@ import { chatEndpoints } from './chatEndpoints';
 import { listEndpoints } from './listEndpoints';
 import { makerEndpoints } from './makerEndpoints';
 import { productEndpoints } from './productEndpoints';
+import { searchEndpoints } from './searchEndpoints';
 import { shopperEndpoints } from './shopperEndpoints';
 
 export const api = {
   ...productEndpoints,
   ...shopperEndpoints,
+  ...searchEndpoints,
   ...listEndpoints,
   ...makerEndpoints,
   ...chatEndpoints,

@@ -7,8 +7,12 @@ export type Searchable = Partial<Pick<ProductSummary, 'name' | 'brand' | 'makerN
   barcode?: string | null;
 };
 
-/** Each kind of difference outweighs those before it. */
-const DISTANCE = { longerName: 1, completed: 2, shortened: 4, typo: 16 };
+/** A match this far or farther needed a letter corrected. */
+export const TYPO_DISTANCE = 16;
+const DISTANCE = { otherNumber: 0.5, longerName: 1, completed: 2, shortened: 4, typo: TYPO_DISTANCE };
+
+/** So many words are likely copied from a pack, and then singular or plural settles a tie. */
+const TERMS_OF_A_LABEL = 3;
 
 /** Fewer digits are more likely a format or a name, such as "1664". */
 const BARCODE_PART = /^\d{5,14}$/;
@@ -75,21 +79,24 @@ export function searchDistance(query: string): (item: Searchable, words?: string
     const total = distances.reduce((sum, distanceTo) => sum + distanceTo(words), 0);
     if (terms.length === 0 || total === Infinity) return Infinity;
 
-    const wasTyped = (word: string): boolean => distances.some((distanceTo) => distanceTo([word]) <= total);
-    return nameKey(item.name ?? '')
-      .split(' ')
-      .every(wasTyped)
-      ? total
-      : total + DISTANCE.longerName;
+    const name = splitWords(item.name ?? '').filter((word) => !isStopWord(word));
+    const wasTyped = (word: string): boolean =>
+      distances.some((distanceTo) => distanceTo([stemOf(word)]) <= total);
+    const hasOtherNumber = ({ typed, stem }: SearchTerm): boolean =>
+      !name.includes(typed) && name.some((word) => stemOf(word) === stem);
+    return (
+      total +
+      (name.every(wasTyped) ? 0 : DISTANCE.longerName) +
+      (terms.length >= TERMS_OF_A_LABEL && terms.some(hasOtherNumber) ? DISTANCE.otherNumber : 0)
+    );
   };
 }
 
 /** The matches among `items`, closest first. Equally close ones keep their order. */
 export function closestFirst<Item>(items: Item[], distanceOf: (item: Item) => number): Item[] {
-  const matches = items
+  return items
     .map((item) => ({ item, distance: distanceOf(item) }))
     .filter(({ distance }) => distance < Infinity)
-    .sort((one, other) => one.distance - other.distance);
-  const asTyped = matches.filter(({ distance }) => distance < DISTANCE.typo);
-  return (asTyped.length < FEW_MATCHES ? matches : asTyped).map(({ item }) => item);
+    .sort((one, other) => one.distance - other.distance)
+    .map(({ item }) => item);
 }

@@ -18,6 +18,7 @@ import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
 import { RateScreen } from '../screens/rate/RateScreen';
 import { RecallScreen } from '../screens/recall/RecallScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SourcesScreen } from '../screens/settings/SourcesScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
 import { useTheme } from '../theme';
@@ -69,6 +70,7 @@ export function RootStack(): ReactElement {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="Rate" component={RateScreen} />
         <Stack.Screen name="Recall" component={RecallScreen} />

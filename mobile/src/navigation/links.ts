@@ -37,6 +37,7 @@ export const LINKS: LinkingOptions<Routes> = {
           Settings: 'settings',
         },
       },
+      Search: 'search',
       Product: { path: 'product/:barcode', parse },
       Photo: { path: 'product/:barcode/photo', parse },
       Rate: { path: 'product/:barcode/rate', parse },

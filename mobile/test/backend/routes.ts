@@ -1,6 +1,7 @@
 import { LIMITS, overallStars } from '@scanner/domain';
 
 import { aProduct } from './builders';
+import { searchRoutes } from './searchRoutes';
 import {
   addUser,
   dated,
@@ -63,6 +64,7 @@ function vote(user, barcode, criteria, revision) {
 /** What the real server does, by the name of the endpoint. The reply's schema drops what it does not list. */
 export const routes = {
   createIdentity: addUser,
+  ...searchRoutes,
   getMe: ({ user }) => me(user),
   patchMe({ user, body: { revision, ...settings } }) {
     if (takeRevision(user, 'settings', revision)) Object.assign(user.settings, settings);

@@ -4,6 +4,7 @@ import { Option } from 'commander';
 import type { Cli } from '../cli/cli';
 import { countLine, print } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
+import { indexForSearch } from '../search/commands';
 import { type ImportOptions, importProducts, type ProductReport } from './importProducts';
 import type { PhotoReport } from './photoFolder';
 import { problemLines, totalOf, unusedColumnLines } from './problemLines';
@@ -45,6 +46,7 @@ export function catalogueCommands({ importCommand }: Cli): void {
         );
         print(reportLines(report));
         if (report.added + report.updated + report.unchanged === 0) process.exitCode = 1;
+        await indexForSearch(database.db);
       }),
     );
 }

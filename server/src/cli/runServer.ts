@@ -10,6 +10,7 @@ import { OperatorError } from '../operatorError';
 import { isFile } from '../recalls/feed/source';
 import type { Feed } from '../recalls/importing';
 import { startRecallRefresh } from '../recalls/refresh';
+import { startIndexing } from '../search/background';
 import type { Settings } from '../settings';
 
 /** Under the 30 seconds after which supervisors usually kill. */
@@ -75,6 +76,8 @@ export async function runServer(plan: ServerOptions): Promise<void> {
       () => refresh.stop(),
       () => housekeeping.stop(),
     );
+    const indexing = startIndexing(deps);
+    stops.unshift(() => indexing.stop());
     // A download can take minutes, during which the recalls already stored are served.
     if (isFile(feed.location)) await refresh.firstRun;
 

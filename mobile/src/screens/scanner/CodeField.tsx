@@ -4,24 +4,37 @@ import { Keyboard } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
+import { useSearchText } from '../../hooks/searchText';
 import { type PackCode, readTypedCode } from '../../utils/packCode';
+
+/** A GS1 code has letters too, in its lot or its address. */
+const START_OF_CODE = /^\s*([(\]]|[\d\s]{8}|https?:)/i;
+/** Such as "1664". */
+const SHORT_NUMBER = /^\s*\d{1,4}\s*$/;
+
+const isName = (text: string): boolean => /\p{L}/u.test(text) && !START_OF_CODE.test(text);
 
 interface Props {
   onCode: (code: PackCode) => void;
+  /** With this, the field also takes a name, which the search screen finds in `useSearchText`. */
+  onName?: () => void;
   torch?: { isOn: boolean; set: (isOn: boolean) => void };
 }
 
-export function CodeField({ onCode, torch }: Props): ReactElement {
+export function CodeField({ onCode, onName, torch }: Props): ReactElement {
   const { t } = useTranslation();
-  const [typed, setTyped] = useState('');
+  const [ownText, searchText] = [useState(''), useSearchText()];
+  const [typed, setTyped] = onName ? searchText : ownText;
   const [isRefused, setRefused] = useState(false);
 
   function type(text: string): void {
     setTyped(text);
     setRefused(false);
+    if (isName(text)) onName?.();
   }
 
   function submit(): void {
+    if (onName && SHORT_NUMBER.test(typed)) return onName();
     const code = readTypedCode(typed);
     if (code === null) return setRefused(typed !== '');
     type('');
@@ -31,10 +44,10 @@ export function CodeField({ onCode, torch }: Props): ReactElement {
 
   return (
     <Field
-      label={t('scanner.typeCode')}
-      icon="barcode-outline"
-      inputMode="numeric"
-
+      label={t(onName ? 'search.scannerField' : 'scanner.typeCode')}
+      icon={onName ? 'search' : 'barcode-outline'}
+      inputMode={onName ? 'text' : 'numeric'}
+      autoCorrect={false}
       autoComplete="off"
       submitBehavior="submit"
       value={typed}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { APP_NAME } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { ScanningPage } from './ScanningPage';
 
 export function ScannerTab(): ReactElement {
   const openSheet = useOpenSheet();
+  const navigation = useNavigation();
   const { logo } = usePreferences();
 
   const brand = (
@@ -22,7 +24,12 @@ export function ScannerTab(): ReactElement {
     </View>
   );
   return (
-    <ScanningPage header={brand} onScan={openSheet} onScanCompleted={openSheet}>
+    <ScanningPage
+      onName={() => navigation.navigate('Search')}
+      header={brand}
+      onScan={openSheet}
+      onScanCompleted={openSheet}
+    >
       <LastScanChip />
     </ScanningPage>
   );

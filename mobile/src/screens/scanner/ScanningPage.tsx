@@ -15,6 +15,8 @@ interface Props {
   onScan: (barcode: string, pack: PackCode) => void;
   /** The same scan again, now with the lot from the pack's second code. */
   onScanCompleted?: (barcode: string, pack: PackCode) => void;
+  /** With this, the field also takes a name. */
+  onName?: () => void;
   /** While the shopper has a question to answer. */
   isPaused?: boolean;
   /** Shown above the code field. */
@@ -26,6 +28,7 @@ export function ScanningPage({
   header,
   onScan,
   onScanCompleted,
+  onName,
   isPaused = false,
   children,
 }: Props): ReactElement {
@@ -67,6 +70,7 @@ export function ScanningPage({
       {children}
       <CodeField
         onCode={scan}
+        onName={onName}
         torch={access === 'granted' ? { isOn: isTorchOn, set: setTorchOn } : undefined}
       />
     </>

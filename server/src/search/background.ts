@@ -1,0 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Dependencies } from '../dependencies';
+import { logFailure } from '../http/errors';
+import { addMilliseconds, HOUR_MS } from '../time';
+import { rankScannedSince, updateSearchIndex } from './indexing';
+
+const CHECK_EVERY_MS = 5000;
+
+/** Keeps what is made from the catalogue up to date: after an upgrade, a relinking or an interrupted import too. */
+export function startIndexing(deps: Dependencies): { stop(): Promise<void> } {
+  const { database, clock, log } = deps;
+  const stopping = new AbortController();
+  const { signal } = stopping;
+
+  async function repeat(name: string, pauseMs: number, job: () => Promise<unknown>): Promise<void> {
+    while (!signal.aborted) {
+      await job().catch((error: unknown) => logFailure(log, name, error));
+      await sleep(pauseMs, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const running = Promise.all([
+    repeat('search index', CHECK_EVERY_MS, () => updateSearchIndex(database.db, signal)),
+    // Two hours, because a scan made in a shop often arrives later.
+    repeat('search ranks', HOUR_MS, () =>
+      rankScannedSince(database.db, addMilliseconds(clock(), -2 * HOUR_MS), signal),
+    ),
+  ]);
+  return {
+    async stop() {
+      stopping.abort();
+      await running;
+    },
+  };
+}

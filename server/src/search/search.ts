@@ -1,0 +1,68 @@
+import {
+  asMistyped,
+  asTyped,
+  closestFirst,
+  FEW_MATCHES,
+  isStopWord,
+  searchDistance,
+  searchTerms,
+} from '@scanner/domain';
+
+import type { Db } from '../database/database';
+import { type Candidate, prepareCandidateReader } from './candidates';
+import { wholeNameWord } from './entries';
+import { prepareVocabularyReader } from './vocabulary';
+
+/** Candidates are put in their final order this many at a time, so that a later page never reorders an earlier one. */
+const WINDOW = 40;
+
+const withoutRepeats = (candidates: Candidate[]): Candidate[] => [
+  ...new Map(candidates.map((candidate) => [candidate.barcode, candidate])).values(),
+];
+
+/** The barcodes that match a query, best first: more than `count` of them if there are more. */
+export type Search = (query: string, count: number) => Promise<string[]>;
+
+export function prepareSearch(db: Db): Search {
+  const readVocabulary = prepareVocabularyReader(db);
+  const readCandidates = prepareCandidateReader(db);
+
+  /** Whole names, then whole words, then a completed last word, then typos. Each kind is in order of rank. */
+  async function findCandidates(query: string, limit: number): Promise<Candidate[]> {
+    const terms = searchTerms(query);
+    const last = terms.at(-1);
+    if (!last) return [];
+
+    const known = await readVocabulary(terms.map(asTyped));
+    const matches = await readCandidates(known, limit);
+    if (matches.length < FEW_MATCHES)
+      return [...matches, ...(await readCandidates(await readVocabulary(terms.map(asMistyped)), limit))];
+    if (matches.length <= WINDOW || isStopWord(last.typed) || known.at(-1)?.words.length === 0)
+      return matches;
+
+    const name = wholeNameWord(query);
+    const hasOnlyWholeWords = matches.every(({ words }) => words.includes(last.stem));
+    const closer = await Promise.all([
+      name ? readCandidates([{ words: [name], prefixes: [], products: 1 }], limit) : [],
+      hasOnlyWholeWords
+        ? []
+        : readCandidates(
+            known.map((term) => ({ ...term, prefixes: [] })),
+            limit,
+          ),
+    ]);
+    return [...closer.flat(), ...matches];
+  }
+
+  return async (query, count) => {
+    const limit = Math.ceil(count / WINDOW) * WINDOW + 1;
+    const candidates = withoutRepeats(await findCandidates(query, limit)).slice(0, limit);
+    const distanceOf = searchDistance(query);
+    const ordered: Candidate[] = [];
+    for (let start = 0; start < candidates.length; start += WINDOW) {
+      const window = candidates.slice(start, start + WINDOW);
+      ordered.push(...closestFirst(window, ({ name, words }) => distanceOf({ name }, words)));
+    }
+    return ordered.map(({ barcode }) => barcode);
+  };
+}
