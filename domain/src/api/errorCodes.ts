@@ -28,6 +28,7 @@ export const ERROR_CODES = [
   'thread_exists',
   'thread_unknown',
   'unauthorized',
+  'writes_lost',
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -4,6 +4,7 @@ import { LIMITS } from '../rules/limits';
 import { ALLERGENS, NUTRIENTS } from '../rules/vocabulary';
 import { makerPublicKey } from './chat';
 import { barcodeInput, barcodeKey, day, errorReply, id, lineOfText } from './common';
+import { productScore } from './rating';
 import { recallCheck } from './recall';
 import { unknownAs } from './tolerant';
 
@@ -71,8 +72,7 @@ export const product = productPreview.extend({
     .describe("Open data's photos are CC BY-SA: show this beside them"),
   nutriScoreApplies: z.boolean().describe('False for beauty, and where the source says "not applicable"'),
   nova: z.int().nullable(),
-  scoreAvg: z.number().nullable(),
-  voteCount: z.int(),
+  ...productScore.shape,
   ingredientMarks: z
     .array(z.array(z.int()).length(2))
     .describe('Start and end, in UTF-16 units, of each allergen that the source marks in the ingredients'),

@@ -11,5 +11,15 @@ export const ratingInput = z.object({ criteria, revision: revision.optional() })
 
 export const rating = z.object({ barcode: barcodeKey, criteria, overall: z.number(), updatedAt: instant });
 
-export const productScore = z.object({ scoreAvg: z.number().nullable(), voteCount: z.int() });
+const criterionScores = z.partialRecord(
+  z.enum(CRITERIA),
+  z.object({ average: z.number(), voteCount: z.int() }),
+);
+export type CriterionScores = z.infer<typeof criterionScores>;
+
+export const productScore = z.object({
+  scoreAvg: z.number().nullable(),
+  voteCount: z.int(),
+  criterionScores: criterionScores.optional().describe('The criteria with three votes or more, if any'),
+});
 export type ProductScore = z.infer<typeof productScore>;

@@ -6,6 +6,9 @@ import { unknownAs } from './tolerant';
 
 export const identity = z.object({ id, token: z.string() });
 
+/** In a reply, the number of this shopper's writes so far. In a request, the highest that the app has seen. */
+export const WRITE_COUNT_HEADER = 'write-count';
+
 export const BEEPS = ['classic', 'soft', 'chime', 'silent'] as const;
 export const LOGOS = [1, 2, 3, 4] as const;
 export const HANDS = ['left', 'right'] as const;
@@ -27,5 +30,6 @@ export const user = userSettings.extend({
   anonId: z.string(),
   createdAt: instant,
   scanCount: z.int(),
+  lastRevision: z.int().default(-1).describe('The highest revision received from this shopper'),
 });
 export type User = z.infer<typeof user>;

@@ -26,6 +26,7 @@ import { createSubmissions, type SubmitProduct } from './shopper/submissions';
 import { openKeyValueStore, ignoringWriteErrors } from './storage/keyValueStore';
 import { photoFiles } from './storage/photoFiles';
 import { createOutbox } from './sync/outbox';
+import { createRevisionOffset } from './sync/revisionOffset';
 
 /** Everything that belongs to one anonymous identity. "Delete my data" replaces it whole. */
 export interface Shopper extends Omit<ShopperContext, 'storage'> {
@@ -62,9 +63,10 @@ export interface ShopperDependencies {
 
 export function createShopper({ report, preferences, gateway }: ShopperDependencies): Shopper {
   const storage = openKeyValueStore('shopper', report);
-  const outbox = createOutbox(storage, report);
+  const revisionOffset = createRevisionOffset(storage, async () => (await call(api.getMe, {})).lastRevision);
+  const outbox = createOutbox(storage, report, revisionOffset);
   const queryClient = createQueryClient();
-  const identity = createIdentity(storage, resendEverything);
+  const identity = createIdentity(storage, outbox.receipts.request, resendEverything);
   const { call } = identity;
   const socket = createSocket({
     token: identity.token,
@@ -91,10 +93,13 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
 
   const settingsChange = (): Change => ({ kind: 'settings', settings: userSettings.parse(preferences()) });
   outbox.route('settings', {
+    subject: () => 'settings',
+    action: 'replace',
     send: ({ settings }, revision) => call(api.patchMe, { body: { ...settings, revision } }),
   });
 
   async function resendEverything(): Promise<void> {
+    await outbox.receipts.reset();
     await Promise.all([lists.load(), history.load(), history.stats.load(), ratings.load(), chat.closeAll()]);
     await outbox.add(() => [
       settingsChange(),
@@ -133,6 +138,13 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
       reportIfUnexpected(outcome.reason);
     }
     await sheetCache.trim();
+  });
+
+  // Each collection's refresh sends what the server lost of it.
+  outbox.receipts.onRestore(() => {
+    isStale = true;
+    inBackground(refreshIfStale());
+    inBackground(outbox.add(() => [settingsChange()]));
   });
 
   const retryFailedQueries = (): void =>

@@ -15,6 +15,7 @@
  *   const held = backend.hold('getLists');                               // the next reply is made, then kept back
  *   await held.arrived; held.release();
  *   backend.forgetUsers();
+ *   const dump = backend.dump(); backend.restore(dump);                  // the database goes back in time
  *   backend.refuse('putRating', 429, 'limit_reached', { times: 1, retryAfter: 60 });   // always, without `times`
  *   backend.override('getThreads', ({ user, token, params, query, body }, usual) => ({ items: [] }));
  *
@@ -26,8 +27,9 @@
  */
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { deserialize, serialize } from 'node:v8';
 
-import { api, ERROR_CODES, SOCKET_UNAUTHORIZED } from '@scanner/domain';
+import { api, ERROR_CODES, SOCKET_UNAUTHORIZED, WRITE_COUNT_HEADER } from '@scanner/domain';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
@@ -135,6 +137,13 @@ export const backend = {
     store.users.clear();
   },
 
+  dump: () => serialize(store),
+
+  restore(dump) {
+    backend.cutConnections();
+    Object.assign(store, deserialize(dump));
+  },
+
   override: (name, route) => void backend.overrides.set(name, route),
 
   refuse: (name, status, code, { times = Infinity, ...extra } = {}) =>
@@ -179,6 +188,7 @@ async function answer(name, raw, headers) {
   try {
     if (!mayCall(endpoint, raw.token)) throw new HttpError(401, 'unauthorized');
     const user = store.users.get(raw.token);
+    if (user?.writeCount < Number(headers.get(WRITE_COUNT_HEADER))) throw new HttpError(409, 'writes_lost');
     const route = backend.overrides.get(name) ?? routes[name];
     if (!route) throw new Error(`Nothing serves ${name}: use backend.override.`);
     const reply = await route({ ...parsed(endpoint, raw), token: raw.token, user }, routes[name]);
@@ -203,6 +213,13 @@ async function answer(name, raw, headers) {
   }
 }
 
+function countWrite({ name, token, body, query }, response) {
+  const user = store.users.get(token);
+  if (!user || !response.ok || api[name].method === 'GET' || api[name].access !== 'shopper') return;
+  user.lastRevision = Math.max(user.lastRevision, body?.revision ?? query.revision ?? -1);
+  response.headers.set(WRITE_COUNT_HEADER, String(++user.writeCount));
+}
+
 async function serve(name, { request, params }) {
   if (backend.isOffline) return HttpResponse.error();
   const isCut = backend.cut.promise.then(() => false);
@@ -219,6 +236,7 @@ async function serve(name, { request, params }) {
   const mishap = backend.mishaps.find((one) => one.name === name);
   backend.mishaps = backend.mishaps.filter((one) => one !== mishap);
   const response = await answer(name, raw, request.headers);
+  countWrite(raw, response);
   return (await Promise.race([isCut, mishap?.isDelivered() ?? true])) ? response : HttpResponse.error();
 }
 

@@ -35,6 +35,8 @@ export function addUser() {
     anonId: id,
     createdAt: new Date().toISOString(),
     scanCount: 0,
+    writeCount: 0,
+    lastRevision: -1,
     settings: {
       ...{ language: 'fr', handedness: 'right', logo: 1, beep: 'classic' },
       ...{ notificationsOn: true, pushToken: null },

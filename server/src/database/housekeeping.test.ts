@@ -36,7 +36,7 @@ test('what has run out goes, and nothing before its time', async () => {
   const { body: params } = await shopper.call(api.createShare, { body: { kind: 'product', barcode: A } });
 
   const fresh = {
-    rateWindows: 5,
+    rateWindows: 8,
     signInCodes: 1,
     makerSessions: 1,
     latestScans: 1,

@@ -1,4 +1,4 @@
-import { and, isNull, lt, sql } from 'drizzle-orm';
+import { and, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../dependencies';
 import { logFailure } from '../http/errors';
@@ -19,7 +19,7 @@ const TOMBSTONE_DAYS = 180;
 async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   const longAgo = addMilliseconds(now, -TOMBSTONE_DAYS * DAY_MS);
   const chores = [
-    db.delete(rateWindows).where(lt(rateWindows.endsAt, now)),
+    db.delete(rateWindows).where(lte(rateWindows.endsAt, now)),
     db.delete(signInCodes).where(lt(signInCodes.expiresAt, now)),
     db.delete(makerSessions).where(lt(makerSessions.expiresAt, now)),
     db.delete(latestScans).where(lt(latestScans.scannedAt, latestSince(now))),

@@ -1,5 +1,4 @@
 import {
-  communityScore,
   type DataCredit,
   NUTRIENTS,
   type Nutrition,
@@ -8,6 +7,7 @@ import {
 } from '@scanner/domain';
 import { mergeAdditives, readIngredients } from '@scanner/domain/ingredients';
 
+import { presentScore, type ScoreRecord } from '../ratings/score';
 import { type Layer, numberOf, openCreditOf, type ProductFacts } from './facts';
 
 /** A product with its maker, page and score, as `productRecord` selects it. */
@@ -90,7 +90,7 @@ export function presentProduct(record: ProductRecord): Product {
   const credits = [...new Set(record.credits)].filter((credit) => credit !== null);
 
   // Copying so many fields with a spread is a visible part of a sheet's time.
-  return Object.assign(preview, {
+  return Object.assign(preview, presentScore(score), {
     source: credits[0] === 'shopper' ? ('user' as const) : ('provider' as const),
     makerId: maker?.id ?? null,
     maker: maker && { id: maker.id, name: maker.name },
@@ -100,8 +100,6 @@ export function presentProduct(record: ProductRecord): Product {
     photoCredit: photoCreditOf(record),
     nutriScoreApplies: isFood && facts.nutriScore !== 'notApplicable',
     nova: isFood ? (facts.nova ?? null) : null,
-    scoreAvg: score && communityScore(score.totalPoints, score.voteCount),
-    voteCount: score?.voteCount ?? 0,
     ingredientMarks: facts.ingredientMarks ?? [],
     ingredientsReadable: reading.isReadable,
     declaresNoAllergens: facts.allergens?.length === 0,

@@ -2,6 +2,7 @@ import type { SheetLookup } from '@scanner/domain';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
+import { scoreRecord } from '../ratings/score';
 import { presentRecall } from '../recalls/present';
 import type { RecallNotice } from '../recalls/tables';
 import { presentProduct, type ProductRecord } from './present';
@@ -23,9 +24,7 @@ export function productRecord(barcode: SQLWrapper): SQL<ProductRecord | null> {
       'page', (
         select json_build_object('url', g.url)
         from product_pages g where g.barcode = p.barcode and g.maker_id = p.maker_id),
-      'score', (
-        select json_build_object('voteCount', s.vote_count, 'totalPoints', s.total_points)
-        from scores s where s.barcode = p.barcode))
+      'score', ${scoreRecord(sql`p.barcode`)})
     from products p where p.barcode = ${barcode})`;
 }
 

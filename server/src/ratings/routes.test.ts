@@ -5,6 +5,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { numberedBarcode, scanOf, times, useAllButOne } from '../../test/fixtures';
 import { A, B, testServer } from '../../test/server';
 import { rowsOf } from '../database/database';
+import { users } from '../users/tables';
 import { RATING_CHANGES } from './routes';
 
 const server = testServer();
@@ -66,6 +67,7 @@ test('totals stay exact, without deadlock, under simultaneous votes and deletion
   const barcodes = times(6, numberedBarcode);
   for (const barcode of barcodes) await server.addProduct(barcode);
   const shoppers = await Promise.all(times(16, server.newShopper));
+  await server.db.update(users).set({ scanDays: 3 });
   const voteOnAll = (shopper, turn) =>
     (turn % 2 ? barcodes.toReversed() : barcodes).flatMap((barcode) => [
       rate(shopper, Object.fromEntries(times(1 + (turn % 7), (n) => [CRITERIA[n], 1 + ((n + turn) % 5)])), {

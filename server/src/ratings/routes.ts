@@ -3,7 +3,7 @@ import { desc, eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import { HttpError } from '../http/httpError';
-import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
+import { type HourlyLimit, consumeRateLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
 import { isVisibleTo } from '../review/submissions';
 import { ratings } from './tables';
@@ -31,12 +31,12 @@ export function ratingRoutes(app: FastifyInstance): void {
     };
   });
 
-  route(app, api.putRating, async ({ caller: { userId }, params: { barcode }, body }) => {
+  route(app, api.putRating, async ({ caller: { userId }, params: { barcode }, body, request }) => {
     await consumeRateLimit(db, clock(), RATING_CHANGES, userId);
     if (!(await isVisibleTo(db, userId, barcode))) {
       throw new HttpError(404, 'product_unknown', 'Only a product in the catalogue can be rated.');
     }
-    return castVote(db, clock(), { userId, barcode, ...body });
+    return castVote(db, clock(), { userId, barcode, ...body, network: networkOf(request) });
   });
 
   route(app, api.deleteRating, async ({ caller: { userId }, params: { barcode }, query }) => {

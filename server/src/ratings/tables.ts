@@ -1,5 +1,5 @@
-import type { Criteria } from '@scanner/domain';
-import { bigint, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { Criteria, Criterion } from '@scanner/domain';
+import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 
 import { barcodeColumn, instantColumn, revisionColumn } from '../database/columns';
 import { users } from '../users/tables';
@@ -14,10 +14,15 @@ export const ratings = pgTable(
     /** Both null once deleted: the row stays, so that a late request cannot bring the rating back. */
     criteria: jsonb().$type<Criteria>(),
     points: integer(),
+    /** False while the cap on new shoppers' votes keeps it out of the score. */
+    counted: boolean().notNull().default(true),
     revision: revisionColumn(),
     updatedAt: instantColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.barcode] })],
+  (table) => [
+    primaryKey({ columns: [table.userId, table.barcode] }),
+    index('ratings_by_barcode').on(table.barcode),
+  ],
 );
 
 /** Running totals of `ratings`, in whole points, so that the average is exact. */
@@ -25,4 +30,8 @@ export const scores = pgTable('scores', {
   barcode: barcodeColumn().primaryKey(),
   voteCount: integer().notNull(),
   totalPoints: bigint({ mode: 'number' }).notNull(),
+  criterionTotals: jsonb()
+    .$type<Partial<Record<Criterion, { voteCount: number; stars: number }>>>()
+    .notNull()
+    .default({}),
 });

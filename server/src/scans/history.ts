@@ -1,12 +1,13 @@
-import { id, LIMITS, type ScanEvent } from '@scanner/domain';
+import { id, LIMITS, parisDay, type ScanEvent } from '@scanner/domain';
 import { and, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { type Db, rowsOf } from '../database/database';
 import { pageOf, readCursor } from '../http/cursor';
-import { withShopperLocked } from '../users/lock';
+import { countHeldVotes, isEstablished } from '../ratings/votes';
+import { type UserRow, withShopperLocked } from '../users/lock';
 import { users } from '../users/tables';
-import { LATEST_COUNTRY, noteLatestScan, rewindLatestScans } from './latest';
+import { LATEST_COUNTRY, addToLatest, rewindLatestScans } from './latest';
 import { scans } from './tables';
 
 const position = z.tuple([z.iso.datetime(), id]);
@@ -27,6 +28,14 @@ async function isRepeat(tx: Db, userId: string, scan: ScanEvent): Promise<boolea
   );
 }
 
+/** Goes by the day of arrival, because a scan's own date is whatever its sender says. */
+async function countScanDay(tx: Db, now: Date, user: UserRow): Promise<void> {
+  const progress = { scanDays: user.scanDays + 1, lastScanDay: parisDay(now) };
+  if (isEstablished(user) || user.lastScanDay === progress.lastScanDay) return;
+  await tx.update(users).set(progress).where(eq(users.id, user.id));
+  if (isEstablished(progress)) await countHeldVotes(tx, user.id);
+}
+
 async function setScanCount(tx: Db, userId: string, scanCount: number): Promise<number> {
   await tx.update(users).set({ scanCount }).where(eq(users.id, userId));
   return scanCount;
@@ -34,7 +43,8 @@ async function setScanCount(tx: Db, userId: string, scanCount: number): Promise<
 
 /** Resolves with the shopper's scan count. */
 export function countScan(db: Db, now: Date, userId: string, scan: ScanEvent): Promise<number> {
-  return withShopperLocked(db, userId, async (tx, { scanCount }) => {
+  return withShopperLocked(db, userId, async (tx, user) => {
+    const { scanCount } = user;
     const counts = !(await isRepeat(tx, userId, scan));
     const [added] = await tx
       .insert(scans)
@@ -46,7 +56,8 @@ export function countScan(db: Db, now: Date, userId: string, scan: ScanEvent): P
       .onConflictDoNothing()
       .returning();
     if (!added || !counts) return scanCount;
-    if (added.feedsLatest) await noteLatestScan(tx, scan.barcode, added.scannedAt);
+    await countScanDay(tx, now, user);
+    if (added.feedsLatest) await addToLatest(tx, now, { ...added, barcode: scan.barcode });
     return setScanCount(tx, userId, scanCount + 1);
   });
 }

@@ -41,6 +41,7 @@ test('it holds 50, which pending and unknown codes cannot crowd out', async () =
   for (const [index, barcode] of barcodes.entries()) {
     if (index >= 60) await server.addProduct(barcode);
     else if (index >= 30) await shopper.call(api.submitProduct, { body: { barcode, name: 'Miel' } });
+    if (index % 5 === 0) shopper = await server.newShopper();
     await scan(barcode, index);
   }
   expect(await latest()).toEqual(barcodes.slice(60, 110));
@@ -54,6 +55,15 @@ test('a product approved or imported after its scan appears', async () => {
   await approveAll(server);
   await server.addProduct(B);
   expect(await latest()).toEqual([A, B]);
+});
+
+test('one shopper fills at most five places, with their newest known products', async () => {
+  const barcodes = times(9, numberedBarcode);
+  for (const barcode of barcodes.slice(0, 8)) await server.addProduct(barcode);
+  await scan(barcodes[1], 60, { by: await server.newShopper() });
+  for (const [index, barcode] of barcodes.entries()) await scan(barcode, 30 - index);
+  await scan(barcodes[0], 40);
+  expect(await latest()).toEqual([7, 6, 5, 4, 3, 1].map((index) => barcodes[index]));
 });
 
 test('restored history does not feed it', async () => {

@@ -1,25 +1,53 @@
 import { LIMITS, type Product } from '@scanner/domain';
-import { and, desc, gte, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, gte, isNull, lt, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { Db } from '../database/database';
+import { type Db, rowsOf } from '../database/database';
 import { presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
 import { DAY_MS, addMilliseconds } from '../time';
 import { latestScans, scans } from './tables';
 
 export const LATEST_COUNTRY = 'FR';
+const PLACES_PER_SHOPPER = 5;
+
+const isKnown = (barcode: SQLWrapper): SQL =>
+  sql`((select true from products where products.barcode = ${barcode}) is true)`;
 
 export const latestSince = (now: Date): Date => addMilliseconds(now, -LIMITS.latestDays * DAY_MS);
 
-export async function noteLatestScan(tx: Db, barcode: string, scannedAt: Date): Promise<void> {
+/** Resolves with the barcodes that lost their place. Codes that are not shown go first, then the oldest. */
+async function limitPlaces(tx: Db, now: Date, userId: string): Promise<string[]> {
+  const isRecent = sql`
+    user_id = ${userId} and barcode is not null and feeds_latest and scanned_at >= ${latestSince(now).toISOString()}`;
+  const dropped = await rowsOf<{ barcode: string }>(
+    tx,
+    sql`
+      update scans set feeds_latest = false
+      where ${isRecent} and barcode in (
+        select barcode from scans recent where ${isRecent} group by barcode
+        order by ${isKnown(sql`recent.barcode`)} desc, max(scanned_at) desc offset ${PLACES_PER_SHOPPER})
+      returning barcode`,
+  );
+  return dropped.map((scan) => scan.barcode);
+}
+
+/** Needs the shopper's lock. */
+export async function addToLatest(
+  tx: Db,
+  now: Date,
+  { userId, barcode, scannedAt }: { userId: string; barcode: string; scannedAt: Date },
+): Promise<void> {
+  const dropped = await limitPlaces(tx, now, userId);
+  // The dropped ones are written too, only so that one statement takes all the locks in barcode order.
   await tx
     .insert(latestScans)
-    .values({ barcode, scannedAt })
+    .values([...new Set([barcode, ...dropped])].sort().map((code) => ({ barcode: code, scannedAt })))
     .onConflictDoUpdate({
       target: latestScans.barcode,
       set: { scannedAt },
       setWhere: lt(latestScans.scannedAt, scannedAt),
     });
+  await rewindLatestScans(tx, dropped);
 }
 
 /** After scans of these codes were erased, each goes back to its last remaining scan, or away. */
@@ -40,11 +68,10 @@ export async function rewindLatestScans(tx: Db, barcodes: string[]): Promise<voi
 
 /** The catalogue is read now, so that one approved or imported after its scan appears. */
 export async function latestProducts(db: Db, now: Date): Promise<Product[]> {
-  const isKnown = sql`(select true from products where products.barcode = ${latestScans.barcode})`;
   const latest = db
     .select()
     .from(latestScans)
-    .where(and(gte(latestScans.scannedAt, latestSince(now)), isKnown))
+    .where(and(gte(latestScans.scannedAt, latestSince(now)), isKnown(latestScans.barcode)))
     .orderBy(desc(latestScans.scannedAt))
     .limit(LIMITS.latestProducts)
     .as('latest');

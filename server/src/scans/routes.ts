@@ -3,11 +3,17 @@ import { eq, lte, type SQL } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import { dropUnwatchedAlerts, raiseAlertsFor } from '../alerts/matching';
+import { consumeRateLimit, type HourlyLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
 import { withShopperLocked } from '../users/lock';
 import { eraseScans, readHistory, restoreHistory, countScan } from './history';
 import { latestProducts } from './latest';
 import { scans } from './tables';
+
+export const SCANS: HourlyLimit = { what: 'scans', perHour: 1000 };
+export const RESTORES: HourlyLimit = { what: 'pages of restored scans', perHour: 40 };
+/** High, because a mobile carrier puts thousands of honest shoppers behind one address. */
+export const SCANS_BY_NETWORK: HourlyLimit = { what: 'scans from one address', perHour: 100_000 };
 
 export function scanRoutes(app: FastifyInstance): void {
   const { database, clock } = app.deps;
@@ -19,13 +25,17 @@ export function scanRoutes(app: FastifyInstance): void {
       if (barcodes.length > 0) await dropUnwatchedAlerts(tx, userId, barcodes);
     });
 
-  route(app, api.addScan, async ({ caller: { userId }, body }) => {
+  route(app, api.addScan, async ({ caller: { userId }, body, request }) => {
+    await consumeRateLimit(db, clock(), SCANS, userId);
+    await consumeRateLimit(db, clock(), SCANS_BY_NETWORK, networkOf(request));
     const scanCount = await countScan(db, clock(), userId, body);
     await raiseAlertsFor(db, clock(), userId, [body.barcode]);
     return { scanCount };
   });
 
-  route(app, api.restoreScans, async ({ caller: { userId }, body }) => {
+  route(app, api.restoreScans, async ({ caller: { userId }, body, request }) => {
+    await consumeRateLimit(db, clock(), RESTORES, userId);
+    await consumeRateLimit(db, clock(), SCANS_BY_NETWORK, networkOf(request), body.items.length);
     const scanCount = await restoreHistory(db, clock(), userId, body);
     const barcodes = body.items.map((scan) => scan.barcode);
     await raiseAlertsFor(db, clock(), userId, barcodes);

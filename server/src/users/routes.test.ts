@@ -17,6 +17,7 @@ test('a new shopper has the default settings, and nothing secret is sent back', 
   expect((await shopper.call(api.getMe)).body).toEqual({
     id: shopper.id,
     anonId: shopper.id,
+    lastRevision: -1,
     createdAt: server.now.toISOString(),
     language: 'fr',
     handedness: 'right',

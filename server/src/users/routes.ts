@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { limitLockWaits } from '../database/database';
 import { isOutdated } from '../database/revisions';
 import { unauthorized } from '../http/httpError';
-import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
+import { type HourlyLimit, consumeRateLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
 import { hashToken, newToken } from '../http/tokens';
 import { withdrawVotes } from '../ratings/votes';
@@ -13,6 +13,7 @@ import { eraseScans } from '../scans/history';
 import { dropSockets } from '../socket/events';
 import { type UserRow, withShopperLocked } from './lock';
 import { users } from './tables';
+import { countShopperWrites } from './writeCount';
 
 /** High, because a mobile carrier puts thousands of honest shoppers behind one address. */
 export const NEW_IDENTITIES: HourlyLimit = { what: 'new identities from one address', perHour: 3000 };
@@ -25,9 +26,10 @@ function presentUser(user: UserRow | undefined): User {
 export function userRoutes(app: FastifyInstance): void {
   const { database, clock } = app.deps;
   const { db } = database;
+  countShopperWrites(app);
 
   route(app, api.createIdentity, async ({ request }) => {
-    await consumeRateLimit(db, clock(), NEW_IDENTITIES, request.ip);
+    await consumeRateLimit(db, clock(), NEW_IDENTITIES, networkOf(request));
     const identity = { id: crypto.randomUUID(), token: newToken() };
     await db
       .insert(users)

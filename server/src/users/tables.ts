@@ -1,5 +1,5 @@
 import type { UserSettings } from '@scanner/domain';
-import { boolean, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, date, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instantColumn, revisionColumn } from '../database/columns';
 
@@ -15,4 +15,9 @@ export const users = pgTable('users', {
   pushToken: text(),
   settingsRevision: revisionColumn(),
   scanCount: integer().notNull().default(0),
+  /** On how many days scans have arrived, and the last of them. Both stop once the shopper is established. */
+  scanDays: smallint().notNull().default(0),
+  lastScanDay: date(),
+  writeCount: bigint({ mode: 'number' }).notNull().default(0),
+  lastRevision: revisionColumn(),
 });

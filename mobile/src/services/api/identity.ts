@@ -6,7 +6,7 @@ import type { KeyValueStore } from '../storage/keyValueStore';
 import { oneTabAtATime } from '../storage/otherTabs';
 import { secrets } from '../storage/secrets';
 import { isApiError, NetworkError } from './errors';
-import { type Call, request } from './request';
+import type { Call } from './request';
 
 export const SHOPPER_TOKEN = 'shopper.token';
 const RESEND_DUE = 'resendDue';
@@ -21,7 +21,7 @@ export interface Identity {
  * The shopper's anonymous identity, asked for when first needed. Tokens never expire, so a 401 means
  * that the server lost this user: `resend` then queues all that the phone holds for the new one.
  */
-export function createIdentity(storage: KeyValueStore, resend: () => Promise<void>): Identity {
+export function createIdentity(storage: KeyValueStore, request: Call, resend: () => Promise<void>): Identity {
   const refusedTokens = new Set<string>();
   let isClosed = false;
 

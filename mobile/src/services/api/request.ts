@@ -5,6 +5,7 @@ import {
   parseTolerantly,
   type ReplyOf,
   type RequestOf,
+  WRITE_COUNT_HEADER,
 } from '@scanner/domain';
 
 import { SERVER_URL } from '../../config/serverAddress';
@@ -19,6 +20,8 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** The ETag of the copy that the caller has. */
   etag?: string | null;
+  /** The highest count of this shopper's writes that the server has confirmed. */
+  writeCount?: number;
 }
 
 export type Call = <E extends Endpoint>(
@@ -31,12 +34,13 @@ interface Exchange<E extends Endpoint> {
   /** Undefined after a 304. */
   reply: ReplyOf<E> | undefined;
   etag: string | null;
+  writeCount: number;
 }
 
 export async function exchange<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
-  { token, timeoutMs = TIMEOUT_MS, etag }: RequestOptions = {},
+  { token, timeoutMs = TIMEOUT_MS, etag, writeCount }: RequestOptions = {},
 ): Promise<Exchange<E>> {
   const { body, ...address } = input as { body?: unknown; params?: unknown; query?: unknown };
   const abort = new AbortController();
@@ -51,13 +55,18 @@ export async function exchange<E extends Endpoint>(
         // The system's HTTP cache would keep a copy of the reply, out of reach of "Delete my data".
         ...(token && { authorization: `Bearer ${token}`, 'cache-control': 'no-store' }),
         ...(etag && { 'if-none-match': etag }),
+        ...(writeCount !== undefined && { [WRITE_COUNT_HEADER]: String(writeCount) }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
       },
       body: JSON.stringify(body),
       credentials: 'omit',
       signal: abort.signal,
     });
-    return { reply: await readReply(endpoint, response), etag: response.headers.get('etag') };
+    return {
+      reply: await readReply(endpoint, response),
+      etag: response.headers.get('etag'),
+      writeCount: Number(response.headers.get(WRITE_COUNT_HEADER)),
+    };
   }
 
   try {

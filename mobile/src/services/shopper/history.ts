@@ -5,7 +5,9 @@ import type { Change } from '../../types/change';
 import { inBatches } from '../../utils/tasks';
 import { newId } from '../device/ids';
 import { scanCountry } from '../device/region';
+import type { Rows } from '../storage/collection';
 import { createSavedValue, type SavedValue } from '../storage/savedValue';
+import { SCANS_LANE } from '../sync/lanes';
 import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 
@@ -18,9 +20,30 @@ export interface History extends SyncedCollection<ScanEvent> {
   record: (barcode: string) => Promise<void>;
   forget: (scan: ScanEvent) => Promise<void>;
   clear: () => Promise<void>;
-  /** After a reinstall, the keychain still holds an identity whose history the phone has lost. True if it was fetched. */
+  /** Fetches history when one side has lost some: the phone by a reinstall, the server by a restore. True if so. */
   catchUp: (serverCount: number) => Promise<boolean>;
-  everything: () => Change[];
+}
+
+function lostScans(phone: Rows<ScanEvent>, server: Rows<ScanEvent>, scanCount: number): Change[] {
+  if (scanCount === 0) return [];
+  const batches = inBatches(
+    [...phone.values()].filter(({ id }) => !server.has(id)),
+    LIMITS.scansPerPage,
+  );
+  // The count is sent even with no scan, because medals outlast history.
+  return (batches.length > 0 ? batches : [[]]).map((items) => ({ kind: 'scans.restore', items, scanCount }));
+}
+
+/** Those before the oldest kept scan go in one request, since a cleared history can hold thousands. */
+function lostDeletions(phone: Rows<ScanEvent>, server: Rows<ScanEvent>): Change[] {
+  const scans = [...server.values()].sort((one, other) => (one.scannedAt < other.scannedAt ? -1 : 1));
+  const oldestKept = scans.find(({ id }) => phone.has(id));
+  const cleared = scans.filter(({ scannedAt }) => !oldestKept || scannedAt < oldestKept.scannedAt);
+  const deleted = scans.slice(cleared.length).filter(({ id }) => !phone.has(id));
+  return [
+    ...cleared.slice(-1).map(({ scannedAt }): Change => ({ kind: 'scans.clear', until: scannedAt })),
+    ...deleted.map(({ id }): Change => ({ kind: 'scan.delete', id })),
+  ];
 }
 
 export function createHistory({ storage, outbox, call }: ShopperContext): History {
@@ -31,9 +54,9 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
     folder: 'scans',
     schema: scanEvent,
     effects: {
-      'scan.add': ({ scan }) => [[scan.id, scan]],
-      'scan.delete': ({ id }) => [[id, undefined]],
-      'scans.restore': ({ items }) => items.map((scan) => [scan.id, scan]),
+      'scan.add': { withoutRows: ({ scan }) => [[scan.id, scan]] },
+      'scan.delete': { withoutRows: ({ id }) => [[id, undefined]] },
+      'scans.restore': { withoutRows: ({ items }) => items.map((scan) => [scan.id, scan]) },
       'scans.clear': ({ until }, scans) =>
         [...scans.values()].filter((scan) => scan.scannedAt <= until).map((scan) => [scan.id, undefined]),
     },
@@ -47,12 +70,33 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
       } while (cursor !== undefined);
       return scans;
     },
+    resend: (phone, server) => [
+      ...lostDeletions(phone, server),
+      ...lostScans(phone, server, Math.max(stats.value.getState().scanCount, phone.size)),
+    ],
   });
 
-  outbox.route('scan.add', { send: ({ scan }) => call(api.addScan, { body: scan }) });
-  outbox.route('scan.delete', { send: ({ id }) => call(api.deleteScan, { params: { id } }) });
-  outbox.route('scans.clear', { send: ({ until }) => call(api.clearScans, { query: { until } }) });
+  const lane = (): string => SCANS_LANE;
+  outbox.route('scan.add', {
+    lane,
+    subject: ({ scan }) => `scans/${scan.id}`,
+    send: ({ scan }) => call(api.addScan, { body: scan }),
+  });
+  outbox.route('scan.delete', {
+    lane,
+    subject: ({ id }) => `scans/${id}`,
+    action: 'delete',
+    send: ({ id }) => call(api.deleteScan, { params: { id } }),
+  });
+  outbox.route('scans.clear', {
+    lane,
+    subject: () => 'scans/',
+    action: 'delete',
+    send: ({ until }) => call(api.clearScans, { query: { until } }),
+  });
   outbox.route('scans.restore', {
+    lane,
+    subject: ({ items }) => `scans/restored/${items[0]?.id}`,
     send: ({ items, scanCount }) => call(api.restoreScans, { body: { items, scanCount } }),
   });
 
@@ -98,21 +142,10 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
       }),
 
     async catchUp(serverCount) {
-      if (serverCount <= (await stats.load()).scanCount) return false;
+      if (serverCount <= (await stats.load()).scanCount && !(await synced.isResendDue())) return false;
       await synced.refresh();
       await stats.update((current) => ({ ...current, scanCount: Math.max(current.scanCount, serverCount) }));
       return true;
-    },
-
-    everything() {
-      const scanCount = Math.max(stats.value.getState().scanCount, synced.current().size);
-      if (scanCount === 0) return [];
-      const batches = inBatches(scans(), LIMITS.scansPerPage);
-      return (batches.length > 0 ? batches : [[]]).map((items) => ({
-        kind: 'scans.restore',
-        items,
-        scanCount,
-      }));
     },
   };
 }

@@ -1,8 +1,7 @@
 import { api, type Criteria, criteria as criteriaSchema } from '@scanner/domain';
 
-import type { Change } from '../../types/change';
 import { inBackground } from '../../utils/tasks';
-import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
+import { createSyncedCollection, resendDifferences, type SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 import type { Sheets } from './sheets';
 
@@ -10,7 +9,6 @@ import type { Sheets } from './sheets';
 export interface Ratings extends SyncedCollection<Criteria> {
   save: (barcode: string, criteria: Criteria) => Promise<void>;
   withdraw: (barcode: string) => Promise<void>;
-  everything: () => Change[];
 }
 
 export function createRatings({ storage, outbox, call }: ShopperContext, sheets: Sheets): Ratings {
@@ -23,12 +21,19 @@ export function createRatings({ storage, outbox, call }: ShopperContext, sheets:
     },
     fetch: async () =>
       new Map((await call(api.getRatings, {})).items.map((own) => [own.barcode, own.criteria])),
+    resend: resendDifferences({
+      put: (criteria, barcode) => ({ kind: 'rating.put', barcode, criteria }),
+      remove: (_, barcode) => ({ kind: 'rating.delete', barcode }),
+    }),
   });
 
   // Their own lane, because ratings are rate-limited.
   const lane = (): string => 'ratings';
+  const subject = ({ barcode }: { barcode: string }): string => `ratings/${barcode}`;
   outbox.route('rating.put', {
     lane,
+    subject,
+    action: 'replace',
     async send({ barcode, criteria }, revision) {
       const score = await call(api.putRating, { params: { barcode }, body: { criteria, revision } });
       inBackground(sheets.setScore(barcode, score));
@@ -36,6 +41,8 @@ export function createRatings({ storage, outbox, call }: ShopperContext, sheets:
   });
   outbox.route('rating.delete', {
     lane,
+    subject,
+    action: 'delete',
     async send({ barcode }, revision) {
       const score = await call(api.deleteRating, { params: { barcode }, query: { revision } });
       inBackground(sheets.setScore(barcode, score));
@@ -46,7 +53,5 @@ export function createRatings({ storage, outbox, call }: ShopperContext, sheets:
     ...synced,
     save: (barcode, criteria) => outbox.add(() => [{ kind: 'rating.put', barcode, criteria }]),
     withdraw: (barcode) => outbox.add(() => [{ kind: 'rating.delete', barcode }]),
-    everything: () =>
-      [...synced.current()].map(([barcode, criteria]) => ({ kind: 'rating.put', barcode, criteria })),
   };
 }

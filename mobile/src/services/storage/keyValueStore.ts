@@ -2,13 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
 import type { AppProblem } from '../../types/feedback';
-import { CancelledError, ExpectedError } from '../../utils/errors';
+import { CancelledError } from '../../utils/errors';
 import { inBackground, inBatches } from '../../utils/tasks';
 import { deserialize, serialize } from './migrations';
 import { watchOtherTabs } from './otherTabs';
+import { StorageFullError, writeMakingRoom } from './storageFull';
 
 /** `multiGet` compares each key with all the others, so its time grows with their square. */
 const KEYS_PER_READ = 250;
+
+/** Copies of what the server holds. Failing to store one loses nothing. */
+const CACHE_KEY = /^(sheets\/|summaries\/|queries$)/;
 
 /** A key with its new value; undefined removes it. */
 export type Edit<Value = unknown> = readonly [key: string, value: Value | undefined];
@@ -18,12 +22,17 @@ export interface KeyValueStore {
   read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | undefined>;
   readFolder: <Value>(folder: string, schema: z.ZodType<Value>) => Promise<Map<string, Value>>;
   keysIn: (folder: string) => Promise<string[]>;
+  /** Evicts caches to make room. If there is still none, it tells the person and throws. */
   write: (edits: readonly Edit[]) => Promise<void>;
+  /** The same store, for work behind the screen: a failed write throws, but is not shown. */
+  readonly quiet: KeyValueStore;
   /** Passes on what another browser tab writes under `prefix`, with the rest of each key. */
   follow: <Value>(prefix: string, schema: z.ZodType<Value>, apply: (edit: Edit<Value>) => void) => void;
   /** Empties the store for good: work still under way can no longer write to it. */
   destroy: () => Promise<void>;
 }
+
+const isCache = (edits: readonly Edit[]): boolean => edits.every(([key]) => CACHE_KEY.test(key));
 
 export function openKeyValueStore(owner: string, report: (problem: AppProblem) => void): KeyValueStore {
   const root = `${owner}/`;
@@ -61,28 +70,30 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
     return values;
   }
 
-  return {
+  async function write(edits: readonly Edit[]): Promise<void> {
+    const latest = [...new Map(edits)];
+    const saved = latest
+      .filter(([, data]) => data !== undefined)
+      .map(([key, data]): [string, string] => [root + key, serialize(data)]);
+    const removed = latest.filter(([, data]) => data === undefined).map(([key]) => root + key);
+    const save = async (): Promise<void> => (isDestroyed ? undefined : AsyncStorage.multiSet(saved));
+
+    if (isDestroyed) throw new CancelledError('This storage was wiped.');
+    await Promise.all([
+      removed.length > 0 && AsyncStorage.multiRemove(removed),
+      saved.length > 0 && writeMakingRoom(save, { isCache: isCache(edits) }),
+    ]);
+  }
+
+  const quiet: KeyValueStore = {
     read: async (key, schema) => (await readKeys(root, [key], schema)).get(key),
     readFolder: async (folder, schema) =>
       readKeys(`${root}${folder}/`, await keysUnder(`${root}${folder}/`), schema),
     keysIn: (folder) => keysUnder(`${root}${folder}/`),
 
-    async write(edits) {
-      if (isDestroyed) throw new CancelledError('This storage was wiped.');
-      const latest = [...new Map(edits)];
-      const saved = latest
-        .filter(([, data]) => data !== undefined)
-        .map(([key, data]): [string, string] => [root + key, serialize(data)]);
-      const removed = latest.filter(([, data]) => data === undefined).map(([key]) => root + key);
-      try {
-        await Promise.all([
-          removed.length > 0 && AsyncStorage.multiRemove(removed),
-          saved.length > 0 && AsyncStorage.multiSet(saved),
-        ]);
-      } catch (error) {
-        report({ kind: 'storageFull' });
-        throw new ExpectedError('Storage is full.', { cause: error });
-      }
+    write,
+    get quiet() {
+      return quiet;
     },
 
     follow: (prefix, schema, apply) =>
@@ -106,9 +117,22 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
       if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => root + key));
     },
   };
+
+  return {
+    ...quiet,
+    write: (edits) =>
+      write(edits).catch((error: unknown) => {
+        if (error instanceof StorageFullError && !isCache(edits)) report({ kind: 'storageFull' });
+        throw error;
+      }),
+  };
 }
 
 /** A failed write is reported as ever, but does not fail its caller, whose value then lasts until the app closes. */
 export function ignoringWriteErrors(storage: KeyValueStore): KeyValueStore {
-  return { ...storage, write: (edits) => storage.write(edits).catch(() => undefined) };
+  return {
+    ...storage,
+    write: (edits) => storage.write(edits).catch(() => undefined),
+    quiet: { ...storage.quiet, write: (edits) => storage.quiet.write(edits).catch(() => undefined) },
+  };
 }

@@ -1,0 +1,57 @@
+import type { ReplyOf } from '@scanner/domain';
+import { z } from 'zod';
+
+import { createEmitter, type Unsubscribe } from '../../utils/emitter';
+import { isApiError } from '../api/errors';
+import { type Call, exchange, request } from '../api/request';
+import { ignoringWriteErrors, type KeyValueStore } from '../storage/keyValueStore';
+import { createSavedValue } from '../storage/savedValue';
+
+const savedReceipts = z.object({ writeCount: z.number(), restores: z.number() });
+
+/** Notices that the server's database went back to an older copy, from its count of this shopper's writes. */
+export interface Receipts {
+  /** `request`, with the count sent and kept. */
+  request: Call;
+  /** How many restores this phone has noticed. */
+  restores: () => Promise<number>;
+  onRestore: (listener: () => void) => Unsubscribe;
+  /** For a new identity, whose count starts again. */
+  reset: () => Promise<void>;
+}
+
+export function createReceipts(storage: KeyValueStore): Receipts {
+  // One value, so that the count is never reset without the restore being noted.
+  const saved = createSavedValue(ignoringWriteErrors(storage.quiet), 'receipts', savedReceipts, {
+    writeCount: 0,
+    restores: 0,
+  });
+
+  const restored = createEmitter();
+
+  const countedRequest: Call = async (endpoint, input, options) => {
+    const { writeCount, restores } = await saved.load();
+    try {
+      const { reply, writeCount: latest } = await exchange(endpoint, input, { ...options, writeCount });
+      await saved.update((now) =>
+        now.restores === restores && latest > now.writeCount ? { restores, writeCount: latest } : now,
+      );
+      return reply as ReplyOf<typeof endpoint>;
+    } catch (error) {
+      if (!isApiError(error, 'writes_lost') || writeCount === 0) throw error;
+      // However many requests were told at once, it is one restore.
+      const reset = { writeCount: 0, restores: restores + 1 };
+      await saved.update((now) => (now.restores === restores ? reset : now));
+      if (saved.value.getState() === reset) restored.emit();
+      return countedRequest(endpoint, input, options);
+    }
+  };
+
+  return {
+    request: (endpoint, input, options) =>
+      (endpoint.access === 'shopper' ? countedRequest : request)(endpoint, input, options),
+    restores: async () => (await saved.load()).restores,
+    onRestore: restored.listen,
+    reset: () => saved.update((now) => (now.writeCount === 0 ? now : { ...now, writeCount: 0 })),
+  };
+}
