@@ -116,7 +116,7 @@ async function startWriters(server) {
         await query('select barcode, vote_count::int votes, total_points points from scores order by 1'),
       ).toEqual(
         await query(
-          'select barcode, count(*)::int votes, sum(points) points from ratings group by 1 order by 1',
+          'select barcode, count(*)::int votes, sum(points) points from ratings where counted group by 1 order by 1',
         ),
       );
     },

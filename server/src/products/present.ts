@@ -27,7 +27,7 @@ export interface ProductRecord {
     publicKey: string | null;
   } | null;
   page: { url: string | null } | null;
-  score: { voteCount: number; totalPoints: number } | null;
+  score: ScoreRecord | null;
 }
 
 function nutritionOf(facts: ProductFacts): Nutrition | null {

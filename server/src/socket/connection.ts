@@ -51,10 +51,7 @@ export class Connection implements Member {
     private readonly app: FastifyInstance,
     private readonly hub: Hub,
   ) {
-    socket.on(
-      'message',
-      (data: Buffer) => void this.withRecallsLock(() => this.handle(parseJson(data.toString()))),
-    );
+    socket.on('message', (data: Buffer) => void this.inTurn(() => this.handle(parseJson(data.toString()))));
     socket.on('pong', () => (this.answeredPing = true));
     socket.on('close', () => {
       clearTimeout(this.authDeadline);
@@ -73,7 +70,7 @@ export class Connection implements Member {
   }
 
   resync(): Promise<void> {
-    return this.withRecallsLock(() => this.sayReady());
+    return this.inTurn(() => this.sayReady());
   }
 
   /** Cuts a socket that ignored the last ping, and one whose maker session has run out. */
@@ -81,7 +78,7 @@ export class Connection implements Member {
     if (!this.answeredPing) return this.socket.terminate();
     this.answeredPing = false;
     this.socket.ping();
-    if (this.session?.role === 'maker') void this.withRecallsLock(() => this.currentCaller());
+    if (this.session?.role === 'maker') void this.inTurn(() => this.currentCaller());
   }
 
   /** Resolves once the frame in hand is done, so that the database can close. */
@@ -91,7 +88,7 @@ export class Connection implements Member {
   }
 
   /** Work runs in order, and not once the socket is closing. */
-  private withRecallsLock(work: () => Promise<unknown>): Promise<void> {
+  private inTurn(work: () => Promise<unknown>): Promise<void> {
     if (++this.waiting > MAX_WAITING_FRAMES) this.socket.pause();
     this.turn = this.turn.then(async () => {
       try {
