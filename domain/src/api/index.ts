@@ -2,6 +2,7 @@ import { chatEndpoints } from './chatEndpoints';
 import { listEndpoints } from './listEndpoints';
 import { makerEndpoints } from './makerEndpoints';
 import { productEndpoints } from './productEndpoints';
+import { recallEndpoints } from './recallEndpoints';
 import { searchEndpoints } from './searchEndpoints';
 import { shopperEndpoints } from './shopperEndpoints';
 
@@ -9,6 +10,7 @@ export const api = {
   ...productEndpoints,
   ...shopperEndpoints,
   ...searchEndpoints,
+  ...recallEndpoints,
   ...listEndpoints,
   ...makerEndpoints,
   ...chatEndpoints,
@@ -17,3 +19,4 @@ export const api = {
 export * from './endpoint';
 export * from './errorCodes';
 export * from './frames';
+export { LONGEST_RECALL_SEARCH, MOST_ALERTS_PER_PAGE } from './recallEndpoints';

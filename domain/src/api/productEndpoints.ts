@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../rules/limits';
-import { barcodeInput, instant, itemsOf, lineOfText, revisionQuery } from '../schemas/common';
+import { barcodeInput, instant, itemsOf, revisionQuery } from '../schemas/common';
 import { productSheet, productSummary, sheetLookup, submission, unknownProduct } from '../schemas/product';
 import { productScore, rating, ratingInput } from '../schemas/rating';
-import { activeRecalls, recall } from '../schemas/recall';
 import type { Endpoint } from './endpoint';
 
 const params = z.object({ barcode: barcodeInput });
@@ -78,20 +77,5 @@ export const productEndpoints = {
     params,
     query: revisionQuery,
     reply: productScore,
-  },
-  getActiveRecalls: {
-    method: 'GET',
-    path: '/recalls/active',
-    summary: 'Every barcode under an active recall. Answers 304 to a matching If-None-Match',
-    access: 'public',
-    reply: activeRecalls,
-  },
-  getRecall: {
-    method: 'GET',
-    path: '/recalls/:id',
-    summary: 'One recall notice. An id may hold slashes, which are percent-encoded',
-    access: 'visitor',
-    params: z.object({ id: lineOfText(100) }),
-    reply: recall,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { alert, alertRead } from '../schemas/alert';
-import { id, instantInput, itemsOf, lineOfText } from '../schemas/common';
+import { id, instantInput, lineOfText } from '../schemas/common';
 import { scanInput, scanPage, scanRestore, scanCountReply } from '../schemas/scan';
 import { share, shareInput, shareLink } from '../schemas/share';
 import { identity, user, userSettingsPatch } from '../schemas/user';
@@ -69,21 +68,6 @@ export const shopperEndpoints = {
     summary: 'Remove the scans made up to `until`, or all of them; the count stays',
     access: 'shopper',
     query: z.object({ until: instantInput.optional() }),
-  },
-  getAlerts: {
-    method: 'GET',
-    path: '/alerts',
-    summary: "Recalls of the shopper's products, newest first",
-    access: 'shopper',
-    reply: itemsOf(alert),
-  },
-  readAlert: {
-    method: 'PUT',
-    path: '/alerts/:id/read',
-    summary: 'Mark an alert as read',
-    access: 'shopper',
-    params,
-    body: alertRead,
   },
   createShare: {
     method: 'POST',

@@ -18,6 +18,21 @@ export function isRecallActive(endDate: string | null, now: Date): boolean {
   return endDate === null || endDate >= parisDay(now);
 }
 
+/** The latest date on any of these lots. */
+export function lastLotDay(lots: { from: string | null; to: string | null }[]): string | null {
+  const days = lots.flatMap(({ from, to }) => [from ?? [], to ?? []].flat());
+  return days.sort().at(-1) ?? null;
+}
+
+/** `ended`: the procedure is over, but its lots are still in date and can be in a cupboard. */
+export type RecallPhase = 'active' | 'ended' | 'past';
+
+/** `today` is the server's day in Paris. A phone's own clock can be wrong, and would then hide a recall. */
+export function recallPhase(endDate: string | null, lotsEnd: string | null, today: string): RecallPhase {
+  if (endDate === null || endDate >= today) return 'active';
+  return lotsEnd !== null && lotsEnd >= today ? 'ended' : 'past';
+}
+
 export type RecallFreshness = 'fresh' | 'stale' | 'never' | 'samples';
 
 export function recallFreshness(

@@ -1,7 +1,54 @@
+import { recallKeysOf } from './recallWeighedPacks';
+import { foldText } from './text';
+
 /** The lots of a notice that can concern one product: those of its other products are left out. */
 export function lotsOf<Lot extends { barcode: string | null }>(
   { lots }: { lots: Lot[] },
   barcode?: string,
 ): Lot[] {
-  return lots.filter((lot) => barcode === undefined || lot.barcode === null || lot.barcode === barcode);
+  if (barcode === undefined) return lots;
+  const keys = recallKeysOf(barcode);
+  return lots.filter((lot) => lot.barcode === null || keys.includes(lot.barcode));
+}
+
+/** `notListed` never means that a pack is spared: notices also describe lots in prose and in attachments. */
+export type LotVerdict = 'named' | 'everyLot' | 'notListed';
+
+const EVERY_LOT = /^(tous|tout|toutes)( les?)?( lots?)?( sont)?( concernes?| confondus?)?\W*$/;
+const EXCEPTIONS = /\b(sauf|hors|hormis|excepte|a l'exception)\b.*/;
+const BY_PREFIX = /\b(commen[a-z]+|debut[a-z]+) par\b/;
+/** A slash separates two lots only between long parts: "046/26" is one lot. */
+const LOT_SEPARATOR = /[\s,;:()+&°]+|\/(?=[a-z\d]{5})/;
+const MOST_WORDS_IN_A_LOT = 4;
+
+/** Packs and notices differ in spaces, punctuation and the "L" or "Lot" in front. */
+function bareLot(folded: string): string {
+  return folded
+    .replace(/^(lots?)? ?n ?°/, '')
+    .replace(/[^a-z\d]/g, '')
+    .replace(/^(lots?)?l?(?=.)/, '');
+}
+
+function namesLot(description: string, lot: string): boolean {
+  const listed = description.replace(EXCEPTIONS, '');
+  if (bareLot(listed) === lot) return true;
+  if (!/\d/.test(lot)) return false;
+
+  const words = listed.split(LOT_SEPARATOR);
+  const codes = words.flatMap((_, start) =>
+    Array.from({ length: MOST_WORDS_IN_A_LOT }, (_, more) =>
+      bareLot(words.slice(start, start + more + 1).join('')),
+    ),
+  );
+  return BY_PREFIX.test(listed)
+    ? codes.some((code) => /\d/.test(code) && lot.startsWith(code))
+    : codes.includes(lot);
+}
+
+/** Compares the lot of a pack, scanned or typed, with the lots of a notice. */
+export function checkLot(lots: { lot: string | null }[], packLot: string): LotVerdict {
+  const lot = bareLot(foldText(packLot));
+  const descriptions = lots.map((one) => foldText(one.lot ?? ''));
+  if (lot !== '' && descriptions.some((description) => namesLot(description, lot))) return 'named';
+  return descriptions.some((description) => EVERY_LOT.test(description)) ? 'everyLot' : 'notListed';
 }

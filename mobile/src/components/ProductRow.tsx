@@ -9,6 +9,7 @@ import type { ProductLine } from '../types/sheet';
 import { isCertain, matchTag } from '../utils/avoidText';
 import { unbroken } from '../utils/productText';
 import { GradeRing } from './GradeRing';
+import { RecallTag } from './RecallTag';
 import { Tag, type TagProps } from './Tag';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
@@ -58,12 +59,12 @@ export function ProductRow({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const { name, detail, grade, recalled } = line;
+  const { name, detail, grade, recallMark } = line;
   const avoided = avoidTags(line.avoid, t);
   const spoken = [
     flag,
     name,
-    recalled && t('recall.tag'),
+    recallMark && t(`recall.marks.${recallMark}`),
     ...avoided.map(({ text }) => text),
     detail,
     grade && t('sheet.nutriScoreIs', { grade }),
@@ -96,9 +97,9 @@ export function ProductRow({
               {unbroken(detail)}
             </Txt>
           )}
-          {(recalled || avoided.length > 0 || flag) && (
+          {(recallMark !== null || avoided.length > 0 || flag) && (
             <View style={styles.tags}>
-              {recalled && <Tag text={t('recall.tag')} tone="danger" icon="warning" />}
+              {recallMark && <RecallTag mark={recallMark} />}
               {avoided.map((tag, index) => (
                 <Tag key={index} {...tag} />
               ))}

@@ -1,8 +1,12 @@
-import type { Alert, RecallFeedState } from '@scanner/domain';
+import type { Alert } from '@scanner/domain';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useShopper } from './appServices';
+import { alertsAbout } from '../services/shopper/alerts';
+import type { LoadState } from '../types/loading';
+import { inBackground } from '../utils/tasks';
+import { useIsOnline, useShopper } from './appServices';
+import { useRecallIndex } from './recallState';
 import { useFromRows, useRows } from './rows';
 
 /** Newest first. */
@@ -21,4 +25,20 @@ export function useUnreadAlertCount(): number {
   );
 }
 
-export const useRecallFeed = (): RecallFeedState => useStore(useShopper().activeRecalls.index);
+/** Why the phone cannot tell yet whether there are alerts, or null once the server has answered. */
+export function useAlertsLoadState(): LoadState | null {
+  const { alerts } = useShopper();
+  const status = useStore(alerts.status);
+  const isOnline = useIsOnline();
+  if (status === 'answered') return null;
+  return { state: isOnline ? status : 'offline', retry: () => inBackground(alerts.refresh()) };
+}
+
+/** The shopper has settled an alert for every notice that names this barcode. */
+export function useAreAlertsSettled(barcode: string): boolean {
+  const notices = useRecallIndex().noticesOf(barcode);
+  return useFromRows(useShopper().alerts, (rows) => {
+    if (!rows || notices.length === 0) return false;
+    return notices.every(({ id }) => alertsAbout(rows, id, barcode)[0]?.outcome);
+  });
+}

@@ -1,13 +1,13 @@
 import { nameInRecalls, type ProductSummary } from '@scanner/domain';
 import type { IngredientFacts } from '@scanner/domain/ingredients';
 import { hasChoices } from '@scanner/domain/ingredients/choices';
-import { useStore } from 'zustand';
 
 import { photoFiles } from '../services/storage/photoFiles';
 import type { ProductLine, SavedSheet } from '../types/sheet';
 import { joinDetails, makerOf, productName } from '../utils/productText';
 import { useShopper } from './appServices';
 import { useAvoidChoices, useAvoidVerdictOf } from './avoid';
+import { useRecallIndex } from './recallState';
 import { useRow } from './rows';
 import { useLocalSheet } from './sheet';
 
@@ -22,7 +22,7 @@ export const photoUriOf = (product: ProductSummary | null | undefined): string |
 
 /** For products that came with something else, such as a share. Those with ingredients are tagged with what is avoided. */
 export function useLineOf(): LineMaker {
-  const { isRecalled } = useStore(useShopper().activeRecalls.index);
+  const { isRecalled, markOf } = useRecallIndex();
   const verdictOf = useAvoidVerdictOf();
   return (barcode, product, standInName) => ({
     name: productName(barcode, product, standInName),
@@ -31,6 +31,7 @@ export function useLineOf(): LineMaker {
     photoUri: photoUriOf(product),
     grade: product?.nutriScore ?? null,
     recalled: isRecalled(barcode),
+    recallMark: markOf(barcode, product),
     avoid: product && 'ingredients' in product ? verdictOf(product) : null,
   });
 }
@@ -57,5 +58,14 @@ export function useSheetLine(barcode: string, sheet: SavedSheet | null): Product
 
 /** A list's line that is no product. */
 export function textLine(text: string): ProductLine {
-  return { name: text, detail: '', kind: 'text', photoUri: null, grade: null, recalled: false, avoid: null };
+  return {
+    name: text,
+    detail: '',
+    kind: 'text',
+    photoUri: null,
+    grade: null,
+    recalled: false,
+    recallMark: null,
+    avoid: null,
+  };
 }

@@ -1,35 +1,58 @@
-import { api, type Recall } from '@scanner/domain';
+import { type Alert, type AlertOutcome, api, type RecallPhase } from '@scanner/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { request } from '../services/api/request';
+import { alertsAbout } from '../services/shopper/alerts';
 import type { LoadState } from '../types/loading';
+import type { KnownRecall } from '../types/recall';
+import { phaseOf } from '../utils/recallMarks';
 import { inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
 import { loadStateOf } from './loadState';
+import { useListedNotices, useRecallIndex } from './recallState';
 import { useFromRows } from './rows';
 import { useSavedSheet } from './sheet';
 
-/** A notice: the copy that came with an alert or a sheet at once, then the server's. Showing it reads its alerts. */
-export function useRecall(id: string, barcode?: string): { recall: Recall | undefined; waiting: LoadState } {
+interface RecallState {
+  recall: KnownRecall | undefined;
+  phase: RecallPhase;
+  /** The shopper's alert about this notice and product. */
+  alert: Alert | undefined;
+  /** Null reopens the alert. */
+  settle: (outcome: AlertOutcome | null) => void;
+  waiting: LoadState;
+}
+
+/** A notice: the phone's copy at once, then the server's. Showing it reads its alerts. */
+export function useRecall(id: string, barcode?: string): RecallState {
   const { alerts } = useShopper();
   const alert = useFromRows(alerts, (rows) =>
-    [...(rows?.values() ?? [])].find((one) => one.recallId === id && one.barcode === barcode),
+    rows && barcode ? alertsAbout(rows, id, barcode)[0] : undefined,
   );
   const sheet = useSavedSheet(barcode);
+  const [listed] = useListedNotices([id]);
+  const { today } = useRecallIndex();
   const query = useQuery({
     queryKey: ['recall', id],
     queryFn: () => request(api.getRecall, { params: { id } }),
   });
 
   const isFresh = query.isFetchedAfterMount && query.isSuccess;
-  const saved = alert?.recall ?? sheet?.recalls.find((one) => one.id === id);
-  const recall = isFresh ? query.data : (saved ?? query.data);
+  const onSheet = sheet && [...sheet.recalls, ...sheet.possibleRecalls].find((one) => one.id === id);
+  const opened = query.data && { ...query.data, lots: listed?.lots ?? query.data.lots };
+  const recall = isFresh ? query.data : (alert?.recall ?? onSheet ?? opened ?? listed);
 
   const isShown = recall !== undefined;
   useEffect(() => {
     if (isShown) inBackground(alerts.markRead(id, barcode));
   }, [alerts, id, barcode, isShown, alert?.edition]);
 
-  return { recall, waiting: loadStateOf(query) };
+  return {
+    recall,
+    phase: recall ? phaseOf(recall, today, barcode) : 'active',
+    alert,
+    settle: (outcome) => alert && inBackground(alerts.settle(alert, outcome)),
+    waiting: loadStateOf(query),
+  };
 }

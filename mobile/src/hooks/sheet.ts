@@ -1,25 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { isRecallActive, type Recall, type RecallFeedState } from '@scanner/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { NetworkError } from '../services/api/errors';
 import type { LoadState } from '../types/loading';
+import type { SheetRecalls } from '../types/recall';
 import type { Routes } from '../types/routes';
 import type { SavedSheet } from '../types/sheet';
 import { useIsOnline, useShopper } from './appServices';
 import { loadStateOf } from './loadState';
+import { useSheetRecalls } from './recallState';
 
 /** A weak signal comes back with no event from the system, so a sheet that got no answer is asked for again. */
 export const SHEET_RETRY_MS = 3000;
-
-export interface SheetRecalls {
-  active: Recall[];
-  past: Recall[];
-  /** The phone's list names this barcode, and the sheet does not say why yet. */
-  isAwaitingDetails: boolean;
-  feed: RecallFeedState;
-}
 
 interface SheetState {
   sheet: SavedSheet | null;
@@ -73,17 +65,5 @@ export function useSheet(barcode: string): SheetState {
       state: isRetrying ? 'offline' : loadStateOf(refresh).state,
       retry: () => void queryClient.resetQueries({ queryKey: query.queryKey }),
     },
-  };
-}
-
-function useSheetRecalls(barcode: string, sheet: SavedSheet | null): SheetRecalls {
-  const index = useStore(useShopper().activeRecalls.index);
-  // A saved copy's own `active` is as old as the copy.
-  const active = sheet?.recalls.filter((recall) => isRecallActive(recall.endDate, new Date())) ?? [];
-  return {
-    active,
-    past: sheet?.recalls.filter((recall) => !active.includes(recall)) ?? [],
-    isAwaitingDetails: active.length === 0 && index.isRecalled(barcode),
-    feed: sheet && (sheet.recallsCheckedAt ?? '') >= (index.recallsCheckedAt ?? '') ? sheet : index,
   };
 }

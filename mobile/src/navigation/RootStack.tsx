@@ -17,6 +17,7 @@ import { MakerThreadScreen } from '../screens/maker/MakerThreadScreen';
 import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
 import { RateScreen } from '../screens/rate/RateScreen';
+import { AllRecallsScreen } from '../screens/recall/AllRecallsScreen';
 import { RecallScreen } from '../screens/recall/RecallScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SourcesScreen } from '../screens/settings/SourcesScreen';
@@ -73,6 +74,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="Rate" component={RateScreen} />
+        <Stack.Screen name="Recalls" component={AllRecallsScreen} />
         <Stack.Screen name="Recall" component={RecallScreen} />
         <Stack.Screen name="AddToList" component={AddToListScreen} />
         <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />

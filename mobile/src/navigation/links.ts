@@ -42,6 +42,7 @@ export const LINKS: LinkingOptions<Routes> = {
       Photo: { path: 'product/:barcode/photo', parse },
       Rate: { path: 'product/:barcode/rate', parse },
       Conversation: { path: 'product/:barcode/messages', parse },
+      Recalls: 'recalls',
       Recall: { path: 'recall/:id', parse },
       AddToList: { path: 'lists/:list/add', parse },
       ScanToTick: { path: 'lists/:list/scan', parse },

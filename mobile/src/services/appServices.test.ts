@@ -3,7 +3,7 @@ import { phone } from '../../test/phone';
 import { pass, startServices } from '../../test/startServices';
 import { i18n } from '../i18n';
 
-const ONE_REFRESH = ['getActiveRecalls', 'getAlerts', 'getLists', 'getMe', 'getRatings', 'getThreads'];
+const ONE_REFRESH = ['getAlerts', 'getLists', 'getMe', 'getRatings', 'getRecallChanges', 'getThreads'];
 
 async function requestsDuring(action) {
   backend.requests = [];

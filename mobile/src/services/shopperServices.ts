@@ -76,8 +76,8 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
 
   // Ignore storage-full errors here: recalls must still show, and can be fetched again.
   const recallStorage = ignoringWriteErrors(storage);
-  const activeRecalls = createActiveRecallList(recallStorage, async (barcodes) =>
-    sheets.fetchMany((await sheets.savedBarcodes()).filter((barcode) => barcodes.has(barcode))),
+  const activeRecalls = createActiveRecallList(recallStorage, async (hasChanged) =>
+    sheets.fetchMany((await sheets.savedBarcodes()).filter(hasChanged)),
   );
   const sheets: Sheets = createSheets(context, activeRecalls.mergeFromSheets);
   const lists = createLists(context, sheets.mergeSummaries);
@@ -157,17 +157,21 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
   const pollRecalls = (): void => inBackground(Promise.all([alerts.refresh(), activeRecalls.refresh()]));
 
   socket.frames.listen(({ type }) => {
-    if (type === 'alert.new') pollRecalls();
+    if (type === 'alert.new') {
+      alerts.refreshWithRetries();
+      inBackground(activeRecalls.refresh());
+    }
     if (type !== 'ready') return;
     outbox.flush();
     // Asked only now, so that no alert can fall between the answer and the first frame.
-    inBackground(alerts.refresh());
+    alerts.refreshWithRetries();
     inBackground(refreshIfStale());
     retryFailedQueries();
   });
   // On a network that lets no socket through, each failed try is a poll.
   socket.outages.listen(() => {
     isStale = true;
+    alerts.stopRetrying();
     pollRecalls();
   });
 
@@ -187,7 +191,10 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
       inBackground(refreshIfStale());
       retryFailedQueries();
     },
-    sleep: socket.disconnect,
+    sleep() {
+      socket.disconnect();
+      alerts.stopRetrying();
+    },
 
     async checkRecalls() {
       outbox.flush();
@@ -200,6 +207,7 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
 
     stop() {
       isStopped = true;
+      alerts.stopRetrying();
       for (const stop of [identity.close, outbox.stop, socket.disconnect, notifier.stop, stopPersisting])
         stop();
     },

@@ -1,4 +1,4 @@
-import { criteria, listName, productKind, scanEvent, userSettings } from '@scanner/domain';
+import { alertOutcome, criteria, listName, productKind, scanEvent, userSettings } from '@scanner/domain';
 import { z } from 'zod';
 
 import { listEntry } from './list';
@@ -17,6 +17,12 @@ export const change = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('rating.delete'), barcode }),
   z.object({ kind: z.literal('settings'), settings: userSettings }),
   z.object({ kind: z.literal('alert.read'), id: z.string(), edition: z.number() }),
+  z.object({
+    kind: z.literal('alert.settle'),
+    id: z.string(),
+    edition: z.number(),
+    outcome: alertOutcome.nullable(),
+  }),
   z.object({
     kind: z.literal('product.submit'),
     barcode,

@@ -17,6 +17,7 @@ export type Routes = {
   Product: { barcode: string; lot?: string; useBy?: string };
   Photo: { barcode: string };
   Rate: { barcode: string };
+  Recalls: undefined;
   Recall: { id: string; barcode?: string };
   AddToList: { list: ListName };
   ScanToTick: { list: ListName };

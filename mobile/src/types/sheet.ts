@@ -2,6 +2,7 @@ import { type NutriScore, type ProductKind, productSummary, sheetLookup } from '
 import { z } from 'zod';
 
 import type { AvoidVerdict } from './avoid';
+import type { RecallMark } from './recall';
 
 /** The server's last word on a barcode, known or not, with the time it was said. */
 export const savedSheet = sheetLookup.extend({ savedAt: z.number() });
@@ -24,5 +25,6 @@ export interface ProductLine {
   photoUri: string | null;
   grade: NutriScore | null;
   recalled: boolean;
+  recallMark: RecallMark | null;
   avoid: AvoidVerdict | null;
 }

@@ -65,7 +65,7 @@ export const aRecall = (barcode, fields = {}) => ({
   endDate: null,
   sheetUrl: 'https://rappels.example/fiche/1',
   active: true,
-  lots: [],
+  lots: [{ barcode: null, lot: 'A17', dateKind: null, from: null, to: null }],
   advice: ['Ne plus consommer'],
   healthAdvice: null,
   compensation: null,

@@ -25,7 +25,6 @@
  * Chat and maker routes need an override, which may `throw new HttpError(status, code)`; add a maker's token to
  * `backend.makerTokens`. A test fails if it reaches a route that nothing serves, or a reply breaks its schema.
  */
-import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { deserialize, serialize } from 'node:v8';
 
@@ -183,7 +182,7 @@ function mayCall({ access }, token) {
   return (access === 'maker' ? backend.makerTokens : store.users).has(token);
 }
 
-async function answer(name, raw, headers) {
+async function answer(name, raw) {
   const endpoint = api[name];
   try {
     if (!mayCall(endpoint, raw.token)) throw new HttpError(401, 'unauthorized');
@@ -197,11 +196,7 @@ async function answer(name, raw, headers) {
     if (!endpoint.reply) return new HttpResponse(null, { status: 204 });
 
     const body = endpoint.reply.parse(reply);
-    if (endpoint !== api.getActiveRecalls) return HttpResponse.json(body);
-    const etag = `W/"${createHash('sha256').update(JSON.stringify(body)).digest('hex')}"`;
-    return headers.get('if-none-match') === etag
-      ? new HttpResponse(null, { status: 304, headers: { etag } })
-      : HttpResponse.json(body, { headers: { etag } });
+    return HttpResponse.json(body);
   } catch (error) {
     if (!(error instanceof HttpError)) backend.problems.push(error);
     const { status = 500, code = 'internal', details, retryAfter } = error;
@@ -235,7 +230,7 @@ async function serve(name, { request, params }) {
 
   const mishap = backend.mishaps.find((one) => one.name === name);
   backend.mishaps = backend.mishaps.filter((one) => one !== mishap);
-  const response = await answer(name, raw, request.headers);
+  const response = await answer(name, raw);
   countWrite(raw, response);
   return (await Promise.race([isCut, mishap?.isDelivered() ?? true])) ? response : HttpResponse.error();
 }

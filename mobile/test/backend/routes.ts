@@ -1,18 +1,9 @@
 import { LIMITS, overallStars } from '@scanner/domain';
 
 import { aProduct } from './builders';
+import { recallRoutes } from './recallRoutes';
 import { searchRoutes } from './searchRoutes';
-import {
-  addUser,
-  dated,
-  lookUp,
-  productOf,
-  recallsOf,
-  HttpError,
-  store,
-  takeRevision,
-  watchedBy,
-} from './store';
+import { addUser, lookUp, productOf, recallsOf, HttpError, store, takeRevision, watchedBy } from './store';
 
 const now = () => new Date().toISOString();
 const isRecalled = (barcode) => recallsOf(barcode).some((recall) => recall.active);
@@ -133,31 +124,7 @@ export const routes = {
   },
   deleteRating: ({ user, params, query }) => vote(user, params.barcode, null, query.revision),
 
-  getActiveRecalls() {
-    const barcodes = [...new Set([...store.recalls.values()].flatMap((one) => one.barcodes))].filter(
-      isRecalled,
-    );
-    const lastDays = barcodes.flatMap((barcode) => {
-      const ends = recallsOf(barcode).map((recall) => recall.endDate);
-      return ends.includes(null) ? [] : [[barcode, ends.sort().at(-1)]];
-    });
-    return { ...store.feed, barcodes, lastDays: Object.fromEntries(lastDays) };
-  },
-  getRecall({ params }) {
-    if (!store.recalls.has(params.id)) throw new HttpError(404, 'recall_unknown');
-    return dated(store.recalls.get(params.id));
-  },
-  getAlerts: ({ user }) => ({
-    items: [...user.alerts.values()].reverse().map((alert) => ({
-      ...alert,
-      recall: dated(store.recalls.get(alert.recallId)),
-      product: productOf(alert.barcode),
-    })),
-  }),
-  readAlert({ user, params, body }) {
-    const alert = user.alerts.get(params.id);
-    if (alert?.edition === body.edition) alert.read = true;
-  },
+  ...recallRoutes,
 
   createShare({ body: { kind, barcode = null, list = null, items = [{ barcode, quantity: 1 }] } }) {
     const token = `share${store.shares.size + 1}`;

@@ -1,4 +1,4 @@
-import { isRecallActive, POINTS_PER_STAR, communityScore, ratingPoints } from '@scanner/domain';
+import { isRecallActive, POINTS_PER_STAR, communityScore, ratingPoints, recallKeysOf } from '@scanner/domain';
 
 import { defaultProducts } from './builders';
 
@@ -65,7 +65,9 @@ export function takeRevision(user, subject, revision) {
 export const dated = (recall) => ({ ...recall, active: isRecallActive(recall.endDate, new Date()) });
 
 export const recallsOf = (barcode) =>
-  [...store.recalls.values()].filter((recall) => recall.barcodes.includes(barcode)).map(dated);
+  [...store.recalls.values()]
+    .filter((recall) => recallKeysOf(barcode).some((key) => recall.barcodes.includes(key)))
+    .map(dated);
 
 /** A product's own score stands for other shoppers' votes, to which those cast here are added. */
 export function productOf(barcode) {

@@ -86,10 +86,18 @@ test('deleting history ends its alerts, except for listed products', async () =>
 
 test.each([
   ['risk', feedRecord('1', [A, B], { risques_encourus: 'salmonelle' }), true],
-  ['barcodes', feedRecord('1', [A, B, C]), true],
+  ['other barcodes', feedRecord('1', [A, B, C]), false],
+  [
+    "other product's lots",
+    feedRecord('1', [], {
+      numero_version: 2,
+      identification_produits: `${feedRecord('1', [A]).identification_produits}|9521234000020$z9$$$`,
+    }),
+    false,
+  ],
   ['lots', feedRecord('1', [], { identification_produits: '9521234000013$z9$$$|9521234000020$z9$$$' }), true],
   ['wording', feedRecord('1', [A, B], { motif_rappel: 'autre', numero_version: 2 }), false],
-  ['order', feedRecord('1', [B, A]), false],
+  ['order', feedRecord('1', [B, A], { numero_version: 2 }), false],
 ])('a revision of the %s', async (_, revised, alertsAgain) => {
   const shopper = await server.newShopper();
   await scan(shopper, A);
@@ -112,7 +120,7 @@ test('a corrected barcode moves the alert', async () => {
   await scan(shopper, A);
   await scan(shopper, B);
   await importRecords(server, feedRecord('1', [A]));
-  await importRecords(server, feedRecord('1', [B]));
+  await importRecords(server, feedRecord('1', [B], { numero_version: 2 }));
   expect(await alertsOf(shopper)).toMatchObject([{ barcode: B, edition: 1 }]);
 });
 
@@ -129,7 +137,7 @@ test('a notice stored just before a crash is matched by the next read', async ()
   await scan(shopper, A);
   const file = await feedFile([feedRecord('1', [A])]);
   const { signal } = new AbortController();
-  await server.database.withSession((session) => storeNotices(session, server.now, file, signal));
+  await server.database.withSession((session) => storeNotices(session, server.now, file, { signal }));
   expect(await importRecords(server, feedRecord('1', [A]))).toMatchObject({ added: 0, updated: 0 });
   expect(await alertsOf(shopper)).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
+import type { AlertOutcome } from '@scanner/domain';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
-import { barcodeColumn, instantColumn } from '../database/columns';
+import { barcodeColumn, instantColumn, revisionColumn } from '../database/columns';
 import { recalls } from '../recalls/tables';
 import { users } from '../users/tables';
 
@@ -18,6 +19,8 @@ export const alerts = pgTable(
     createdAt: instantColumn().notNull(),
     read: boolean().notNull().default(false),
     edition: integer().notNull().default(1),
+    outcome: text().$type<AlertOutcome>(),
+    outcomeRevision: revisionColumn(),
   },
   (table) => [
     unique('alerts_once').on(table.userId, table.recallId, table.barcode),

@@ -3,8 +3,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { scoreRecord } from '../ratings/score';
-import { presentRecall } from '../recalls/present';
-import type { RecallNotice } from '../recalls/tables';
+import { createRecallChecker, recallColumns } from '../recalls/sheetRecalls';
 import { presentProduct, type ProductRecord } from './present';
 
 /**
@@ -31,13 +30,7 @@ export function productRecord(barcode: SQLWrapper): SQL<ProductRecord | null> {
 const sheetColumns = {
   barcode: sql<string>`asked.barcode`,
   record: productRecord(sql`asked.barcode`),
-  notices: sql<RecallNotice[] | null>`(
-    select json_agg(r.notice order by r.notice ->> 'startDate' desc, r.id desc)
-    from recall_barcodes b join recalls r on r.id = b.recall_id where b.barcode = asked.barcode)`,
-  feed: sql<{ checkedAt: string | null; samples: boolean } | null>`(
-    select json_build_object(
-      'checkedAt', to_char(checked_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), 'samples', samples)
-    from recall_feed)`,
+  ...recallColumns(sql`asked.barcode`),
   viewerId: sql<string | null>`(select id from users where token_hash = ${sql.placeholder('tokenHash')})`,
 };
 
@@ -52,6 +45,7 @@ export interface SheetReader {
 
 /** Sheets, recalls and the token check in one prepared statement: this is the server's hot path. */
 export function prepareSheetReader(db: Db): SheetReader {
+  const checkRecalls = createRecallChecker(db);
   const barcodes = sql.placeholder('barcodes');
   // PostgreSQL plans an array of unknown length again on each call, so one barcode has its own statement.
   const readOne = db
@@ -70,13 +64,12 @@ export function prepareSheetReader(db: Db): SheetReader {
     });
     return {
       viewerId: rows[0]?.viewerId ?? null,
-      items: rows.map(({ barcode, record, notices, feed }) => ({
-        barcode,
-        product: record && presentProduct(record),
-        recalls: (notices ?? []).map((notice) => presentRecall(notice, now, barcode)),
-        recallsCheckedAt: feed?.checkedAt ?? null,
-        recallsAreSamples: feed?.samples ?? false,
-      })),
+      items: await Promise.all(
+        rows.map(async (row) => {
+          const product = row.record && presentProduct(row.record);
+          return { barcode: row.barcode, product, ...(await checkRecalls(row, product, now)) };
+        }),
+      ),
     };
   };
 }

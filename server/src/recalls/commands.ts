@@ -2,6 +2,7 @@ import type { Cli } from '../cli/cli';
 import { countLine, formatCount, print } from '../cli/printing';
 import { withDatabase } from '../cli/withDatabase';
 import { OperatorError } from '../operatorError';
+import { PRODUCTS_COLUMN } from './feed/notice';
 import { importFeed, importRecallFile } from './importing';
 import type { RecallCounts } from './storing';
 
@@ -9,6 +10,9 @@ const clock = (): Date => new Date();
 
 const REMARKS = [
   ['withoutBarcode', 'Notices that name no valid barcode, kept'],
+  ['withoutProductsColumn', `Notices with no ${PRODUCTS_COLUMN} column`],
+  ['unknownShape', `Notices whose ${PRODUCTS_COLUMN} has an unknown shape`],
+  ['keptBarcodes', 'Barcodes that this read lacks, kept until a newer version withdraws them'],
   ['badCodes', 'Invalid codes, skipped'],
   ['badDates', 'Dates that are not YYYY-MM-DD, skipped (such a recall stays active)'],
   ['unreadable', 'Records with no numero_fiche, skipped'],
@@ -35,11 +39,12 @@ export function recallCommands({ importCommand }: Cli): void {
         if (file !== undefined) return printCounts(await importRecallFile(database, clock, file));
 
         const feed = { location: settings.RECALL_FEED ?? 'official', samples: false };
-        const { counts, problem } = await importFeed(database, clock, feed, options);
+        const { counts, problem, isShorter } = await importFeed(database, clock, feed, options);
         if (counts) printCounts(counts);
         if (problem === null) return;
-        const advice = counts ? 'If it has truly shrunk, add --accept-shorter.' : 'Nothing was changed.';
-        throw new OperatorError(`${problem} This read does not count as a check. ${advice}`);
+        const advice = counts ? 'No barcode was taken away.' : 'Nothing was changed.';
+        const remedy = isShorter ? ' If the feed has truly shrunk, add --accept-shorter.' : '';
+        throw new OperatorError(`${problem} This read does not count as a check. ${advice}${remedy}`);
       }),
     );
 }

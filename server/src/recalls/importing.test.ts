@@ -44,7 +44,18 @@ test('the count tells what was kept and skipped, and a second run changes nothin
     { libelle: 'x' },
     null,
   ];
-  const counts = { notices: 2, withoutBarcode: 1, badCodes: 1, badDates: 1, unreadable: 2, updated: 0 };
+  const counts = {
+    notices: 2,
+    barcodes: 1,
+    withoutBarcode: 1,
+    withoutProductsColumn: 0,
+    unknownShape: 0,
+    keptBarcodes: 0,
+    badCodes: 1,
+    badDates: 1,
+    unreadable: 2,
+    updated: 0,
+  };
   expect(await importRecords(server, ...records)).toEqual({ ...counts, added: 2 });
   expect(await importRecords(server, ...records)).toEqual({ ...counts, added: 0 });
   expect((await sheet(A)).recalls).toMatchObject([{ endDate: null, active: true }]);

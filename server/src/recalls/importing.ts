@@ -1,23 +1,27 @@
 import { sql } from 'drizzle-orm';
 
-import { raiseAlertsForNewNotices } from '../alerts/matching';
 import { type Database, rowsOf, type Session } from '../database/database';
 import type { Clock } from '../dependencies';
 import { hashToken } from '../http/tokens';
 import { MINUTE_MS, addMilliseconds } from '../time';
 import { FeedError } from './feed/source';
 import { type FeedRecord, readFeedRecord, updateFeedRecord } from './queries';
-import { type RecallCounts, storeNotices } from './storing';
+import { judgeRead } from './readQuality';
+import {
+  alertAboutNewNotices,
+  type RecallCounts,
+  type StoredRead,
+  storeNotices,
+  type StoreOptions,
+} from './storing';
 
 const REFRESH_MINUTES = 6 * 60;
 const FIRST_RETRY_MINUTES = 5;
 const LONGEST_RETRY_MINUTES = 60;
 const READ_TIMEOUT_MINUTES = 10;
-/** The feed only grows, so one below this share of the last has lost notices on the way. */
-const SHORTEST_SHARE = 0.75;
 
-/** Held by a session, so that one process at a time writes recalls, and a crash frees it. */
-const RECALLS_LOCK = sql`hashtext('recalls')`;
+/** Held by a session, so that one process at a time downloads the feed, and a crash frees it. */
+const FEED_LOCK = sql`hashtext('recall feed')`;
 
 export interface Feed {
   /** A URL, a file or `official`. */
@@ -30,6 +34,8 @@ export interface FeedOutcome {
   counts: RecallCounts | null;
   /** Why this read does not count as a check. */
   problem: string | null;
+  /** The problem is one that `acceptShorter` would lift. */
+  isShorter?: boolean;
 }
 
 interface ReadOptions {
@@ -44,8 +50,8 @@ async function load(
   session: Session,
   clock: Clock,
   location: string,
-  options: ReadOptions = {},
-): Promise<RecallCounts> {
+  options: ReadOptions & Pick<StoreOptions, 'judge'> = {},
+): Promise<StoredRead> {
   const { stopSignal, timeoutMs = READ_TIMEOUT_MINUTES * MINUTE_MS } = options;
   const reading = new AbortController();
   const abort = (): void => reading.abort();
@@ -53,9 +59,12 @@ async function load(
   stopSignal?.addEventListener('abort', abort);
   try {
     stopSignal?.throwIfAborted();
-    const counts = await storeNotices(session, clock(), location, reading.signal);
-    await raiseAlertsForNewNotices(session.db, clock());
-    return counts;
+    const read = await storeNotices(session, clock(), location, {
+      signal: reading.signal,
+      judge: options.judge,
+    });
+    await alertAboutNewNotices(session.db, clock());
+    return read;
   } finally {
     clearTimeout(deadline);
     stopSignal?.removeEventListener('abort', abort);
@@ -69,7 +78,7 @@ async function readFeed(
   options: ReadOptions,
 ): Promise<FeedOutcome> {
   const last = await readFeedRecord(session.db);
-  const expected = last && !last.samples && !feed.samples && !options.acceptShorter ? last.noticeCount : 0;
+  const expected = last && !last.samples && !feed.samples && !options.acceptShorter ? last : null;
 
   const record = (waitMinutes: number, changes: Partial<FeedRecord>): Promise<void> =>
     updateFeedRecord(session.db, {
@@ -85,42 +94,33 @@ async function readFeed(
     return { counts, problem };
   }
 
-  let counts: RecallCounts;
+  let read: StoredRead;
   try {
-    counts = await load(session, clock, feed.location, options);
+    read = await load(session, clock, feed.location, {
+      ...options,
+      judge: (counts) => judgeRead(counts, expected),
+    });
   } catch (error) {
     if (error instanceof FeedError && !options.stopSignal?.aborted) return discount(error.message, null);
     throw error;
   }
-  if (counts.notices < expected * SHORTEST_SHARE) {
-    return discount(
-      `The feed is far shorter than the last: ${counts.notices} of ${expected} notices.`,
-      counts,
-    );
-  }
+  const { counts, fault } = read;
+  if (fault) return { ...(await discount(fault.problem, counts)), isShorter: fault.isShorter };
+
   await record(REFRESH_MINUTES, {
     checkedAt: clock(),
     samples: feed.samples,
     noticeCount: counts.notices,
+    barcodeCount: counts.barcodes,
     problem: null,
     failures: 0,
   });
   return { counts, problem: null };
 }
 
-function withRecallsLock<Result>(
-  database: Database,
-  work: (session: Session) => Promise<Result>,
-): Promise<Result> {
-  return database.withSession(async (session) => {
-    await session.db.execute(sql`select pg_advisory_lock(${RECALLS_LOCK})`);
-    return work(session);
-  });
-}
-
 /** Adds a file's notices. A file may be any part of the feed, so it never counts as a check. */
 export function importRecallFile(database: Database, clock: Clock, file: string): Promise<RecallCounts> {
-  return withRecallsLock(database, (session) => load(session, clock, file));
+  return database.withSession(async (session) => (await load(session, clock, file)).counts);
 }
 
 /** Reads the whole feed now, and records whether it counts as a check. */
@@ -130,7 +130,10 @@ export function importFeed(
   feed: Feed,
   options: ReadOptions = {},
 ): Promise<FeedOutcome> {
-  return withRecallsLock(database, (session) => readFeed(session, clock, feed, options));
+  return database.withSession(async (session) => {
+    await session.db.execute(sql`select pg_advisory_lock(${FEED_LOCK})`);
+    return readFeed(session, clock, feed, options);
+  });
 }
 
 /** Null when the feed is not due, or when another process is reading it. */
@@ -144,7 +147,7 @@ export async function importFeedIfDue(
   return database.withSession(async (session) => {
     const [lock] = await rowsOf<{ taken: boolean }>(
       session.db,
-      sql`select pg_try_advisory_lock(${RECALLS_LOCK}) as taken`,
+      sql`select pg_try_advisory_lock(${FEED_LOCK}) as taken`,
     );
     if (!lock?.taken || !isDue(await readFeedRecord(session.db))) return null;
     return readFeed(session, clock, feed, { stopSignal });

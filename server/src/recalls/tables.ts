@@ -1,23 +1,57 @@
 import type { Recall } from '@scanner/domain';
-import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  customType,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { barcodeColumn, instantColumn } from '../database/columns';
 
 export type RecallNotice = Omit<Recall, 'active'>;
 
-export const recalls = pgTable('recalls', {
-  id: text().primaryKey(),
-  version: integer().notNull(),
-  /** The notice's own, repeated here for matching. */
-  endDate: date(),
-  notice: jsonb().$type<RecallNotice>().notNull(),
-  /** Stored but not yet compared with histories and lists. It outlives a crash between the two. */
-  awaitsMatching: boolean().notNull().default(false),
-});
+const wordsColumn = customType<{ data: string }>({ dataType: () => 'tsvector' });
+
+export const recalls = pgTable(
+  'recalls',
+  {
+    id: text().primaryKey(),
+    version: integer().notNull(),
+    /** The newest version that named every stored barcode. Only a later one can take a barcode away. */
+    productsVersion: integer().notNull().default(-1),
+    /** Of the record last read, so that an unchanged one is skipped. */
+    digest: text(),
+    /** These two are the notice's own, repeated here for sorting and matching. */
+    startDate: text()
+      .notNull()
+      .generatedAlwaysAs(sql`notice ->> 'startDate'`),
+    endDate: date(),
+    notice: jsonb().$type<RecallNotice>().notNull(),
+    /** Stored but not yet compared with histories and lists. It outlives a crash between the two. */
+    awaitsMatching: boolean().notNull().default(false),
+    searchWords: wordsColumn().notNull().default(''),
+    /** Rises with each change. It follows the clock, so that a restored database never reuses a phone's cursor. */
+    changeNumber: bigint({ mode: 'number' }).notNull().default(0),
+  },
+  (table) => [
+    index('recalls_by_date').on(table.startDate, table.id),
+    index('recalls_by_change').on(table.changeNumber, table.id),
+    index('recalls_by_word').using('gin', table.searchWords),
+  ],
+);
 
 export const recallBarcodes = pgTable(
   'recall_barcodes',
   {
+    /** A weighed item has a second row, which holds only its `weighedItemPrefix`. */
     barcode: barcodeColumn().notNull(),
     recallId: text()
       .notNull()
@@ -36,6 +70,7 @@ export const recallFeed = pgTable('recall_feed', {
   /** The last full read was of the demo's samples. */
   samples: boolean().notNull().default(false),
   noticeCount: integer().notNull().default(0),
+  barcodeCount: integer().notNull().default(0),
   problem: text(),
   /** Reads that did not count since the last one that did. */
   failures: integer().notNull().default(0),
@@ -44,4 +79,6 @@ export const recallFeed = pgTable('recall_feed', {
   locationHash: text(),
   /** Changes with every change to the notices, so that a process knows when its cache is old. */
   generation: uuid().notNull().defaultRandom(),
+  /** Never changes. A phone whose cursor has another one got its list from another database. */
+  listId: uuid().notNull().defaultRandom(),
 });

@@ -7,14 +7,17 @@ import { TitleBar } from '../../components/TitleBar';
 import { useUnreadCounts } from '../../hooks/inbox';
 import { joinDetails } from '../../utils/productText';
 import { ThreadList } from '../chat/ThreadList';
+import { AllRecalls } from '../recall/AllRecalls';
 import { AlertList } from './AlertList';
 
-const PARTS = ['recalls', 'messages'] as const;
+const PARTS = ['recalls', 'allRecalls', 'messages'] as const;
+const LISTS = { recalls: AlertList, allRecalls: AllRecalls, messages: ThreadList };
 
 export function InboxTab(): ReactElement {
   const { t } = useTranslation();
-  const unread = useUnreadCounts();
+  const unread = { ...useUnreadCounts(), allRecalls: 0 };
   const [part, setPart] = useState<(typeof PARTS)[number]>('recalls');
+  const List = LISTS[part];
 
   const header = (
     <>
@@ -31,7 +34,7 @@ export function InboxTab(): ReactElement {
   );
   return (
     <Page fixed header={header}>
-      {part === 'recalls' ? <AlertList /> : <ThreadList />}
+      <List />
     </Page>
   );
 }

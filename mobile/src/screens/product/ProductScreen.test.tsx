@@ -100,7 +100,7 @@ test('the banner opens the recall with this product’s lots, and its official s
   for (const words of [
     'Présence de Listeria',
     'Lot L1 · use by 1 Feb 2027',
-    'Ne plus consommer',
+    'Stop eating or drinking it',
     'No end date',
   ])
     expect(text(words)).toBeOnTheScreen();

@@ -1,41 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
+import { parisDay } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { Icon } from '../../components/Icon';
 import { Note } from '../../components/Note';
-import { RecallBanner } from '../../components/RecallBanner';
+import { AwaitedRecallBanner, RecallBanner } from '../../components/RecallBanner';
 import { Touchable } from '../../components/Touchable';
-import type { SheetRecalls } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
+import type { SheetRecalls } from '../../types/recall';
 
 interface Props {
   barcode: string;
   recalls: SheetRecalls;
+  /** What the pack's own code says. */
+  pack?: { lot?: string; useBy?: string };
   onRetry: () => void;
   showsTitles?: boolean;
   showsAllLots?: boolean;
 }
 
-/** Past recalls keep a quiet line, because the pack may still be in a cupboard. */
-export function RecallNotices({ barcode, recalls, onRetry, showsTitles, showsAllLots }: Props): ReactElement {
+/** A link can hold any text as the date. */
+function hasPassed(day: string | undefined): day is string {
+  const { data } = z.iso.date().safeParse(day);
+  return data !== undefined && data < parisDay(new Date());
+}
+
+export function RecallNotices({
+  barcode,
+  recalls,
+  pack,
+  onRetry,
+  showsTitles,
+  showsAllLots,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
+  const useBy = pack?.useBy;
   const open = (id: string): void => navigation.navigate('Recall', { id, barcode });
 
   return (
     <>
-      {recalls.isAwaitingDetails && <RecallBanner recall={null} onPress={onRetry} />}
-      {recalls.active.map((recall) => (
+      {recalls.isAwaitingDetails && <AwaitedRecallBanner mark={recalls.mark} onRetry={onRetry} />}
+      {recalls.warnings.map((warning) => (
         <RecallBanner
-          key={recall.id}
-          recall={recall}
+          key={warning.recall.id}
+          warning={warning}
+          packLot={pack?.lot}
           showsTitle={showsTitles}
           showsAllLots={showsAllLots}
-          onPress={() => open(recall.id)}
+          onPress={() => open(warning.recall.id)}
         />
       ))}
+      {hasPassed(useBy) && (
+        <Note icon="calendar-outline" text={t('recall.useByPassed', { date: formats.day(useBy) })} />
+      )}
       {recalls.past.map(({ id, startDate, endDate }) => {
         const text = t('recall.past', { date: formats.day(endDate ?? startDate) });
         return (

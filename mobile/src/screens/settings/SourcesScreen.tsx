@@ -6,11 +6,11 @@ import { Page } from '../../components/Page';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { TitleBar } from '../../components/TitleBar';
 import { Txt } from '../../components/Txt';
-import { useRecallFeed } from '../../hooks/alerts';
+import { useRecallIndex } from '../../hooks/recallState';
 
 export function SourcesScreen(): ReactElement {
   const { t } = useTranslation();
-  const feed = useRecallFeed();
+  const feed = useRecallIndex();
   return (
     <Page header={<TitleBar hasBack title={t('settings.sources')} />}>
       <Card title={t('inbox.recalls')}>

@@ -55,7 +55,7 @@ function SharedRow({
   if (barcode === null) return <ProductRow line={textLine(text ?? '')} quantity={quantity} />;
   return (
     <ProductRow
-      line={{ ...lineOf(barcode, product, standInName), recalled }}
+      line={{ ...lineOf(barcode, product, standInName), ...(recalled && { recalled, recallMark: 'active' }) }}
       quantity={quantity}
       onPress={() => openSheet(barcode)}
     />

@@ -1,99 +1,138 @@
-import { activeRecalls, api, isRecallActive, type RecallFeedState, type SheetLookup } from '@scanner/domain';
-import { z } from 'zod';
+import {
+  activeRecalls,
+  api,
+  type RecallBrief,
+  type RecallChanges,
+  recallKeysOf,
+  type SheetLookup,
+} from '@scanner/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { coalesce } from '../../utils/tasks';
-import { exchange, LONG_TIMEOUT_MS } from '../api/request';
+import { coalesce, inBackground, onceUntilSuccess } from '../../utils/tasks';
+import { LONG_TIMEOUT_MS, request } from '../api/request';
+import { applyChanges } from '../recalls/applyChanges';
+import { openRecallFiles, type RecallList } from '../recalls/recallFiles';
+import { createNoticeFinder, createRecallIndex, type RecallIndex } from '../recalls/recallIndex';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { createSavedValue } from '../storage/savedValue';
 
-const savedList = activeRecalls.extend({
-  etag: z.string().nullable(),
-  /** Barcodes of an older list, whose saved sheets have yet to catch up. */
-  former: z.array(z.string()).default([]),
-});
-type SavedList = z.infer<typeof savedList>;
+const NEVER_CHECKED = { recallsCheckedAt: null, recallsAreSamples: false };
+const NO_LIST: RecallList = { ...NEVER_CHECKED, today: '', entries: [], staleBarcodes: [] };
 
-const NO_LIST: SavedList = {
-  barcodes: [],
-  lastDays: {},
-  recallsCheckedAt: null,
-  recallsAreSamples: false,
-  etag: null,
-  former: [],
-};
-
-export interface RecallIndex extends RecallFeedState {
-  isRecalled: (barcode: string) => boolean;
-}
-
-/** The barcodes under recall, kept on the phone so that it can warn with no signal. */
+/** The notices that can concern a shopper, kept on the phone so that it can warn with no signal. */
 export interface ActiveRecallList {
   index: StoreApi<RecallIndex>;
   load: () => Promise<unknown>;
+  /** Fetches what has changed. */
   refresh: () => Promise<void>;
-  /** A sheet just fetched is newer than the list, and corrects it. */
+  readNotices: (ids: string[]) => Promise<RecallBrief[]>;
+  /** A sheet just fetched can be newer than the list: its recall counts at once, and the list is refreshed. */
   mergeFromSheets: (sheets: SheetLookup[]) => Promise<void>;
 }
 
-function indexOf({ barcodes, lastDays, recallsCheckedAt, recallsAreSamples }: SavedList): RecallIndex {
-  const recalled = new Set(barcodes);
-  return {
-    recallsCheckedAt,
-    recallsAreSamples,
-    isRecalled: (barcode) => recalled.has(barcode) && isRecallActive(lastDays[barcode] ?? null, new Date()),
-  };
-}
+const bringsNothing = (page: RecallChanges, list: RecallList): boolean =>
+  (['cursor', 'today', 'recallsCheckedAt', 'recallsAreSamples'] as const).every(
+    (name) => page[name] === list[name],
+  );
 
-function corrected(list: SavedList, { barcode, recalls }: SheetLookup): SavedList {
-  const ends = recalls.filter((recall) => recall.active).map((recall) => recall.endDate);
-  const { [barcode]: _replaced, ...lastDays } = list.lastDays;
-  const lastDay = ends.includes(null) ? null : ends.sort().at(-1);
-  return {
-    ...list,
-    barcodes: [...list.barcodes.filter((other) => other !== barcode), ...(ends.length > 0 ? [barcode] : [])],
-    lastDays: lastDay ? { ...lastDays, [barcode]: lastDay } : lastDays,
-    etag: null,
-  };
-}
-
-/** `afterChange` gets every barcode of the old list and of the new one. */
+/** `refreshSheets` fetches again the saved sheets whose notices have changed. */
 export function createActiveRecallList(
   storage: KeyValueStore,
-  afterChange: (barcodes: ReadonlySet<string>) => Promise<void>,
+  refreshSheets: (isStale: (barcode: string) => boolean) => Promise<void>,
 ): ActiveRecallList {
-  const saved = createSavedValue(storage, 'activeRecalls', savedList, NO_LIST);
-  const index = createStore(() => indexOf(NO_LIST));
-  saved.value.subscribe((list) => index.setState(indexOf(list), true));
+  const files = openRecallFiles();
+  // Recalled barcodes learnt from sheets, until the list has their notices. The first release kept its whole list here.
+  const unlisted = createSavedValue(storage, 'activeRecalls', activeRecalls.omit({ lastDays: true }), {
+    ...NEVER_CHECKED,
+    barcodes: [],
+  });
+  let list = NO_LIST;
+  let noticesOf = createNoticeFinder(list);
+
+  function buildIndex(): RecallIndex {
+    const { barcodes, ...olderFeed } = unlisted.value.getState();
+    return createRecallIndex(
+      list.recallsCheckedAt ? list : { ...list, ...olderFeed },
+      noticesOf,
+      new Set(barcodes),
+    );
+  }
+  const index = createStore(buildIndex);
+  unlisted.value.subscribe(() => index.setState(buildIndex(), true));
+
+  function show(next: RecallList): void {
+    list = next;
+    noticesOf = createNoticeFinder(list);
+    index.setState(buildIndex(), true);
+  }
+
+  const load = onceUntilSuccess(async () => {
+    const [saved] = await Promise.all([files.readList(), unlisted.load()]);
+    if (saved) show(saved);
+  });
+
+  /** Keeps the pages that came even when a later one fails. False when they could not be saved. */
+  async function download(): Promise<boolean> {
+    const pages: RecallChanges[] = [];
+    let isSaved = true;
+    try {
+      do {
+        const query = { cursor: pages.at(-1)?.cursor ?? list.cursor };
+        pages.push(await request(api.getRecallChanges, { query }, { timeoutMs: LONG_TIMEOUT_MS }));
+      } while (pages.at(-1)?.hasMore);
+    } finally {
+      if (!pages.every((page) => bringsNothing(page, list))) {
+        const changed = applyChanges(list, pages);
+        isSaved = await files.save(changed.list, changed.notices);
+        show(changed.list);
+      }
+    }
+    return isSaved;
+  }
+
+  const refresh = coalesce(async () => {
+    await load();
+    const learntBefore = unlisted.value.getState();
+    if ((await download()) && learntBefore.barcodes.length > 0)
+      await unlisted.update((learnt) =>
+        learnt === learntBefore ? { ...NEVER_CHECKED, barcodes: [] } : learnt,
+      );
+
+    if (list.staleBarcodes.length === 0) return;
+    const stale = new Set(list.staleBarcodes);
+    await refreshSheets((barcode) => recallKeysOf(barcode).some((key) => stale.has(key)));
+    await files.save((list = { ...list, staleBarcodes: [] }), new Map());
+  });
+
+  async function readNotice(id: string): Promise<RecallBrief | undefined> {
+    const notice = await files.readNotice(id);
+    if (!notice && list.cursor && list.entries.some((entry) => entry.id === id)) {
+      // A file was lost or damaged.
+      list = { ...list, cursor: undefined };
+      inBackground(refresh());
+    }
+    return notice;
+  }
 
   return {
     index,
-    load: () => saved.load(),
+    load,
+    refresh,
+    readNotices: async (ids) =>
+      (await Promise.all(ids.map(readNotice))).filter((notice) => notice !== undefined),
 
-    refresh: coalesce(async () => {
-      const old = await saved.load();
-      const { reply, etag } = await exchange(
-        api.getActiveRecalls,
-        {},
-        { etag: old.etag, timeoutMs: LONG_TIMEOUT_MS },
+    async mergeFromSheets(sheets) {
+      await load();
+      const isActive = ({ recalls }: SheetLookup): boolean => recalls.some((recall) => recall.active);
+      const differing = sheets.filter(
+        (sheet) => isActive(sheet) !== index.getState().isRecalled(sheet.barcode),
       );
-      if (!reply) return;
-      // The ETag is kept only once the saved sheets have caught up, so that a break in between is made good.
-      const current = new Set(reply.barcodes);
-      const former = [...old.former, ...old.barcodes].filter((barcode) => !current.has(barcode));
-      await saved.update(() => ({ ...reply, etag: null, former }));
-      await afterChange(new Set([...former, ...current]));
-      await saved.update((list) => ({ ...list, etag, former: [] }));
-    }),
-
-    mergeFromSheets: (sheets) =>
-      saved.update((list) =>
-        sheets
-          .filter(
-            ({ barcode, recalls }) =>
-              index.getState().isRecalled(barcode) !== recalls.some((one) => one.active),
-          )
-          .reduce(corrected, list),
-      ),
+      if (differing.length === 0) return;
+      // Only the list takes a recall away: a slow reply can be older than the list.
+      const recalled = differing.filter(isActive).map(({ barcode }) => barcode);
+      if (recalled.length > 0)
+        await unlisted.update((learnt) => ({ ...learnt, barcodes: [...learnt.barcodes, ...recalled] }));
+      inBackground(refresh());
+    },
   };
 }

@@ -125,7 +125,7 @@ describe('recalls', () => {
   const isRecalled = async ({ activeRecalls }, barcode) =>
     activeRecalls.load().then(() => activeRecalls.index.getState().isRecalled(barcode));
 
-  test('the phone warns with no signal about a code it has never seen, through the last day in Paris', async () => {
+  test('the phone warns with no signal about a code it has never seen, until the server’s last day in Paris has passed', async () => {
     backend.addRecall(aRecall(UNKNOWN, { endDate: '2027-01-10' }));
     await startServices();
     backend.goOffline();
@@ -133,6 +133,9 @@ describe('recalls', () => {
     jest.setSystemTime(new Date('2027-01-10T22:59:00Z'));
     expect([await isRecalled(shopper, UNKNOWN), await isRecalled(shopper, A)]).toEqual([true, false]);
     jest.setSystemTime(new Date('2027-01-10T23:00:00Z'));
+    expect(await isRecalled(shopper, UNKNOWN)).toBe(true);
+    backend.goOnline();
+    await pass();
     expect(await isRecalled(shopper, UNKNOWN)).toBe(false);
   });
 

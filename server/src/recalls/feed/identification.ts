@@ -1,51 +1,31 @@
-import { barcodeInsideCase, type RecallLot, toBarcodeKey } from '@scanner/domain';
+import type { RecallLot } from '@scanner/domain';
 import { z } from 'zod';
 
+import { barcodesInCell, barcodesInText, labelledBarcodes, withoutLabelledBarcodes } from './barcodes';
+import { type Cells, CELLS_PER_PRODUCT, DATE_KIND, splitProducts } from './productCells';
 import { lotWording } from './wording';
 
-/** One product of `identification_produits`, which is `GTIN$lot$kind of date$date$last date`. */
-type Cells = [code?: string, lot?: string, dateKind?: string, from?: string, to?: string];
+/**
+ * How well a notice's products were read. Only `understood` ones can take a barcode away. `partial` ones are
+ * missing, are free text, or have a code that is no barcode.
+ */
+export type ProductsQuality = 'understood' | 'partial' | 'unknownShape';
 
 export interface Identification {
   barcodes: string[];
   lots: RecallLot[];
   /** Products whose code is given but is no barcode. */
   badCodes: number;
+  quality: ProductsQuality;
 }
 
-const DATE = /^\d{4}-\d\d-\d\d$/;
-const DATE_KIND = /^(date \D+|non concern[eé])$/i;
-const CODE = /^(\d{8}|(\d ?){12,14})$/;
+/** Of a key: its padding, and the digits that one company's products share. */
+const COMPANY_PREFIX_LENGTH = 7;
 
 const calendarDay = z.iso.date().regex(/^[12]/);
 
 export function dayOrNull(text: string | undefined): string | null {
   return calendarDay.safeParse(text?.slice(0, 10)).data ?? null;
-}
-
-/** Puts cells back in their places when the empty ones were dropped, working from the dates backwards. */
-function restorePlaces(given: string[]): Cells {
-  const cells = given.filter(Boolean);
-  const takeLast = (shape: RegExp): string | undefined =>
-    shape.test(cells.at(-1) ?? '') ? cells.pop() : undefined;
-  const dates = [takeLast(DATE), takeLast(DATE)].filter(Boolean).reverse();
-  const dateKind = takeLast(DATE_KIND);
-  const [first = '', ...rest] = cells;
-  if (rest.length > 0) return [first, rest.join(' '), dateKind, dates[0], dates[1]];
-
-  // A lone cell is the code or the lot. Only its check digit can tell.
-  const looksLikeCode = CODE.test(first);
-  const isBarcode = looksLikeCode && toBarcodeKey(first) !== null;
-  const code = isBarcode || (looksLikeCode && first.length > 8) ? first : '';
-  return [code, isBarcode ? '' : first, dateKind, dates[0], dates[1]];
-}
-
-/** A cell may list several codes. An outer case brings the product inside it, which is what shoppers scan. */
-function barcodesIn(cell: string): string[] {
-  const spellings = toBarcodeKey(cell) === null ? (cell.match(/\d+/g) ?? []) : [cell];
-  return spellings
-    .flatMap((spelling) => toBarcodeKey(spelling) ?? [])
-    .flatMap((key) => [key, barcodeInsideCase(key) ?? []].flat());
 }
 
 function dateKindOf(label: string): RecallLot['dateKind'] {
@@ -56,7 +36,7 @@ function dateKindOf(label: string): RecallLot['dateKind'] {
 function lotOf([, lot = '', dateKind = '', first, last]: Cells): Omit<RecallLot, 'barcode'> | null {
   const [from, to] = [dayOrNull(first), dayOrNull(last)];
   const details = {
-    lot: lotWording(lot) || null,
+    lot: lotWording(withoutLabelledBarcodes(lot)) || null,
     dateKind: (from ?? to) ? dateKindOf(dateKind) : null,
     from,
     to,
@@ -64,26 +44,51 @@ function lotOf([, lot = '', dateKind = '', first, last]: Cells): Omit<RecallLot,
   return (details.lot ?? details.dateKind) ? details : null;
 }
 
-/** The field comes as one string, or as that string split on `$` with its empty cells dropped. */
-export function readIdentification(field: string | string[]): Identification {
-  const barcodes = new Set<string>();
-  const lots = new Map<string, RecallLot>();
-  let badCodes = 0;
+/** Beside a barcode, a long number in the lot's cell is a lot, unless it is labelled or of the same company. */
+function barcodesOf([code = '', lot = '']: Cells): string[] {
+  const own = barcodesInCell(code);
+  const isSibling = (key: string): boolean =>
+    own.some((other) => other.startsWith(key.slice(0, COMPANY_PREFIX_LENGTH)));
+  const inLot = barcodesInText(lot).filter((key) => own.length === 0 || isSibling(key));
+  return [...new Set([...own, ...labelledBarcodes(lot), ...inLot])];
+}
 
-  for (const product of [field].flat().join('$').split('|')) {
-    const given = product.split('$').map((cell) => cell.trim());
-    const cells = typeof field === 'string' && given.length > 1 ? (given as Cells) : restorePlaces(given);
-    const [code = ''] = cells;
-    const named = barcodesIn(code);
-    if (named.length === 0 && /\d/.test(code)) badCodes++;
-    for (const barcode of named) barcodes.add(barcode);
-
-    const details = lotOf(cells);
-    if (details === null) continue;
-    for (const barcode of named.length > 0 ? named : [null]) {
-      const lot = { barcode, ...details };
-      lots.set(JSON.stringify(lot), lot);
-    }
+function readProduct(cells: Cells): Identification {
+  if (cells.length > CELLS_PER_PRODUCT) {
+    // Which lot goes with which barcode is unknown, and a wrong lot would reassure the wrong shopper.
+    const barcodes = [
+      ...barcodesInCell(cells[0] ?? ''),
+      ...cells.flatMap((cell) => barcodesInText(cell ?? '')),
+    ];
+    return { barcodes, lots: [], badCodes: 0, quality: 'unknownShape' };
   }
-  return { barcodes: [...barcodes], lots: [...lots.values()], badCodes };
+  const [code = '', , dateKind = ''] = cells;
+  const barcodes = barcodesOf(cells);
+  const isBadCode = /\d/.test(code) && barcodesInCell(code).length === 0;
+  const details = lotOf(cells);
+  return {
+    barcodes,
+    lots: details
+      ? (barcodes.length > 0 ? barcodes : [null]).map((barcode) => ({ barcode, ...details }))
+      : [],
+    badCodes: Number(isBadCode),
+    quality: !isBadCode && (barcodes.length > 0 || DATE_KIND.test(dateKind)) ? 'understood' : 'partial',
+  };
+}
+
+export function readIdentification(field: unknown): Identification {
+  const products = splitProducts(field)?.map(readProduct);
+  if (!products?.length)
+    return { barcodes: [], lots: [], badCodes: 0, quality: products ? 'partial' : 'unknownShape' };
+
+  const lots = new Map(products.flatMap((product) => product.lots).map((lot) => [JSON.stringify(lot), lot]));
+  const worst = (['unknownShape', 'partial'] as const).find((quality) =>
+    products.some((product) => product.quality === quality),
+  );
+  return {
+    barcodes: [...new Set(products.flatMap((product) => product.barcodes))],
+    lots: [...lots.values()],
+    badCodes: products.reduce((sum, product) => sum + product.badCodes, 0),
+    quality: worst ?? 'understood',
+  };
 }

@@ -30,7 +30,7 @@ test.each([
   ['19521234000010$1$$$', ['19521234000010', A], [lot('19521234000010', '1'), lot(A, '1')]],
   [`9521234000013$1$${USE_BY}$2027-02-30$`, [A], [lot(A, '1')]],
 ])('both shapes of %s agree', (text, barcodes, lots) => {
-  const expected = { barcodes, lots, badCodes: 0 };
+  const expected = { barcodes, lots, badCodes: 0, quality: 'understood' };
   expect(readIdentification(text)).toEqual(expected);
   expect(readIdentification(text.split('$').filter(Boolean))).toEqual(expected);
 });
@@ -40,6 +40,7 @@ test('a bad code is counted, and its lot is kept', () => {
     barcodes: [B],
     lots: [lot(null, 'A17'), lot(B, 'B2')],
     badCodes: 1,
+    quality: 'partial',
   });
 });
 

@@ -2,6 +2,11 @@ import { JSONParser } from '@streamparser/json';
 
 import { FeedError } from './source';
 
+/** RappelConso's first dataset has other column names. */
+export function isOfOlderDataset(record: unknown): boolean {
+  return record instanceof Object && 'reference_fiche' in record;
+}
+
 /** The records of a JSON array, of `{ "results": [...] }` or of one bare notice, as they arrive. */
 export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGenerator<unknown> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -12,7 +17,12 @@ export async function* feedRecords(bytes: AsyncIterable<Uint8Array>): AsyncGener
   parser.onValue = ({ value, parent, stack }) => {
     const inList = stack.length === 1 || (stack.length === 2 && stack[1]?.key === 'results');
     if (inList && Array.isArray(parent)) parsed.push(parent.pop());
-    else if (stack.length === 0 && value instanceof Object && 'numero_fiche' in value) parsed.push(value);
+    else if (
+      stack.length === 0 &&
+      value instanceof Object &&
+      ('numero_fiche' in value || isOfOlderDataset(value))
+    )
+      parsed.push(value);
   };
 
   function parse(chunk: Uint8Array): void {

@@ -2,8 +2,8 @@ import { createReadStream } from 'node:fs';
 
 import { OperatorError } from '../../operatorError';
 
-const OFFICIAL_FEED =
-  'https://data.economie.gouv.fr/api/explore/v2.1/catalog/datasets/rappelconso-v2-gtin-espaces/exports/json';
+export const OFFICIAL_DATASET = 'rappelconso-v2-gtin-espaces';
+const OFFICIAL_FEED = `https://data.economie.gouv.fr/api/explore/v2.1/catalog/datasets/${OFFICIAL_DATASET}/exports/json`;
 
 /** Ten times the official feed. */
 const MAX_MEGABYTES = 500;

@@ -47,15 +47,27 @@ export function lotWording(text: string): string {
   );
 }
 
+export function nameWording(text: string): string {
+  return capitalised(oneLine(text));
+}
+
+/** Brands and shops. */
+export function properNames(text: string): string {
+  return capitalised(oneLine(text).split(' ').map(asProperName).join(' '));
+}
+
+/** Empty where the notice says that there is no brand. */
+export function brandWording(text: string): string {
+  return NO_BRAND.test(foldText(oneLine(text))) ? '' : properNames(text);
+}
+
 /** "Name – Brand", unless there is no brand or the name already says it. */
 export function titleWording(nameText: string, brandText: string): string {
-  const name = capitalised(oneLine(nameText));
-  const brand = oneLine(brandText);
+  const name = nameWording(nameText);
+  const brand = brandWording(brandText);
   const wordsOf = (text: string): string =>
     ` ${foldText(text)
       .replace(/[^\p{L}\d]+/gu, ' ')
       .trim()} `;
-  if (NO_BRAND.test(foldText(brand)) || wordsOf(name).includes(wordsOf(brand))) return name;
-
-  return [name, capitalised(brand.split(' ').map(asProperName).join(' '))].filter(Boolean).join(' – ');
+  return wordsOf(name).includes(wordsOf(brand)) ? name : [name, brand].filter(Boolean).join(' – ');
 }
