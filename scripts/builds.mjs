@@ -65,6 +65,8 @@ async function exportWeb() {
   // The decoder's script and its WebAssembly must be of one version.
   const detectorRequire = createRequire(appRequire.resolve('barcode-detector/ponyfill'));
   await copyFile(detectorRequire.resolve(`zxing-wasm/reader/${DECODER}`), join(draft, DECODER));
+  const { makeInstallable } = await import('./installableWebApp.mjs');
+  await makeInstallable(draft);
   await precompress(draft);
   await rm(inRoot(WEB_FOLDER), { recursive: true, force: true });
   await rename(draft, inRoot(WEB_FOLDER));

@@ -24,6 +24,13 @@ import { startProcess } from './process';
 // By default queries tell screens from a timer, which would fire after `settle`, or never with fake timers.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
+// Tabs and toasts end their animations from timers, which can fire between two steps of a test.
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = Object.assign(
+  (callback, delay, ...values) => startTimer(() => act(() => void callback(...values)), delay),
+  startTimer,
+);
+
 /** Strings outside a Text are an error on a phone, and pass unseen in a browser. */
 function looseStrings(node) {
   if (!node || typeof node === 'string') return node ?? [];

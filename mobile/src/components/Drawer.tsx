@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, RADIUS, SPACE, type Theme, useStyles } from '../theme';
+import { DRIVER, startUnlessMotionIsReduced, useAnimatedValue } from './animation';
 import { useBottomMargin } from './bottomClearance';
+import { DoubleTapGuard, ignoreSecondTap } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { Txt } from './Txt';
+
+const RISE = 60;
 
 interface Props {
   title: string;
@@ -22,6 +25,16 @@ export function Drawer({ title, onClose, children }: Props): ReactElement | null
   const styles = useStyles(makeStyles);
   const { top } = useSafeAreaInsets();
   const bottom = useBottomMargin();
+  // A layout animation would run before the Modal has its size, and can leave the sheet out of reach.
+  const offset = useAnimatedValue(RISE);
+  useLayoutEffect(() => {
+    const rise = Animated.timing(offset, { toValue: 0, duration: 160, ...DRIVER });
+    return startUnlessMotionIsReduced(rise, () => offset.setValue(0));
+  }, [offset]);
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
   // It would cover a screen that opens over its own, as from a notification. It comes back with its own.
   if (!useIsFocused()) return null;
 
@@ -35,7 +48,7 @@ export function Drawer({ title, onClose, children }: Props): ReactElement | null
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + 24 }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View entering={SlideInDown.duration(180)} style={styles.sheet}>
+        <Animated.View style={[styles.sheet, { transform: [{ translateY: offset }] }]}>
           <View style={styles.heading}>
             <Txt variant="heading" role="heading" aria-level={2}>
               {title}
@@ -49,6 +62,7 @@ export function Drawer({ title, onClose, children }: Props): ReactElement | null
             {children}
           </ScrollView>
         </Animated.View>
+        <DoubleTapGuard />
       </KeyboardAvoidingView>
     </Modal>
   );

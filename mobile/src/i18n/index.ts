@@ -1,14 +1,9 @@
 import type { Language } from '@scanner/domain';
 import { createInstance } from 'i18next';
+import resourcesToBackend from 'i18next-resources-to-backend';
 import { initReactI18next } from 'react-i18next';
 
-import { de } from './locales/de';
 import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { it } from './locales/it';
-import { nl } from './locales/nl';
-import { pt } from './locales/pt';
 import { declareLanguage } from './pageLanguage';
 
 declare module 'i18next' {
@@ -17,7 +12,16 @@ declare module 'i18next' {
   }
 }
 
-export const TRANSLATIONS: Record<Language, typeof en> = { fr, en, it, de, es, pt, nl };
+/** Only the language in use is loaded. English is always there, for a start that fails before it is. */
+const TRANSLATIONS: Record<Language, () => Promise<typeof en>> = {
+  en: () => Promise.resolve(en),
+  fr: async () => (await import('./locales/fr')).fr,
+  it: async () => (await import('./locales/it')).it,
+  de: async () => (await import('./locales/de')).de,
+  es: async () => (await import('./locales/es')).es,
+  pt: async () => (await import('./locales/pt')).pt,
+  nl: async () => (await import('./locales/nl')).nl,
+};
 
 /** Each in its own language, so that a visitor can find theirs. */
 export const NATIVE_NAMES: Record<Language, string> = {
@@ -33,13 +37,18 @@ export const NATIVE_NAMES: Record<Language, string> = {
 export const i18n = createInstance();
 i18n.on('languageChanged', declareLanguage);
 
-void i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
-  ),
-  lng: 'en',
-  fallbackLng: 'en',
-  initAsync: false,
-  // React Native draws text as text.
-  interpolation: { escapeValue: false },
-});
+const loader = resourcesToBackend((language: Language) => TRANSLATIONS[language]());
+
+void i18n
+  .use(initReactI18next)
+  .use(loader)
+  .init({
+    resources: { en: { translation: en } },
+    partialBundledLanguages: true,
+    react: { useSuspense: false },
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // React Native draws text as text.
+    interpolation: { escapeValue: false },
+  });

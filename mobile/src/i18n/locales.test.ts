@@ -1,6 +1,6 @@
 import { LANGUAGES } from '@scanner/domain';
 
-import { i18n, TRANSLATIONS } from '.';
+import { i18n } from '.';
 import { formatsFor } from './formats';
 
 const flatten = (texts, prefix = '') =>
@@ -10,7 +10,10 @@ const flatten = (texts, prefix = '') =>
 
 /** The app's texts, and the system's permission prompts. */
 const textsOf = (language) =>
-  flatten({ ...TRANSLATIONS[language], prompts: jest.requireActual(`../../locales/${language}.json`) });
+  flatten({
+    ...jest.requireActual(`./locales/${language}`)[language],
+    prompts: jest.requireActual(`../../locales/${language}.json`),
+  });
 
 const placeholdersOf = (language) =>
   Object.fromEntries(textsOf(language).map(([key, text]) => [key, (text.match(/{{.*?}}/g) ?? []).sort()]));

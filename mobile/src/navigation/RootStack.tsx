@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { APP_NAME } from '@scanner/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { DoubleTapGuard, ignoreSecondTap } from '../components/DoubleTapGuard';
 import { useProblemToasts } from '../hooks/problems';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
@@ -65,6 +66,7 @@ export function RootStack(): ReactElement {
     >
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        screenListeners={{ blur: ignoreSecondTap, beforeRemove: ignoreSecondTap }}
         screenLayout={({ route, children }) => <ErrorBoundary key={keyOf(route)}>{children}</ErrorBoundary>}
         layout={({ state, children }) => (
           <OnboardingGate destination={state.routes[state.index]?.name}>{children}</OnboardingGate>
@@ -85,6 +87,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Maker" component={MakerScreen} />
         <Stack.Screen name="MakerThread" component={MakerThreadScreen} />
       </Stack.Navigator>
+      <DoubleTapGuard />
     </NavigationContainer>
   );
 }

@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 
+import { DRIVER, startUnlessMotionIsReduced, useAnimatedValue } from '../components/animation';
 import { BlurBackground } from '../components/BlurBackground';
 import { TAB_BAR_HEIGHT, useBottomMargin } from '../components/bottomClearance';
 import { Icon } from '../components/Icon';
@@ -21,7 +21,9 @@ const ICONS = {
   Settings: 'settings',
 } as const;
 const INSET = 4;
-const SPRING = { damping: 22, stiffness: 260, mass: 1 };
+const SPRING = { damping: 22, stiffness: 260, mass: 1, ...DRIVER };
+/** Below this width the longest label needs a smaller type. */
+const NARROW_SLOT = 66;
 
 type Props = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
@@ -32,8 +34,12 @@ export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactE
   const { recalls, messages } = useUnreadCounts();
   const [slot, setSlot] = useState(0);
   const { index: activeIndex, routes } = state;
-  const position = useDerivedValue(() => withSpring(activeIndex, SPRING));
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: position.get() * slot }] }));
+  const position = useAnimatedValue(activeIndex);
+  useEffect(() => {
+    const spring = Animated.spring(position, { toValue: activeIndex, ...SPRING });
+    return startUnlessMotionIsReduced(spring, () => position.setValue(activeIndex));
+  }, [position, activeIndex]);
+  const slide = { transform: [{ translateX: Animated.multiply(position, slot) }] };
 
   return (
     <View style={[styles.dock, { bottom }]}>
@@ -64,6 +70,7 @@ export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactE
                 <Txt
                   variant="barLabel"
                   tone={tone}
+                  style={slot < NARROW_SLOT && styles.narrowLabel}
                   numberOfLines={1}
                   adjustsFontSizeToFit
                   maxFontSizeMultiplier={1.2}
@@ -101,6 +108,7 @@ function makeStyles({ colors }: Theme) {
       backgroundColor: wash(colors.good),
     },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    narrowLabel: { fontSize: 10.5 },
     badge: {
       position: 'absolute',
       top: 2,

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import { Animated, Easing, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { DRIVER, startUnlessMotionIsReduced, useAnimatedValue } from '../../components/animation';
 import { Txt } from '../../components/Txt';
 import { PALETTES, SPACE } from '../../theme';
 import { VIEWFINDER, viewfinderOrigin } from '../../utils/viewfinder';
@@ -13,16 +13,10 @@ const { width: WIDTH, height: HEIGHT } = VIEWFINDER;
 const CORNER = 24;
 const TRAVEL = HEIGHT / 2 - CORNER;
 
-const SWEEP: CSSAnimationProperties = {
-  animationName: {
-    from: { transform: [{ translateY: -TRAVEL }] },
-    to: { transform: [{ translateY: TRAVEL }] },
-  },
-  animationDuration: 1500,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-in-out',
-};
+const SWEEP = { toValue: 1, duration: 3000, easing: Easing.linear, isInteraction: false, ...DRIVER };
+/** One turn of a sine, which starts and ends in the middle. */
+const STEPS = Array.from({ length: 33 }, (_, step) => step / 32);
+const PATH = { inputRange: STEPS, outputRange: STEPS.map((step) => TRAVEL * Math.sin(2 * Math.PI * step)) };
 
 function frameAt(left: number, top: number): string {
   const turn = (x: number, y: number): string => `a${CORNER},${CORNER} 0 0 1 ${x * CORNER},${y * CORNER}`;
@@ -38,7 +32,10 @@ interface Props {
 export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const isStill = useReducedMotion() || !isSweeping;
+  const sweep = useAnimatedValue(0);
+  useEffect(() => {
+    if (isSweeping) return startUnlessMotionIsReduced(Animated.loop(Animated.timing(sweep, SWEEP)));
+  }, [isSweeping, sweep]);
   const { x: left, y: top } = viewfinderOrigin({ width, height });
   const frame = frameAt(left, top);
 
@@ -56,7 +53,7 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
         </Svg>
       </View>
       <View aria-hidden style={styles.frame}>
-        <Animated.View style={[styles.line, !isStill && SWEEP]} />
+        <Animated.View style={[styles.line, { transform: [{ translateY: sweep.interpolate(PATH) }] }]} />
       </View>
       <Txt variant="heading" centered>
         {t('scanner.aim')}
