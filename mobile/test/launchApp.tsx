@@ -15,21 +15,15 @@ import '../src/services/device/polyfills';
 import { setTimeout as nextTimers } from 'node:timers/promises';
 
 import { notifyManager } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../App';
+import { inAct } from './act';
 import { backend } from './backend';
 import { startProcess } from './process';
 
 // By default queries tell screens from a timer, which would fire after `settle`, or never with fake timers.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
-
-// Tabs and toasts end their animations from timers, which can fire between two steps of a test.
-const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = Object.assign(
-  (callback, delay, ...values) => startTimer(() => act(() => void callback(...values)), delay),
-  startTimer,
-);
 
 /** Strings outside a Text are an error on a phone, and pass unseen in a browser. */
 function looseStrings(node) {
@@ -40,18 +34,18 @@ function looseStrings(node) {
 }
 
 export async function settle(action = undefined) {
-  await act(async () => {
+  await inAct(async () => {
     await action?.();
     await backend.quiet();
   });
   // React runs the effects of the last render as `act` ends, and they may start more work or ask for a frame.
-  await act(() => nextTimers().then(backend.quiet));
+  await inAct(() => nextTimers().then(backend.quiet));
   expect(looseStrings(screen.toJSON())).toEqual([]);
 }
 
 export async function launchApp({ preferences = undefined, gateway = undefined } = {}) {
   const started = await startProcess(
-    { preferences, gateway, wrap: act },
+    { preferences, gateway, wrap: inAct },
     (app) => render(<App services={app} />).unmount,
   );
   await settle();

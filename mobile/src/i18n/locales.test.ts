@@ -26,7 +26,8 @@ describe.each(LANGUAGES)('%s', (language) => {
     expect(texts.filter(([, text]) => !text.trim() || /[{}]/.test(text.replace(/{{\w+}}/g, '')))).toEqual([]);
   });
 
-  test('has each plural form that its counts call for', () => {
+  test('has each plural form that its counts call for', async () => {
+    await i18n.loadLanguages(language);
     const counted = texts.flatMap(([key]) => key.match(/^(.*)_(one|other)$/)?.[1] ?? []);
     const rules = new Intl.PluralRules(language);
     const wanted = counted.flatMap((key) =>
