@@ -21,6 +21,7 @@ async function bundleServer() {
     entryPoints: {
       cli: 'server/src/cli.ts',
       cleaningThread: 'server/src/catalogue/cleaning/thread.ts',
+      workbookChild: 'server/src/catalogue/files/workbookChild.ts',
       feedChild: 'server/src/recalls/feed/child.ts',
     },
     outdir: dirname(SERVER_BUNDLE),

@@ -9,4 +9,5 @@ export const WEB_BUILD_DIR = inServer('../mobile/dist/web');
 
 // Threads and child processes cannot load TypeScript, so these are bundles even when the sources run.
 export const CLEANING_THREAD = inServer('dist/cleaningThread.js');
+export const WORKBOOK_CHILD = inServer('dist/workbookChild.js');
 export const FEED_CHILD = inServer('dist/feedChild.js');

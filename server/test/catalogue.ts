@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { api } from '@scanner/domain';
 import sharp from 'sharp';
@@ -14,6 +14,7 @@ export async function folderOf(files = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'scanner-files-'));
   onTestFinished(() => rm(folder, { recursive: true }));
   for (const [name, content] of Object.entries(files)) {
+    await mkdir(dirname(join(folder, name)), { recursive: true });
     await (content === null ? mkdir(join(folder, name)) : writeFile(join(folder, name), content));
   }
   return folder;

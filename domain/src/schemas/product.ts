@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { aisle } from '../lists/aisles';
 import { LIMITS } from '../rules/limits';
 import { ALLERGENS, NUTRIENTS } from '../rules/vocabulary';
 import { makerPublicKey } from './chat';
@@ -36,6 +37,7 @@ export const productSummary = z.object({
   brand: z.string(),
   makerName: z.string().describe("The enrolled maker's name, else the name that the source gives"),
   format: z.string(),
+  aisle: aisle.nullable().default(null),
   photoUrl: z.string().nullable().describe('A path on this server; its content never changes'),
   thumbnailUrl: z.string().nullable().default(null).describe('The same photo at 200 pixels, for rows'),
   nutriScore: nutriScore.nullable(),

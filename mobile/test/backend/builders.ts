@@ -27,6 +27,7 @@ export const aProduct = (barcode, fields = {}) => ({
   packaging: '',
   photoUrl: null,
   thumbnailUrl: null,
+  aisle: null,
   photoCredit: null,
   categories: [],
   nutriScore: null,

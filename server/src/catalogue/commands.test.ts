@@ -4,9 +4,10 @@ import { api } from '@scanner/domain';
 import { Command } from 'commander';
 import { afterEach, expect, test, vi } from 'vitest';
 
-import { fileOf, folderOf, picture } from '../../test/catalogue';
+import { fileOf, folderOf, operatorOf, picture } from '../../test/catalogue';
 import { feedFile, feedRecord } from '../../test/feed';
-import { A, B, testServer } from '../../test/server';
+import { scanOf } from '../../test/fixtures';
+import { A, B, C, testServer } from '../../test/server';
 import { makerCommands } from '../makers/commands';
 import { recallCommands } from '../recalls/commands';
 import { pendingCommands } from '../review/commands';
@@ -36,15 +37,46 @@ test('import products closes with its counts, and fails only when nothing loaded
   const file = await fileOf(`ean;nom;sel;\x1b[2Jprix\n${A};Savon;?\n${B};\n${B};`);
   expect((await run('import', 'products', file, '--kind', 'beauty')).split('\n')).toEqual([
     'Products: 1 added, 0 updated, 0 unchanged, 2 skipped.',
+    'Of those loaded: brand 0 %, ingredients 0 %, nutrition 0 %, grade 0 %, photo 0 %.',
     'Skipped:',
     '  2 × no name (lines 3, 4)',
     'Cells left out:',
     '  1 × salt: not a plain number (line 2)',
+    'No column for: brand, ingredients, allergens, nutri_score',
     'Columns not used: \ufffd[2Jprix',
   ]);
   expect(process.exitCode).toBeUndefined();
   await run('import', 'products', await fileOf('ean;nom\n'));
   expect(process.exitCode).toBe(1);
+});
+
+test('a removed product stays out of imports, until it is restored as it was', async () => {
+  const { sheetOf } = operatorOf(server);
+  const file = await fileOf(`ean;nom;fabricant\n${A};Miel;Kerlan`);
+  await run('import', 'products', file);
+  await run('import', 'photos', await folderOf({ [`${A}.png`]: await picture().png().toBuffer() }));
+  const sheet = await sheetOf(A);
+
+  await expect(run('product', 'remove', A, B)).rejects.toThrow('no product 9521234000020');
+  expect(await run('product', 'remove', A)).toBe('Removed 9521234000013.');
+  expect(await run('import', 'products', file)).toContain('1 × removed from the catalogue');
+  expect(await sheetOf(A)).toMatchObject({ error: 'product_unknown' });
+  expect((await server.app.inject(sheet.photoUrl)).statusCode).toBe(404);
+  await expect(run('product', 'show', A)).rejects.toThrow('"product restore 9521234000013"');
+
+  await run('product', 'restore', A);
+  expect(await sheetOf(A)).toEqual(sheet);
+  expect((await server.app.inject(sheet.thumbnailUrl)).statusCode).toBe(200);
+});
+
+test('missing products are listed by how many shoppers scanned them, without books', async () => {
+  await server.addProduct(A);
+  for (const barcode of [A, B, C, C, '9782000000013'])
+    await (await server.newShopper()).call(api.addScan, { body: scanOf(barcode, server.now) });
+  expect((await run('product', 'missing')).split('\n').slice(1)).toEqual([
+    '9521234000037  2         2',
+    '9521234000020  1         1',
+  ]);
 });
 
 test('import recalls closes with its counts', async () => {

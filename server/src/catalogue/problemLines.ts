@@ -18,6 +18,10 @@ export function problemLines(
   return lines.length > 0 ? [`${title}:`, ...lines] : [];
 }
 
+export function listLines(title: string, items: string[]): string[] {
+  return items.length > 0 ? [`${title}: ${items.join(', ')}`] : [];
+}
+
 export function unusedColumnLines(headings: string[]): string[] {
-  return headings.length > 0 ? [`Columns not used: ${headings.join(', ')}`] : [];
+  return listLines('Columns not used', headings);
 }

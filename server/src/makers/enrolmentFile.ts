@@ -4,7 +4,6 @@ import { digitsOf, isScientific } from '../catalogue/cleaning/barcodes';
 import { readStoreLink } from '../catalogue/cleaning/storeLink';
 import { looseKey, shortText, splitList } from '../catalogue/cleaning/text';
 import type { Cells } from '../catalogue/files/columns';
-import { readLines } from '../catalogue/files/lines';
 import { PRODUCT_HEADINGS } from '../catalogue/files/productFields';
 import { readSpreadsheet } from '../catalogue/files/spreadsheet';
 import type { ProblemCounter } from '../catalogue/problemCounter';
@@ -93,7 +92,7 @@ export async function readMakerFile(
 ): Promise<{ entries: MakerEntry[]; unusedColumns: string[] }> {
   const entries = new Map<string, MakerEntry>();
   let unusedColumns: string[] = [];
-  const rows = readSpreadsheet<keyof typeof HEADINGS>(readLines(file), {
+  const rows = readSpreadsheet<keyof typeof HEADINGS>(file, {
     headings: HEADINGS,
     required: ['name'],
     onHeader({ columns, unused }) {

@@ -58,9 +58,16 @@ export interface ProductFacts extends Partial<Record<Nutrient, Amount>> {
   pagePath?: string;
   credit?: DataCredit;
   updatedOn?: string;
+  /** Shown only where no layer has the fact itself, such as a brand standing in for a missing name. */
+  fallback?: Pick<ProductFacts, 'name' | 'categories'>;
 }
 
 /** A maker can also clear a fact: null hides what the lower layers say. */
 export type ConsoleFacts = { [Fact in keyof ProductFacts]?: ProductFacts[Fact] | null };
+
+/** Only the operator's files decide who a product belongs to. */
+export function withoutMakerLinks(facts: ConsoleFacts): ConsoleFacts {
+  return { ...facts, makerName: undefined, makerKey: undefined, brandKeys: undefined };
+}
 
 export type ConsoleAuthors = Partial<Record<keyof ProductFacts, { author: string; at: string }>>;

@@ -24,6 +24,7 @@ const oneLargePhotoAtATime = pLimit(1);
 export interface Photo {
   jpeg: Buffer;
   digest: string;
+  sourceDigest?: string | null;
 }
 
 /** Why a picture cannot be used, as the end of a sentence. */
@@ -43,7 +44,9 @@ export async function preparePhoto(picture: Buffer, degreesClockwise = 0): Promi
     throw new PhotoProblem('it is not a JPEG, PNG or WebP picture');
   }
   const source = sharp(picture, { limitInputPixels: false, failOn: 'error', autoOrient: true });
-  const { width, height, channels, depth, isProgressive } = await source.metadata().catch(refuseAsDamaged);
+  const { width, height, channels, depth, format, isProgressive } = await source
+    .metadata()
+    .catch(refuseAsDamaged);
   const pixels = width * height;
   if (pixels > MAX_PHOTO_PIXELS) {
     throw new PhotoProblem(`it has more than ${MAX_PHOTO_PIXELS / 1e6} million pixels`);
@@ -59,7 +62,9 @@ export async function preparePhoto(picture: Buffer, degreesClockwise = 0): Promi
       .jpeg({ quality: 82 })
       .toBuffer()
       .catch(refuseAsDamaged);
-  const jpeg = await (pixels > LARGE_PHOTO_PIXELS ? oneLargePhotoAtATime(encode) : encode());
+  // A plain JPEG is shrunk as it is decoded, in little memory whatever its size.
+  const isLarge = pixels > LARGE_PHOTO_PIXELS && (format !== 'jpeg' || isProgressive);
+  const jpeg = await (isLarge ? oneLargePhotoAtATime(encode) : encode());
   return { jpeg, digest: createHash('sha256').update(jpeg).digest('hex').slice(0, 32) };
 }
 
@@ -100,7 +105,7 @@ export async function readThumbnail(db: Db, barcode: string, digest: string): Pr
 export async function storePhoto(
   db: Db,
   barcode: string,
-  { jpeg, digest }: Photo,
+  { jpeg, digest, sourceDigest = null }: Photo,
   layer: Layer = 'shopper',
 ): Promise<boolean> {
   const thumbnail = await thumbnailOf(jpeg);
@@ -117,8 +122,8 @@ export async function storePhoto(
     if (!product) return false;
     await tx
       .insert(photos)
-      .values({ barcode, jpeg, thumbnail })
-      .onConflictDoUpdate({ target: photos.barcode, set: { jpeg, thumbnail } });
+      .values({ barcode, jpeg, thumbnail, sourceDigest })
+      .onConflictDoUpdate({ target: photos.barcode, set: { jpeg, thumbnail, sourceDigest } });
     return true;
   });
 }

@@ -1,4 +1,5 @@
 import {
+  aisleOfProduct,
   type DataCredit,
   NUTRIENTS,
   type Nutrition,
@@ -68,6 +69,7 @@ export function presentPreview(record: ProductRecord): ProductPreview {
     brand: facts.brand ?? '',
     makerName: maker?.name ?? facts.makerName ?? '',
     format: facts.format ?? '',
+    aisle: aisleOfProduct({ categories: facts.categories ?? [], name: facts.name ?? '', kind }),
     photoUrl: photoDigest && photoPath(barcode, photoDigest),
     thumbnailUrl: photoDigest && photoPath(barcode, `small/${photoDigest}`),
     nutriScore: kind !== 'food' || facts.nutriScore === 'notApplicable' ? null : (facts.nutriScore ?? null),

@@ -23,7 +23,6 @@ export const products = pgTable(
   'products',
   {
     ...contentColumns,
-    source: text().$type<'provider' | 'user'>().notNull().default('provider'),
     // No foreign key: makers are never deleted, and the check would slow every imported row.
     makerId: uuid(),
     /** A trigger sets it to the start of the transaction that last wrote the row. */
@@ -43,6 +42,8 @@ export const photos = pgTable('photos', {
   jpeg: bytesColumn().notNull(),
   /** Made on first request where it is missing. */
   thumbnail: bytesColumn(),
+  /** Of the file that it was made from, so that importing the same file again decodes nothing. */
+  sourceDigest: text(),
 });
 
 /** A removed product leaves `products`, so that no query can show it by mistake. Imports skip these barcodes. */

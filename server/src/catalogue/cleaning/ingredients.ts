@@ -1,18 +1,33 @@
+import type { ProductKind } from '@scanner/domain';
+
 import type { ProductFacts } from '../../products/facts';
 import { plainText } from './text';
 
 const HTML_MARK = /<span class="allergen">([^<]*)<\/span>/g;
 // Copied from the pack, at times with the formula's number.
-const HEADING = /^[\d -]*ingr[ée]dients? ?: */i;
+const HEADING = /^[\d -]*(ingr[ée]dients?( ?\/ ?ingr[ée]dients?| ?\(?inci\)?)?|inci)\s?:\s*/i;
 // A marker hugs its words and spans one ingredient, so a stray underscore cannot pair with a distant one.
 const MARKED = /_([^_\s,;](?:[^_,;]*[^_\s,;])?)_/;
+
+/** A cosmetic's list may have one ingredient a line. Beside other separators, a line break is only wrapping. */
+function withLinesAsItems(cell: string): string {
+  const list = cell.replace(HEADING, '').trim();
+  if (/[;•·]|,(?!(?<=\d,)\d|(?<=\bN,)N)/.test(list)) return list;
+  return list
+    .split(/[\r\n]+/)
+    .map((line) => line.trim())
+    .filter(Boolean)
+    .join(', ');
+}
 
 /** The text without its `_allergen_` markers, and where they were. */
 export function readIngredients(
   cell: string | undefined,
-): Pick<ProductFacts, 'ingredients' | 'ingredientMarks'> {
-  const source = plainText(cell?.replace(HTML_MARK, '_$1_').replace(/__+/g, '_'))?.replace(HEADING, '');
-  if (!source) return {};
+  kind: ProductKind | undefined,
+): Pick<ProductFacts, 'ingredients' | 'ingredientMarks'> | undefined {
+  const list = cell && kind === 'beauty' ? withLinesAsItems(cell) : cell;
+  const source = plainText(list?.replace(HTML_MARK, '_$1_').replace(/__+/g, '_'))?.replace(HEADING, '');
+  if (!source) return undefined;
 
   let ingredients = '';
   const ingredientMarks: [number, number][] = [];

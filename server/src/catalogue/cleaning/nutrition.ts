@@ -1,46 +1,42 @@
-import { type Nutrient, NUTRIENTS } from '@scanner/domain';
+import { type Nutrient, NUTRIENTS, type Serving } from '@scanner/domain';
 
+import type { ProductFacts } from '../../products/facts';
 import type { ProductCells } from '../files/productFields';
+import { GRAMS, KCAL, KJ_AS_KCAL, readAmount, type Reading, readQuantity } from './amounts';
+import { type Amounts, impossibleAmong, isEnergyContradicted, isEstimate } from './plausibility';
+import type { RowContext } from './rowContext';
 
-const KJ_PER_KCAL = 4.184;
-/** Pure fat, with room for rounding. */
-const MAX_KCAL = 910;
-/** Labels round each line, so parts may exceed their whole by a little. */
-const ROUNDING_GRAMS = 1;
-const MAX_TOTAL_GRAMS = 110;
-const WHOLES = ['fat', 'carbohydrate', 'protein'] as const;
-const PARTS = [
-  ['saturates', 'fat'],
-  ['sugars', 'carbohydrate'],
-] as const;
+const VOLUME = /\d\s?([mcd]?l|litres?|liters?|fl\.? ?oz)\b/i;
+const MASS = /\d\s?(k?g|gr|grammes?|grams?|oz|lbs?)\b/i;
+const PER_100 = /^\D*100(?!\d)/;
+/** "1,431" is a thousand times more in London than in Paris. */
+const AMBIGUOUS_KJ = /^[1-3][.,]\d{3}(?![\d.,e])/i;
 
-const NUMBER = /^(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-const VOLUME = /\d ?([mcd]?l|litres?|liters?|fl\.? ?oz)\b/i;
-const MASS = /\d ?(k?g|gr|grammes?|grams?|oz|lbs?)\b/i;
+/** What a row's amounts are for. The unit is absent when the row does not say. */
+type Basis = Pick<Serving, 'amount'> & Partial<Serving>;
 
-export type Amounts = Partial<Record<Nutrient, number>>;
-
-/** "1,5", "1.5 g" and "1 431,0". NaN for anything else, "< 0,5" included: it is not an amount. */
-function readNumber(cell: string, unit: RegExp): number {
-  if (NUMBER.test(cell)) return Number(cell);
-  const text = cell
-    .replace(unit, '')
-    .replace(/[\s']|[.,](?=\d{3}[.,])/g, '')
-    .replace(',', '.');
-  return NUMBER.test(text) ? Number(text) : NaN;
+function unitIn(text = ''): Basis['unit'] {
+  const [isVolume, isMass] = [VOLUME.test(text), MASS.test(text)];
+  if (isVolume === isMass) return undefined;
+  return isVolume ? 'ml' : 'g';
 }
 
-function readKcal({ energyKcal, energyKj }: ProductCells): number | undefined {
-  if (energyKcal) return readNumber(energyKcal, /kcal$/i);
-  if (!energyKj) return undefined;
-  // "1,431" is a thousand times more in London than in Paris.
-  return /^[1-3][.,]\d{3}(?![\d.,e])/i.test(energyKj) ? NaN : readNumber(energyKj, /kj$/i) / KJ_PER_KCAL;
+/** Undefined for amounts per serving, when the serving's size is unknown. */
+function readBasis(cells: ProductCells, context: RowContext, serving?: Serving): Basis | undefined {
+  const { nutritionPer, format } = cells;
+  const { per100Heading, isOpen } = context;
+  if (nutritionPer && !per100Heading && !PER_100.test(nutritionPer))
+    return readQuantity(nutritionPer) ?? (/serving|portion/i.test(nutritionPer) ? serving : undefined);
+  // Open Food Facts files a liquid's amounts under "_100g" too, so there the pack's format has to tell.
+  const hint = isOpen ? format : per100Heading?.replace('_100g', '');
+  return { amount: 100, unit: unitIn(nutritionPer) ?? unitIn(hint) };
 }
 
-function readAmount(nutrient: Nutrient, cells: ProductCells): number | undefined {
-  if (nutrient === 'energyKcal') return readKcal(cells);
-  const cell = cells[nutrient];
-  return cell ? readNumber(cell, /g$/i) : undefined;
+function readCell(nutrient: Nutrient, cells: ProductCells): Reading | undefined {
+  const { [nutrient]: cell, energyKj } = cells;
+  if (cell) return readAmount(cell, nutrient === 'energyKcal' ? KCAL : GRAMS);
+  if (nutrient !== 'energyKcal' || !energyKj) return undefined;
+  return AMBIGUOUS_KJ.test(energyKj) ? { value: NaN, isUpperLimit: false } : readAmount(energyKj, KJ_AS_KCAL);
 }
 
 function round(nutrient: Nutrient, amount: number): number {
@@ -48,36 +44,37 @@ function round(nutrient: Nutrient, amount: number): number {
   return Math.round(amount * scale) / scale;
 }
 
-function impossibleAmong(amounts: Amounts): readonly Nutrient[] {
-  const excessive = NUTRIENTS.filter(
-    (name) => (amounts[name] ?? 0) > (name === 'energyKcal' ? MAX_KCAL : 100),
-  );
-  const total = WHOLES.reduce((sum, name) => sum + (excessive.includes(name) ? 0 : (amounts[name] ?? 0)), 0);
-  // One wrong figure is a slip. More mean a table scaled from the wrong serving, where the others are wrong too.
-  if (excessive.length > 1 || total > MAX_TOTAL_GRAMS) return NUTRIENTS;
-  const oversized = PARTS.filter(
-    ([part, whole]) => (amounts[part] ?? 0) > (amounts[whole] ?? 100) + ROUNDING_GRAMS,
-  );
-  return [...excessive, ...oversized.map(([part]) => part)];
-}
-
-/** The amounts in 100 g or ml that can be true. */
-export function readAmounts(cells: ProductCells, warn: (cause: string) => void): Amounts {
+/** Adds the serving, and the amounts in 100 g or ml that can be true. */
+export function addNutrition(facts: ProductFacts, cells: ProductCells, context: RowContext): void {
+  const { warn } = context;
+  const serving = (facts.serving = cells.serving ? readQuantity(cells.serving) : undefined);
+  const basis = readBasis(cells, context, serving);
   const amounts: Amounts = {};
+  const upperLimits: Nutrient[] = [];
+
   for (const nutrient of NUTRIENTS) {
-    const amount = readAmount(nutrient, cells);
-    if (amount === undefined) continue;
-    if (Number.isNaN(amount)) warn(`${nutrient === 'energyKcal' ? 'energy' : nutrient}: not a plain number`);
-    else amounts[nutrient] = round(nutrient, amount);
+    const reading = readCell(nutrient, cells);
+    if (!reading) continue;
+    if (!basis) return warn('nutrition: per serving, with no serving_size in g or ml');
+    const name = nutrient === 'energyKcal' ? 'energy' : nutrient;
+    if (Number.isNaN(reading.value)) warn(`${name}: not a plain number`);
+    else if (isEstimate(nutrient, reading.value, cells, serving)) warn('nutrition: an estimate');
+    else amounts[nutrient] = round(nutrient, reading.value * (100 / basis.amount));
+    if (reading.isUpperLimit) upperLimits.push(nutrient);
   }
 
   const impossible = impossibleAmong(amounts);
   if (impossible.length > 0) warn('nutrition: amounts that 100 g cannot hold');
-  for (const nutrient of impossible) delete amounts[nutrient];
-  return amounts;
-}
+  for (const nutrient of impossible) amounts[nutrient] = undefined;
+  if (isEnergyContradicted(amounts, cells)) {
+    warn('energy: contradicted by fat, carbohydrate and protein');
+    amounts.energyKcal = undefined;
+  }
 
-/** Open Food Facts files a liquid's figures per 100 ml under "100g", so the pack's format has to tell. */
-export function isSoldByVolume(format = ''): boolean {
-  return VOLUME.test(format) && !MASS.test(format);
+  for (const nutrient of NUTRIENTS) {
+    const amount = amounts[nutrient];
+    if (amount === undefined) continue;
+    facts[nutrient] = upperLimits.includes(nutrient) ? { below: amount } : amount;
+    facts.nutritionPer = basis?.unit && `100${basis.unit}`;
+  }
 }

@@ -1,17 +1,23 @@
 import type { Row } from './columns';
+import { addNutritionCells } from './dumpNutrition';
+import { type Json, objectIn, objectsIn, textIn } from './json';
 import type { Line } from './lines';
 import type { ProductCells, ProductField } from './productFields';
 
 /** The first key that holds something wins. */
 const KEYS = Object.entries({
   barcode: ['code'],
-  name: ['product_name', 'product_name_fr', 'product_name_en'],
+  name: ['product_name', 'product_name_en', 'abbreviated_product_name'],
+  frenchName: ['product_name_fr'],
+  genericName: ['generic_name_fr', 'generic_name'],
   kind: ['product_type'],
   brands: ['brands'],
   brandOwner: ['brand_owner'],
   packaging: ['packaging'],
+  packagingParts: ['packaging_tags'],
   format: ['quantity'],
-  ingredients: ['ingredients_text', 'ingredients_text_fr', 'ingredients_text_en'],
+  ingredients: ['ingredients_text', 'ingredients_text_en'],
+  frenchIngredients: ['ingredients_text_fr'],
   allergens: ['allergens'],
   allergenTags: ['allergens_tags'],
   traces: ['traces'],
@@ -19,54 +25,38 @@ const KEYS = Object.entries({
   additives: ['additives_tags'],
   labels: ['labels'],
   labelTags: ['labels_tags'],
+  categories: ['categories_tags'],
+  countries: ['countries_tags'],
+  popularity: ['unique_scans_n'],
+  serving: ['serving_size'],
   nutriScore: ['nutriscore_grade', 'nutrition_grade_fr'],
   nova: ['nova_group'],
   sourcePage: ['url'],
+  frontPhoto: ['image_front_url'],
   modifiedAt: ['last_modified_t'],
-}) as [ProductField, string[]][];
+} satisfies Partial<Record<ProductField, string[]>>) as [ProductField, string[]][];
 
-const NUTRIENT_NAMES = Object.entries({
-  energyKcal: 'energy-kcal',
-  energyKj: 'energy',
-  fat: 'fat',
-  saturates: 'saturated-fat',
-  carbohydrate: 'carbohydrates',
-  sugars: 'sugars',
-  fibre: 'fiber',
-  protein: 'proteins',
-  salt: 'salt',
-}) as [ProductField, string][];
-
-type Json = Record<string, unknown>;
-
-const objectIn = (value: unknown): Json =>
-  typeof value === 'object' && value !== null ? (value as Json) : {};
-
-/** The dump is loosely typed: a number may be a string, and a list may be either. */
-function textIn(value: unknown): string | undefined {
-  if (Array.isArray(value)) return value.filter((item) => typeof item === 'string').join() || undefined;
-  return typeof value === 'string' || typeof value === 'number'
-    ? String(value).trim() || undefined
-    : undefined;
+/** "en:glass" and "en:jar" make "en:glass-jar". */
+function addPackagings(cells: ProductCells, record: Json): void {
+  const parts = objectsIn(record.packagings).map(({ material, shape }) =>
+    textIn([material, shape].filter((tag) => tag !== 'en:unknown'))?.replace(/,([a-z]{2}:)?/, '-'),
+  );
+  cells.packagingParts = textIn(parts) ?? cells.packagingParts;
 }
 
-function addNutrition(cells: ProductCells, record: Json): void {
-  const { per, preparation, nutrients } = objectIn(objectIn(record.nutrition).aggregated_set);
-  if (nutrients && preparation !== 'prepared' && (per === '100g' || per === '100ml')) {
-    cells.nutritionPer = per;
-    for (const [field, name] of NUTRIENT_NAMES) {
-      const { source, value } = objectIn(objectIn(nutrients)[name]);
-      if (source !== 'estimate') cells[field] = textIn(value);
-    }
-  } else {
-    // The older schema says "100g" for liquids too.
-    if (record.nutrition_data_per === '100ml') cells.nutritionPer = '100ml';
-    for (const [field, name] of NUTRIENT_NAMES)
-      cells[field] = textIn(objectIn(record.nutriments)[`${name}_100g`]);
-  }
+/** The newer schema has `selected.front.fr` where the older has `front_fr`. */
+function addFrontPhoto(cells: ProductCells, record: Json): void {
+  const images = objectIn(record.images);
+  const fronts = { ...objectIn(objectIn(images.selected).front) };
+  for (const key in images) if (key.startsWith('front')) fronts[key.slice('front_'.length)] = images[key];
+  const front = objectIn(fronts.fr ?? fronts[textIn(record.lang) ?? ''] ?? Object.values(fronts)[0]);
+  if (!(Number(textIn(front.imgid)) > 0)) return;
+  cells.frontPhoto = textIn(front.imgid);
+  cells.frontPhotoAngle = textIn(objectIn(front.generation).angle ?? front.angle);
 }
 
-function readRecord({ number: line, text }: Line): Row<ProductField> {
+/** One line of Open Food Facts' JSONL dump. */
+export function readDumpLine({ number: line, text }: Line): Row<ProductField> {
   let record: Json;
   try {
     record = objectIn(JSON.parse(text));
@@ -74,15 +64,9 @@ function readRecord({ number: line, text }: Line): Row<ProductField> {
     return { line, fault: 'not valid JSON' };
   }
   const cells: ProductCells = {};
-  for (const [field, keys] of KEYS) cells[field] = keys.map((key) => textIn(record[key])).find(Boolean);
-  addNutrition(cells, record);
+  for (const [field, keys] of KEYS) for (const key of keys) cells[field] ??= textIn(record[key]);
+  addPackagings(cells, record);
+  addFrontPhoto(cells, record);
+  addNutritionCells(cells, record);
   return { line, cells };
-}
-
-/** The rows of Open Food Facts' JSONL dump. */
-export async function* readJsonDump(lines: AsyncIterable<Line>): AsyncGenerator<Row<ProductField>> {
-  for await (const line of lines) {
-    if (line.fault) yield { line: line.number, fault: line.fault };
-    else if (line.text.trim()) yield readRecord(line);
-  }
 }

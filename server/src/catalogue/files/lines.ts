@@ -4,11 +4,13 @@ import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 import { OperatorError } from '../../operatorError';
+import { MEGABYTE, tooManyBytes } from './fileTooLarge';
 
 export const MAX_LINE_MEGABYTES = 4;
-const MAX_LINE_BYTES = MAX_LINE_MEGABYTES * 1024 * 1024;
+const MAX_LINE_BYTES = MAX_LINE_MEGABYTES * MEGABYTE;
 const CHUNK_BYTES = 256 * 1024;
 const GZIP_MAGIC = 0x1f8b;
+const ZIP_MAGIC = 'PK\x03\x04';
 const NEWLINE = 10;
 
 export const TOO_LONG = `line longer than ${MAX_LINE_MEGABYTES} MB`;
@@ -25,6 +27,12 @@ export interface Line {
 
 /** Told the share of the file that has been read, from 0 to 1. */
 export type OnProgress = (share: number) => void;
+
+export interface ReadOptions {
+  onProgress?: OnProgress;
+  /** Counted once unpacked. */
+  maxBytes?: number;
+}
 
 async function* readChunks(file: string, onProgress?: OnProgress): AsyncGenerator<Buffer> {
   try {
@@ -46,9 +54,17 @@ async function* readChunks(file: string, onProgress?: OnProgress): AsyncGenerato
     }
   } catch (error) {
     const { code = '', message } = error as NodeJS.ErrnoException;
-    const cause = code.startsWith('Z_') ? `the gzip file is damaged or cut short (${message})` : message;
-    throw new OperatorError(`Cannot read ${file}: ${cause}. Nothing was imported.`);
+    const cause = code.startsWith('Z_')
+      ? `The gzip file is damaged or cut short (${message})`
+      : `Cannot read ${file}: ${message}`;
+    throw new OperatorError(`${cause}. Nothing was imported.`);
   }
+}
+
+export async function isZipFile(file: string): Promise<boolean> {
+  for await (const chunk of readChunks(file))
+    return chunk.toString('latin1', 0, ZIP_MAGIC.length) === ZIP_MAGIC;
+  return false;
 }
 
 function decodeLine(number: number, pieces: Buffer[], length: number): Line {
@@ -63,12 +79,17 @@ function decodeLine(number: number, pieces: Buffer[], length: number): Line {
 }
 
 /** The lines of a file, gzipped or not. Unlike `readline`, it never holds more than the limit in memory. */
-export async function* readLines(file: string, onProgress?: OnProgress): AsyncGenerator<Line> {
+export async function* readLines(
+  file: string,
+  { onProgress, maxBytes = Infinity }: ReadOptions = {},
+): AsyncGenerator<Line, void> {
+  let bytesRead = 0;
   let number = 0;
   let pieces: Buffer[] = [];
   let length = 0;
 
   for await (const chunk of readChunks(file, onProgress)) {
+    if ((bytesRead += chunk.length) > maxBytes) throw tooManyBytes(maxBytes);
     for (let start = 0; start < chunk.length;) {
       const end = chunk.indexOf(NEWLINE, start);
       const piece = chunk.subarray(start, end === -1 ? undefined : end);

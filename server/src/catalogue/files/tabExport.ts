@@ -1,4 +1,4 @@
-import { hasColumns, type Header, readHeader, type Row, rowUnder, TOO_WIDE } from './columns';
+import { hasColumn, type Header, readHeader, type Row, rowUnder, TOO_WIDE } from './columns';
 import type { Line } from './lines';
 import { PRODUCT_HEADINGS, type ProductField, SPREADSHEET_ONLY_FIELDS } from './productFields';
 
@@ -9,7 +9,7 @@ export function readExportHeader(text: string): Header<ProductField> | undefined
   const titles = text.split('\t');
   if (text.includes('\r') || !titles.includes('code') || !titles.includes('product_name')) return undefined;
   const header = readHeader(titles, PRODUCT_HEADINGS);
-  return SPREADSHEET_ONLY_FIELDS.some((field) => hasColumns(header, [field])) ? undefined : header;
+  return SPREADSHEET_ONLY_FIELDS.some((field) => hasColumn(header, field)) ? undefined : header;
 }
 
 /** The export has no quoting: a quotation mark is text, and a line is a row. */
@@ -23,8 +23,8 @@ export async function* readTabExport(
     if (fault) yield { line: number, fault };
     else if (number <= headerLine || !text.trim()) continue;
     // Its last columns are mostly empty, so even an empty extra cell means that the others have moved.
-    else if (values.length > header.width) yield { line: number, fault: TOO_WIDE };
-    else if (isUnended && values.length < header.width) yield { line: number, fault: CUT_SHORT };
+    else if (values.length > header.titles.length) yield { line: number, fault: TOO_WIDE };
+    else if (isUnended && values.length < header.titles.length) yield { line: number, fault: CUT_SHORT };
     else yield rowUnder(header, number, values);
   }
 }
