@@ -14,6 +14,7 @@ export * from './rules/storeUrl';
 export * from './rules/text';
 export * from './rules/vocabulary';
 export * from './schemas/alert';
+export * from './schemas/alternative';
 export * from './schemas/chat';
 export * from './schemas/common';
 export * from './schemas/list';

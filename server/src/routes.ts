@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { alertRoutes } from './alerts/routes';
+import { alternativeRoutes } from './alternatives/routes';
 import { chatRoutes } from './chat/routes';
 import { healthRoutes } from './health/routes';
 import { linkRoutes } from './links/routes';
@@ -21,6 +22,7 @@ export const ROUTE_PLUGINS: ((app: FastifyInstance) => void | Promise<void>)[] =
   healthRoutes,
   userRoutes,
   productRoutes,
+  alternativeRoutes,
   recallRoutes,
   scanRoutes,
   searchRoutes,

@@ -1,3 +1,4 @@
+import { alternativeEndpoints } from './alternativeEndpoints';
 import { chatEndpoints } from './chatEndpoints';
 import { listEndpoints } from './listEndpoints';
 import { makerEndpoints } from './makerEndpoints';
@@ -7,6 +8,7 @@ import { searchEndpoints } from './searchEndpoints';
 import { shopperEndpoints } from './shopperEndpoints';
 
 export const api = {
+  ...alternativeEndpoints,
   ...productEndpoints,
   ...shopperEndpoints,
   ...searchEndpoints,

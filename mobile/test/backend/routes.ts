@@ -1,5 +1,6 @@
 import { LIMITS, overallStars } from '@scanner/domain';
 
+import { alternativeRoutes } from './alternativeRoutes';
 import { aProduct } from './builders';
 import { recallRoutes } from './recallRoutes';
 import { searchRoutes } from './searchRoutes';
@@ -63,6 +64,7 @@ export const routes = {
   },
   deleteMe: ({ user }) => void store.users.delete(user.token),
 
+  ...alternativeRoutes,
   getSheet: ({ params }) => sheetOf(params.barcode),
   lookUpSheets: ({ body }) => ({ items: body.barcodes.map(lookUp) }),
   getLatest: () => ({ items: store.latest.map(productOf).filter((one) => one?.status === 'verified') }),
