@@ -25,7 +25,7 @@ test('an additive has its name, its function and what each authority says, cauti
 
 test('a withdrawn additive is not called authorised, and an unknown number is not explained', () => {
   expect(findingsOn('E171').map(({ kind }) => kind)).toEqual(['withdrawn', 'genotoxicity', 'ofInterest']);
-  expect(explainAdditive('E799', 'en')).toBeNull();
+  for (const code of ['E799', 'E160f', 'E905a']) expect(explainAdditive(code, 'en')).toBeNull();
 });
 
 test('a later opinion takes the caution off an earlier one', () => {

@@ -4,7 +4,7 @@ import { cachedByWord, lazy } from '../text/caching';
 import { rowsOf, textLookup, withCapital } from '../text/tables';
 import { AUTHORISATION, EFSA_OPINIONS, LATER_EFSA_OPINIONS, OTHER_ASSESSMENTS } from './assessments';
 import { additiveNames } from './catalogue';
-import { additiveCode, familyCode } from './codes';
+import { additiveCode } from './codes';
 import { ADDITIVE_ROLES, ADDITIVE_SOURCES } from './roles';
 import { FINDING_SENTENCES, FINDING_TAGS, ROLE_NAMES, ROLE_SENTENCES, SOURCE_SENTENCES } from './texts';
 
@@ -56,12 +56,11 @@ function rowHolding(rows: Map<string, string[]>, code: string): string {
 }
 
 /** Newest first. */
-function efsaAssessments(code: string): Assessment[] {
-  return [...opinions()].flatMap(([number, [date = '', ...conclusions]]) => {
+const efsaAssessments = cachedByWord((code): Assessment[] =>
+  [...opinions()].flatMap(([number, [date = '', ...conclusions]]) => {
     const kind = conclusions.find((conclusion) => holds(conclusion, code))?.split(' ')[0];
     return kind ? { kind, source: 'EFSA', date, url: `https://doi.org/10.2903/j.efsa.${number}` } : [];
-  });
-}
+  }));
 
 function findingsOn(code: string, language: Language): Finding[] {
   const efsa = efsaAssessments(code);
@@ -84,10 +83,8 @@ function findingsOn(code: string, language: Language): Finding[] {
 
 /** Null for a number that is not, and was not lately, authorised in the EU. */
 export function explainAdditive(written: string, language: Language): AdditiveExplanation | null {
-  const names = namesIn(language);
-  const exact = additiveCode(written);
-  const code = names.has(exact) ? exact : familyCode(exact);
-  const name = names.get(code);
+  const code = additiveCode(written);
+  const name = namesIn(language).get(code);
   if (!name) return null;
   const role = rowHolding(roles(), code);
   const sentences = [sourceSentence(rowHolding(sources(), code), language), roleSentence(role, language)];

@@ -9,7 +9,7 @@ raisingAgent | 336 450 500 503 541
 sweetener | 420 421 950-969
 humectant | 422 1103
 gellingAgent | 406 418 440
-emulsifier | 322 431-436 442 470a 471-495
+emulsifier | 322 431-436 442 =470 470a 471-495
 antiCaking | 470b 530 534-538 551-559 570
 sequestrant | 385 576 577
 stabiliser | 353 444 445 451 452 456 499 579 585 1201 1202

@@ -19,7 +19,7 @@ const LEAD_IN =
   /^(?:.*\b(?:utilise|utilisant|manipule|manipulant|handles|uses)\b\s*)?(?:(?:peut contenir|may contain|contient|contains|allerg[eè]nes?|allergens?|pr[ée]sence|traces?|[ée]ventuelles?|possibles?|[ée]galement|aussi|autres|other|produits d[ée]riv[ée]s|d[ée]riv[ée]s|of|du|des|de la|de)(?:\s+|$)|[dl]['’])*/i;
 /** Oats that the maker declares as gluten-free are not a declaration of gluten. */
 const GLUTEN_FREE_OATS =
-  /\b(avoine)[\s(]+(?:certifi[ée]e\s+)?sans gluten|gluten[ -]free (oats?)\b|\b(oats?)[\s(]+gluten[ -]free/gi;
+  /\bavoine[\s(]+(?:certifi[ée]e\s+)?sans gluten|(?<=gluten[ -]free )oat|\boats?[\s(]+gluten[ -]free/gi;
 
 function ownWords(clause: string): string[] {
   const name = clause.replace(/[*_]/g, '').trim().replace(LEAD_IN, '');
@@ -38,19 +38,18 @@ export function readAllergenCell(cell: string): DeclaredAllergens {
     .concat(';');
   const words = splitWords(text);
   const isTrace = markTraces(words);
-  const oats = [...text.matchAll(GLUTEN_FREE_OATS)];
+  const oats = [...text.matchAll(GLUTEN_FREE_OATS)].map(({ index }) => index);
   const found = findAllergens(text, words, isTrace, 'food');
 
   let start = 0;
+  let lastWord = -1;
   for (const { index: end, 0: separator } of text.matchAll(SEPARATOR)) {
+    while ((words[lastWord + 1]?.start ?? Infinity) < end) lastWord++;
+    const later = found.findIndex((word) => word.start >= end);
     const named = found
-      .filter((word) => word.start >= start && word.start < end)
-      .flatMap(({ allergen, word, start: at }) =>
-        oats.some(({ index, 0: phrase }) => at >= index && at < index + phrase.length)
-          ? ownWords(word)
-          : allergen,
-      );
-    const list = isTrace[words.filter((word) => word.start < end).length - 1] ? traces : allergens;
+      .splice(0, later < 0 ? found.length : later)
+      .flatMap((word) => (oats.includes(word.start) ? ownWords(word.word) : word.allergen));
+    const list = isTrace[lastWord] ? traces : allergens;
     for (const name of named.length > 0 ? named : ownWords(text.slice(start, end))) list.add(name);
     start = end + separator.length;
   }

@@ -36,8 +36,8 @@ const inciBySynonym = lazy(
 
 /** Scans of labels read "CI" as "Cl" or "C1". */
 const COLOUR_INDEX = /\bc\.?[il1]\.?[\s-]?(\d{5})\b/g;
-const BRACKETS = /[([]([^)\]]*)[)\]]/g;
-const MARKS = /[*°†¹²³_]|\d+(?:[.,]\d+)? ?%|\bf?d ?& ?c\b|\blake\b/g;
+const BRACKETS = /[([]([^()[\]]*)[)\]]/g;
+const MARKS = /[*°†¹²³_]|\d{1,3}(?:[.,]\d+)? ?%|\bf?d ?& ?c\b|\blake\b/g;
 
 function inciName(name: string): string {
   const tidy = name.replace(/\s+/g, ' ').replace(/^[ .]+|[ .]+$/g, '');

@@ -22,7 +22,7 @@ const SHADES =
 const FORMULA_CODE =
   /[([]?\b(?:f[.,]? ?i[.,]? ?l\b\.? ?|pr-)?[a-z]?\d{5,}\/\d+[)\]]?$|[([](?:f\.?i\.?l|pr-)[^)\]]*[)\]]$/i;
 const FOOTNOTE =
-  /[*°]+\s*(?:ingr[ée]di|issu|from|certifi|organic|naturellement|naturally|composant|produit|transform|\d+ ?%)/i;
+  /[*°]{1,4}\s*(?:ingr[ée]di|issu|from|certifi|organic|naturellement|naturally|composant|produit|transform|\d+ ?%)/i;
 const PROSE =
   /\b(appliquer|appliquez|masser|massez|rincer|rincez|eviter|evitez|utiliser|conserver|tenir|agiter|laisser|usage|ne pas|issus?|issues?|agriculture|sont|contact|apply|rinse|avoid|keep|farming|du total|of the)\b/;
 /** A full stop in "0.5%", "F.I.L" or "Alcohol Denat., Aqua" ends nothing. */
