@@ -125,6 +125,7 @@ const regulation = (year: number, number: number): Omit<OtherAssessment, 'kind' 
 
 export const OTHER_ASSESSMENTS: OtherAssessment[] = [
   { kind: 'withdrawn', numbers: '171', ...regulation(2022, 63) },
+  { kind: 'withdrawn', numbers: '483', ...regulation(2023, 2379) },
   { kind: 'withdrawn', numbers: '203', ...regulation(2018, 98) },
   { kind: 'withdrawn', numbers: '311 312', ...regulation(2018, 1481) },
   {
