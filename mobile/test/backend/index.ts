@@ -182,7 +182,7 @@ function mayCall({ access }, token) {
   return (access === 'maker' ? backend.makerTokens : store.users).has(token);
 }
 
-async function answer(name, raw) {
+async function answer(name, raw, headers) {
   const endpoint = api[name];
   try {
     if (!mayCall(endpoint, raw.token)) throw new HttpError(401, 'unauthorized');
@@ -230,7 +230,7 @@ async function serve(name, { request, params }) {
 
   const mishap = backend.mishaps.find((one) => one.name === name);
   backend.mishaps = backend.mishaps.filter((one) => one !== mishap);
-  const response = await answer(name, raw);
+  const response = await answer(name, raw, request.headers);
   countWrite(raw, response);
   return (await Promise.race([isCut, mishap?.isDelivered() ?? true])) ? response : HttpResponse.error();
 }

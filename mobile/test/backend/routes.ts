@@ -10,8 +10,8 @@ const now = () => new Date().toISOString();
 const isRecalled = (barcode) => recallsOf(barcode).some((recall) => recall.active);
 const me = (user) => ({ ...user, ...user.settings });
 
-function sheetOf(barcode) {
-  const { product, ...check } = lookUp(barcode);
+function sheetOf(barcode, user) {
+  const { product, ...check } = lookUp(barcode, user);
   if (!product) throw new HttpError(404, 'product_unknown', { details: check });
   return { ...product, ...check };
 }
@@ -65,20 +65,20 @@ export const routes = {
   deleteMe: ({ user }) => void store.users.delete(user.token),
 
   ...alternativeRoutes,
-  getSheet: ({ params }) => sheetOf(params.barcode),
-  lookUpSheets: ({ body }) => ({ items: body.barcodes.map(lookUp) }),
-  getLatest: () => ({ items: store.latest.map(productOf).filter((one) => one?.status === 'verified') }),
+  getSheet: ({ params, user }) => sheetOf(params.barcode, user),
+  lookUpSheets: ({ body, user }) => ({ items: body.barcodes.map((barcode) => lookUp(barcode, user)) }),
+  getLatest: () => ({
+    items: store.latest.map((barcode) => productOf(barcode)).filter((one) => one?.status === 'verified'),
+  }),
   submitProduct({ user, body }) {
-    const known = store.products.get(body.barcode);
-    if (known && known.submittedBy !== user.id)
-      throw new HttpError(409, known.status === 'verified' ? 'product_known' : 'product_pending');
-    if (!known) {
-      const fields = { name: body.name, makerName: body.maker, kind: body.kind, submittedBy: user.id };
+    if (store.products.has(body.barcode)) throw new HttpError(409, 'product_known');
+    if (!user.submitted.has(body.barcode)) {
+      const fields = { name: body.name, makerName: body.maker, kind: body.kind };
       const pending = { status: 'pending', source: 'user', credits: ['shopper'] };
-      store.products.set(body.barcode, aProduct(body.barcode, { ...fields, ...pending }));
+      user.submitted.set(body.barcode, aProduct(body.barcode, { ...fields, ...pending }));
       store.submissions.push(body);
     }
-    return sheetOf(body.barcode);
+    return sheetOf(body.barcode, user);
   },
 
   getLists: ({ user }) => ({
@@ -121,7 +121,7 @@ export const routes = {
     })),
   }),
   putRating({ user, params: { barcode }, body }) {
-    if (!store.products.has(barcode)) throw new HttpError(404, 'product_unknown');
+    if (!productOf(barcode, user)) throw new HttpError(404, 'product_unknown');
     return vote(user, barcode, body.criteria, body.revision);
   },
   deleteRating: ({ user, params, query }) => vote(user, params.barcode, null, query.revision),

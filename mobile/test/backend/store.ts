@@ -48,6 +48,8 @@ export function addUser() {
     /** Criteria, by barcode. */
     ratings: new Map(),
     alerts: new Map(),
+    /** Products that only this shopper sees, by barcode. */
+    submitted: new Map(),
     revisions: new Map(),
   };
   store.users.set(user.token, user);
@@ -70,8 +72,8 @@ export const recallsOf = (barcode) =>
     .map(dated);
 
 /** A product's own score stands for other shoppers' votes, to which those cast here are added. */
-export function productOf(barcode) {
-  const product = store.products.get(barcode);
+export function productOf(barcode, user = undefined) {
+  const product = store.products.get(barcode) ?? user?.submitted?.get(barcode);
   if (!product) return null;
   const votes = [...store.users.values()].flatMap((user) => user.ratings.get(barcode) ?? []);
   const voteCount = product.voteCount + votes.length;
@@ -80,10 +82,10 @@ export function productOf(barcode) {
   return { ...product, voteCount, scoreAvg: communityScore(points, voteCount) };
 }
 
-export const lookUp = (barcode) => ({
+export const lookUp = (barcode, user = undefined) => ({
   ...store.feed,
   barcode,
-  product: productOf(barcode),
+  product: productOf(barcode, user),
   recalls: recallsOf(barcode),
 });
 
