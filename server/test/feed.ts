@@ -2,11 +2,16 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { printedBarcode } from '@scanner/domain';
 import { onTestFinished } from 'vitest';
 
 import { importRecallFile } from '../src/recalls/importing';
+
+export const REAL_FILES = fileURLToPath(new URL('../../../shared/data/recalls/', import.meta.url));
+
+export const caseFile = (name) => fileURLToPath(new URL(`recallCases/recall-${name}.json`, import.meta.url));
 
 /** A record as RappelConso writes it. */
 export function feedRecord(id, barcodes, fields = {}) {
@@ -41,9 +46,9 @@ export async function importRecords(server, ...records) {
 /** A feed on loopback. `answer` is its records, or a function that writes the response. */
 export async function feedServer(answer) {
   const feed = { answer, requests: 0, samples: false };
-  const http = createServer((_request, response) => {
+  const http = createServer((request, response) => {
     feed.requests++;
-    if (typeof feed.answer === 'function') feed.answer(response);
+    if (typeof feed.answer === 'function') feed.answer(response, request);
     else response.end(JSON.stringify(feed.answer));
   });
   await new Promise((resolve) => http.listen(0, '127.0.0.1', resolve));

@@ -17,8 +17,9 @@ export type LotVerdict = 'named' | 'everyLot' | 'notListed';
 const EVERY_LOT = /^(tous|tout|toutes)( les?)?( lots?)?( sont)?( concernes?| confondus?)?\W*$/;
 const EXCEPTIONS = /\b(sauf|hors|hormis|excepte|a l'exception)\b.*/;
 const BY_PREFIX = /\b(commen[a-z]+|debut[a-z]+) par\b/;
+const LOT_SEPARATOR = /[,;:()+&°]+/;
 /** A slash separates two lots only between long parts: "046/26" is one lot. */
-const LOT_SEPARATOR = /[\s,;:()+&°]+|\/(?=[a-z\d]{5})/;
+const SLASH_BETWEEN_LOTS = /\/(?=[a-z\d]{5})/;
 const MOST_WORDS_IN_A_LOT = 4;
 
 /** Packs and notices differ in spaces, punctuation and the "L" or "Lot" in front. */
@@ -29,17 +30,24 @@ function bareLot(folded: string): string {
     .replace(/^(lots?)?l?(?=.)/, '');
 }
 
+/** A lot can be written with spaces, in the middle of a sentence. */
+function runsOfWords(text: string): string[] {
+  const words = text.split(' ');
+  return words.flatMap((_, start) =>
+    Array.from({ length: MOST_WORDS_IN_A_LOT }, (_, more) => words.slice(start, start + more + 1).join('')),
+  );
+}
+
 function namesLot(description: string, lot: string): boolean {
   const listed = description.replace(EXCEPTIONS, '');
-  if (bareLot(listed) === lot) return true;
-  if (!/\d/.test(lot)) return false;
+  // A lot with no digit could be any word of a sentence.
+  if (!/\d/.test(lot)) return listed.split(LOT_SEPARATOR).some((part) => bareLot(part) === lot);
 
-  const words = listed.split(LOT_SEPARATOR);
-  const codes = words.flatMap((_, start) =>
-    Array.from({ length: MOST_WORDS_IN_A_LOT }, (_, more) =>
-      bareLot(words.slice(start, start + more + 1).join('')),
-    ),
-  );
+  const codes = listed
+    .split(LOT_SEPARATOR)
+    .flatMap((part) => [part, ...part.split(SLASH_BETWEEN_LOTS)])
+    .flatMap(runsOfWords)
+    .map(bareLot);
   return BY_PREFIX.test(listed)
     ? codes.some((code) => /\d/.test(code) && lot.startsWith(code))
     : codes.includes(lot);

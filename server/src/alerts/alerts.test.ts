@@ -124,6 +124,61 @@ test('a corrected barcode moves the alert', async () => {
   expect(await alertsOf(shopper)).toMatchObject([{ barcode: B, edition: 1 }]);
 });
 
+test('a weighed pack is alerted, whichever comes first, and again when its lots change', async () => {
+  const shopper = await server.newShopper();
+  const roast = (lot, numero_version) =>
+    feedRecord('1', [], { numero_version, identification_produits: `2841700000000$${lot}$$$` });
+  await scan(shopper, '2841700042505');
+  await scan(shopper, '2841999042507');
+  await importRecords(server, roast('d310', 1));
+  await list(shopper, '2841700012348');
+  await importRecords(server, roast('d311', 2));
+  expect(await alertsOf(shopper)).toMatchObject([
+    { barcode: '02841700012348', edition: 2 },
+    { barcode: '02841700042505', edition: 2, recall: { lots: [{ lot: 'D311' }] } },
+  ]);
+});
+
+test('an alert is settled and reopened by its owner, in order, and a revised notice reopens it', async () => {
+  const [shopper, other] = [await server.newShopper(), await server.newShopper()];
+  await scan(shopper, A);
+  await importRecords(server, feedRecord('1', [A]));
+  const [{ id }] = await alertsOf(shopper);
+  const settle = async (outcome, revision, caller = shopper) => {
+    await caller.call(api.settleAlert, { params: { id }, body: { edition: 1, outcome, revision } });
+    return (await alertsOf(shopper))[0];
+  };
+
+  expect(await settle('notMyLot', 1, other)).toMatchObject({ outcome: null, read: false });
+  expect(await settle('notMyLot', 1)).toMatchObject({
+    outcome: 'notMyLot',
+    read: true,
+    recall: { active: true },
+  });
+  expect(await settle(null, 2)).toMatchObject({ outcome: null });
+  expect(await settle('notMyLot', 1)).toMatchObject({ outcome: null });
+  expect(await settle('dealtWith', 3)).toMatchObject({ outcome: 'dealtWith' });
+
+  await importRecords(server, feedRecord('1', [A], { risques_encourus: 'salmonelle' }));
+  expect(await settle('dealtWith', 4)).toMatchObject({ outcome: null, read: false });
+});
+
+test('alerts come in pages when a limit is given, and all at once otherwise', async () => {
+  const shopper = await server.newShopper();
+  await scan(shopper, A);
+  await scan(shopper, B);
+  await importRecords(server, feedRecord('1', [A, B, C]), feedRecord('2', [A, B, C]), feedRecord('3', [A]));
+  await scan(shopper, C);
+  const pages = [];
+  do {
+    const query = { limit: 2, cursor: pages.at(-1)?.next };
+    pages.push((await shopper.call(api.getAlerts, { query })).body);
+  } while (pages.at(-1).next);
+  expect(pages.map(({ items }) => items.length)).toEqual([2, 2, 2, 1]);
+  expect(pages.flatMap(({ items }) => items)).toEqual(await alertsOf(shopper));
+  expect((await shopper.call(api.getAlerts, { query: { cursor: 'x' } })).body.error).toBe('cursor_invalid');
+});
+
 test("nobody reads another shopper's alert", async () => {
   const shopper = await server.newShopper();
   await scan(shopper, A);

@@ -29,7 +29,7 @@ function raiseAlerts(db: Db, now: Date, scope: SQL): Promise<void> {
       insert into alerts (user_id, recall_id, barcode, created_at)
       select u.id, pair.recall_id, pair.barcode, ${now.toISOString()}::timestamptz
       from (
-        select distinct w.user_id, b.recall_id, b.barcode
+        select distinct w.user_id, b.recall_id, w.barcode
         from recalls r
         join recall_barcodes b on b.recall_id = r.id
         join ${WATCHED} w on ${scope}

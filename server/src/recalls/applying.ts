@@ -45,7 +45,7 @@ export async function findChangedNotices(tx: Db, now: Date, staged: SQLWrapper):
       select sum(greatest(0,
         jsonb_array_length(stored.notice -> 'barcodes') - jsonb_array_length(changed.notice -> 'barcodes')))::int as count
       from changed_notices changed join recalls stored using (id)
-      where changed.products = 'understood' and changed.version > stored.version
+      where changed.products = 'understood' and stored.products_version between 0 and changed.version - 1
         and changed.notice -> 'barcodes' <> '[]'`,
   );
   return withdrawn?.count ?? 0;

@@ -1,20 +1,17 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { existsSync, readdirSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
 import { api, recall } from '@scanner/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { feedFile, feedRecord, feedServer, importRecords } from '../../test/feed';
+import { feedFile, feedRecord, feedServer, importRecords, REAL_FILES } from '../../test/feed';
 import { A, B, C, testServer } from '../../test/server';
 import { FeedError } from './feed/source';
 import { stageFeed } from './feed/staging';
 import { importFeed, importRecallFile } from './importing';
 import { presentRecall } from './present';
 import { recalls } from './tables';
-
-const REAL_FILES = fileURLToPath(new URL('../../../../shared/data/recalls/', import.meta.url));
 
 const server = testServer();
 

@@ -3,8 +3,11 @@ import { gunzipSync } from 'node:zlib';
 import { activeRecalls, api } from '@scanner/domain';
 import { expect, test, vi } from 'vitest';
 
-import { feedRecord, importRecords } from '../../test/feed';
+import { feedFile, feedRecord, importRecords } from '../../test/feed';
 import { A, B, C, testServer } from '../../test/server';
+import { CHANGES_PER_PAGE } from './changes';
+import { importFeed } from './importing';
+import { recallFeed } from './tables';
 
 const server = testServer();
 const active = (headers) => server.call(api.getActiveRecalls, { headers });
@@ -48,6 +51,77 @@ test('the active list is gzipped for those who accept it', async () => {
   expect(reply.headers['content-encoding']).toBe('gzip');
   expect(JSON.parse(gunzipSync(reply.rawPayload)).barcodes).toEqual([A]);
   expect((await active({ 'accept-encoding': 'gzip;q=0' })).body.barcodes).toEqual([A]);
+});
+
+async function check(...records) {
+  server.advance(3_600_000);
+  await importFeed(server.database, server.deps.clock, { location: await feedFile(records), samples: false });
+}
+const changes = async (cursor) => (await server.call(api.getRecallChanges, { query: { cursor } })).body;
+
+test('a check that finds nothing new keeps the ETag until the next day', async () => {
+  await check(feedRecord('1', [A]));
+  const known = { 'if-none-match': (await active()).headers.etag };
+  await check(feedRecord('1', [A]));
+  expect((await active(known)).status).toBe(304);
+  server.advance(12 * 3_600_000);
+  await check(feedRecord('1', [A]));
+  expect((await active(known)).body.recallsCheckedAt).toBe(server.now.toISOString());
+});
+
+test('a phone gets the notices that can warn, with their lots, then only what has changed', async () => {
+  const notices = [
+    feedRecord('active', [A]),
+    feedRecord('by name', []),
+    feedRecord('ended', [B], ending('2027-01-05')),
+    feedRecord('past', [], { ...ending('2027-01-05'), identification_produits: '9521234000037$a17$$$' }),
+    feedRecord('toy', [], { categorie_produit: 'sports-loisirs' }),
+  ];
+  await check(...notices);
+  const first = await changes();
+  expect(first).toMatchObject({
+    isReset: true,
+    hasMore: false,
+    today: '2027-01-06',
+    removed: ['past', 'toy'],
+  });
+  expect(first.items).toMatchObject([
+    {
+      id: 'active',
+      title: 'Sablés au beurre – Maison Exemple',
+      risk: 'Listeria monocytogenes',
+      lots: [{ lot: 'A17' }],
+    },
+    { id: 'by name', brand: 'Maison Exemple' },
+    { id: 'ended' },
+  ]);
+
+  await check(...notices);
+  const recallsCheckedAt = server.now.toISOString();
+  expect(await changes(first.cursor)).toEqual({
+    ...first,
+    recallsCheckedAt,
+    isReset: false,
+    items: [],
+    removed: [],
+  });
+
+  await importRecords(server, feedRecord('active', [A, C], { numero_version: 2 }));
+  expect(await changes(first.cursor)).toMatchObject({ items: [{ barcodes: [A, C] }], removed: [] });
+});
+
+test('changes come in pages, and a cursor from another database starts the list again', async () => {
+  await importRecords(
+    server,
+    ...Array.from({ length: CHANGES_PER_PAGE + 1 }, (_, id) => feedRecord(`${id}`, [A])),
+  );
+  const first = await changes();
+  const second = await changes(first.cursor);
+  expect([first.hasMore, second.hasMore]).toEqual([true, false]);
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(CHANGES_PER_PAGE + 1);
+
+  await server.db.update(recallFeed).set({ listId: crypto.randomUUID() });
+  expect(await changes(second.cursor)).toMatchObject({ isReset: true, items: first.items });
 });
 
 test('a notice is found by an id with slashes', async () => {

@@ -22,6 +22,9 @@ export interface Identification {
 /** Of a key: its padding, and the digits that one company's products share. */
 const COMPANY_PREFIX_LENGTH = 7;
 
+/** The feed's own kind of date and date, still joined by a separator that this release does not know. */
+const UNSPLIT_CELLS = /(consommation|minimale|recommandée)\W+\d{4}-\d\d-\d\d|\d{8}.*\Wnon concern/i;
+
 const calendarDay = z.iso.date().regex(/^[12]/);
 
 export function dayOrNull(text: string | undefined): string | null {
@@ -54,7 +57,7 @@ function barcodesOf([code = '', lot = '']: Cells): string[] {
 }
 
 function readProduct(cells: Cells): Identification {
-  if (cells.length > CELLS_PER_PRODUCT) {
+  if (cells.length > CELLS_PER_PRODUCT || UNSPLIT_CELLS.test(`${cells[0]} ${cells[1]}`)) {
     // Which lot goes with which barcode is unknown, and a wrong lot would reassure the wrong shopper.
     const barcodes = [
       ...barcodesInCell(cells[0] ?? ''),
@@ -66,13 +69,15 @@ function readProduct(cells: Cells): Identification {
   const barcodes = barcodesOf(cells);
   const isBadCode = /\d/.test(code) && barcodesInCell(code).length === 0;
   const details = lotOf(cells);
+  // "See the attached list" says nothing about which products are meant.
+  const isLotAlone = DATE_KIND.test(dateKind) && /\d/.test(cells.join());
   return {
     barcodes,
     lots: details
       ? (barcodes.length > 0 ? barcodes : [null]).map((barcode) => ({ barcode, ...details }))
       : [],
     badCodes: Number(isBadCode),
-    quality: !isBadCode && (barcodes.length > 0 || DATE_KIND.test(dateKind)) ? 'understood' : 'partial',
+    quality: !isBadCode && (barcodes.length > 0 || isLotAlone) ? 'understood' : 'partial',
   };
 }
 

@@ -1,3 +1,4 @@
+import { toBarcodeKey } from '@scanner/domain';
 import { expect, test } from 'vitest';
 
 import { feedRecord } from '../../../test/feed';
@@ -104,6 +105,47 @@ test.each(['http://rappel.example/1', 'javascript:alert(1)', 'https://a@rappel.e
 test('decomposed accents read as any others', () => {
   const identification_produits = ['9521234000013', 'a17', 'non concerné'.normalize('NFD')];
   expect(noticeWith({ identification_produits }).lots).toEqual([lot(A, 'A17')]);
+});
+
+test.each([
+  ['pot de 320 g\t9521234000013', [A]],
+  ['ean : 95212340, 9521234000020', [SHORT, B]],
+  ['code-barres 9 521234 000013', [A]],
+  ['ean13: 9521234000013', [A]],
+  ['lot n° 9521234000013', []],
+  ['numéro de série 9521234000013', []],
+  ['modèle 95212340', []],
+  ['réf. x9521234000013', []],
+  ['9521234000014', []],
+])('the description "%s" names %j', (modeles_ou_references, barcodes) => {
+  expect(noticeWith({ modeles_ou_references, identification_produits: null }).barcodes).toEqual(barcodes);
+});
+
+test('a 13-digit lot beside a barcode is a lot, also where the description repeats it', () => {
+  const fields = {
+    identification_produits: '9521234000013$2612345678905$$$',
+    modeles_ou_references: '2612345678905',
+  };
+  expect(toBarcodeKey('2612345678905')).not.toBeNull();
+  expect(noticeWith(fields).barcodes).toEqual([A]);
+});
+
+test('a notice says where and when its product was sold', () => {
+  expect(
+    noticeWith({
+      categorie_produit: 'hygiène-beauté',
+      distributeurs: 'épicerie du port¤halles de niort',
+      zone_geographique_de_vente: 'france entière',
+      date_debut_commercialisation: '2026-12-01',
+      date_date_fin_commercialisation: '2027-01-03',
+    }),
+  ).toMatchObject({
+    category: 'beauty',
+    shops: 'Épicerie du Port, Halles de Niort',
+    places: 'France entière',
+    soldFrom: '2026-12-01',
+    soldUntil: '2027-01-03',
+  });
 });
 
 test('only the id is required', () => {
