@@ -1,8 +1,9 @@
-import '.';
-
 import { addressOf } from '@scanner/domain';
 
-import { contractSuite } from '../../../domain/test/contract';
+import { aProduct, backend } from '.';
+import { contractSuite, KNOWN } from '../../../domain/test/contract';
+
+beforeEach(() => backend.addProducts(aProduct(KNOWN, { scoreAvg: null, voteCount: 0 })));
 
 contractSuite({ test, expect }, async (endpoint, { token, body, ...address }) => {
   const response = await fetch(process.env.EXPO_PUBLIC_API_URL + addressOf(endpoint, address), {
