@@ -27,3 +27,4 @@ export * from './schemas/share';
 export * from './schemas/tolerant';
 export * from './schemas/user';
 export * from './search';
+export * from './offline';

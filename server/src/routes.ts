@@ -7,6 +7,7 @@ import { healthRoutes } from './health/routes';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './lists/routes';
 import { makerRoutes } from './makers/routes';
+import { offlineRoutes } from './offline/routes';
 import { productRoutes } from './products/routes';
 import { ratingRoutes } from './ratings/routes';
 import { recallRoutes } from './recalls/routes';
@@ -26,6 +27,7 @@ export const ROUTE_PLUGINS: ((app: FastifyInstance) => void | Promise<void>)[] =
   recallRoutes,
   scanRoutes,
   searchRoutes,
+  offlineRoutes,
   ratingRoutes,
   listRoutes,
   alertRoutes,

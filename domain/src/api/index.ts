@@ -2,6 +2,7 @@ import { alternativeEndpoints } from './alternativeEndpoints';
 import { chatEndpoints } from './chatEndpoints';
 import { listEndpoints } from './listEndpoints';
 import { makerEndpoints } from './makerEndpoints';
+import { offlineEndpoints } from './offlineEndpoints';
 import { productEndpoints } from './productEndpoints';
 import { recallEndpoints } from './recallEndpoints';
 import { searchEndpoints } from './searchEndpoints';
@@ -13,6 +14,7 @@ export const api = {
   ...shopperEndpoints,
   ...searchEndpoints,
   ...recallEndpoints,
+  ...offlineEndpoints,
   ...listEndpoints,
   ...makerEndpoints,
   ...chatEndpoints,

@@ -49,12 +49,19 @@ export function searchMatcher(query: string): (item: Searchable) => boolean {
   };
 }
 
-function termDistance(term: SearchTerm): (words: string[]) => number {
+function termDistance(term: SearchTerm, all: SearchTerm[]): (words: string[]) => number {
   const { typed, stem, isLast } = term;
   let corrections: { words: Set<string>; prefixes: Set<string> } | undefined;
   return (words) => {
     if (words.includes(stem) && !isStopWord(typed)) return 0;
-    if (words.some((word) => word.startsWith(typed))) return isLast ? DISTANCE.completed : DISTANCE.shortened;
+    const completions = words.filter((word) => word.startsWith(typed));
+    if (completions.length > 0) {
+      // In "gerblé biscuits ger", the brand is not what is being typed again.
+      const isNewWord = completions.some((word) =>
+        all.every((other) => other === term || other.stem !== word),
+      );
+      return isLast && isNewWord ? DISTANCE.completed : DISTANCE.shortened;
+    }
 
     if (!corrections) {
       const all = correctionsOf(term);
@@ -71,7 +78,7 @@ function termDistance(term: SearchTerm): (words: string[]) => number {
 /** How far an item is from a query: 0 when its whole name was typed, Infinity when it does not match. */
 export function searchDistance(query: string): (item: Searchable, words?: string[]) => number {
   const terms = searchTerms(query);
-  const distances = terms.map(termDistance);
+  const distances = terms.map((term) => termDistance(term, terms));
   const hasBarcode = barcodeMatcher(query);
 
   return (item, words = wordsOfItem(item)) => {

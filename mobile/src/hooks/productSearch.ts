@@ -1,18 +1,15 @@
-import { api, type ProductPreview, productSummary, SEARCH_LIMITS, searchTerms } from '@scanner/domain';
+import { type ProductPreview, productSummary, SEARCH_LIMITS, searchTerms } from '@scanner/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { request } from '../services/api/request';
+import { searchCatalogue } from '../services/catalogueSearch';
 import type { LoadState } from '../types/loading';
 import { newestFirst } from '../utils/groupByDay';
 import { findSavedProducts } from '../utils/savedProductSearch';
 import { inBackground } from '../utils/tasks';
-import { useShopper } from './appServices';
+import { useAppServices, useShopper } from './appServices';
 import { loadStateOf } from './loadState';
 import { useRows } from './rows';
-
-/** Shorter than the pause between two words, longer than that between a fast typist's letters. */
-const TYPING_PAUSE_MS = 120;
 
 export interface ProductSearch {
   /** Barcodes, closest first. With nothing typed: the latest scans, then what is on the lists. */
@@ -40,6 +37,7 @@ function useSavedMatches(typed: string): string[] {
 
 /** What the phone holds, at once, then what the catalogue adds to it. */
 export function useProductSearch(typed: string): ProductSearch {
+  const { offlineCatalogue } = useAppServices();
   const onPhone = useSavedMatches(typed);
   const q = typed
     .slice(0, SEARCH_LIMITS.length)
@@ -52,13 +50,7 @@ export function useProductSearch(typed: string): ProductSearch {
     enabled: hasWords,
     gcTime: 0,
     initialPageParam: undefined as string | undefined,
-    async queryFn({ pageParam: cursor, signal }) {
-      if (cursor === undefined) await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
-      // No token goes with it, so the server cannot tell whose search it is.
-      return signal.aborted
-        ? { items: [], next: null }
-        : request(api.searchProducts, { query: { q, cursor } });
-    },
+    queryFn: ({ pageParam: cursor, signal }) => searchCatalogue(offlineCatalogue, { q, cursor }, signal),
     getNextPageParam: ({ next }) => next,
   });
 

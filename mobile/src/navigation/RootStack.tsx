@@ -15,6 +15,7 @@ import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
 import { MakerScreen } from '../screens/maker/MakerScreen';
 import { MakerThreadScreen } from '../screens/maker/MakerThreadScreen';
+import { OfflineCatalogueScreen } from '../screens/offline/OfflineCatalogueScreen';
 import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
 import { RateScreen } from '../screens/rate/RateScreen';
@@ -81,6 +82,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="AddToList" component={AddToListScreen} />
         <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="OfflineCatalogue" component={OfflineCatalogueScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
         <Stack.Screen name="Conversation" component={ConversationScreen} />

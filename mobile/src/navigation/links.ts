@@ -37,6 +37,7 @@ export const LINKS: LinkingOptions<Routes> = {
           Settings: 'settings',
         },
       },
+      OfflineCatalogue: 'offline',
       Search: 'search',
       Product: { path: 'product/:barcode', parse },
       Photo: { path: 'product/:barcode/photo', parse },

@@ -13,6 +13,7 @@ import { watchNetwork } from './device/network';
 import { phoneLanguage } from './device/region';
 import { createErasure } from './erasure';
 import { createMakerSession, type MakerSession } from './maker/session';
+import { createOfflineCatalogue, type OfflineCatalogue } from './offline/offlineCatalogue';
 import { createProblemEmitter } from './problems';
 import type { PushGateway } from './push/gateway';
 import { createShopper, type Shopper } from './shopperServices';
@@ -28,6 +29,7 @@ export interface AppServices {
   shopper: StoreApi<Shopper>;
   maker: MakerSession;
   camera: CameraPermission;
+  offlineCatalogue: OfflineCatalogue;
   /** Reads what the first screen needs. It needs no network. */
   load: () => Promise<void>;
   /** Follows the network and the app's state, until the returned function is called. */
@@ -57,8 +59,16 @@ export function createAppServices(gateway?: PushGateway): AppServices {
       onboarded: false,
     },
   );
+  const offlineCatalogue = createOfflineCatalogue(() =>
+    inBackground(shopper.getState().sheets.rereadLocal()),
+  );
   const newShopper = (): Shopper =>
-    createShopper({ report: problems.emit, preferences: preferences.value.getState, gateway });
+    createShopper({
+      report: problems.emit,
+      preferences: preferences.value.getState,
+      readOffline: offlineCatalogue.readSheet,
+      gateway,
+    });
 
   const shopper = createStore(newShopper);
   const status = createStore(() => ({ isOnline: true, isInFront: false }));
@@ -114,6 +124,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
 
   return {
     ...{ problems, status, shopper, maker, camera, prefer },
+    offlineCatalogue,
     preferences: preferences.value,
 
     load: onceUntilSuccess(async () => {
@@ -134,6 +145,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
       const stopNetwork = watchNetwork((isOnline) => {
         if (isOnline !== status.getState().isOnline) status.setState({ isOnline });
       });
+      const stopUpdating = offlineCatalogue.keepUpdated(status);
       const stopFollowing = status.subscribe(follow);
       inBackground(shopper.getState().activeRecalls.load());
       follow();
@@ -141,6 +153,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
       // Only to sleep: Android keeps the process when it closes the screen, and may open another on it.
       return () => {
         status.setState({ isInFront: false });
+        stopUpdating();
         stopFollowing();
         stopNetwork();
         appState.remove();

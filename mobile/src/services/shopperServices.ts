@@ -8,6 +8,7 @@ import { coalesce, inBackground } from '../utils/tasks';
 import { createIdentity } from './api/identity';
 import { createSocket } from './api/socket';
 import { createShopperChat, type ShopperChat } from './chat/shopperChat';
+import type { OfflineCatalogue } from './offline/offlineCatalogue';
 import { startAlertNotifier } from './push/alertNotifier';
 import { createServerGateway, type PushGateway } from './push/gateway';
 import { notifications } from './push/notifications';
@@ -57,11 +58,12 @@ export interface Shopper extends Omit<ShopperContext, 'storage'> {
 export interface ShopperDependencies {
   report: (problem: AppProblem) => void;
   preferences: () => Preferences;
+  readOffline: OfflineCatalogue['readSheet'];
   /** Replaces the gateway that listens to our server. */
   gateway?: PushGateway;
 }
 
-export function createShopper({ report, preferences, gateway }: ShopperDependencies): Shopper {
+export function createShopper({ report, preferences, readOffline, gateway }: ShopperDependencies): Shopper {
   const storage = openKeyValueStore('shopper', report);
   const revisionOffset = createRevisionOffset(storage, async () => (await call(api.getMe, {})).lastRevision);
   const outbox = createOutbox(storage, report, revisionOffset);
@@ -79,7 +81,7 @@ export function createShopper({ report, preferences, gateway }: ShopperDependenc
   const activeRecalls = createActiveRecallList(recallStorage, async (hasChanged) =>
     sheets.fetchMany((await sheets.savedBarcodes()).filter(hasChanged)),
   );
-  const sheets: Sheets = createSheets(context, activeRecalls.mergeFromSheets);
+  const sheets: Sheets = createSheets(context, activeRecalls.mergeFromSheets, readOffline);
   const lists = createLists(context, sheets.mergeSummaries);
   const history = createHistory(context);
   const ratings = createRatings(context, sheets);

@@ -12,6 +12,7 @@ export type TabRoutes = {
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  OfflineCatalogue: undefined;
   Search: undefined;
   /** `lot` and `useBy` come from a GS1 code on the pack. */
   Product: { barcode: string; lot?: string; useBy?: string };

@@ -6,7 +6,7 @@ import type { RecallMark } from './recall';
 
 /** The server's last word on a barcode, known or not, with the time it was said. */
 export const savedSheet = sheetLookup.extend({ savedAt: z.number() });
-export type SavedSheet = z.infer<typeof savedSheet>;
+export type SavedSheet = z.infer<typeof savedSheet> & { isFromCatalogue?: true };
 
 /** What rows need. It outlives the sheet, whose age it also records for eviction. */
 export const savedSummary = z.object({

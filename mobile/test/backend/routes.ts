@@ -3,6 +3,7 @@ import { LIMITS, overallStars } from '@scanner/domain';
 import { alternativeRoutes } from './alternativeRoutes';
 import { aProduct } from './builders';
 import { recallRoutes } from './recallRoutes';
+import { offlineRoutes } from './offlineRoutes';
 import { searchRoutes } from './searchRoutes';
 import { addUser, lookUp, productOf, recallsOf, HttpError, store, takeRevision, watchedBy } from './store';
 
@@ -57,6 +58,7 @@ function vote(user, barcode, criteria, revision) {
 export const routes = {
   createIdentity: addUser,
   ...searchRoutes,
+  ...offlineRoutes,
   getMe: ({ user }) => me(user),
   patchMe({ user, body: { revision, ...settings } }) {
     if (takeRevision(user, 'settings', revision)) Object.assign(user.settings, settings);

@@ -1,7 +1,7 @@
 import { phone } from '../phone';
 
 const state = () => ({
-  type: phone.online ? 'wifi' : 'none',
+  type: phone.online ? (phone.networkType ?? 'wifi') : 'none',
   isConnected: phone.online,
   isInternetReachable: phone.online,
 });

@@ -2,8 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { Dependencies } from '../dependencies';
 import { logFailure } from '../http/errors';
+import { buildOfflineCatalogueIfDue } from '../offline/building';
 import { addMilliseconds, HOUR_MS } from '../time';
-import { rankScannedSince, updateSearchIndex } from './indexing';
+import { indexQueuedBatch, PRODUCTS_PER_BATCH, rankScannedSince, updateSearchIndex } from './indexing';
 
 const CHECK_EVERY_MS = 5000;
 
@@ -20,8 +21,15 @@ export function startIndexing(deps: Dependencies): { stop(): Promise<void> } {
     }
   }
 
+  async function indexQueued(): Promise<void> {
+    // A backlog gets a connection of its own, where no time limit applies.
+    if ((await indexQueuedBatch(database.db)) === PRODUCTS_PER_BATCH)
+      await database.withSession(({ db }) => updateSearchIndex(db, signal));
+  }
+
   const running = Promise.all([
-    repeat('search index', CHECK_EVERY_MS, () => updateSearchIndex(database.db, signal)),
+    repeat('search index', CHECK_EVERY_MS, indexQueued),
+    repeat('offline catalogue', CHECK_EVERY_MS, () => buildOfflineCatalogueIfDue(deps, signal)),
     // Two hours, because a scan made in a shop often arrives later.
     repeat('search ranks', HOUR_MS, () =>
       rankScannedSince(database.db, addMilliseconds(clock(), -2 * HOUR_MS), signal),

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import type { Db } from '../database/database';
 import { pageOf, readCursor } from '../http/cursor';
-import { consumeRateLimit, type HourlyLimit } from '../http/rateLimit';
+import { consumeRateLimit, type HourlyLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
 import { presentPreview } from '../products/present';
 import { productRecord } from '../products/queries';
@@ -54,7 +54,7 @@ export function searchRoutes(app: FastifyInstance): void {
   const [catchUp, search, readPreviews] = [prepareCatchUp(db), prepareSearch(db), preparePreviews(db)];
 
   route(app, api.searchProducts, async ({ query, request }) => {
-    await Promise.all([consumeRateLimit(db, clock(), SEARCHES, request.ip), catchUp()]);
+    await Promise.all([consumeRateLimit(db, clock(), SEARCHES, networkOf(request)), catchUp()]);
     const start = readCursor(query.cursor, offsetCursor) ?? 0;
     const end = start + SEARCH_LIMITS.pageSize;
     const barcode = toBarcodeKey(query.q);

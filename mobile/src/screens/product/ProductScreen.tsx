@@ -12,6 +12,8 @@ import { TitleBar } from '../../components/TitleBar';
 import { useSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
 import type { ScreenProps } from '../../types/routes';
+import { OfflineCatalogueLink } from '../offline/OfflineCatalogueLink';
+import { OfflineSheetNote } from '../offline/OfflineSheetNote';
 import { ActionBar } from './ActionBar';
 import { KnownProduct } from './KnownProduct';
 import { RecallNotices } from './RecallNotices';
@@ -53,7 +55,8 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
         recalls={recalls}
         onRetry={waiting.retry}
       />
-      {sheet && isStale && (
+      {sheet?.isFromCatalogue && <OfflineSheetNote builtAt={sheet.savedAt} isStale={isStale} />}
+      {sheet && !sheet.isFromCatalogue && isStale && (
         <Note
           icon="cloud-offline-outline"
           text={t('sheet.savedCopy', { date: formats.date(sheet.savedAt) })}
@@ -61,6 +64,7 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
       )}
       {isReusedCode && <Note icon="information-circle-outline" text={t('sheet.shopCode')} />}
       {!sheet && <LoadStateView {...waiting} offlineHint={t('sheet.offlineHint')} />}
+      {!sheet && waiting.state === 'offline' && <OfflineCatalogueLink />}
       {sheet && (product ? <KnownProduct product={product} /> : <UnknownProduct barcode={barcode} />)}
       {(sheet || waiting.state !== 'loading') && (
         <AfterFirstFrame>

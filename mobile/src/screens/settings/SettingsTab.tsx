@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { useDeleteMyData } from '../../hooks/settings';
 import { useToast } from '../../hooks/toast';
+import { OfflineCatalogueLink } from '../offline/OfflineCatalogueLink';
 import { NotificationSwitch } from './NotificationSwitch';
 import { BeepChoice, HandChoice, LanguageChoice, LogoChoice, ThemeChoice } from './PreferenceChoices';
 
@@ -22,6 +23,7 @@ export function SettingsTab(): ReactElement {
       <LogoChoice />
       <BeepChoice />
       <NotificationSwitch />
+      <OfflineCatalogueLink />
       <MenuRow
         label={t('maker.title')}
         icon="storefront-outline"

@@ -79,10 +79,17 @@ export function createSheets(
     return unwritten.get(barcode) ?? stored ?? null;
   }
 
+  /** History and the lists name their rows from the summaries. */
+  async function keepFirstSummary(sheet: SavedSheet): Promise<void> {
+    if (await storage.read(`summaries/${sheet.barcode}`, savedSummary)) return;
+    await summaries.write([[sheet.barcode, { ...summaryOf(sheet), sheetSavedAt: null }]]);
+  }
+
   async function readLocal(barcode: string): Promise<SavedSheet | null> {
     const saved = await read(barcode);
     if (saved?.product) return saved;
     const offline = await readOffline(barcode);
+    if (offline && !saved) inBackground(keepFirstSummary(offline));
     return offline && offline.savedAt > (saved?.savedAt ?? 0) ? offline : saved;
   }
 

@@ -1,0 +1,67 @@
+import {
+  closestFirst,
+  findLine,
+  fromOfflineLine,
+  partOf,
+  type Product,
+  SEARCH_LIMITS,
+  searchDistance,
+  toBarcodeKey,
+} from '@scanner/domain';
+
+import type { OfflineCopy } from '../../types/offline';
+import { inBatches, onceUntilSuccess } from '../../utils/tasks';
+import { fileStore } from '../files/fileStore';
+import { productsPath, wordsPath } from './files';
+import { createWordIndex } from './wordIndex';
+
+/** Few enough for a keystroke to get through between two batches. */
+const WORD_FILES_AT_ONCE = 8;
+
+export interface OfflineReader {
+  copy: OfflineCopy;
+  read: (barcode: string) => Promise<Product | null>;
+  search: (query: string) => Promise<Product[]>;
+}
+
+/** `onMissingFile` is told when a file of the copy is gone or was damaged. Its products are then not found. */
+export function createReader(copy: OfflineCopy, onMissingFile: () => void): OfflineReader {
+  const parts = new Map(copy.parts.map((one) => [one.part, one]));
+
+  async function readFile(path: string): Promise<string> {
+    const text = await fileStore.readText(path);
+    if (text === undefined) onMissingFile();
+    return text ?? '';
+  }
+
+  async function read(barcode: string): Promise<Product | null> {
+    const part = parts.get(partOf(barcode));
+    const line = part && findLine(await readFile(productsPath(part)), barcode);
+    if (!line) return null;
+    try {
+      return fromOfflineLine(line);
+    } catch {
+      await fileStore.remove(productsPath(part));
+      onMissingFile();
+      return null;
+    }
+  }
+
+  const loadIndex = onceUntilSuccess(async () => {
+    const index = createWordIndex();
+    for (const paths of inBatches(copy.parts.map(wordsPath), WORD_FILES_AT_ONCE))
+      for (const file of await Promise.all(paths.map(readFile))) index.add(file);
+    return index;
+  });
+
+  return {
+    copy,
+    read,
+    async search(query) {
+      const barcode = toBarcodeKey(query);
+      const found = barcode ? [barcode] : (await loadIndex()).find(query, SEARCH_LIMITS.pageSize);
+      const products = (await Promise.all(found.map(read))).filter((product) => product !== null);
+      return closestFirst(products, searchDistance(query));
+    },
+  };
+}
