@@ -49,10 +49,13 @@ export function searchMatcher(query: string): (item: Searchable) => boolean {
   };
 }
 
-function termDistance(term: SearchTerm, all: SearchTerm[]): (words: string[]) => number {
+function termDistance(
+  term: SearchTerm,
+  all: SearchTerm[],
+): (words: string[], mayCorrect?: boolean) => number {
   const { typed, stem, isLast } = term;
   let corrections: { words: Set<string>; prefixes: Set<string> } | undefined;
-  return (words) => {
+  return (words, mayCorrect = true) => {
     if (words.includes(stem) && !isStopWord(typed)) return 0;
     const completions = words.filter((word) => word.startsWith(typed));
     if (completions.length > 0) {
@@ -63,6 +66,7 @@ function termDistance(term: SearchTerm, all: SearchTerm[]): (words: string[]) =>
       return isLast && isNewWord ? DISTANCE.completed : DISTANCE.shortened;
     }
 
+    if (!mayCorrect) return Infinity;
     if (!corrections) {
       const all = correctionsOf(term);
       corrections = { words: new Set(all.words), prefixes: new Set(all.prefixes) };
@@ -88,7 +92,7 @@ export function searchDistance(query: string): (item: Searchable, words?: string
 
     const name = splitWords(item.name ?? '').filter((word) => !isStopWord(word));
     const wasTyped = (word: string): boolean =>
-      distances.some((distanceTo) => distanceTo([stemOf(word)]) <= total);
+      distances.some((distanceTo) => distanceTo([stemOf(word)], total >= DISTANCE.typo) <= total);
     const hasOtherNumber = ({ typed, stem }: SearchTerm): boolean =>
       !name.includes(typed) && name.some((word) => stemOf(word) === stem);
     return (

@@ -2,8 +2,8 @@ import { LIMITS, overallStars } from '@scanner/domain';
 
 import { alternativeRoutes } from './alternativeRoutes';
 import { aProduct } from './builders';
-import { recallRoutes } from './recallRoutes';
 import { offlineRoutes } from './offlineRoutes';
+import { recallRoutes } from './recallRoutes';
 import { searchRoutes } from './searchRoutes';
 import { addUser, lookUp, productOf, recallsOf, HttpError, store, takeRevision, watchedBy } from './store';
 

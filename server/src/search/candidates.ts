@@ -11,7 +11,9 @@ export interface Candidate {
 }
 
 /** Up to this many matches are quickly fetched and sorted. */
-const RARE_PRODUCTS = 2000;
+const FEW_TO_SORT = 2000;
+/** A further word is expected to narrow a query in proportion to this, which one so common does not narrow at all. */
+const VERY_COMMON = 150_000;
 /** How far down the ranking a query of common words is tried first. */
 const TOP_ENTRIES = sql.raw('20000');
 /** The index lists every product of a prefix before it intersects, so a much commoner one is checked on the rows. */
@@ -28,45 +30,60 @@ function toTsQuery(terms: KnownSpellings[]): string {
 /** The best-ranked products that have a spelling of every term. */
 export type CandidateReader = (terms: KnownSpellings[], limit: number) => Promise<Candidate[]>;
 
+interface Statement {
+  execute(values: Record<string, unknown>): Promise<(Candidate & { matches: number })[]>;
+}
+
+// As subqueries, the values are hidden from the planner, which then keeps one plan.
+const tsQuery = (name: string): SQL => sql`(select ${sql.placeholder(name)}::text::tsquery)`;
+const integer = (name: string): SQL => sql`(select ${sql.placeholder(name)}::int)`;
+
+const MATCHES_BY_RANK = sql`select *, 0 as matches
+  from (select barcode, rank, words from search_entries order by rank desc, barcode limit ${TOP_ENTRIES}) top
+  where words @@ ${tsQuery('all')}`;
+
+const MATCHES_BY_WORD = sql`select *, count(*) over ()::int as matches from (
+  select * from (select barcode, rank, words from search_entries where words @@ ${tsQuery('indexed')} offset 0) indexed
+  where words @@ ${tsQuery('all')} limit ${integer('atMost')}) found`;
+
+function prepareBestOf(db: Db, name: string, matches: SQL): Statement {
+  return db
+    .select({
+      barcode: sql<string>`barcode`,
+      name: sql<string>`(select name from search_entries where barcode = best.barcode)`,
+      words: sql<string[]>`to_json(tsvector_to_array(words))`,
+      matches: sql<number>`matches`,
+    })
+    .from(
+      sql`(select * from (${matches}) matches order by rank desc, barcode limit ${integer('limit')}) best`,
+    )
+    .orderBy(sql`rank desc, barcode`)
+    .prepare(name);
+}
+
 /**
  * "lait" matches too many products to sort, but the top of the ranking has enough of them. A rare query has few
  * matches anywhere. Both ways give the same rows; the choice is made here because PostgreSQL guesses it badly.
  */
 export function prepareCandidateReader(db: Db): CandidateReader {
-  // As subqueries, the values are hidden from the planner, which then keeps one plan.
-  const tsQuery = (name: string): SQL => sql`(select ${sql.placeholder(name)}::text::tsquery)`;
-  const prepare = (
-    name: string,
-    entries: SQL,
-  ): { execute(values: Record<string, unknown>): Promise<Candidate[]> } =>
-    db
-      .select({
-        barcode: sql<string>`barcode`,
-        name: sql<string>`(select name from search_entries where barcode = best.barcode)`,
-        words: sql<string[]>`to_json(tsvector_to_array(words))`,
-      })
-      .from(
-        sql`(select * from (select barcode, rank, words from search_entries ${entries}) entries
-          where words @@ ${tsQuery('all')} order by rank desc, barcode
-          limit (select ${sql.placeholder('limit')}::int)) best`,
-      )
-      .orderBy(sql`rank desc, barcode`)
-      .prepare(name);
-  const byRank = prepare('search_by_rank', sql`order by rank desc, barcode limit ${TOP_ENTRIES}`);
-  const byWord = prepare('search_by_word', sql`where words @@ ${tsQuery('indexed')} offset 0`);
+  const byRank = prepareBestOf(db, 'search_by_rank', MATCHES_BY_RANK);
+  const byWord = prepareBestOf(db, 'search_by_word', MATCHES_BY_WORD);
 
   return async (terms, limit) => {
-    const rarest = Math.min(...terms.map(({ products }) => products));
+    const [rarest = 0, ...others] = terms.map(({ products }) => products).sort((one, other) => one - other);
     if (rarest === 0) return [];
 
-    const all = toTsQuery(terms);
-    if (rarest > RARE_PRODUCTS) {
-      const found = await byRank.execute({ all, limit });
-      if (found.length === limit) return found;
-    }
     const indexed = terms.filter(
       ({ prefixes, products }) => prefixes.length === 0 || products <= rarest * MAX_PREFIX_RATIO,
     );
-    return byWord.execute({ all, indexed: toTsQuery(indexed), limit });
+    const values = { all: toTsQuery(terms), indexed: toTsQuery(indexed), limit };
+    const expected = others.reduce((kept, products) => kept * Math.min(products / VERY_COMMON, 1), rarest);
+    if (expected < FEW_TO_SORT) {
+      // Words such as "huile" and "olive" go together, and then match far more than expected.
+      const found = await byWord.execute({ ...values, atMost: FEW_TO_SORT });
+      if (found[0]?.matches !== FEW_TO_SORT) return found;
+    }
+    const top = await byRank.execute(values);
+    return top.length === limit ? top : byWord.execute({ ...values, atMost: null });
   };
 }

@@ -1,12 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { api, type ProductPreview, SEARCH_LIMITS, toBarcodeKey } from '@scanner/domain';
+import { api, type ProductPreview, type ReplyOf, SEARCH_LIMITS, toBarcodeKey } from '@scanner/domain';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import type { Db } from '../database/database';
 import { pageOf, readCursor } from '../http/cursor';
+import { HttpError } from '../http/httpError';
 import { consumeRateLimit, type HourlyLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
 import { presentPreview } from '../products/present';
@@ -53,17 +54,28 @@ export function searchRoutes(app: FastifyInstance): void {
   const { db } = database;
   const [catchUp, search, readPreviews] = [prepareCatchUp(db), prepareSearch(db), preparePreviews(db)];
 
-  route(app, api.searchProducts, async ({ query, request }) => {
-    await Promise.all([consumeRateLimit(db, clock(), SEARCHES, networkOf(request)), catchUp()]);
-    const start = readCursor(query.cursor, offsetCursor) ?? 0;
-    const end = start + SEARCH_LIMITS.pageSize;
-    const barcode = toBarcodeKey(query.q);
-    const found = barcode ? [barcode] : await search(query.q, end);
-    const { items, next } = pageOf(
-      found.slice(start, SEARCH_LIMITS.results),
-      SEARCH_LIMITS.pageSize,
-      () => end,
-    );
+  async function findPage(query: string, start: number): Promise<ReplyOf<typeof api.searchProducts>> {
+    await catchUp();
+    const { pageSize, results } = SEARCH_LIMITS;
+    const barcode = toBarcodeKey(query);
+    const found = barcode ? [barcode] : await search(query, start + pageSize);
+    const { items, next } = pageOf(found.slice(start, results), pageSize, () => start + pageSize);
     return { items: await readPreviews(items), next };
+  }
+
+  /** Counting is a write, which takes as long as a search. Only the networks last refused wait for it before theirs. */
+  const refused = new Set<string>();
+
+  route(app, api.searchProducts, async ({ query, request }) => {
+    const start = readCursor(query.cursor, offsetCursor) ?? 0;
+    const network = networkOf(request);
+    const counting = consumeRateLimit(db, clock(), SEARCHES, network);
+    counting.then(
+      () => refused.delete(network),
+      (error: unknown) => error instanceof HttpError && refused.add(network),
+    );
+    if (refused.has(network)) await counting;
+    const [page] = await Promise.all([findPage(query.q, start), counting]);
+    return page;
   });
 }

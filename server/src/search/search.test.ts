@@ -92,6 +92,19 @@ test('a word that thousands share is paged in order, without repeats, up to the 
   ]);
 });
 
+test('two words that thousands of products share still give the best ranked first', async () => {
+  await addAll(times(2500, (index) => ({ name: `Huile d'olive ${index}`, popularity: index })));
+  await updateSearchIndex(server.db);
+  expect((await namesFor('olives huile')).slice(0, 2)).toEqual(["Huile d'olive 2499", "Huile d'olive 2498"]);
+});
+
+test("a shopper's submission is not found", async () => {
+  const { status } = await (
+    await server.newShopper()
+  ).call(api.submitProduct, { body: { barcode: A, name: 'Galettes' } });
+  expect([status, await namesFor('galettes'), await namesFor(A)]).toEqual([200, [], []]);
+});
+
 test('the index follows an addition, an edit, a maker, its new name and a removal', async () => {
   const edit = (columns) => server.db.update(products).set(columns).where(eq(products.barcode, A));
   await server.addProduct(A, { name: 'Galettes' });
