@@ -22,7 +22,7 @@ export const SAMPLE_LIST = [
   { barcode: SAMPLES.honey },
 ];
 
-/** The sample catalogue has 30 products, from 1; later numbers are unknown codes. */
+/** The sample catalogue has 36 products, from 1; later numbers are unknown codes. */
 export function sampleBarcode(number) {
   const body = `9521234${String(number).padStart(5, '0')}`;
   return body + checkDigit(body);

@@ -33,4 +33,10 @@ export const PACKS: Record<string, Pack> = {
   '9521234000273': ['bag', 'sun', 'Chips', '#e5482f', '#ffd23f'],
   '9521234000280': ['bottle', 'lemon', 'Limonade', '#a9d98a', '#3f8f5a'],
   '9521234000297': ['jar', 'tomato', 'Tomate', '#d23c28', '#3f8f5a'],
+  '9521234000310': ['box', 'nut', 'Croquants', '#8fae5a', '#40602a'],
+  '9521234000327': ['bag', 'wheat', 'Palets', '#a8866a', '#5d3722'],
+  '9521234000334': ['box', 'biscuit', 'Figue', '#8a5a9c', '#f5a03c'],
+  '9521234000341': ['bar', 'leaf', 'Jambon', '#f0a0a4', '#b92440'],
+  '9521234000358': ['bar', 'leaf', 'Au bouillon', '#e8c4b0', '#3f8f5a'],
+  '9521234000365': ['pot', 'strawberry', 'Baume', '#e0607a', '#7b2a4a'],
 };

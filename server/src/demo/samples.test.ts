@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { api } from '@scanner/domain';
+import { explainCosmetic } from '@scanner/domain/cosmetics';
+import { findLabelConflicts } from '@scanner/domain/ingredients';
 import Fastify from 'fastify';
 import { afterAll, expect, test } from 'vitest';
 
@@ -27,11 +29,11 @@ test('every sample row, cell and picture loads', async () => {
     photos: SAMPLE_FILES.photos,
   });
   expect(report).toMatchObject({
-    added: 30,
+    added: 36,
     skipped: [],
     leftOut: [],
     unusedColumns: [],
-    photos: { stored: 29, skipped: [] },
+    photos: { stored: 35, skipped: [] },
   });
 });
 
@@ -84,6 +86,33 @@ test('the samples show each state of a sheet', async () => {
   expect(await sheet('9521234000983')).toMatchObject({ error: 'product_unknown', recalls: [] });
 });
 
+test('the samples show each thing that a sheet explains', async () => {
+  await loadSamples(server.deps);
+
+  const { body } = await server.call(api.getAlternatives, { params: { barcode: '9521234000013' } });
+  expect(body.items.map(({ nutriScore }) => nutriScore)).toEqual(['B', 'C', 'C']);
+  expect(await sheet('9521234000310')).toMatchObject({
+    allergens: ['gluten'],
+    namedAllergens: ['gluten', 'nuts'],
+    namedTraces: ['sesame-seeds'],
+  });
+  expect(findLabelConflicts(await sheet('9521234000327'))).toMatchObject([
+    { label: 'no-gluten', word: 'blé' },
+  ]);
+  expect(await sheet('9521234000341')).toMatchObject({
+    additives: ['E450', 'E301', 'E250'],
+    serving: { amount: 40, unit: 'g' },
+    nutrition: { lessThan: ['sugars'] },
+  });
+  expect(await sheet('9521234000358')).toMatchObject({ declaresNoAllergens: true });
+
+  const balm = (await sheet('9521234000365')).ingredients.split(', ');
+  const rules = balm.flatMap((item) => explainCosmetic(item, 'en').findings.map(({ kind }) => kind));
+  expect(new Set(rules)).toEqual(
+    new Set(['restricted', 'uvFilter', 'preservative', 'fragranceAllergen', 'colourant']),
+  );
+});
+
 test('a later start keeps changes, adds no vote, and refills an empty Latest', async () => {
   await loadSamples(server.deps);
   await server.db.update(makers).set({ storeUrl: null, publicKey: null, wrappedPrivateKey: null });
@@ -100,6 +129,6 @@ test('the barcode page draws every product and the two unknown codes', async () 
   const app = Fastify();
   barcodePageRoute(app);
   const { body } = await app.inject('/barcodes');
-  expect(body.match(/<svg/g)).toHaveLength(32);
+  expect(body.match(/<svg/g)).toHaveLength(38);
   expect(body).toContain('href="/app/product/9521234000990"');
 });
