@@ -33,16 +33,24 @@ const keysOf = cachedByWord((key): string[] => {
   return rest ? [metal.cation, looseSpelling(rest)] : [metal.cation];
 });
 
+/** As in "mono - et diglycérides" and "di-, tri- et polyphosphates". Any other "di" is the Italian for "of". */
+function isLonePrefix({ folded }: Word, next: Word | undefined): boolean {
+  return (
+    folded === 'mono' || folded === 'tri' || (folded === 'di' && /^(?:et|and|tri)$/.test(next?.key ?? ''))
+  );
+}
+
 /** Words as additive names are compared: no small words, loose spelling, and "Dinatriumphosphat" as "Na" and "fosfat". */
 export function toChemicalWords(words: Word[]): Word[] {
   const chemical: Word[] = [];
   let startsItem = false;
   let gap = '';
-  for (const word of words) {
-    // The dash of "mono - et diglycérides" separates nothing.
-    startsItem ||= word.startsItem && chemical[chemical.length - 1]?.folded !== 'mono';
+  let followsPrefix = false;
+  for (const [at, word] of words.entries()) {
+    startsItem ||= word.startsItem && !followsPrefix;
+    followsPrefix = isLonePrefix(word, words[at + 1]);
     gap += word.gap;
-    for (const key of keysOf(word.key)) {
+    for (const key of keysOf(followsPrefix ? word.folded : word.key)) {
       chemical.push({ folded: word.folded, key, start: word.start, end: word.end, gap, startsItem });
       startsItem = false;
       gap = '';

@@ -41,7 +41,7 @@ test.each(LANGUAGES)('every additive is explained in %s, and read back from its 
   const faulty = additives.filter(({ code, name }) => {
     const { role, explanation, findings } = explainAdditive(code, language);
     const lead = FUNCTION_WORDS[NEEDS_FUNCTION[code]]?.split(',')[0] ?? '';
-    const isRead = readIngredients(`${lead} : ${name}`, 'food').additives.includes(code);
+    const isRead = readIngredients(`${lead} : ${name}`, 'food').additives.join() === code;
     return !isRead || !role || !explanation || findings.some(({ text, date }) => !text || !date);
   });
   expect(faulty).toEqual([]);

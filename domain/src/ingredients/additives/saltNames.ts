@@ -9,7 +9,7 @@ NH4 | ammonium | ammonium | ammonio | Ammonium | amonio | amónio | ammonium
 
 /** How a folded word for each of them starts, once "mono", "di" or "tri" is taken off. */
 export const CATION_SPELLINGS = {
-  Na: 'sodium|sodique|sodio|sodic[oa]?$|soude|soda$|natrium',
+  Na: 'sodium|sodique|sodio|sodic[oa]?$|soude|soda$|natrium|^na$',
   K: 'potass?ium|potassique|potass?io|potass?ic[oa]?$|potasse|kalium',
   Ca: 'calcium|calcique|calcio|calcic[oa]|kalzium',
   Mg: 'magnesium|magnesique|magnesio|magnesic[oa]',

@@ -36,7 +36,8 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     lactoglobuline, lactoferrine, babeurre, beurre, beurre noisette, crème, chantilly, fromage, fromager,
     fromagère, caséine, caséinate, yaourt, yogourt, yoghourt, kéfir, skyr, ghee, béchamel, petit suisse,
     képhir, ghi, smetana, séré, yahourt, yahout, aligot, ganache, tzatziki, chocolat blanc, {graisse|grasse|huile} butyrique,
-    {protéine|matière grasse} lactique, iait, lalt, 1ait, la1t, laît, ${CHEESES},
+    {protéine|matière grasse} lactique, mgla, crme, lait de {coco|riz} et de {vache|chèvre|brebis},
+    iait, lalt, 1ait, la1t, laît, ${CHEESES},
     milk, dairy, butter, buttermilk, butterfat, butteroil, cream, cheese, whey, curd, casein, yogurt, yoghurt,
     white chocolate, cioccolato bianco, weiße schokolade, chocolate {blanco|branco}, witte chocolade,
     latte, lattosio, latticini, latticello, burro, panna, formaggio, formaggi, caseina, caseinato, =crema,
@@ -48,7 +49,7 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     melk, boter, room, kaas, wei, kwark, zuivel`,
   eggs: `
     œuf, ovoproduit, ovalbumine, albumine, albumen, lysozyme, e 1105, mayonnaise, meringue, omelette,
-    omelett, omelet, omelete, meringa, merengue, ceuf, 0euf, euf, uf, ouef,
+    omelett, omelet, omelete, meringa, merengue, ceuf, 0euf, euf, uf, ufs, ouef,
     oeut, qeuf, {jaune|blanc} de {ouf|oef|oeu|cuf}, egg, yolk, uovo, uova, tuorlo, tuorli, albume, lisozima, maionese,
     ei, eier, eiern, lysozym, huevo, yema, mayonesa, ovo, eieren`,
   fish: `
