@@ -16,6 +16,8 @@ const newPhone = () => ({
   pickedPhotoSize: { width: 3024, height: 4032 },
   keychainLocked: false,
   storageFull: false,
+  /** A browser's quota, in characters of keys and values. */
+  storageQuota: Infinity,
 
   // What the app has done.
   storage: new Map(),

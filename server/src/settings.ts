@@ -5,6 +5,8 @@ import { OperatorError } from './operatorError';
 
 const commaList = z.string().transform((list) => list.split(',').map((item) => item.trim()));
 
+const port = z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535);
+
 const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
   z.ipv4(),
@@ -20,7 +22,9 @@ const fingerprint = z
 const settingsSchema = z
   .object({
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number('must be a number from 0 to 65535').int().min(0).max(65535).default(8080),
+    PORT: port.default(8080),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: port.optional(),
     DATA_DIR: z.string().default(envPaths('product-scanner', { suffix: '' }).data),
     DATABASE_URL: z
       .string()

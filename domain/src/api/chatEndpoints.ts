@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { message, messagesQuery, thread, threadInput, threadRead } from '../schemas/chat';
+import {
+  message,
+  messagesQuery,
+  thread,
+  threadInput,
+  threadPage,
+  threadRead,
+  threadsQuery,
+} from '../schemas/chat';
 import { id, itemsOf } from '../schemas/common';
 import type { Endpoint } from './endpoint';
 
@@ -35,7 +43,13 @@ export const chatEndpoints = {
   getThreads: { ...threads, path: '/threads', access: 'shopper' },
   getMessages: { ...messages, path: '/threads/:id/messages', access: 'shopper' },
   readThread: { ...read, path: '/threads/:id/read', access: 'shopper' },
-  getMakerThreads: { ...threads, path: '/maker/threads', access: 'maker' },
+  getMakerThreads: {
+    ...threads,
+    path: '/maker/threads',
+    access: 'maker',
+    query: threadsQuery,
+    reply: threadPage,
+  },
   getMakerMessages: { ...messages, path: '/maker/threads/:id/messages', access: 'maker' },
   readMakerThread: { ...read, path: '/maker/threads/:id/read', access: 'maker' },
 } as const satisfies Record<string, Endpoint>;

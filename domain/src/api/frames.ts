@@ -37,6 +37,9 @@ export const serverFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('pong') }),
   z.object({ type: z.literal('message.new'), message }),
   messageState,
+  /** To a maker's consoles: a representative has read up to `seq`, or changed something else. */
+  z.object({ type: z.literal('thread.read'), threadId: id, seq: z.int() }),
+  z.object({ type: z.literal('maker.changed') }),
   z.object({ type: z.literal('alert.new'), id, recallId: z.string(), barcode: barcodeKey }),
 ]);
 export type ServerFrame = z.infer<typeof serverFrame>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../rules/limits';
-import { barcodeInput, barcodeKey, id, instant } from './common';
+import { barcodeInput, barcodeKey, id, instant, lineOfText } from './common';
 import { unknownAs } from './tolerant';
 
 const base64Length = (bytes: number): number => Math.ceil(bytes / 3) * 4;
@@ -57,6 +57,17 @@ export const thread = z.object({
   readUpTo: sequence.describe('The last message that the other side has read'),
 });
 export type Thread = z.infer<typeof thread>;
+
+export const threadsQuery = z.object({
+  limit: z.coerce.number().int().min(1).max(500).optional().describe('Without it, every thread is sent'),
+  cursor: lineOfText(200).optional(),
+});
+
+export const threadPage = z.object({
+  items: z.array(thread),
+  next: z.string().nullable().default(null).describe('The cursor of the next, older page'),
+});
+export type ThreadPage = z.infer<typeof threadPage>;
 
 export const message = z.object({
   id,

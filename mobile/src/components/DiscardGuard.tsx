@@ -6,10 +6,11 @@ import { Confirmation } from './Confirmation';
 
 interface Props {
   hasDraft: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before leaving a screen would lose what was typed. */
-export function DiscardGuard({ hasDraft }: Props): ReactElement | null {
+export function DiscardGuard({ hasDraft, onDiscard }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -21,7 +22,10 @@ export function DiscardGuard({ hasDraft }: Props): ReactElement | null {
         title={t('problem.discardTitle')}
         warning={t('problem.discardBody')}
         confirmLabel={t('problem.discard')}
-        onConfirm={() => navigation.dispatch(leaving)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(leaving);
+        }}
         onClose={() => setLeaving(null)}
       />
     )

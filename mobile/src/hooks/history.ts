@@ -1,4 +1,4 @@
-import { api, type ProductSummary } from '@scanner/domain';
+import { api, type ScanEvent, type ProductSummary } from '@scanner/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import { inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
 import { loadStateOf } from './loadState';
 import { useRows } from './rows';
+import { useToday } from './today';
 
 const PAGE_SIZE = 100;
 
@@ -17,13 +18,18 @@ const PAGE_SIZE = 100;
 export const useScanCount = (): number =>
   useStore(useShopper().history.stats.value, (stats) => stats.scanCount);
 
+export function useDeleteScans(): (which: ScanEvent | 'all') => void {
+  const { history } = useShopper();
+  return (which) => inBackground(which === 'all' ? history.clear() : history.forget(which));
+}
+
 /** Newest first, under a heading for each of the phone's days. */
 export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null; showMore: () => void } {
-  const { history, sheetCache } = useShopper();
+  const { history, sheets, sheetCache } = useShopper();
   const rows = useRows(history, isShown);
   const [count, setCount] = useState(PAGE_SIZE);
   const scans = useMemo(() => rows && newestFirst(rows.values()), [rows]);
-  const today = new Date().toDateString();
+  const today = useToday();
   const slots = useMemo(
     () => scans && groupByDay(scans.slice(0, count), new Date(today)),
     [scans, count, today],
@@ -34,6 +40,20 @@ export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null
   useEffect(() => {
     if (isLoaded && isShown) inBackground(sheetCache.prefetchSheets());
   }, [isLoaded, isShown, sheetCache]);
+
+  // A product that was unknown may have reached the catalogue since.
+  useQuery({
+    queryKey: ['unknownInHistory', count],
+    async queryFn() {
+      const known = await sheets.summaries.load();
+      const shown = new Set(scans?.slice(0, count).map((scan) => scan.barcode));
+      await sheets.fetchMany(
+        [...shown].filter((code) => known.has(code) && known.get(code)?.product?.status !== 'verified'),
+      );
+      return null;
+    },
+    enabled: isLoaded && isShown,
+  });
 
   return { slots, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ParseKeys } from 'i18next';
+import { useCallback } from 'react';
 import { type Control, type FieldError, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -22,6 +23,7 @@ interface Rules<Parsed> {
 
 export interface OneFieldForm {
   typed: string;
+  setTyped: (text: string) => void;
   hasDraft: boolean;
   isBusy: boolean;
   submit: () => void;
@@ -44,7 +46,7 @@ export function useOneFieldForm<Parsed>({
   saved = '',
 }: Rules<Parsed>): OneFieldForm {
   const { t } = useTranslation();
-  const { control, formState, getValues, handleSubmit, setError, reset } = useForm<Values>({
+  const { control, formState, getValues, handleSubmit, setError, setValue, reset } = useForm<Values>({
     resolver: zodResolver(z.object({ text: schema }), undefined, { raw: true }),
     values: { text: saved },
     resetOptions: { keepDirtyValues: true },
@@ -63,6 +65,7 @@ export function useOneFieldForm<Parsed>({
 
   return {
     typed,
+    setTyped: useCallback((text) => setValue('text', text, { shouldDirty: true }), [setValue]),
     hasDraft: typed.trim() !== saved,
     isBusy: formState.isSubmitting,
     submit: () => void (formState.isSubmitting || send()),

@@ -72,9 +72,12 @@ export function useProblemToasts(navigation: NavigationContainerRef<Routes> | nu
 export function useRefusals(): { key: string; text: string; dismiss: () => void }[] {
   const { t } = useTranslation();
   const { refused } = useShopper().outbox;
-  return [...(useRows(refused) ?? [])].map(([key, refusal]) => ({
-    key,
-    text: describeRefusal(refusal, t),
-    dismiss: () => inBackground(refused.write([[key, undefined]])),
-  }));
+  // A message is shown in its conversation, where dismissing cannot lose its text.
+  return [...(useRows(refused) ?? [])]
+    .filter(([, { change }]) => change.kind !== 'message.send')
+    .map(([key, refusal]) => ({
+      key,
+      text: describeRefusal(refusal, t),
+      dismiss: () => inBackground(refused.write([[key, undefined]])),
+    }));
 }

@@ -7,6 +7,7 @@ import { SHOPPER_TOKEN } from './api/identity';
 import { request } from './api/request';
 import type { Shopper } from './shopperServices';
 import { secrets } from './storage/secrets';
+import { StorageFullError } from './storage/storageFull';
 
 const TOKENS_TO_ERASE = 'shopper.erase';
 
@@ -29,12 +30,12 @@ export function createErasure(): Erasure {
   let failures = 0;
   let isPaused = false;
 
-  const doomedTokens = async (): Promise<string[]> =>
+  const tokensToErase = async (): Promise<string[]> =>
     z.array(z.string()).parse(JSON.parse((await secrets.get(TOKENS_TO_ERASE)) ?? '[]'));
 
   const revise = (next: (tokens: string[]) => string[]): Promise<void> =>
     enqueue(async () => {
-      const tokens = next(await doomedTokens());
+      const tokens = next(await tokensToErase());
       await (tokens.length > 0
         ? secrets.set(TOKENS_TO_ERASE, JSON.stringify(tokens))
         : secrets.remove(TOKENS_TO_ERASE));
@@ -43,7 +44,7 @@ export function createErasure(): Erasure {
   const deleteUsers = coalesce(async () => {
     clearTimeout(retry);
     try {
-      for (const token of await doomedTokens()) {
+      for (const token of await tokensToErase()) {
         // The phone is not wiped yet. Told now, the server would answer 401 to it, and be sent everything again.
         if (token === (await secrets.get(SHOPPER_TOKEN))) continue;
         await request(api.deleteMe, {}, { token }).catch((error: unknown) => {
@@ -66,17 +67,23 @@ export function createErasure(): Erasure {
   return {
     async erase(shopper) {
       const token = await secrets.get(SHOPPER_TOKEN);
-      if (token !== null) await revise((tokens) => [...new Set([...tokens, token])]);
+      const noteToken = async (): Promise<void> =>
+        token === null ? undefined : revise((tokens) => [...new Set([...tokens, token])]);
+      await noteToken().catch((error: unknown) => {
+        if (!(error instanceof StorageFullError)) throw error;
+      });
       shopper.stop();
       await shopper.wipe();
+      // Again, because a full browser has room for the note only now.
+      await noteToken();
       await secrets.remove(SHOPPER_TOKEN);
     },
     async wasInterrupted() {
-      const tokens = await doomedTokens();
+      const tokens = await tokensToErase();
       return tokens.length > 0 && tokens.includes((await secrets.get(SHOPPER_TOKEN)) ?? '');
     },
     tellServer,
-    isConfirmed: async () => (await deleteUsers().then(doomedTokens)).length === 0,
+    isConfirmed: async () => (await deleteUsers().then(tokensToErase)).length === 0,
     pause() {
       isPaused = true;
       clearTimeout(retry);

@@ -15,6 +15,7 @@ import { notifications } from './push/notifications';
 import { type ActiveRecallList, createActiveRecallList } from './shopper/activeRecalls';
 import { type Alerts, createAlerts } from './shopper/alerts';
 import { type Avoid, createAvoid } from './shopper/avoid';
+import { startCacheCleanup } from './shopper/cacheCleanup';
 import type { ShopperContext } from './shopper/context';
 import { createHistory, type History } from './shopper/history';
 import { createLists, type Lists } from './shopper/lists';
@@ -91,6 +92,8 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
   const chat = createShopperChat({ ...context, side: 'user', socket }, sheets.fetch);
   const push = gateway ?? createServerGateway(alerts);
   const notifier = startAlertNotifier(push, recallStorage, () => preferences().notificationsOn);
+  const scannedLots = createScannedLots(storage);
+  const stopCleanup = startCacheCleanup(context, { sheets, lists, history, scannedLots });
   const stopPersisting = persistQueries(queryClient, storage);
 
   const settingsChange = (): Change => ({ kind: 'settings', settings: userSettings.parse(preferences()) });
@@ -115,7 +118,11 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     if (change.kind === 'list.put' && !change.entry.ticked) inBackground(sheetCache.prefetchSheets());
     if (change.kind === 'scan.delete' || change.kind === 'scans.clear') inBackground(alerts.refresh());
     // A scan made offline gets its sheet now.
-    if (change.kind === 'scan.add' && !(await sheets.read(change.scan.barcode))) {
+    if (
+      change.kind === 'scan.add' &&
+      !history.isDeleted(change.scan) &&
+      !(await sheets.read(change.scan.barcode))
+    ) {
       inBackground(queryClient.fetchQuery(sheets.refreshQuery(change.scan.barcode)));
     }
   });
@@ -180,7 +187,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
   return {
     ...{ outbox, call, queryClient, sheets, sheetCache, activeRecalls },
     ...{ lists, history, ratings, avoid, alerts, chat, push },
-    scannedLots: createScannedLots(storage),
+    scannedLots,
     submitProduct: createSubmissions(context, sheets),
     load: () => Promise.all([outbox.load(), history.stats.load(), avoid.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),
@@ -199,10 +206,18 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     },
 
     async checkRecalls() {
+      const restores = await outbox.receipts.restores();
       outbox.flush();
       // A scan made offline raises its alert only once the server has it.
       await outbox.tried();
       await alerts.refresh();
+      const wasRestored = restores !== (await outbox.receipts.restores());
+      if (wasRestored || (await history.isResendDue()) || (await lists.isResendDue())) {
+        // The system may end this process before the refresh that a restore starts has finished.
+        await refreshIfStale();
+        await outbox.tried();
+        await alerts.refresh();
+      }
       await notifier.settled();
       await activeRecalls.refresh();
     },
@@ -210,7 +225,14 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     stop() {
       isStopped = true;
       alerts.stopRetrying();
-      for (const stop of [identity.close, outbox.stop, socket.disconnect, notifier.stop, stopPersisting])
+      for (const stop of [
+        identity.close,
+        outbox.stop,
+        socket.disconnect,
+        notifier.stop,
+        stopPersisting,
+        stopCleanup,
+      ])
         stop();
     },
 

@@ -20,10 +20,20 @@ export interface Bubble {
   text: string | null;
   at: string;
   state: 'pending' | 'sent' | 'read' | 'refused';
+  /** For a refused message: the server's error code, and how to take it out of the conversation. */
+  refusal?: { error: string; remove: () => Promise<void> };
 }
 
-/** A shopper's threads about one product. */
+/** Sends a refused message's text again. */
+export interface Resender {
+  write: (text: string) => Promise<void>;
+  /** Set when it would go to another maker than the one that it was written to. */
+  newMaker?: string;
+}
+
+/** A shopper's threads with one maker about one product. */
 export interface ThreadGroup {
   latest: SavedThread;
   isUnread: boolean;
+  hasUnsent: boolean;
 }

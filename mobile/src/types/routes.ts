@@ -24,7 +24,8 @@ export type Routes = {
   ScanToTick: { list: ListName };
   Share: { token: string };
   Sources: undefined;
-  Conversation: { barcode: string };
+  /** Without `makerId`, it is with the product's present maker. */
+  Conversation: { barcode: string; makerId?: string };
   Maker: undefined;
   MakerThread: { id: string };
 };

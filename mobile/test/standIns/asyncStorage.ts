@@ -2,9 +2,19 @@ import { phone } from '../phone';
 
 const read = (key) => phone.storage.get(key) ?? null;
 
+export const storageUsed = () => [...phone.storage].flat().join('').length;
+
+function exceedsQuota(key, value) {
+  const growth = value.length - (read(key)?.length ?? -key.length);
+  return phone.storageQuota < Infinity && growth > 0 && storageUsed() + growth > phone.storageQuota;
+}
+
 async function multiSet(pairs) {
   if (phone.storageFull) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
-  for (const [key, value] of pairs) phone.storage.set(key, value);
+  for (const [key, value] of pairs) {
+    if (exceedsQuota(key, value)) throw new Error('QuotaExceededError');
+    phone.storage.set(key, value);
+  }
 }
 
 async function multiRemove(keys) {

@@ -178,3 +178,38 @@ test('new threads are limited too', async () => {
   for (let count = 1; count < THREAD_LIMIT.perHour; count++) expect((await another()).status).toBe(200);
   expect(await another()).toMatchObject({ status: 429, error: 'limit_reached' });
 });
+
+test("a maker's threads come in pages when asked, and whole when not", async () => {
+  const ids = [];
+  for (let made = 0; made < 5; made++) {
+    const opened = await newThread(shopper, maker, B);
+    await write('Bonjour', opened);
+    ids.push(opened.id);
+    if (made === 3) server.advance(MINUTE);
+  }
+  const page = async (query) => (await maker.call(api.getMakerThreads, { query })).body;
+  const pages = [await page({ limit: 2 })];
+  while (pages.at(-1).next) pages.push(await page({ limit: 2, cursor: pages.at(-1).next }));
+
+  expect(pages.map((one) => one.items.length)).toEqual([2, 2, 1]);
+  expect(await page({})).toEqual({ items: pages.flatMap((one) => one.items), next: null });
+  expect(pages[0].items[0].id).toBe(ids[4]);
+  expect(await page({ cursor: 'nonsense' })).toMatchObject({ error: 'cursor_invalid' });
+});
+
+test("what a representative reads or changes reaches their colleagues' consoles, and nobody else", async () => {
+  const colleague = await newRepresentative(server, maker.id, 'anne@miel.example');
+  const rival = await joinedMaker(server, [C], 'cidre');
+  const rivalSocket = await connect(server.app, rival.token);
+  await write('Bonjour');
+  await colleague.call(api.readMakerThread, { params, body: { seq: 1 } });
+  await colleague.call(api.putMakerStore, { body: { storeUrl: 'not a link' } });
+  await colleague.call(api.putMakerStore, { body: { storeUrl: 'https://miel.example/' } });
+
+  await drain(server.db, { makerId: maker.id }, makerSocket);
+  expect(makerSocket.matching({ type: 'thread.read', threadId: thread.id, seq: 1 })).toHaveLength(1);
+  expect(makerSocket.matching({ type: 'maker.changed' })).toHaveLength(1);
+  await drain(server.db, { makerId: rival.id }, rivalSocket);
+  for (const other of [rivalSocket, shopperSocket])
+    expect(other.matching({ type: 'maker.changed' })).toEqual([]);
+});

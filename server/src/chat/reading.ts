@@ -29,6 +29,8 @@ export async function markRead(db: Db, side: Side, threadId: string, upTo: numbe
       .where(and(eq(threads.id, threadId), lt(threads[mark], seq)))
       .returning({ id: threads.id });
     if (moved.length === 0) return;
+    if (side.sender === 'maker')
+      await publish(tx, { makerId: side.id }, { type: 'thread.read', threadId, seq });
     await publish(tx, recipientAt(thread, OTHER[side.sender]), {
       type: 'message.state',
       state: 'read',

@@ -13,9 +13,9 @@ export function chatRoutes(app: FastifyInstance): void {
 
   route(app, api.createThread, ({ caller, body }) => openThread(db, clock(), caller.userId, body));
 
-  for (const endpoint of [api.getThreads, api.getMakerThreads]) {
-    route(app, endpoint, async ({ caller }) => ({ items: await listThreads(db, sideOf(caller)) }));
-  }
+  route(app, api.getThreads, ({ caller }) => listThreads(db, sideOf(caller)));
+  route(app, api.getMakerThreads, ({ caller, query }) => listThreads(db, sideOf(caller), query));
+
   for (const endpoint of [api.getMessages, api.getMakerMessages]) {
     route(app, endpoint, async ({ caller, params, query }) => ({
       items: await messagesAfter(db, sideOf(caller), params.id, query.after),

@@ -1,8 +1,9 @@
-import type { Thread, threadInput } from '@scanner/domain';
-import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
-import type { z } from 'zod';
+import { id, type Thread, type threadInput, type ThreadPage, type threadsQuery } from '@scanner/domain';
+import { and, desc, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
 
 import type { Db } from '../database/database';
+import { pageOf, readCursor } from '../http/cursor';
 import { HttpError } from '../http/httpError';
 import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { makers } from '../makers/tables';
@@ -17,13 +18,18 @@ type ThreadInput = z.output<typeof threadInput>;
 /** Above the limit on messages, which each need at most one thread. */
 export const THREAD_LIMIT: HourlyLimit = { what: 'new threads', perHour: 60 };
 
-async function selectThreads(db: Db, { sender }: Side, which: SQL | undefined): Promise<Thread[]> {
+async function selectThreads(
+  db: Db,
+  { sender }: Side,
+  which: SQL | undefined,
+  limit?: number,
+): Promise<Thread[]> {
   const isUnread = and(
     eq(messages.threadId, threads.id),
     gt(messages.seq, threads[READ_SEQ[sender]]),
     ne(messages.sender, sender),
   );
-  const rows = await db
+  const query = db
     .select({
       id: threads.id,
       barcode: threads.barcode,
@@ -40,7 +46,8 @@ async function selectThreads(db: Db, { sender }: Side, which: SQL | undefined): 
     .from(threads)
     .innerJoin(makers, eq(makers.id, threads.makerId))
     .where(which)
-    .orderBy(desc(threads.lastAt), threads.id);
+    .orderBy(desc(threads.lastAt), desc(threads.id));
+  const rows = await (limit ? query.limit(limit) : query);
 
   return rows.map(({ record, lastAt, ...thread }) => ({
     ...thread,
@@ -49,8 +56,18 @@ async function selectThreads(db: Db, { sender }: Side, which: SQL | undefined): 
   }));
 }
 
-export function listThreads(db: Db, side: Side): Promise<Thread[]> {
-  return selectThreads(db, side, and(threadsOf(side), gt(threads.lastSeq, 0)));
+const position = z.tuple([z.iso.datetime(), id]);
+
+export async function listThreads(
+  db: Db,
+  side: Side,
+  { limit, cursor }: z.output<typeof threadsQuery> = {},
+): Promise<ThreadPage> {
+  const last = readCursor(cursor, position);
+  const isOlder = last ? sql`(${threads.lastAt}, ${threads.id}) < (${last[0]}, ${last[1]})` : undefined;
+  const which = and(threadsOf(side), gt(threads.lastSeq, 0), isOlder);
+  const rows = await selectThreads(db, side, which, limit && limit + 1);
+  return pageOf(rows, limit ?? rows.length, (thread) => [thread.lastAt, thread.id]);
 }
 
 /** The maker who can read what was sealed for `input`. */

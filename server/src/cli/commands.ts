@@ -1,4 +1,5 @@
 import { catalogueCommands } from '../catalogue/commands';
+import { databaseCommands } from '../database/commands';
 import { makerCommands } from '../makers/commands';
 import { recallCommands } from '../recalls/commands';
 import { pendingCommands } from '../review/commands';
@@ -8,6 +9,7 @@ import { serverCommands } from './serverCommands';
 /** Each subject adds its own commands. */
 export const COMMANDS: ((cli: Cli) => void)[] = [
   serverCommands,
+  databaseCommands,
   catalogueCommands,
   recallCommands,
   pendingCommands,

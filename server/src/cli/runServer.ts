@@ -5,7 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
 import type { Database } from '../database/database';
 import { startHousekeeping } from '../database/housekeeping';
+import { recoverFromRestore } from '../database/restore';
 import type { Log, Mailer, Dependencies } from '../dependencies';
+import { createMetrics } from '../metrics/metrics';
 import { OperatorError } from '../operatorError';
 import { isFile } from '../recalls/feed/source';
 import type { Feed } from '../recalls/importing';
@@ -40,13 +42,14 @@ function stopSignal(): Promise<void> {
   });
 }
 
-function listen(app: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
-  return app.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+function listen(app: FastifyInstance, settings: Settings, prefix: '' | 'METRICS_' = ''): Promise<string> {
+  const [host, port] = [settings[`${prefix}HOST`], settings[`${prefix}PORT`]];
+  return app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
     if (error.syscall === undefined) throw error;
     throw new OperatorError(
       error.code === 'EADDRINUSE'
-        ? `Port ${PORT} is in use. Stop what listens there, or set another PORT.`
-        : `Cannot listen on ${HOST}:${PORT} (${error.code}). Check HOST and PORT.`,
+        ? `Port ${port} is in use. Stop what listens there, or set another ${prefix}PORT.`
+        : `Cannot listen on ${host}:${port} (${error.code}). Check ${prefix}HOST and ${prefix}PORT.`,
     );
   });
 }
@@ -63,11 +66,24 @@ export async function runServer(plan: ServerOptions): Promise<void> {
   // Taken first: a signal during the start must also close the database cleanly.
   const stopAsked = stopSignal();
   const database = await plan.openDatabase(settings);
-  const deps: Dependencies = { database, settings, mailer, log, clock: () => new Date() };
+  const metrics = settings.METRICS_PORT === undefined ? null : createMetrics();
+  const deps: Dependencies = {
+    database,
+    settings,
+    mailer,
+    log: metrics?.counting(log) ?? log,
+    clock: () => new Date(),
+  };
   const stops = [() => database.close()];
   try {
+    if (await recoverFromRestore(database, deps.clock())) log('restore_noticed');
     const app = await buildApp(deps);
     stops.unshift(() => drain(app));
+    if (metrics) {
+      metrics.watch(app);
+      await listen(metrics.server, settings, 'METRICS_');
+      stops.unshift(() => metrics.server.close());
+    }
     await plan.beforeListening?.(app);
     const address = await listen(app, settings);
 

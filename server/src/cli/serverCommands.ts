@@ -9,6 +9,9 @@ import type { Cli } from './cli';
 import { runServer } from './runServer';
 import { openDatabase, openEmbedded } from './withDatabase';
 
+/** Under the 8 seconds that the app waits, so that a query never outlives the request for it. */
+const QUERY_LIMIT_MS = 6000;
+
 const NEEDED_TO_SERVE = [
   ['DATABASE_URL', 'such as postgres://scanner:secret@localhost/scanner'],
   ['PUBLIC_URL', 'the address that people use, such as https://scanner.example'],
@@ -41,7 +44,7 @@ function serve(): Promise<void> {
     settings,
     mailer: smtpMailer(settings),
     feed: { location: settings.RECALL_FEED ?? 'official', samples: false },
-    openDatabase,
+    openDatabase: () => openDatabase(settings, { queryLimitMs: QUERY_LIMIT_MS }),
   });
 }
 

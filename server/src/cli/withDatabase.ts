@@ -1,4 +1,4 @@
-import type { Database } from '../database/database';
+import type { Database, DatabaseOptions } from '../database/database';
 import { type Failure, isTransient, rootCause } from '../database/failures';
 import { OperatorError } from '../operatorError';
 import { readSettings, type Settings } from '../settings';
@@ -19,10 +19,10 @@ export async function openEmbedded(settings: Settings): Promise<Database> {
 }
 
 /** PostgreSQL when DATABASE_URL is set, else the embedded database; migrated either way. */
-export async function openDatabase(settings: Settings): Promise<Database> {
+export async function openDatabase(settings: Settings, options?: DatabaseOptions): Promise<Database> {
   if (settings.DATABASE_URL === undefined) return openEmbedded(settings);
   const { openPostgres } = await import('../database/postgres');
-  return openPostgres(settings.DATABASE_URL).catch((error: Failure) => {
+  return openPostgres(settings.DATABASE_URL, options).catch((error: Failure) => {
     throw new OperatorError(`Cannot open the database at DATABASE_URL: ${causeOf(error)}`);
   });
 }

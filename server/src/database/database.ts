@@ -13,11 +13,16 @@ export interface Session {
 
 export interface Listener {
   onNotification(payload: string): void;
-  /** The connection is back after a break, during which notices were lost. */
+  /** The connection is back after a break, during which notifications were lost. */
   onResume(): void;
 }
 
+export interface DatabaseOptions {
+  queryLimitMs?: number;
+}
+
 export interface Database {
+  /** In `serve` its queries have a time limit. Longer work needs a session. */
   db: Db;
   withSession<Result>(work: (session: Session) => Promise<Result>): Promise<Result>;
   /** Resolves once listening, with the way to stop. */

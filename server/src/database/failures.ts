@@ -1,6 +1,9 @@
-// SQLSTATEs for lost connections, deadlocks, exhaustion, lock timeouts and shutdown, then the network's own codes.
-const TRANSIENT_CODE = /^(08|40|53|55P03|57|ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)/;
-const TRANSIENT_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
+// SQLSTATEs for lost connections, a read-only database, deadlocks, exhaustion, timeouts and shutdown,
+// then the network's own codes.
+const TRANSIENT_CODE =
+  /^(08|25006|25P03|40|53|55P03|57|ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENOTFOUND|ENOENT|EAI_AGAIN)/;
+const TRANSIENT_MESSAGE =
+  /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout/;
 
 export type Failure = Error & { code?: string; constraint?: string };
 

@@ -37,7 +37,9 @@ async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
 /** Sweeps now, then every hour. */
 export function startHousekeeping({ database, clock, log }: Dependencies): { stop(): Promise<void> } {
   const run = (): Promise<void> =>
-    deleteExpiredRows(database.db, clock()).catch((error: unknown) => logFailure(log, 'housekeeping', error));
+    database
+      .withSession(({ db }) => deleteExpiredRows(db, clock()))
+      .catch((error: unknown) => logFailure(log, 'housekeeping', error));
   let running = run();
   const timer = setInterval(() => {
     running = running.then(run);

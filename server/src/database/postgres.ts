@@ -7,9 +7,14 @@ import pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
 
 import { MIGRATIONS_DIR } from '../paths';
-import type { Database, Db, Listener } from './database';
+import type { Database, DatabaseOptions, Db, Listener } from './database';
+import { type Failure, isTransient } from './failures';
 
 const RECONNECT_MS = 1000;
+/** Without it the system waits two hours before its first probe, and so before it notices a dead connection. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** How much longer than PostgreSQL's own limit the client waits, for when PostgreSQL says nothing at all. */
+const SILENCE_MARGIN_MS = 1000;
 
 /** A broken connection also fails its query, which is where it is handled. */
 const ignore = (): void => undefined;
@@ -24,20 +29,44 @@ function onPool(pool: pg.Pool): Db {
     const client = await pool.connect();
     const db = dbOf.get(client) ?? drizzleOn(client);
     dbOf.set(client, db);
-    return db.transaction(work, config).finally(() => client.release());
+    let isSuspect = false;
+    try {
+      return await db.transaction(work, config);
+    } catch (error) {
+      // After a timeout the rollback may never have run, and the next request would join this transaction.
+      isSuspect = isTransient(error as Failure);
+      throw error;
+    } finally {
+      client.release(isSuspect);
+    }
   };
   return Object.assign(drizzleOn(pool), { transaction });
 }
 
-export async function openPostgres(connectionString: string): Promise<Database> {
+function timeLimits(ms: number): pg.PoolConfig {
+  return {
+    query_timeout: ms + SILENCE_MARGIN_MS,
+    // Set by a query, because poolers refuse start-up parameters that they do not know.
+
+    onConnect: (client) =>
+      client.query(`set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = '1min'`),
+  };
+}
+
+/** `queryLimitMs` applies to the pool's queries, never to sessions or migrations. */
+export async function openPostgres(
+  connectionString: string,
+  { queryLimitMs }: DatabaseOptions = {},
+): Promise<Database> {
   const config: pg.ClientConfig = {
     connectionString,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     application_name: 'product-scanner',
   };
   // Idle connections stay: a burst would otherwise wait for new ones, and for their statements to be planned.
-  const pool = new pg.Pool({ ...config, idleTimeoutMillis: 0 })
+  const pool = new pg.Pool({ ...config, ...(queryLimitMs && timeLimits(queryLimitMs)), idleTimeoutMillis: 0 })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
 

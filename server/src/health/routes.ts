@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { route } from '../http/route';
 import { readFeedRecord } from '../recalls/queries';
+import { healthCheck } from './tables';
 
 const ONLY_SAMPLES = 'The notices are samples, not a real recall feed.';
 
@@ -11,6 +12,11 @@ export function healthRoutes(app: FastifyInstance): void {
 
   route(app, api.getHealth, async ({ reply }) => {
     reply.header('cache-control', 'no-store');
+    const probe = { checkedAt: clock() };
+    await database.db
+      .insert(healthCheck)
+      .values(probe)
+      .onConflictDoUpdate({ target: healthCheck.id, set: probe });
     const feed = await readFeedRecord(database.db);
     const checkedAt = feed?.checkedAt ?? null;
     return {

@@ -21,7 +21,11 @@ test('the average appears at the third vote, and follows edits and deletions', a
   const [one, two, three] = await Promise.all(times(3, server.newShopper));
   await rate(one, { taste: 5, price: 4 });
   expect((await rate(two, { taste: 4 })).body).toEqual({ scoreAvg: null, voteCount: 2 });
-  expect((await rate(three, { taste: 1, price: 2, scent: 2 })).body).toEqual({ scoreAvg: 3.4, voteCount: 3 });
+  expect((await rate(three, { taste: 1, price: 2, scent: 2 })).body).toEqual({
+    scoreAvg: 3.4,
+    voteCount: 3,
+    criterionScores: { taste: { average: 3.3, voteCount: 3 } },
+  });
   expect((await rate(three, { ecology: 5 })).body).toEqual({ scoreAvg: 4.5, voteCount: 3 });
   expect((await one.call(api.getSheet, { params: { barcode: A } })).body.scoreAvg).toBe(4.5);
   expect((await unrate(two)).body).toEqual({ scoreAvg: null, voteCount: 2 });

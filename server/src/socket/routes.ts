@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { Connection } from './connection';
 import { SOCKET_CHANNEL } from './events';
 import { Hub } from './hub';
+import { announceMakerChanges } from './makerChanges';
 
 /** The longest message makes a frame of under 6 KB. */
 export const MAX_FRAME_BYTES = 16 * 1024;
@@ -14,6 +15,7 @@ const GOING_AWAY = 1001;
 const CLOSE_WITHIN_MS = 2000;
 
 export async function socketRoutes(app: FastifyInstance): Promise<void> {
+  announceMakerChanges(app);
   const hub = new Hub();
   const connections = new Set<Connection>();
   const stopListening = await app.deps.database.listen(SOCKET_CHANNEL, hub);

@@ -7,6 +7,7 @@ import { A, aProduct, backend } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
 import { fill, press } from '../../../test/touch';
+import { i18n } from '../../i18n';
 import { secrets } from '../../services/storage/secrets';
 
 const maker = { id: randomUUID(), name: 'Rucher des Collines' };
@@ -139,4 +140,73 @@ test('a reply that arrives on another screen stays unread until it is opened fro
   await press(/^New, .*Rucher des Collines/);
   expect(screen.getByText('Merci')).toBeOnTheScreen();
   expect(backend.requestsTo('readThread')).toHaveLength(1);
+});
+
+test('a reply that came while offline stays unread, even when our own message is confirmed first', async () => {
+  await say('Bonjour');
+  await settle(backend.goOffline);
+  await say('Vous êtes là ?');
+  await press('Back');
+  await makerAnswers('Oui');
+  const before = { ...thread };
+  backend.override('getThreads', () => ({ items: [before] }));
+  const list = backend.hold('getThreads');
+  await settle(backend.goOnline);
+  expect(messages).toHaveLength(3);
+  await settle(list.release);
+  expect(screen.getByLabelText('Inbox, 1 unread')).toBeOnTheScreen();
+});
+
+test('a refused message says why, outlasts a restart, and can be sent again or deleted', async () => {
+  const accept = backend.onFrame;
+  backend.onFrame = (frame, reply) =>
+    reply({ ...frame, type: 'message.state', state: 'refused', status: 400, error: 'request_invalid' });
+  await say('À jeter');
+  await press('Delete');
+  await settle(() => fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)));
+  expect(screen.queryByText('À jeter')).toBeNull();
+
+  await say('Bonjour');
+  await launchApp();
+  expect(screen.getByText(i18n.t('problem.turnedDown'))).toBeOnTheScreen();
+  backend.onFrame = accept;
+  await press('Send again');
+  expect(screen.getByText('Bonjour')).toBeOnTheScreen();
+  expect(screen.getByText('Sent')).toBeOnTheScreen();
+  expect(screen.queryByText('Not sent')).toBeNull();
+});
+
+test('a draft outlasts a restart, until it is sent or discarded', async () => {
+  await type('Bonj');
+  await launchApp();
+  expect(box()).toHaveDisplayValue('Bonj');
+  await press('Send');
+  await launchApp();
+  expect(box()).toHaveDisplayValue('');
+
+  await type('Non, rien');
+  await press('Back');
+  await press(i18n.t('problem.discard'));
+  await launchApp();
+  expect(box()).toHaveDisplayValue('');
+});
+
+test("when a product moves to another maker, the old maker's words stay under the old name", async () => {
+  await say('Bonjour');
+  await makerAnswers('Merci');
+  const other = { id: randomUUID(), name: 'Autre' };
+  const makerKey = { version: 1, ...key.published };
+  backend.addProducts(aProduct(A, { maker: other, makerId: other.id, makerName: other.name, makerKey }));
+  await launchApp();
+  expect(screen.getByRole('heading', { name: 'Autre' })).toBeOnTheScreen();
+  expect(screen.queryByText('Merci')).toBeNull();
+
+  await press('Back');
+  await press(/^Inbox/, 'tab');
+  await press(/^Messages/, 'tab');
+  await press(/Rucher des Collines/);
+  expect(screen.getByRole('heading', { name: 'Rucher des Collines' })).toBeOnTheScreen();
+  expect(screen.getByText('Merci')).toBeOnTheScreen();
+  expect(screen.getByText('This product now belongs to another maker.')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Your message')).toBeNull();
 });

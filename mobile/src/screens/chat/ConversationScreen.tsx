@@ -16,14 +16,19 @@ import { Transcript } from './Transcript';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
   const { t } = useTranslation();
-  const { barcode } = route.params;
+  const { barcode, makerId } = route.params;
   const { sheet, waiting } = useSheet(barcode);
   const product = sheet?.product ?? null;
-  const { isLoaded, latest, bubbles, isLimited, write } = useConversation(barcode, product);
-  const maker = makerOf(product) || latest?.makerName || t('sheet.messageMaker');
+  const { isLoaded, latest, bubbles, draft, isLimited, hasMoved, write, resender } = useConversation(
+    barcode,
+    product,
+    makerId,
+  );
+  const maker = (!hasMoved && makerOf(product)) || latest?.makerName || t('sheet.messageMaker');
 
   function preamble(): ReactElement {
     if (write) return <Note icon="shield-checkmark-outline" tone="muted" text={t('chat.intro')} />;
+    if (hasMoved) return <Note icon="information-circle-outline" text={t('chat.makerChanged')} />;
     if (!isLoaded || !sheet) return <LoadStateView {...waiting} />;
     return (
       <EmptyState icon="chatbubble-outline" title={t('chat.notJoined')} body={t('chat.notJoinedHint')} />
@@ -37,11 +42,11 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
       footer={
         <>
           {isLimited && <Note icon="time-outline" text={t('chat.limit', { max: LIMITS.messagesPerHour })} />}
-          <Composer write={write} />
+          <Composer key={barcode} draft={draft} write={write} />
         </>
       }
     >
-      <Transcript bubbles={bubbles} correspondent={maker}>
+      <Transcript bubbles={bubbles} correspondent={maker} resender={resender}>
         {preamble()}
       </Transcript>
     </Page>

@@ -18,7 +18,7 @@ export function ThreadList(): ReactElement | null {
     groups && (
       <RowList
         data={groups}
-        keyExtractor={({ latest }) => latest.barcode}
+        keyExtractor={({ latest }) => `${latest.barcode} ${latest.makerId}`}
         renderItem={({ item }) => <ThreadRow {...item} />}
         ListEmptyComponent={
           <EmptyState
@@ -33,18 +33,20 @@ export function ThreadList(): ReactElement | null {
 }
 
 function ThreadRow({
-  latest: { barcode, productName, makerName, lastAt },
+  latest: { barcode, productName, makerId, makerName, lastAt },
   isUnread,
+  hasUnsent,
 }: ThreadGroup): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const line = useProductLine(barcode);
   const detail = `${makerName}\n${useFormats().dateAndTime(lastAt)}`;
+  const unreadFlag = isUnread ? t('inbox.new') : undefined;
   return (
     <ProductRow
       line={{ ...line, name: productName || line.name, detail }}
-      flag={isUnread ? t('inbox.new') : undefined}
-      onPress={() => navigation.navigate('Conversation', { barcode })}
+      flag={hasUnsent ? t('chat.refused') : unreadFlag}
+      onPress={() => navigation.navigate('Conversation', { barcode, makerId })}
     />
   );
 }

@@ -1,13 +1,15 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../theme';
-import type { Bubble } from '../../types/chat';
+import type { Bubble, Resender } from '../../types/chat';
 import { MessageBubble } from './MessageBubble';
+import { UnsentMessage } from './UnsentMessage';
 
 interface Props {
   bubbles: Bubble[];
   correspondent: string;
+  resender: Resender | null;
   /** Stands above the first message. */
   children: ReactNode;
 }
@@ -15,7 +17,7 @@ interface Props {
 const NEAR_THE_END = 40;
 
 /** Keeps its end in view when a message arrives or the keyboard opens, unless the reader has scrolled back. */
-export function Transcript({ bubbles, correspondent, children }: Props): ReactElement {
+export function Transcript({ bubbles, correspondent, resender, children }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const reading = useRef({ isFollowing: true, offset: 0 });
   const last = bubbles.at(-1);
@@ -49,7 +51,12 @@ export function Transcript({ bubbles, correspondent, children }: Props): ReactEl
       {children}
       <View role="list" aria-live="polite" style={styles.bubbles}>
         {bubbles.map((bubble) => (
-          <MessageBubble key={bubble.clientId} bubble={bubble} correspondent={correspondent} />
+          <Fragment key={bubble.clientId}>
+            <MessageBubble bubble={bubble} correspondent={correspondent} />
+            {bubble.refusal && (
+              <UnsentMessage text={bubble.text} refusal={bubble.refusal} resender={resender} />
+            )}
+          </Fragment>
         ))}
       </View>
     </ScrollView>

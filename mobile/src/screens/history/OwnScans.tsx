@@ -10,20 +10,18 @@ import { GroupHeading } from '../../components/GroupHeading';
 import { IconButton } from '../../components/IconButton';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
-import { useShopper } from '../../hooks/appServices';
-import { useHistoryPages } from '../../hooks/history';
+import { useDeleteScans, useHistoryPages } from '../../hooks/history';
 import { useProductLine } from '../../hooks/productLine';
 import { useOpenSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
 import { joinDetails } from '../../utils/productText';
-import { inBackground } from '../../utils/tasks';
 import { MedalCard } from './MedalCard';
 
 export function OwnScans(): ReactElement | null {
   const { t } = useTranslation();
-  const { history } = useShopper();
+  const deleteScans = useDeleteScans();
   const { slots, showMore } = useHistoryPages(useIsFocused());
-  const [doomed, setDoomed] = useState<ScanEvent | 'all' | null>(null);
+  const [toDelete, setToDelete] = useState<ScanEvent | 'all' | null>(null);
   if (!slots) return null;
 
   return (
@@ -34,11 +32,11 @@ export function OwnScans(): ReactElement | null {
         getItemType={(slot) => slot.kind}
         renderItem={({ item, index }) =>
           item.kind === 'scan' ? (
-            <ScanRow scan={item.scan} onDelete={setDoomed} />
+            <ScanRow scan={item.scan} onDelete={setToDelete} />
           ) : (
             <DayHeading {...item}>
               {index === 0 && (
-                <Button label={t('history.deleteAll')} variant="plain" onPress={() => setDoomed('all')} />
+                <Button label={t('history.deleteAll')} variant="plain" onPress={() => setToDelete('all')} />
               )}
             </DayHeading>
           )
@@ -49,13 +47,13 @@ export function OwnScans(): ReactElement | null {
           <EmptyState icon="time-outline" title={t('history.empty')} body={t('history.emptyHint')} />
         }
       />
-      {doomed && (
+      {toDelete && (
         <Confirmation
-          title={t(doomed === 'all' ? 'history.deleteAll' : 'history.deleteOne')}
+          title={t(toDelete === 'all' ? 'history.deleteAll' : 'history.deleteOne')}
           warning={t('history.deleteWarning')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => inBackground(doomed === 'all' ? history.clear() : history.forget(doomed))}
-          onClose={() => setDoomed(null)}
+          onConfirm={() => deleteScans(toDelete)}
+          onClose={() => setToDelete(null)}
         />
       )}
     </>

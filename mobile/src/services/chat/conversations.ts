@@ -1,11 +1,12 @@
 import type { Message, Sender } from '@scanner/domain';
+import { z } from 'zod';
 
 import type { Change, ChangeOf } from '../../types/change';
 import type { Bubble, SavedThread } from '../../types/chat';
 import type { Unsubscribe } from '../../utils/emitter';
 import { ApiError } from '../api/errors';
 import { newId } from '../device/ids';
-import { sealing } from './sealing';
+import { loadSealing } from './sealing';
 import type { ChatContext, ThreadStore } from './threadStore';
 
 export type OutgoingMessage = ChangeOf<'message.send'>;
@@ -26,6 +27,9 @@ export interface Conversations {
   unseal: (sealed: Sealed, sender: Sender) => Promise<string | null>;
   /** For a thread on screen. Without its key, the sender is not told that it was read. */
   read: (thread: SavedThread) => Promise<void>;
+  /** What was typed and not sent, or ''. */
+  readDraft: (key: string) => Promise<string>;
+  saveDraft: (key: string, text: string) => Promise<void>;
   bubbles: (threadIds: string[]) => Promise<Bubble[]>;
   /** Calls back whenever `bubbles` may answer differently. */
   watch: (listener: () => void) => Unsubscribe;
@@ -46,7 +50,7 @@ function inReadingOrder(messages: Message[]): Message[] {
 }
 
 export function createConversations(
-  { side, outbox, socket }: ChatContext,
+  { side, storage, outbox, socket }: ChatContext,
   threadStore: ThreadStore,
   keyOf: ThreadKeys,
 ): Conversations {
@@ -56,7 +60,10 @@ export function createConversations(
     const key = await keyOf(thread);
     if (key === null) throw new Error('This device has no key for the thread.');
     const address = { threadId: thread.id, clientId };
-    return { ...address, ciphertext: sealing().sealMessage(key, { ...address, sender: side }, text) };
+    return {
+      ...address,
+      ciphertext: (await loadSealing()).sealMessage(key, { ...address, sender: side }, text),
+    };
   }
 
   async function unseal({ threadId, clientId, ciphertext }: Sealed, sender: Sender): Promise<string | null> {
@@ -64,34 +71,24 @@ export function createConversations(
     const thread = (await threadStore.threads.load()).get(threadId);
     if (thread && !opened.has(cacheKey)) {
       const key = await keyOf(thread);
-      const text = key && sealing().unsealMessage(key, { threadId, sender, clientId }, ciphertext);
+      const text =
+        key && (await loadSealing()).unsealMessage(key, { threadId, sender, clientId }, ciphertext);
       if (text !== null) opened.set(cacheKey, text);
     }
     return opened.get(cacheKey) ?? null;
   }
 
-  async function unsentBubbles(
-    changes: Change[],
-    state: Bubble['state'],
-    threadIds: string[],
-  ): Promise<Bubble[]> {
-    const unsent = changes.filter((change) => change.kind === 'message.send');
-    return Promise.all(
-      unsent
-        .filter((one) => threadIds.includes(one.threadId))
-        .map(async (one) => ({
-          clientId: one.clientId,
-          isMine: true,
-          text: await unseal(one, side),
-          at: one.writtenAt,
-          state,
-        })),
-    );
+  async function unsentBubble(change: OutgoingMessage, refusal?: Bubble['refusal']): Promise<Bubble> {
+    const { clientId, writtenAt: at } = change;
+    const state = refusal ? 'refused' : 'pending';
+    return { clientId, isMine: true, text: await unseal(change, side), at, state, refusal };
   }
 
   return {
     seal,
     unseal,
+    readDraft: async (key) => (await storage.read(`drafts/${key}`, z.string())) ?? '',
+    saveDraft: (key, text) => storage.quiet.write([[`drafts/${key}`, text === '' ? undefined : text]]),
     read: async (thread) => threadStore.see(thread.id, { tellsSender: (await keyOf(thread)) !== null }),
 
     async write(thread, text) {
@@ -128,14 +125,16 @@ export function createConversations(
           state: one.seq <= (threads.get(one.threadId)?.readUpTo ?? 0) ? 'read' : 'sent',
         })),
       );
-      const unsent = [
-        ...(await unsentBubbles(
-          [...refused.values()].map((one) => one.change),
-          'refused',
-          threadIds,
-        )),
-        ...(await unsentBubbles(waiting, 'pending', threadIds)),
-      ];
+      const isHere = (change: Change): change is OutgoingMessage =>
+        change.kind === 'message.send' && threadIds.includes(change.threadId);
+      const unsent = await Promise.all([
+        ...[...refused].flatMap(([key, { change, error }]) =>
+          isHere(change)
+            ? unsentBubble(change, { error, remove: () => outbox.refused.write([[key, undefined]]) })
+            : [],
+        ),
+        ...waiting.filter(isHere).map((change) => unsentBubble(change)),
+      ]);
       return [...sent, ...unsent.filter(({ clientId }) => !sent.some((one) => one.clientId === clientId))];
     },
 

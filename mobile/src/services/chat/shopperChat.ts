@@ -6,7 +6,7 @@ import { ApiError, isPermanentError, isApiError, NetworkError } from '../api/err
 import { newId } from '../device/ids';
 import { secrets } from '../storage/secrets';
 import { chatLane, type Conversations, createConversations, type OutgoingMessage } from './conversations';
-import { sealing } from './sealing';
+import { loadSealing } from './sealing';
 import { type ChatContext, createThreadStore, type ThreadStore } from './threadStore';
 
 const secretName = (threadId: string): string => `thread.${threadId}`;
@@ -46,7 +46,7 @@ export function createShopperChat(
         if (fits && thread.stage !== 'closed' && (await keyOf(thread))) return thread;
       }
       const id = newId();
-      const { threadKey, encapsulation } = await sealing().startThreadKey(makerKey.publicKey, id);
+      const { threadKey, encapsulation } = await (await loadSealing()).startThreadKey(makerKey.publicKey, id);
       await secrets.set(secretName(id), threadKey);
       const thread: SavedThread = {
         ...{ id, barcode, productName: name, makerId: maker.id, makerName: maker.name },

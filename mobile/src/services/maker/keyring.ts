@@ -7,7 +7,7 @@ import { CancelledError } from '../../utils/errors';
 import { coalesce, createQueue } from '../../utils/tasks';
 import { isApiError } from '../api/errors';
 import type { Call } from '../api/request';
-import { sealing } from '../chat/sealing';
+import { loadSealing } from '../chat/sealing';
 import { oneTabAtATime } from '../storage/otherTabs';
 import type { SavedValue } from '../storage/savedValue';
 import { secrets } from '../storage/secrets';
@@ -67,7 +67,7 @@ export function createKeyring(
   async function publish(): Promise<void> {
     const saved = (await read()).draft;
     // A key that the operator has reset must never come back.
-    const draft = saved && !saved.wasAccepted ? saved : await sealing().generateMakerKey();
+    const draft = saved && !saved.wasAccepted ? saved : await (await loadSealing()).generateMakerKey();
     await edit(() => ({ draft }));
     await call(api.createMakerKey, { body: draft.published }).catch((error: unknown) => {
       // A colleague was quicker.
@@ -112,7 +112,7 @@ export function createKeyring(
     acknowledge: () => edit(() => ({ draft: undefined })).then(settle),
     async unlock(recoveryCode) {
       const { key } = await account.load();
-      const privateKey = key && sealing().recoverMakerKey(key, recoveryCode);
+      const privateKey = key && (await loadSealing()).recoverMakerKey(key, recoveryCode);
       if (!key || !privateKey) return false;
       await hold(key.version, privateKey);
       await settle();

@@ -8,7 +8,7 @@ import { isApiError } from '../api/errors';
 import { type Call, request } from '../api/request';
 import { createSocket } from '../api/socket';
 import { chatLane, type Conversations, createConversations } from '../chat/conversations';
-import { sealing } from '../chat/sealing';
+import { loadSealing } from '../chat/sealing';
 import { createThreadStore, type ThreadStore } from '../chat/threadStore';
 import { createQueryClient } from '../shopper/queryCache';
 import { openKeyValueStore } from '../storage/keyValueStore';
@@ -70,7 +70,7 @@ export function createMakerServices({ token, maker, report, onSignedOut }: Maker
   async function keyOf(thread: SavedThread): Promise<string | null> {
     const privateKey = keyring.privateKeys.getState()[thread.keyVersion];
     if (!privateKey) return null;
-    const key = threadKeys.get(thread.id) ?? sealing().joinThreadKey(privateKey, thread);
+    const key = threadKeys.get(thread.id) ?? (await loadSealing()).joinThreadKey(privateKey, thread);
     threadKeys.set(thread.id, key);
     return key;
   }
@@ -85,15 +85,18 @@ export function createMakerServices({ token, maker, report, onSignedOut }: Maker
         throw error;
       }),
   });
+  const queryClient = createQueryClient();
   socket.frames.listen(({ type }) => {
-    if (type !== 'ready') return;
-    outbox.flush();
+    if (type === 'ready') outbox.flush();
+    // After a break in the connection, a colleague's change may have been missed.
+    if (type !== 'ready' && type !== 'maker.changed') return;
     inBackground(keyring.inspect());
+    inBackground(queryClient.invalidateQueries(undefined, { cancelRefetch: type !== 'ready' }));
   });
 
   return {
     ...{ call, account, keyring, threadStore, conversations },
-    queryClient: createQueryClient(),
+    queryClient,
     async setStore(typed) {
       const { storeUrl } = await call(api.putMakerStore, { body: { storeUrl: typed } });
       await account.update((current) => ({ ...current, storeUrl }));

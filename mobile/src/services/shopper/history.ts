@@ -2,10 +2,12 @@ import { api, LIMITS, type ScanEvent, scanEvent } from '@scanner/domain';
 import { z } from 'zod';
 
 import type { Change } from '../../types/change';
+import { reportIfUnexpected } from '../../utils/errors';
 import { inBatches } from '../../utils/tasks';
 import { newId } from '../device/ids';
 import { scanCountry } from '../device/region';
 import type { Rows } from '../storage/collection';
+import { ignoringWriteErrors } from '../storage/keyValueStore';
 import { createSavedValue, type SavedValue } from '../storage/savedValue';
 import { SCANS_LANE } from '../sync/lanes';
 import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
@@ -15,11 +17,17 @@ import type { ShopperContext } from './context';
 const scanStats = z.object({ scanCount: z.number(), lastBarcode: z.string().nullable() });
 type ScanStats = z.infer<typeof scanStats>;
 
+type CleanUp = (deleted: ScanEvent | 'all') => Promise<void>;
+
 export interface History extends SyncedCollection<ScanEvent> {
   stats: SavedValue<ScanStats>;
   record: (barcode: string) => Promise<void>;
   forget: (scan: ScanEvent) => Promise<void>;
   clear: () => Promise<void>;
+  /** `forget` and `clear` resolve once these have removed what else the phone holds about those scans. */
+  onDeleted: (cleanUp: CleanUp) => void;
+  /** Whether a deletion of that scan waits to be sent. */
+  isDeleted: (scan: ScanEvent) => boolean;
   /** Fetches history when one side has lost some: the phone by a reinstall, the server by a restore. True if so. */
   catchUp: (serverCount: number) => Promise<boolean>;
 }
@@ -47,7 +55,11 @@ function lostDeletions(phone: Rows<ScanEvent>, server: Rows<ScanEvent>): Change[
 }
 
 export function createHistory({ storage, outbox, call }: ShopperContext): History {
-  const stats = createSavedValue(storage, 'tally', scanStats, { scanCount: 0, lastBarcode: null });
+  // Once the scan or its deletion is stored, the edit has succeeded. The server repairs a count that is behind.
+  const stats = createSavedValue(ignoringWriteErrors(storage.quiet), 'tally', scanStats, {
+    scanCount: 0,
+    lastBarcode: null,
+  });
   const lastCounted = new Map<string, number>();
 
   const synced = createSyncedCollection(storage, outbox, {
@@ -102,9 +114,12 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
 
   const scans = (): ScanEvent[] => [...synced.current().values()];
 
-  async function erase(plan: () => Change[]): Promise<void> {
+  const cleanUps: CleanUp[] = [];
+
+  async function erase(deleted: ScanEvent | 'all', plan: () => Change[]): Promise<void> {
     await synced.load();
     await outbox.add(plan);
+    for (const cleanUp of cleanUps) await cleanUp(deleted).catch(reportIfUnexpected);
     await stats.update((current) =>
       scans().some((scan) => scan.barcode === current.lastBarcode)
         ? current
@@ -122,7 +137,12 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
       if (counts) {
         lastCounted.set(barcode, now);
         const scan = { id: newId(), barcode, scannedAt: new Date(now).toISOString(), country: scanCountry() };
-        await outbox.add(() => [{ kind: 'scan.add', scan }]);
+        await outbox
+          .add(() => [{ kind: 'scan.add', scan }])
+          .catch((error: unknown) => {
+            lastCounted.delete(barcode);
+            throw error;
+          });
       }
       await stats.update(({ scanCount }) => ({
         scanCount: scanCount + Number(counts),
@@ -130,10 +150,20 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
       }));
     },
 
-    forget: ({ id }) => erase(() => [{ kind: 'scan.delete', id }]),
+    onDeleted: (cleanUp) => void cleanUps.push(cleanUp),
+    isDeleted: ({ id, scannedAt }) =>
+      outbox.waiting
+        .getState()
+        .some(({ change }) =>
+          change.kind === 'scans.clear'
+            ? scannedAt <= change.until
+            : change.kind === 'scan.delete' && change.id === id,
+        ),
+
+    forget: (scan) => erase(scan, () => [{ kind: 'scan.delete', id: scan.id }]),
 
     clear: () =>
-      erase(() => {
+      erase('all', () => {
         const until = scans().reduce(
           (latest, { scannedAt }) => (scannedAt > latest ? scannedAt : latest),
           new Date().toISOString(),

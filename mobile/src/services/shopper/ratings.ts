@@ -1,4 +1,4 @@
-import { api, type Criteria, criteria as criteriaSchema } from '@scanner/domain';
+import { api, type Criteria, criteria as criteriaSchema, type ProductScore } from '@scanner/domain';
 
 import { inBackground } from '../../utils/tasks';
 import { createSyncedCollection, resendDifferences, type SyncedCollection } from '../sync/syncedCollection';
@@ -27,6 +27,10 @@ export function createRatings({ storage, outbox, call }: ShopperContext, sheets:
     }),
   });
 
+  // Stated, so that criteria that have fallen under three votes leave the saved sheet.
+  const showScore = (barcode: string, score: ProductScore): void =>
+    inBackground(sheets.setScore(barcode, { criterionScores: undefined, ...score }));
+
   // Their own lane, because ratings are rate-limited.
   const lane = (): string => 'ratings';
   const subject = ({ barcode }: { barcode: string }): string => `ratings/${barcode}`;
@@ -36,7 +40,7 @@ export function createRatings({ storage, outbox, call }: ShopperContext, sheets:
     action: 'replace',
     async send({ barcode, criteria }, revision) {
       const score = await call(api.putRating, { params: { barcode }, body: { criteria, revision } });
-      inBackground(sheets.setScore(barcode, score));
+      showScore(barcode, score);
     },
   });
   outbox.route('rating.delete', {
@@ -45,7 +49,7 @@ export function createRatings({ storage, outbox, call }: ShopperContext, sheets:
     action: 'delete',
     async send({ barcode }, revision) {
       const score = await call(api.deleteRating, { params: { barcode }, query: { revision } });
-      inBackground(sheets.setScore(barcode, score));
+      showScore(barcode, score);
     },
   });
 

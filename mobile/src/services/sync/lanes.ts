@@ -5,7 +5,7 @@ import { reportIfUnexpected } from '../../utils/errors';
 import { backoffMs, inBackground } from '../../utils/tasks';
 import { ApiError, NetworkError } from '../api/errors';
 import { StorageFullError } from '../storage/storageFull';
-import { nextInLane, type Queued } from './sendOrder';
+import { nextInLane, type Scope } from './sendOrder';
 
 export const MAIN_LANE = 'main';
 /** Apart from the main lane, because scans are rate-limited. */
@@ -29,7 +29,7 @@ export interface Lanes {
 interface LaneSource<Entry> {
   waiting: () => readonly Entry[];
   laneOf: (entry: Entry) => string;
-  describe: (entry: Entry) => Pick<Queued, 'subject' | 'overwrites'>;
+  describe: (entry: Entry) => Scope;
   deliver: (entry: Entry) => Promise<void>;
   discard: (entry: Entry) => Promise<void>;
 }

@@ -17,6 +17,7 @@ import type { Edit, KeyValueStore } from '../storage/keyValueStore';
 import { StorageFullError } from '../storage/storageFull';
 import { createLanes, type Lanes, MAIN_LANE } from './lanes';
 import { createReceipts, type Receipts } from './receipts';
+import { covers, type Scope } from './sendOrder';
 
 const LAST_REVISION = 'lastRevision';
 
@@ -72,13 +73,15 @@ export function createOutbox(
   const senderOf = <Kind extends ChangeKind>(kind: Kind): ChangeSender<ChangeOf<Kind>> | undefined =>
     senders[kind];
 
+  const describe = ({ change }: OutboxEntry): Scope => ({
+    subject: senderOf(change.kind)?.subject?.(change),
+    overwrites: senderOf(change.kind)?.action !== undefined,
+  });
+
   const { open, ...lanes } = createLanes({
     waiting: waiting.getState,
     laneOf: ({ change }) => senderOf(change.kind)?.lane?.(change) ?? MAIN_LANE,
-    describe: ({ change }) => ({
-      subject: senderOf(change.kind)?.subject?.(change),
-      overwrites: senderOf(change.kind)?.action !== undefined,
-    }),
+    describe,
     deliver,
     discard,
   });
@@ -144,7 +147,11 @@ export function createOutbox(
       report({ kind: 'storageFull' });
       throw error;
     }
-    for (const { change } of entries) for (const remove of removers) await remove(change);
+    for (const deletion of entries) {
+      for (const earlier of waiting.getState())
+        if (covers(describe(deletion), describe(earlier))) await discard(earlier);
+      for (const remove of removers) await remove(deletion.change);
+    }
     // If even that made no room, they are sent from memory.
     await store(entries).catch(() => report({ kind: 'storageFull' }));
   }

@@ -1,15 +1,18 @@
-/** A waiting change, as far as its place in the queue goes. */
-export interface Queued {
+/** Which other changes a change depends on. */
+export interface Scope {
   /** What it changes, as a path. Without one, it depends on no other change. */
   subject?: string;
   /** It states the whole of its subject, so earlier changes to that subject no longer matter. */
   overwrites: boolean;
+}
+
+interface Queued extends Scope {
   /** It keeps failing for a cause of its own, so other changes may pass it. */
   isStuck: boolean;
   attempts: number;
 }
 
-const covers = ({ subject }: Queued, earlier: Queued): boolean =>
+export const covers = ({ subject }: Scope, earlier: Scope): boolean =>
   subject !== undefined && earlier.subject?.startsWith(subject) === true;
 
 /**
