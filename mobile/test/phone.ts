@@ -14,6 +14,7 @@ const newPhone = () => ({
   /** The bytes that the picker returns; null cancels. */
   pickedPhoto: 'a photo',
   pickedPhotoSize: { width: 3024, height: 4032 },
+  pickedDocument: 'a spreadsheet',
   keychainLocked: false,
   storageFull: false,
   /** A browser's quota, in characters of keys and values. */

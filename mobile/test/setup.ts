@@ -17,6 +17,7 @@ const STAND_INS = {
   'expo-camera': 'camera',
   'expo-clipboard': 'clipboard',
   'expo-crypto': 'crypto',
+  'expo-document-picker': 'documentPicker',
   'expo-haptics': 'haptics',
   'expo-image-manipulator': 'imageManipulator',
   'expo-image-picker': 'imagePicker',

@@ -40,7 +40,7 @@ export async function buildApp(deps: Dependencies): Promise<FastifyInstance> {
   await app.register(fastifySwagger, {
     openapi: {
       info: { title: APP_NAME, version: '1' },
-      components: { securitySchemes: { shopper: bearer, maker: bearer } },
+      components: { securitySchemes: { shopper: bearer, maker: bearer, operator: bearer } },
     },
     transform: jsonSchemaTransform,
   });

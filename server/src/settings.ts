@@ -1,3 +1,4 @@
+import { emailAddress } from '@scanner/domain';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 
@@ -38,6 +39,8 @@ const settingsSchema = z
     RECALL_FEED: z.string().optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
     MAIL_FROM: z.string().optional(),
+    /** Who may sign in to the Review screen. */
+    OPERATOR_EMAILS: commaList.pipe(z.array(emailAddress)).default([]),
     /** The proxies whose X-Forwarded-For is believed. */
     TRUSTED_PROXIES: commaList
       .refine(

@@ -50,9 +50,9 @@ export async function enrol(server, name, ...emails) {
 }
 
 /** Takes the mail out of `server.mails`. */
-export async function mailedCode(server, email, language) {
+export async function mailedCode(server, email, language, endpoint = api.makerLogin) {
   const before = server.mails.length;
-  await server.call(api.makerLogin, { body: { email, language } });
+  await server.call(endpoint, { body: { email, language } });
   await vi.waitFor(() => expect(server.mails).toHaveLength(before + 1), { interval: 1 });
   return server.mails.pop().text.match(/\b\d{8}\b/)[0];
 }

@@ -3,53 +3,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { publishMakerKey } from '../src/makers/keys';
-import { enrol, recallProduct, scanOf, signIn } from './fixtures';
-import { A, B, testServer } from './server';
+import { enrol, recallProduct, signIn } from './fixtures';
+import { cursorOf, EMAIL, goodRequest, ID, key, thread, WHEN } from './requests';
+import { OPERATOR_EMAILS, signInOperator } from './review';
+import { A, testServer } from './server';
 
-const server = testServer();
-const ID = '5f0c1c1e-7a52-4c0e-9d0b-3f6f4f1d2a10';
-const WHEN = '2027-01-06T09:00:00Z';
-const EMAIL = 'contact@rucher.example';
-const bytes = (length) => Buffer.alloc(length, 1).toString('base64');
-const cursorOf = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
-
-const params = { barcode: A, id: ID, list: 'favourite', token: 'token' };
-const item = { ticked: true, quantity: 2, addedAt: WHEN, revision: 1 };
-const scan = scanOf(A, WHEN);
-const thread = { id: ID, barcode: A, keyVersion: 1, encapsulation: bytes(32) };
-const key = { publicKey: bytes(32), wrappedPrivateKey: bytes(72) };
-
-/** A good request for each endpoint that takes one. Spoiling one value at a time gets past the first check. */
-const GOOD = {
-  lookUpSheets: { body: { barcodes: [A, B] } },
-  submitProduct: { body: { barcode: B, name: 'Miel', maker: 'Rucher' } },
-  putRating: { body: { criteria: { taste: 4 }, revision: 1 } },
-  deleteRating: { query: { revision: 1 } },
-  patchMe: { body: { language: 'it', logo: 2, pushToken: 'token', revision: 1 } },
-  addScan: { body: scan },
-  restoreScans: { body: { items: [scan], scanCount: 3 } },
-  getScans: { query: { cursor: cursorOf([WHEN, ID]) } },
-  clearScans: { query: { until: WHEN } },
-  readAlert: { body: { edition: 1 } },
-  createShare: {
-    body: { kind: 'list', list: 'favourite', items: [{ barcode: A }, { text: 'lait', quantity: 2 }] },
-  },
-  putListItem: { body: item },
-  putListLine: { body: { ...item, text: 'lait' } },
-  deleteListItem: { query: { revision: 1 } },
-  deleteListLine: { query: { revision: 1 } },
-  makerLogin: { body: { email: EMAIL, language: 'fr' } },
-  makerVerify: { body: { email: EMAIL, code: '12345678' } },
-  putMakerStore: { body: { storeUrl: 'miel.example' } },
-  getMakerProducts: { query: { search: 'miel', cursor: cursorOf('miel') } },
-  putProductPage: { body: { pageUrl: 'miel.example' } },
-  createMakerKey: { body: key },
-  createThread: { body: thread },
-  getMessages: { query: { after: 0 } },
-  getMakerMessages: { query: { after: 0 } },
-  readThread: { body: { seq: 0 } },
-  readMakerThread: { body: { seq: 0 } },
-};
+const server = testServer({ OPERATOR_EMAILS });
 
 const DATES = [
   '0000-01-01T00:00:00Z',
@@ -101,7 +60,8 @@ async function furnish() {
   await recallProduct(server, A);
   const shopper = await server.newShopper();
   await shopper.call(api.createThread, { body: thread });
-  return { shopper, maker: await signIn(server, EMAIL) };
+  await shopper.call(api.reportMistake, goodRequest('reportMistake'));
+  return { shopper, maker: await signIn(server, EMAIL), operator: await signInOperator(server) };
 }
 
 const TARGETS = Object.entries({
@@ -112,10 +72,9 @@ const TARGETS = Object.entries({
 }).filter(([, endpoint]) => endpoint.params || endpoint.query || endpoint.body);
 
 test.each(TARGETS)('malformed input never makes %s fail', async (name, endpoint) => {
-  const { shopper, maker } = await furnish();
-  const { token } = endpoint.access === 'maker' ? maker : shopper;
-  const used = Object.entries(params).filter(([param]) => endpoint.path.includes(`:${param}`));
-  const good = { params: Object.fromEntries(used), ...GOOD[name] };
+  const { shopper, maker, operator } = await furnish();
+  const { token } = { maker, operator }[endpoint.access] ?? shopper;
+  const good = goodRequest(name, endpoint);
 
   const send = (request) =>
     server.app.inject({

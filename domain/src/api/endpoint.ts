@@ -8,7 +8,7 @@ export interface Endpoint {
   path: string;
   summary: string;
   /** `visitor` needs no token, but refuses one that the server does not know. */
-  access: Role | 'visitor' | 'public';
+  access: Role | 'operator' | 'visitor' | 'public';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -5,6 +5,7 @@ import { makerEndpoints } from './makerEndpoints';
 import { offlineEndpoints } from './offlineEndpoints';
 import { productEndpoints } from './productEndpoints';
 import { recallEndpoints } from './recallEndpoints';
+import { reviewEndpoints } from './reviewEndpoints';
 import { searchEndpoints } from './searchEndpoints';
 import { shopperEndpoints } from './shopperEndpoints';
 
@@ -17,6 +18,7 @@ export const api = {
   ...offlineEndpoints,
   ...listEndpoints,
   ...makerEndpoints,
+  ...reviewEndpoints,
   ...chatEndpoints,
 };
 

@@ -112,13 +112,14 @@ export const submissionFields = z.object({
 });
 export type SubmissionFields = z.infer<typeof submissionFields>;
 
+export const photoUpload = z
+  .base64()
+  .max(Math.ceil(LIMITS.photoBytes / 3) * 4)
+  .describe('A JPEG, PNG or WebP picture');
+
 export const submission = submissionFields.extend({
   barcode: barcodeInput,
   maker: submissionFields.shape.maker.default(''),
   kind: productKind.default('food'),
-  photo: z
-    .base64()
-    .max(Math.ceil(LIMITS.photoBytes / 3) * 4)
-    .optional()
-    .describe('A JPEG, PNG or WebP picture'),
+  photo: photoUpload.optional(),
 });

@@ -1,4 +1,4 @@
-import { type ListName, printedBarcode } from '@scanner/domain';
+import { type ListName, printedBarcode, toCsv } from '@scanner/domain';
 import { useTranslation } from 'react-i18next';
 
 import { useFormats } from '../i18n/formats';
@@ -7,7 +7,6 @@ import { entryId } from '../services/shopper/lists';
 import type { ListEntry } from '../types/list';
 import type { ProductLine, SavedSummary } from '../types/sheet';
 import { arrangeList } from '../utils/arrangeList';
-import { toCsv } from '../utils/csv';
 import { lineAsText } from '../utils/lineAsText';
 import { makerOf } from '../utils/productText';
 import { usePreferences, useShopper } from './appServices';

@@ -1,14 +1,16 @@
 import { api, type MakerAccount, type MakerProduct } from '@scanner/domain';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { MakerServices } from '../services/maker/makerServices';
+import type { MakerSession } from '../services/maker/session';
 import type { KeyState, SavedThread } from '../types/chat';
 import type { LoadState } from '../types/loading';
 import { inBackground } from '../utils/tasks';
 import { useAppServices } from './appServices';
 import { loadStateOf } from './loadState';
+import { type Pages, usePages } from './pages';
 
 export const MakerServicesContext = createContext<MakerServices | null>(null);
 
@@ -18,14 +20,27 @@ export function useMakerServices(): MakerServices {
   return services;
 }
 
-/** `desk` is undefined while the saved session is read, and null when nobody is signed in. */
-export function useMakerSession(): { services: MakerServices | null | undefined; waiting: LoadState } {
+/** `services` is undefined while the saved session is read, and null when nobody is signed in. */
+export function useMakerSession(): Pick<MakerSession, 'signIn' | 'signOut'> & {
+  services: MakerServices | null | undefined;
+  waiting: LoadState;
+} {
   const { maker } = useAppServices();
   const loading = useQuery({ queryKey: ['makerSession'], queryFn: () => maker.load().then(() => null) });
-  return { services: useStore(maker.services), waiting: loadStateOf(loading) };
+  return { ...maker, services: useStore(maker.services), waiting: loadStateOf(loading) };
 }
 
 export const useMakerAccount = (): MakerAccount => useStore(useMakerServices().account.value);
+
+export function useSetMessageMails(): UseMutationResult<void, Error, boolean> {
+  const { call, account } = useMakerServices();
+  return useMutation({
+    async mutationFn(messageMails) {
+      await call(api.patchMaker, { body: { messageMails } });
+      await account.update((current) => ({ ...current, messageMails }));
+    },
+  });
+}
 
 export const useKeyState = (): KeyState => useStore(useMakerServices().keyring.state);
 
@@ -44,11 +59,7 @@ export const useHoldsKeyOf = (thread: SavedThread | undefined): boolean =>
     (keys) => thread !== undefined && thread.keyVersion in keys,
   );
 
-interface OwnProducts {
-  products: MakerProduct[] | undefined;
-  /** Why `products` is absent, incomplete or out of date. */
-  waiting: LoadState | null;
-  loadMore: () => void;
+interface OwnProducts extends Pages<MakerProduct> {
   /** Null removes the link. */
   setPage: (barcode: string, pageUrl: string | null) => Promise<void>;
 }
@@ -63,23 +74,12 @@ export function useOwnProducts(typed: string): OwnProducts {
     return () => clearTimeout(pause);
   }, [typed]);
 
-  const query = useInfiniteQuery(
-    {
-      queryKey: ['products', search],
-      queryFn: ({ pageParam }) => call(api.getMakerProducts, { query: { search, cursor: pageParam } }),
-      initialPageParam: undefined as string | undefined,
-      getNextPageParam: ({ next }) => next,
-      placeholderData: keepPreviousData,
-      gcTime: 0,
-    },
-    queryClient,
-  );
-  const { data, isError, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage } = query;
-
   return {
-    products: data?.pages.flatMap(({ items }) => items),
-    waiting: !data || isError || isFetchingNextPage ? loadStateOf(query) : null,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    ...usePages(
+      ['products', search],
+      (cursor) => call(api.getMakerProducts, { query: { search, cursor } }),
+      queryClient,
+    ),
     async setPage(barcode, pageUrl) {
       await call(api.putProductPage, { params: { barcode }, body: { pageUrl } });
       await queryClient.invalidateQueries({ queryKey: ['products'] });

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ParseKeys } from 'i18next';
 import { useCallback } from 'react';
 import { type Control, type FieldError, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ApiError, isApiError, NetworkError } from '../services/api/errors';
+import { describeFailure } from './failures';
 
 interface Values {
   text: string;
@@ -31,13 +30,6 @@ export interface OneFieldForm {
   field: { control: Control<Values>; name: 'text'; explain: (error: FieldError) => string };
 }
 
-function failureText(error: unknown): ParseKeys {
-  if (error instanceof NetworkError) return 'common.noConnection';
-  if (isApiError(error, 'code_invalid')) return 'maker.codeInvalid';
-  if (isApiError(error, 'mail_unavailable')) return 'maker.noMail';
-  return error instanceof ApiError && error.status === 429 ? 'common.tooMany' : 'common.failedHint';
-}
-
 /** A form of one field. A failure is shown beside the text, which stays; after a success it shows `saved` again. */
 export function useOneFieldForm<Parsed>({
   schema,
@@ -57,7 +49,7 @@ export function useOneFieldForm<Parsed>({
     try {
       if ((await submit(schema.parse(text))) === false) return setError('text', { type: 'wrong' });
     } catch (error) {
-      return setError('text', { type: 'failure', message: t(failureText(error)) });
+      return setError('text', { type: 'failure', message: describeFailure(error, t) });
     }
     // More may have been typed meanwhile.
     if (getValues('text') === text) reset(undefined, { keepDirtyValues: false });

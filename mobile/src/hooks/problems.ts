@@ -17,11 +17,14 @@ import { useToast } from './toast';
 function subjectOf(change: Change, t: TFunction): string {
   if (change.kind === 'list.put') return change.entry.text ?? printedBarcode(change.entry.key);
   if (change.kind === 'product.submit') return change.name;
+  if (change.kind === 'photo.submit') return t('contribute.aPhoto');
+  if (change.kind === 'report.submit') return change.text;
   return t(change.kind === 'message.send' ? 'problem.aMessage' : 'problem.aChange');
 }
 
 function reasonOf(error: string, t: TFunction): string {
   if (error === 'list_full') return t('lists.full', { max: LIMITS.listItems });
+  if (error === 'photo_exists') return t('contribute.photoExists');
   if (error === 'photo_invalid') return t('unknown.photoFailed');
   return t(
     ['product_known', 'product_pending'].includes(error) ? 'problem.productExists' : 'problem.turnedDown',

@@ -12,10 +12,6 @@ interface Props {
 /** Onboarding stands in front of the screens, inside the navigator, so the link that opened the app waits behind it. */
 export function OnboardingGate({ destination, children }: Props): ReactElement {
   const { onboarded } = usePreferences();
-  const isMakerAtWork = destination === 'Maker' || destination === 'MakerThread';
-  return onboarded || isMakerAtWork ? (
-    <>{children}</>
-  ) : (
-    <WelcomeScreen leadsToScanner={destination === 'Tabs'} />
-  );
+  const isAtWork = /^(Maker|Review)/.test(destination ?? '');
+  return onboarded || isAtWork ? <>{children}</> : <WelcomeScreen leadsToScanner={destination === 'Tabs'} />;
 }

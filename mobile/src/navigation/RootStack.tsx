@@ -11,16 +11,23 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { DoubleTapGuard, ignoreSecondTap } from '../components/DoubleTapGuard';
 import { useProblemToasts } from '../hooks/problems';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
+import { AddPhotoScreen } from '../screens/contribute/AddPhotoScreen';
+import { ReportScreen } from '../screens/contribute/ReportScreen';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
+import { ApplyScreen } from '../screens/maker/ApplyScreen';
+import { EditProductScreen } from '../screens/maker/EditProductScreen';
 import { MakerScreen } from '../screens/maker/MakerScreen';
 import { MakerThreadScreen } from '../screens/maker/MakerThreadScreen';
+import { UploadScreen } from '../screens/maker/UploadScreen';
 import { OfflineCatalogueScreen } from '../screens/offline/OfflineCatalogueScreen';
 import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
 import { RateScreen } from '../screens/rate/RateScreen';
 import { AllRecallsScreen } from '../screens/recall/AllRecallsScreen';
 import { RecallScreen } from '../screens/recall/RecallScreen';
+import { ReviewItemScreen } from '../screens/review/ReviewItemScreen';
+import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SourcesScreen } from '../screens/settings/SourcesScreen';
 import { ShareScreen } from '../screens/share/ShareScreen';
@@ -88,6 +95,13 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Conversation" component={ConversationScreen} />
         <Stack.Screen name="Maker" component={MakerScreen} />
         <Stack.Screen name="MakerThread" component={MakerThreadScreen} />
+        <Stack.Screen name="MakerProduct" component={EditProductScreen} />
+        <Stack.Screen name="MakerUpload" component={UploadScreen} />
+        <Stack.Screen name="MakerApply" component={ApplyScreen} />
+        <Stack.Screen name="AddPhoto" component={AddPhotoScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="ReviewItem" component={ReviewItemScreen} />
       </Stack.Navigator>
       <DoubleTapGuard />
     </NavigationContainer>

@@ -22,6 +22,14 @@ function underAppPath(link: string): string {
   return path.split(/[/?]/)[1] === APP_PATH.slice(1) ? path : APP_PATH + path;
 }
 
+/** Where Back leads after a link to these screens, rather than to the shopper's tabs. */
+const PARENTS: Record<string, keyof Routes> = {
+  MakerThread: 'Maker',
+  MakerProduct: 'Maker',
+  MakerUpload: 'Maker',
+  ReviewItem: 'Review',
+};
+
 export const LINKS: LinkingOptions<Routes> = {
   prefixes: [`${APP_SCHEME}://`, SERVER_URL],
   config: {
@@ -51,6 +59,13 @@ export const LINKS: LinkingOptions<Routes> = {
       Sources: 'sources',
       Maker: 'maker',
       MakerThread: 'maker/threads/:id',
+      MakerProduct: { path: 'maker/products/:barcode', parse },
+      MakerUpload: 'maker/upload',
+      MakerApply: 'maker/apply',
+      AddPhoto: { path: 'product/:barcode/add-photo', parse },
+      Report: { path: 'product/:barcode/report', parse },
+      Review: 'review',
+      ReviewItem: 'review/:id',
     },
   },
   getStateFromPath(path, config) {
@@ -58,8 +73,8 @@ export const LINKS: LinkingOptions<Routes> = {
     // A browser's address bar would keep this spelling of the link, in place of the one below.
     const focused: { path?: string } | undefined = state && findFocusedRoute(state);
     delete focused?.path;
-    // Back from a maker's thread is the console, not the shopper's tabs.
-    if (state?.routes.at(-1)?.name === 'MakerThread') state.routes.splice(-1, 0, { name: 'Maker' });
+    const parent = PARENTS[state?.routes.at(-1)?.name ?? ''];
+    if (parent) state?.routes.splice(-1, 0, { name: parent });
     return state;
   },
   getPathFromState(state, config) {

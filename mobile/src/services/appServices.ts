@@ -17,6 +17,7 @@ import { createOfflineCatalogue, type OfflineCatalogue } from './offline/offline
 import { createProblemEmitter } from './problems';
 import type { PushGateway } from './push/gateway';
 import { createShopper, type Shopper } from './shopperServices';
+import { sendSignOuts } from './signIn/signOuts';
 import { openKeyValueStore } from './storage/keyValueStore';
 import { watchOtherTabs } from './storage/otherTabs';
 import { createSavedValue } from './storage/savedValue';
@@ -96,6 +97,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
     for (const side of [shopper.getState(), maker.services.getState()]) side?.[isAwake ? 'wake' : 'sleep']();
     if (isAwake) erasure.tellServer();
     else erasure.pause();
+    if (isAwake) inBackground(sendSignOuts());
   }
 
   // Left running under an identity that another tab has deleted, this one would bring its data back.

@@ -24,7 +24,7 @@ import { createRatings, type Ratings } from './shopper/ratings';
 import { createScannedLots, type ScannedLots } from './shopper/scannedLots';
 import { createSheetCache, type SheetCache } from './shopper/sheetCache';
 import { createSheets, type Sheets } from './shopper/sheets';
-import { createSubmissions, type SubmitProduct } from './shopper/submissions';
+import { createSubmissions, type Submissions } from './shopper/submissions';
 import { openKeyValueStore, ignoringWriteErrors } from './storage/keyValueStore';
 import { photoFiles } from './storage/photoFiles';
 import { createOutbox } from './sync/outbox';
@@ -43,7 +43,7 @@ export interface Shopper extends Omit<ShopperContext, 'storage'> {
   alerts: Alerts;
   chat: ShopperChat;
   push: PushGateway;
-  submitProduct: SubmitProduct;
+  submissions: Submissions;
   /** Reads the little that the first screen needs. */
   load: () => Promise<unknown>;
   sendSettings: () => Promise<void>;
@@ -188,7 +188,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     ...{ outbox, call, queryClient, sheets, sheetCache, activeRecalls },
     ...{ lists, history, ratings, avoid, alerts, chat, push },
     scannedLots,
-    submitProduct: createSubmissions(context, sheets),
+    submissions: createSubmissions(context, sheets),
     load: () => Promise.all([outbox.load(), history.stats.load(), avoid.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),
 

@@ -31,6 +31,8 @@ export const change = z.discriminatedUnion('kind', [
     productKind: productKind.default('food'),
     photoFile: z.string().nullable(),
   }),
+  z.object({ kind: z.literal('photo.submit'), barcode, photoFile: z.string() }),
+  z.object({ kind: z.literal('report.submit'), barcode, id: z.string(), text: z.string() }),
   z.object({
     kind: z.literal('message.send'),
     threadId: z.string(),

@@ -28,6 +28,13 @@ export type Routes = {
   Conversation: { barcode: string; makerId?: string };
   Maker: undefined;
   MakerThread: { id: string };
+  MakerProduct: { barcode: string };
+  MakerUpload: undefined;
+  MakerApply: { name?: string; brand?: string } | undefined;
+  AddPhoto: { barcode: string };
+  Report: { barcode: string };
+  Review: undefined;
+  ReviewItem: { id: string };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -57,6 +57,7 @@ const newState = () => ({
   blocksSockets: false,
   onFrame: undefined,
   makerTokens: new Set(),
+  operatorTokens: new Set(),
 
   overrides: new Map(),
   /** What happens to the next replies, by endpoint. */
@@ -179,7 +180,7 @@ function parsed(endpoint, raw) {
 
 function mayCall({ access }, token) {
   if (access === 'public' || (access === 'visitor' && token === undefined)) return true;
-  return (access === 'maker' ? backend.makerTokens : store.users).has(token);
+  return ({ maker: backend.makerTokens, operator: backend.operatorTokens }[access] ?? store.users).has(token);
 }
 
 async function answer(name, raw, headers) {

@@ -1,10 +1,10 @@
 import { readdir } from 'node:fs/promises';
 
 import { api } from '@scanner/domain';
-import { Command } from 'commander';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { fileOf, folderOf, operatorOf, picture } from '../../test/catalogue';
+import { commandRunner } from '../../test/commands';
 import { feedFile, feedRecord } from '../../test/feed';
 import { scanOf } from '../../test/fixtures';
 import { A, B, C, testServer } from '../../test/server';
@@ -24,14 +24,7 @@ afterEach(() => {
   process.exitCode = undefined;
 });
 
-async function run(...args) {
-  const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  const program = new Command().exitOverride();
-  const cli = { program, importCommand: program.command('import') };
-  for (const register of [catalogueCommands, recallCommands, makerCommands, pendingCommands]) register(cli);
-  await program.parseAsync(args, { from: 'user' });
-  return log.mock.lastCall[0];
-}
+const run = commandRunner(catalogueCommands, recallCommands, makerCommands, pendingCommands);
 
 test('import products closes with its counts, and fails only when nothing loaded', async () => {
   const file = await fileOf(`ean;nom;sel;\x1b[2Jprix\n${A};Savon;?\n${B};\n${B};`);

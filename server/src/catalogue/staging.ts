@@ -95,8 +95,9 @@ export function holdOthersRows(db: Db, makerId: string): Promise<HeldRow[]> {
   return rowsOf<HeldRow>(
     db,
     sql`with ${MAKER_RULES} delete from staged_products s
-      where ${makerOf(sql`s.barcode`, sql`s.facts`)} is distinct from ${makerId}
-        and not exists (select from products p where p.barcode = s.barcode and p.maker_id = ${makerId})
+      where coalesce(
+        (select maker_id from products p where p.barcode = s.barcode),
+        ${makerOf(sql`s.barcode`, sql`'{}'::jsonb`)}) is distinct from ${makerId}
       returning barcode, facts`,
   );
 }

@@ -1,7 +1,7 @@
 import { barcodePageRoute } from '../demo/barcodePage';
 import { SAMPLE_FILES } from '../demo/sampleFiles';
 import { loadSamples } from '../demo/samples';
-import { printMail, printWelcome } from '../demo/terminal';
+import { printMail, printWelcome, SAMPLE_OPERATOR } from '../demo/terminal';
 import { smtpMailer } from '../makers/mailer';
 import { OperatorError } from '../operatorError';
 import { readSettings } from '../settings';
@@ -18,7 +18,7 @@ const NEEDED_TO_SERVE = [
 ] as const;
 
 function demo(): Promise<void> {
-  const settings = readSettings(process.env);
+  const settings = readSettings({ OPERATOR_EMAILS: SAMPLE_OPERATOR, ...process.env });
   const { RECALL_FEED } = settings;
   return runServer({
     settings,

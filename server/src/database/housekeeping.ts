@@ -4,8 +4,10 @@ import type { Dependencies } from '../dependencies';
 import { logFailure } from '../http/errors';
 import { rateWindows } from '../http/tables';
 import { listItems } from '../lists/tables';
+import { sendMessageMails } from '../makers/messageMails';
 import { makerSessions, signInCodes } from '../makers/tables';
 import { ratings } from '../ratings/tables';
+import { operatorSessions, submissions } from '../review/tables';
 import { latestSince } from '../scans/latest';
 import { latestScans } from '../scans/tables';
 import { shares } from '../shares/tables';
@@ -14,6 +16,7 @@ import type { Db } from './database';
 
 /** Far longer than any request can be on its way. */
 const TOMBSTONE_DAYS = 180;
+const APPROVED_REPORT_DAYS = 90;
 
 /** Removes what has run out. Any number of processes can run this at once. */
 async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
@@ -22,6 +25,10 @@ async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
     db.delete(rateWindows).where(lte(rateWindows.endsAt, now)),
     db.delete(signInCodes).where(lt(signInCodes.expiresAt, now)),
     db.delete(makerSessions).where(lt(makerSessions.expiresAt, now)),
+    db.delete(operatorSessions).where(lt(operatorSessions.expiresAt, now)),
+    db
+      .delete(submissions)
+      .where(lt(submissions.approvedAt, addMilliseconds(now, -APPROVED_REPORT_DAYS * DAY_MS))),
     db.delete(latestScans).where(lt(latestScans.scannedAt, latestSince(now))),
     db.delete(listItems).where(lt(listItems.removedAt, longAgo)),
     db.delete(ratings).where(and(isNull(ratings.criteria), lt(ratings.updatedAt, longAgo))),
@@ -34,11 +41,13 @@ async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   for (const chore of chores) await chore;
 }
 
-/** Sweeps now, then every hour. */
-export function startHousekeeping({ database, clock, log }: Dependencies): { stop(): Promise<void> } {
+/** Sweeps and tells makers of waiting messages now, then every hour. */
+export function startHousekeeping(deps: Dependencies): { stop(): Promise<void> } {
+  const { database, clock, log } = deps;
   const run = (): Promise<void> =>
     database
       .withSession(({ db }) => deleteExpiredRows(db, clock()))
+      .then(() => sendMessageMails(deps))
       .catch((error: unknown) => logFailure(log, 'housekeeping', error));
   let running = run();
   const timer = setInterval(() => {

@@ -2,6 +2,7 @@ import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../dependencies';
 import { makerSessions, representatives } from '../makers/tables';
+import { operatorSessions } from '../review/tables';
 import { users } from '../users/tables';
 
 export interface Shopper {
@@ -14,10 +15,16 @@ export interface Representative {
   tokenHash: string;
 }
 
-/** Who holds a token. The two roles live in separate tables, so neither can pass for the other. */
+export interface Operator {
+  email: string;
+  tokenHash: string;
+}
+
+/** Who holds a token. The roles live in separate tables, so none can pass for another. */
 export interface Callers {
   shopper(tokenHash: string): Promise<Shopper | undefined>;
   maker(tokenHash: string): Promise<Representative | undefined>;
+  operator(tokenHash: string): Promise<Operator | undefined>;
 }
 
 declare module 'fastify' {
@@ -26,7 +33,7 @@ declare module 'fastify' {
   }
 }
 
-export function prepareCallers({ database: { db }, clock }: Dependencies): Callers {
+export function prepareCallers({ database: { db }, clock, settings }: Dependencies): Callers {
   const shopperByToken = db
     .select({ userId: users.id })
     .from(users)
@@ -48,6 +55,13 @@ export function prepareCallers({ database: { db }, clock }: Dependencies): Calle
           ),
         );
       return found && { ...found, tokenHash };
+    },
+    operator: async (tokenHash) => {
+      const [found] = await db
+        .select()
+        .from(operatorSessions)
+        .where(and(eq(operatorSessions.tokenHash, tokenHash), gt(operatorSessions.expiresAt, clock())));
+      return found && settings.OPERATOR_EMAILS.includes(found.email) ? found : undefined;
     },
   };
 }

@@ -2,13 +2,14 @@ import { type Endpoint, errorReply, type ParsedRequestOf, type ReplyOf } from '@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
-import type { Representative, Shopper } from './callers';
+import type { Operator, Representative, Shopper } from './callers';
 import { unauthorized } from './httpError';
 import { bearerTokenHash } from './tokens';
 
 interface CallerByAccess {
   shopper: Shopper;
   maker: Representative;
+  operator: Operator;
   visitor: Shopper | undefined;
   public: undefined;
 }
@@ -29,7 +30,7 @@ interface RouteOptions {
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: Shopper | Representative | undefined;
+    caller: Shopper | Representative | Operator | undefined;
   }
 }
 
@@ -49,7 +50,8 @@ export function route<E extends Endpoint>(
     const tokenHash = bearerTokenHash(request);
     if (tokenHash === null && access === 'visitor') return;
     if (tokenHash !== null)
-      request.caller = await app.callers[access === 'maker' ? 'maker' : 'shopper'](tokenHash);
+      request.caller =
+        await app.callers[access === 'maker' || access === 'operator' ? access : 'shopper'](tokenHash);
     if (request.caller === undefined) throw unauthorized();
   }
 
@@ -64,6 +66,7 @@ export function route<E extends Endpoint>(
         visitor: [{}, { shopper: [] }],
         shopper: [{ shopper: [] }],
         maker: [{ maker: [] }],
+        operator: [{ operator: [] }],
       }[access],
       ...(params && { params }),
       ...(query && { querystring: query }),

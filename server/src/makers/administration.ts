@@ -15,7 +15,7 @@ export interface MakerListing {
   representatives: { email: string; revoked: boolean }[];
 }
 
-export function listMakers(db: Db): Promise<MakerListing[]> {
+export function listMakers(db: Db, nameKey?: string): Promise<MakerListing[]> {
   return rowsOf<MakerListing>(
     db,
     sql`select m.id, m.name, m.store_url as "storeUrl", m.public_key is not null as "hasKey",
@@ -23,7 +23,7 @@ export function listMakers(db: Db): Promise<MakerListing[]> {
         (select coalesce(json_agg(json_build_object('email', r.email, 'revoked', r.revoked_at is not null)
             order by r.email), '[]')
           from representatives r where r.maker_id = m.id) as representatives
-      from makers m order by m.name_key`,
+      from makers m ${nameKey === undefined ? sql`` : sql`where m.name_key = ${nameKey}`} order by m.name_key`,
   );
 }
 

@@ -1,3 +1,6 @@
+import { toCsv } from '@scanner/domain';
+import { InvalidArgumentError } from 'commander';
+
 import { problemLines, totalOf, unusedColumnLines } from '../catalogue/problemLines';
 import type { Cli } from '../cli/cli';
 import { countLine, formatCount, print, tableLines } from '../cli/printing';
@@ -10,6 +13,10 @@ import {
   revokeRepresentative,
 } from './administration';
 import { importMakers, type MakerReport } from './enrolment';
+import { type NearBrand, suggestMakers } from './suggestions';
+
+const MAX_NEAR_BRANDS = 50;
+const SUGGESTED_MAKERS = 100;
 
 function makerLines(makers: MakerListing[]): string[] {
   if (makers.length === 0) return [];
@@ -23,13 +30,48 @@ function makerLines(makers: MakerListing[]): string[] {
   return tableLines([['Maker', 'Products', 'Store', 'Chat key', 'Representatives'], ...rows]);
 }
 
-function reportLines({ makers, skipped, leftOut, unusedColumns }: MakerReport): string[] {
+function nearBrandLines(nearBrands: NearBrand[]): string[] {
+  if (nearBrands.length === 0) return [];
+  const rows = nearBrands
+    .slice(0, MAX_NEAR_BRANDS)
+    .map(({ makerName, brand, products }) => [`  ${makerName}`, `"${brand}"`, formatCount(products)]);
+  return [
+    'These brands nearly match, and are not linked. Add the right ones to the brands column:',
+    ...tableLines([['  Maker', 'Brand', 'Products'], ...rows]),
+  ];
+}
+
+function readCount(typed: string): number {
+  if (/^[1-9]\d{0,8}$/.test(typed)) return Number(typed);
+  throw new InvalidArgumentError('It must be a whole number from 1.');
+}
+
+function suggest({ limit }: { limit: number }): Promise<void> {
+  return withDatabase(async ({ db }) => {
+    const suggested = await suggestMakers(db, limit);
+    // A list of brands in the file would replace an enrolled maker's own.
+    const rows = suggested.map(({ name, isEnrolled, scans, products }) => [
+      name,
+      '',
+      '',
+      isEnrolled ? '' : name,
+      '',
+      scans,
+      products,
+    ]);
+    const headings = ['name', 'store_url', 'emails', 'brands', 'prefixes', 'scans', 'scanned_products'];
+    console.log(toCsv([headings, ...rows], ';').trimEnd());
+  });
+}
+
+function reportLines({ makers, skipped, leftOut, unusedColumns, nearBrands }: MakerReport): string[] {
   return [
     ...makerLines(makers),
     countLine('Makers', { enrolled: makers.length, skipped: totalOf(skipped) }),
     ...problemLines('Skipped', skipped),
     ...problemLines('Values left out', leftOut),
     ...unusedColumnLines(unusedColumns),
+    ...nearBrandLines(nearBrands),
   ];
 }
 
@@ -57,6 +99,12 @@ export function makerCommands({ program, importCommand }: Cli): void {
         print(makers.length > 0 ? makerLines(makers) : ['No maker yet. "import makers FILE" enrols some.']);
       }),
     );
+
+  maker
+    .command('suggest')
+    .description('Print the most scanned brands that have no store, as a makers spreadsheet to complete')
+    .option('--limit <count>', 'how many', readCount, SUGGESTED_MAKERS)
+    .action(suggest);
 
   maker
     .command('revoke <email>')

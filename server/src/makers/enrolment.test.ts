@@ -75,7 +75,8 @@ test('a pending submission links to nobody', async () => {
   const shopper = await server.newShopper();
   await shopper.call(api.submitProduct, { body: { barcode: A, name: 'Miel', maker: "Rucher d'Élise" } });
   await loadMakers(HONEY);
-  expect(await sheetOf(A)).toMatchObject({ maker: null, storeUrl: null });
+  const { body } = await shopper.call(api.getSheet, { params: { barcode: A } });
+  expect(body).toMatchObject({ maker: null, storeUrl: null });
 });
 
 test('lists are read as people type them, and rows of one maker add up', async () => {

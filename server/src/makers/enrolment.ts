@@ -5,6 +5,7 @@ import type { Database, Db } from '../database/database';
 import { listMakers, type MakerListing } from './administration';
 import { type MakerEntry, readMakerFile } from './enrolmentFile';
 import { lockLinks, relinkProducts } from './linking';
+import { findNearBrands, type NearBrand } from './suggestions';
 import { makerBrands, makerPrefixes, makers, representatives } from './tables';
 
 export interface MakerReport {
@@ -13,6 +14,7 @@ export interface MakerReport {
   skipped: Problem[];
   leftOut: Problem[];
   unusedColumns: string[];
+  nearBrands: NearBrand[];
 }
 
 type SavedEntry = MakerEntry & { makerId: string };
@@ -99,5 +101,6 @@ export async function importMakers({ db }: Database, file: string): Promise<Make
     skipped: skipped.problems,
     leftOut: leftOut.problems,
     unusedColumns,
+    nearBrands: await findNearBrands(db, [...makerIds]),
   };
 }

@@ -1,4 +1,4 @@
-import { emailAddress, foldText } from '@scanner/domain';
+import { companyPrefix, emailAddress, foldText } from '@scanner/domain';
 
 import { digitsOf, isScientific } from '../catalogue/cleaning/barcodes';
 import { readStoreLink } from '../catalogue/cleaning/storeLink';
@@ -8,7 +8,6 @@ import { PRODUCT_HEADINGS } from '../catalogue/files/productFields';
 import { readSpreadsheet } from '../catalogue/files/spreadsheet';
 import type { ProblemCounter } from '../catalogue/problemCounter';
 import { OperatorError } from '../operatorError';
-import { PREFIX_LENGTHS } from './linking';
 
 const HEADINGS = {
   name: ['name', 'nom', 'maker', 'fabricant'],
@@ -61,8 +60,7 @@ function readPrefixes(cell: string, warn: Warn): string[] {
   // "952 1234" is one prefix, and "9521234 9525678" is two.
   return splitList(cell.replace(/(?<=\d{4})[\s,/]+(?=\d{4})/g, ';')).flatMap((item) => {
     const digits = digitsOf(item);
-    // Every EAN-8 key starts with zeros.
-    if (/^(?!0000)\d+$/.test(digits) && PREFIX_LENGTHS.includes(digits.length)) return digits;
+    if (companyPrefix.safeParse(digits).success) return digits;
     warn('prefixes: not a GS1 company prefix of 4 to 12 digits');
     return [];
   });

@@ -6,10 +6,10 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { readSettings } from '../settings';
 import { smtpMailer } from './mailer';
-import { signInMail } from './mails';
+import { codeMail } from './mails';
 
 const MAIL_FROM = 'Product Scanner <codes@scanner.example>';
-const mail = signInMail({ email: 'contact@rucher.example', language: 'fr' }, '01234567');
+const mail = codeMail({ email: 'contact@rucher.example', language: 'fr' }, '01234567');
 
 async function mailServer() {
   const received = [];

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { createTransport } from 'nodemailer';
 
@@ -5,6 +6,9 @@ import type { Mail, Mailer } from '../dependencies';
 import { logFailure } from '../http/errors';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
+import type { Addressee } from './mails';
+import { liveRepresentatives } from './signIn';
+import { representatives } from './tables';
 
 const TIMEOUT_MS = 15_000;
 
@@ -35,5 +39,16 @@ export function backgroundMailer(app: FastifyInstance): (mail: Mail) => void {
       .catch((error: unknown) => logFailure(log, 'mail', error))
       .finally(() => onTheirWay.delete(sending));
     onTheirWay.add(sending);
+  };
+}
+
+/** Mails every representative of a maker, the author of a change included: it may not have been them. */
+export function colleagueMailer(
+  app: FastifyInstance,
+): (maker: { makerId: string }, write: (to: Addressee) => Mail) => Promise<void> {
+  const sendMail = backgroundMailer(app);
+  return async ({ makerId }, write) => {
+    const colleagues = await liveRepresentatives(app.deps.database.db, eq(representatives.makerId, makerId));
+    for (const colleague of colleagues) sendMail(write(colleague));
   };
 }

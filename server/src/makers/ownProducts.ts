@@ -1,5 +1,5 @@
-import { foldText, LIMITS, type MakerProduct } from '@scanner/domain';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { foldText, LIMITS, type MakerProduct, searchMatcher } from '@scanner/domain';
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Db } from '../database/database';
@@ -28,21 +28,20 @@ export async function searchOwnProducts(
   { search = '', cursor }: { search?: string; cursor?: string },
 ): Promise<{ items: MakerProduct[]; next: string | null }> {
   const after = readCursor(cursor, z.string()) ?? '';
-  const words = foldText(search).split(' ');
+  const isMatch = searchMatcher(search);
+  const fact = (name: string): SQL<string> => sql`coalesce(product_facts(products) ->> ${name}::text, '')`;
   const named = await db
-    .select({
-      barcode: products.barcode,
-      name: sql<string>`coalesce(${products.suppliedFacts} ->> 'name', ${products.openFacts} ->> 'name', '')`,
-    })
+    .select({ barcode: products.barcode, name: fact('name'), brand: fact('brand'), format: fact('format') })
     .from(products)
     .where(eq(products.makerId, makerId));
 
   const matches = named
+    .filter(isMatch)
     .map(({ barcode, name }) => ({
       barcode,
       key: `${foldText(name).slice(0, LIMITS.nameLength)}\t${barcode}`,
     }))
-    .filter(({ key }) => key > after && words.every((word) => key.includes(word)))
+    .filter(({ key }) => key > after)
     .sort((one, other) => (one.key < other.key ? -1 : 1));
   const { items, next } = pageOf(matches, PRODUCTS_PER_PAGE, ({ key }) => key);
   const barcodes = items.map(({ barcode }) => barcode);

@@ -3,59 +3,51 @@ import { eq } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import type { Representative } from '../http/callers';
-import { HttpError } from '../http/httpError';
-import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
+import { type HourlyLimit, consumeRateLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
 import { dropSockets } from '../socket/events';
 import { readAccount } from './account';
+import { codeRoute } from './codeRoute';
+import { redeemCode } from './codes';
 import { publishMakerKey } from './keys';
-import { backgroundMailer } from './mailer';
-import { linkChangeMail, signInMail } from './mails';
-import { searchOwnProducts } from './ownProducts';
-import { issueCode, liveRepresentatives, redeemCode } from './signIn';
+import { colleagueMailer } from './mailer';
+import { linkChangeMail } from './mails';
+import { makerProductRoutes } from './productRoutes';
+import { liveRepresentatives, openMakerSession } from './signIn';
 import { type LinkChange, ownProduct, setProductPage, setStoreLink } from './storeLinks';
 import { makerSessions, representatives } from './tables';
 
-const CODES_PER_EMAIL: HourlyLimit = { what: 'sign-in codes for one e-mail address', perHour: 5 };
-export const CODES_PER_CALLER: HourlyLimit = { what: 'sign-in requests from one address', perHour: 300 };
 /** Each change sends mail to every representative. */
 export const LINK_CHANGES: HourlyLimit = { what: 'link changes', perHour: 1000 };
 
 export function makerRoutes(app: FastifyInstance): void {
-  const { database, clock, mailer } = app.deps;
+  const { database, clock } = app.deps;
   const { db } = database;
-  const sendMail = backgroundMailer(app);
+  const mailColleagues = colleagueMailer(app);
 
   async function changeLink(
     { makerId, email }: Representative,
     edit: () => Promise<LinkChange>,
   ): Promise<void> {
     await consumeRateLimit(db, clock(), LINK_CHANGES, makerId);
-    const colleagues = await liveRepresentatives(db, eq(representatives.makerId, makerId));
     const change = await edit();
-    if (change.before === change.after) return;
-    for (const colleague of colleagues) sendMail(linkChangeMail(colleague, email, change));
+    if (change.before !== change.after)
+      await mailColleagues({ makerId }, (to) => linkChangeMail(to, email, change));
   }
 
-  route(app, api.makerLogin, async ({ body: { email, language }, request, reply }) => {
-    if (!mailer) {
-      throw new HttpError(
-        503,
-        'mail_unavailable',
-        'This server cannot send sign-in codes: its operator has not set SMTP_URL and MAIL_FROM.',
-      );
-    }
-    await consumeRateLimit(db, clock(), CODES_PER_CALLER, request.ip);
-    await consumeRateLimit(db, clock(), CODES_PER_EMAIL, email);
-    const code = await issueCode(db, clock(), email, language);
-    const [representative] = await liveRepresentatives(db, eq(representatives.email, email));
-    // Up to the reply, every address costs the same work.
-    await reply.send();
-    if (representative) sendMail(signInMail({ email, language: language ?? representative.language }, code));
+  codeRoute(app, {
+    endpoint: api.makerLogin,
+    purpose: 'console',
+    addressee: async (email) => (await liveRepresentatives(db, eq(representatives.email, email)))[0],
   });
 
-  route(app, api.makerVerify, async ({ body }) => {
-    const session = await redeemCode(db, clock(), body.email, body.code);
+  route(app, api.makerVerify, async ({ body, request }) => {
+    const { language } = await redeemCode(
+      db,
+      { purpose: 'console', network: networkOf(request), now: clock() },
+      body,
+    );
+    const session = await openMakerSession(db, clock(), body.email, language);
     return { token: session.token, maker: await readAccount(db, session) };
   });
 
@@ -68,12 +60,17 @@ export function makerRoutes(app: FastifyInstance): void {
 
   route(app, api.getMaker, ({ caller }) => readAccount(db, caller));
 
+  route(app, api.patchMaker, async ({ caller, body }) => {
+    await db.update(representatives).set(body).where(eq(representatives.email, caller.email));
+    return readAccount(db, caller);
+  });
+
   route(app, api.putMakerStore, async ({ caller, body }) => {
     await changeLink(caller, () => setStoreLink(db, caller.makerId, body.storeUrl));
     return readAccount(db, caller);
   });
 
-  route(app, api.getMakerProducts, ({ caller, query }) => searchOwnProducts(db, caller.makerId, query));
+  makerProductRoutes(app);
 
   route(app, api.putProductPage, async ({ caller, params: { barcode }, body }) => {
     await changeLink(caller, () => setProductPage(db, caller.makerId, barcode, body.pageUrl));

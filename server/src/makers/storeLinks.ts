@@ -6,15 +6,20 @@ import { HttpError, unauthorized } from '../http/httpError';
 import { ownProducts } from './ownProducts';
 import { makers, productPages } from './tables';
 
-export interface LinkChange {
-  makerName: string;
-  /** Absent for the store's own link. */
-  product?: string;
-  before: string | null;
-  after: string | null;
+type Link = string | null;
+
+/** Of a maker's store, or of one product's page. */
+export type LinkChange = { before: Link; after: Link } & ({ makerName: string } | { product: string });
+
+export function pageChange(
+  { barcode, name = '' }: { barcode: string; name?: string },
+  before: Link,
+  after: Link,
+): LinkChange {
+  return { product: `${name} (${printedBarcode(barcode)})`, before, after };
 }
 
-function linkFrom(typed: string | null): string | null {
+export function linkFrom(typed: string | null): string | null {
   if (!typed?.trim()) return null;
   const result = readStoreUrl(typed);
   if (result.ok) return result.url;
@@ -55,17 +60,12 @@ export function setProductPage(
 ): Promise<LinkChange> {
   const url = linkFrom(typed);
   return db.transaction(async (tx) => {
-    const maker = await lockMaker(tx, makerId);
+    await lockMaker(tx, makerId);
     const { name, pageUrl } = await ownProduct(tx, makerId, barcode);
     await tx
       .insert(productPages)
       .values({ barcode, makerId, url })
       .onConflictDoUpdate({ target: [productPages.barcode, productPages.makerId], set: { url } });
-    return {
-      makerName: maker.name,
-      product: `${name} (${printedBarcode(barcode)})`,
-      before: pageUrl,
-      after: url,
-    };
+    return pageChange({ barcode, name }, pageUrl, url);
   });
 }

@@ -15,7 +15,7 @@ export interface Editor {
 }
 
 /** The `console_authors` entries that name `editor` for each fact of the JSON object `facts`. */
-export function authorsOf(facts: SQL, { author, at }: Editor): SQL {
+export function authorsOf(facts: SQL, { author, at }: Pick<Editor, 'author' | 'at'>): SQL {
   return sql`(select coalesce(jsonb_object_agg(fact, ${JSON.stringify({ author, at })}::text::jsonb), '{}')
     from jsonb_object_keys(${facts}) fact)`;
 }
@@ -68,6 +68,9 @@ export async function addApprovedSubmission(
   await tx
     .insert(products)
     .values({ barcode, shopperFacts })
-    .onConflictDoUpdate({ target: products.barcode, set: { shopperFacts } });
+    .onConflictDoUpdate({
+      target: products.barcode,
+      set: { shopperFacts: sql`excluded.shopper_facts || coalesce(${products.shopperFacts}, '{}')` },
+    });
   await relinkProducts(tx, barcode);
 }

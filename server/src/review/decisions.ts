@@ -1,42 +1,143 @@
-import { printedBarcode } from '@scanner/domain';
-import { eq } from 'drizzle-orm';
+import type { Cells, Corrections } from '@scanner/domain';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
-import { OperatorError } from '../operatorError';
-import { preparePhoto, storePhoto } from '../products/photos';
+import type { Mail } from '../dependencies';
+import { HttpError } from '../http/httpError';
+import { factsOfEdit, readRecord, saveEdit } from '../makers/editing';
+import { outcomeMail } from '../makers/mails';
+import { liveRepresentatives } from '../makers/signIn';
+import { makers, representatives } from '../makers/tables';
+import type { Layer } from '../products/facts';
+import { storePhoto } from '../products/photos';
 import { products } from '../products/tables';
-import { addApprovedSubmission } from '../products/writing';
-import { castVote } from '../ratings/votes';
+import { addApprovedSubmission, authorsOf } from '../products/writing';
+import { deleteRatingsOf } from '../ratings/votes';
+import type { Settings } from '../settings';
+import { enrolApplicant } from './applications';
 import { submittedFacts } from './ownSubmissions';
-import { submissions } from './tables';
+import { isWaiting, submissionUnknown } from './queue';
+import { productUnknown } from './submissions';
+import { type Submission, submissions } from './tables';
 
-export type Submission = typeof submissions.$inferSelect;
-
-/** Oldest first. */
-export function listSubmissions(db: Db): Promise<Submission[]> {
-  return db.select().from(submissions).orderBy(submissions.submittedAt, submissions.barcode);
+export interface Reviewer {
+  /** Who `product show` names for a correction. */
+  author: string;
+  at: Date;
+  settings: Settings;
 }
 
-async function take(tx: Db, barcode: string): Promise<Submission> {
-  const [taken, another] = await tx.delete(submissions).where(eq(submissions.barcode, barcode)).returning();
-  if (taken && !another) return taken;
-  throw new OperatorError(
-    `${taken ? 'More than one' : 'No'} submission is waiting under ${printedBarcode(barcode)}. Nothing was changed.`,
+/** Deleting first makes the second of two simultaneous decisions fail. */
+async function take(tx: Db, id: string): Promise<Submission> {
+  const [item] = await tx
+    .delete(submissions)
+    .where(and(eq(submissions.id, id), isWaiting))
+    .returning();
+  if (!item) throw submissionUnknown();
+  return item as Submission;
+}
+
+async function publishPhoto(
+  tx: Db,
+  { barcode, jpeg, photoDigest }: Submission,
+  layer: Layer,
+): Promise<boolean> {
+  return (
+    barcode !== null &&
+    jpeg !== null &&
+    photoDigest !== null &&
+    storePhoto(tx, barcode, { jpeg, digest: photoDigest }, layer)
   );
 }
 
-/** The product then outlives its sender. */
-export async function approveSubmission(tx: Db, barcode: string): Promise<Submission> {
-  const approved = await take(tx, barcode);
-  await addApprovedSubmission(tx, barcode, submittedFacts(approved.content, approved.submittedAt));
-  if (approved.jpeg) await storePhoto(tx, barcode, await preparePhoto(approved.jpeg), 'shopper');
-  return approved;
+/** It ranks with the maker's own edits, but neither credits a maker nor links the product to one. */
+async function correctProduct(tx: Db, barcode: string, cells: Cells, reviewer: Reviewer): Promise<void> {
+  const record = await readRecord(tx, barcode);
+  if (!record) throw productUnknown();
+  const facts = sql`${JSON.stringify(factsOfEdit(record, cells))}::text::jsonb`;
+  await tx.execute(
+    sql`update products set console_facts = coalesce(console_facts, '{}') || ${facts},
+        console_authors = coalesce(console_authors, '{}') || ${authorsOf(facts, reviewer)}
+      where barcode = ${barcode} and ${facts} <> '{}'`,
+  );
 }
 
-export async function rejectSubmission(tx: Db, barcode: string): Promise<Submission> {
-  const rejected = await take(tx, barcode);
-  if (rejected.userId && (await tx.$count(products, eq(products.barcode, barcode))) === 0) {
-    await castVote(tx, new Date(), { userId: rejected.userId, barcode, criteria: null });
+async function publish(
+  tx: Db,
+  item: Submission,
+  corrections: Corrections,
+  reviewer: Reviewer,
+): Promise<void> {
+  switch (item.kind) {
+    case 'product': {
+      const fields = { ...item.content, ...corrections.product };
+      await addApprovedSubmission(tx, item.barcode, submittedFacts(fields, item.submittedAt));
+      await publishPhoto(tx, item, 'shopper');
+      return;
+    }
+    case 'photo':
+      if (await publishPhoto(tx, item, 'shopper')) return;
+      throw new HttpError(
+        409,
+        'photo_exists',
+        'The product has since got another photo, or has been removed.',
+      );
+    case 'report':
+      if (corrections.report) await correctProduct(tx, item.barcode, corrections.report, reviewer);
+      await tx.insert(submissions).values({ ...item, userId: null, approvedAt: reviewer.at });
+      return;
+    case 'application':
+      return enrolApplicant(tx, { ...item.content, ...corrections.application });
+    case 'claim':
+      for (const { barcode, facts } of item.content.rows) {
+        if (corrections.claim?.leaveOut.includes(barcode)) continue;
+        await saveEdit(tx, barcode, facts, {
+          makerId: item.makerId,
+          author: item.content.email,
+          at: reviewer.at,
+        });
+        await publishPhoto(tx, item, 'console');
+      }
   }
-  return rejected;
+}
+
+/** Makers and applicants are told the outcome. Shoppers have no address. */
+async function mailAbout(
+  tx: Db,
+  item: Submission,
+  isApproved: boolean,
+  settings: Settings,
+): Promise<Mail | undefined> {
+  const { kind, content, makerId } = item;
+  if (kind === 'application')
+    return outcomeMail(content, { kind, isApproved, makerName: content.name }, settings);
+  if (kind !== 'claim') return undefined;
+  const [author] = await liveRepresentatives(tx, eq(representatives.email, content.email));
+  const [maker] = await tx.select().from(makers).where(eq(makers.id, makerId));
+  return author && maker && outcomeMail(author, { kind, isApproved, makerName: maker.name }, settings);
+}
+
+/** Returns the mail to send once the transaction has committed. */
+export async function approve(
+  tx: Db,
+  id: string,
+  reviewer: Reviewer,
+  corrections: Corrections = {},
+): Promise<Mail | undefined> {
+  const item = await take(tx, id);
+  await publish(tx, item, corrections, reviewer);
+  return mailAbout(tx, item, true, reviewer.settings);
+}
+
+/** Returns the mail to send once the transaction has committed. */
+export async function reject(tx: Db, id: string, reviewer: Reviewer): Promise<Mail | undefined> {
+  const item = await take(tx, id);
+  if (
+    item.kind === 'product' &&
+    item.userId &&
+    (await tx.$count(products, eq(products.barcode, item.barcode))) === 0
+  ) {
+    await deleteRatingsOf(tx, item.barcode, item.userId);
+  }
+  return mailAbout(tx, item, false, reviewer.settings);
 }

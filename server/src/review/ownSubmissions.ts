@@ -2,10 +2,11 @@ import type { Product, SubmissionFields } from '@scanner/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
+import { blankRecord } from '../makers/editing';
 import type { ProductFacts } from '../products/facts';
 import { presentProduct } from '../products/present';
 import { submittedPhotoPath } from './photos';
-import { submissions } from './tables';
+import { type Submission, submissions } from './tables';
 
 /** The maker that a shopper typed stays text: it links the product to nobody. */
 export function submittedFacts({ name, maker, kind }: SubmissionFields, submittedAt: Date): ProductFacts {
@@ -28,11 +29,9 @@ export async function withOwnSubmissions<Item extends { barcode: string | null; 
     .from(submissions)
     .where(and(eq(submissions.userId, userId), inArray(barcode, unknown), eq(submissions.kind, 'product')));
   const submitted = new Map<string | null, Product>();
-  for (const row of rows) {
-    const product = presentProduct({
-      ...{ barcode: row.barcode, facts: submittedFacts(row.content, row.submittedAt), credits: ['shopper'] },
-      ...{ photoDigest: null, photoLayer: null, maker: null, page: null, score: null },
-    });
+  for (const row of rows as Submission<'product'>[]) {
+    const facts = submittedFacts(row.content, row.submittedAt);
+    const product = presentProduct({ ...blankRecord(row.barcode), facts, credits: ['shopper'] });
     submitted.set(row.barcode, { ...product, status: 'pending', photoUrl: submittedPhotoPath(row) });
   }
   return items.map((item) => ({ ...item, product: item.product ?? submitted.get(item.barcode) ?? null }));

@@ -1,4 +1,3 @@
-import { LIMITS } from '@scanner/domain';
 import { and, eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
@@ -6,8 +5,8 @@ import { HttpError } from '../http/httpError';
 import { type Photo, PhotoProblem, preparePhoto } from '../products/photos';
 import { submissions } from './tables';
 
-/** The largest photo in base64, and room for the text. */
-export const PHOTO_BODY_BYTES = Math.ceil((LIMITS.photoBytes * 4) / 3) + 64 * 1024;
+/** A file of this size in base64, and room for the text beside it. */
+export const bodyLimitFor = (fileBytes: number): number => Math.ceil((fileBytes * 4) / 3) + 64 * 1024;
 
 export function readUploadedPhoto(base64: string): Promise<Photo> {
   return preparePhoto(Buffer.from(base64, 'base64')).catch((error: unknown) => {

@@ -156,7 +156,8 @@ describe('the links, on a device that lacks the chat key', () => {
     await settle(() => fireEvent(screen.getByText('Miel'), 'endReached'));
     expect(screen.getByText('Nougat')).toBeOnTheScreen();
 
-    await press(/4\.2 out of 5 · 17 votes/);
+    expect(screen.getByText(/4\.2 out of 5 · 17 votes/)).toBeOnTheScreen();
+    await press('Page link of Miel');
     await fill('Product page address', 'miel.example/pot');
     await press('Close');
     await press('Cancel');

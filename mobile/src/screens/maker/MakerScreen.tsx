@@ -6,20 +6,29 @@ import { Confirmation } from '../../components/Confirmation';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
+import { SwitchCard } from '../../components/SwitchCard';
 import { TitleBar } from '../../components/TitleBar';
-import { useAppServices } from '../../hooks/appServices';
 import { useThreads } from '../../hooks/chat';
-import { useMakerServices, useMakerRefresh, useKeyState, useMakerAccount } from '../../hooks/maker';
+import {
+  useMakerServices,
+  useMakerRefresh,
+  useKeyState,
+  useMakerAccount,
+  useMakerSession,
+  useSetMessageMails,
+} from '../../hooks/maker';
 import { useLinkForm } from '../../hooks/makerLinks';
 import { joinDetails, wrappable } from '../../utils/productText';
 import { inBackground } from '../../utils/tasks';
+import { ErrorText } from '../shared/ErrorText';
 import { CustomerThreads } from './CustomerThreads';
+import { Feedback } from './Feedback';
 import { KeyStep } from './KeyStep';
 import { LinkEditor } from './LinkEditor';
 import { OwnProducts } from './OwnProducts';
 import { SignedIn } from './SignedIn';
 
-const SECTIONS = ['store', 'products', 'messages'] as const;
+const SECTIONS = ['store', 'products', 'feedback', 'messages'] as const;
 type Section = (typeof SECTIONS)[number];
 
 export function MakerScreen(): ReactElement {
@@ -47,6 +56,7 @@ function Console(): ReactElement {
   const names: Record<Section, string> = {
     store: t('maker.store'),
     products: t('maker.products'),
+    feedback: t('feedback.title'),
     messages: joinDetails(t('inbox.messages'), unread > 0 && String(unread)),
   };
 
@@ -69,11 +79,13 @@ function Console(): ReactElement {
   );
 
   return (
-    <Page header={header} fixed={view === 'products' || view === 'messages'}>
+    <Page header={header} fixed={view !== 'key' && view !== 'store'}>
       {view === 'key' && <KeyStep />}
       {view === 'store' && (
         <LinkEditor form={storeForm} label={t('maker.storeUrl')} hint={t('maker.storeHint')} />
       )}
+      {view === 'store' && <MailSwitch />}
+      {view === 'feedback' && <Feedback />}
       {view === 'products' && <OwnProducts />}
       {view === 'messages' && <CustomerThreads threads={threads} />}
       <DiscardGuard hasDraft={storeForm.hasDraft} />
@@ -81,9 +93,25 @@ function Console(): ReactElement {
   );
 }
 
+function MailSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const { messageMails } = useMakerAccount();
+  const { mutate, isPending, variables, error } = useSetMessageMails();
+  return (
+    <SwitchCard
+      label={t('maker.mails')}
+      hint={t('maker.mailsHint')}
+      isOn={isPending ? variables : messageMails}
+      onChange={mutate}
+    >
+      <ErrorText error={error} />
+    </SwitchCard>
+  );
+}
+
 function SignOut(): ReactElement {
   const { t } = useTranslation();
-  const { maker } = useAppServices();
+  const { signOut } = useMakerSession();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -93,7 +121,7 @@ function SignOut(): ReactElement {
           title={t('maker.signOut')}
           warning={t('maker.signOutWarning')}
           confirmLabel={t('maker.signOut')}
-          onConfirm={() => inBackground(maker.signOut())}
+          onConfirm={() => inBackground(signOut())}
           onClose={() => setAsking(false)}
         />
       )}

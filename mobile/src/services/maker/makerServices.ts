@@ -18,6 +18,7 @@ import { createKeyring, type Keyring } from './keyring';
 
 /** One signed-in representative's console. It shares nothing with the shopper on the same device. */
 export interface MakerServices {
+  token: string;
   call: Call;
   queryClient: QueryClient;
   account: SavedValue<MakerAccount>;
@@ -95,7 +96,7 @@ export function createMakerServices({ token, maker, report, onSignedOut }: Maker
   });
 
   return {
-    ...{ call, account, keyring, threadStore, conversations },
+    ...{ token, call, account, keyring, threadStore, conversations },
     queryClient,
     async setStore(typed) {
       const { storeUrl } = await call(api.putMakerStore, { body: { storeUrl: typed } });

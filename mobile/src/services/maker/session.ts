@@ -1,10 +1,12 @@
-import { api, type Language, makerSession } from '@scanner/domain';
+import { api, type CodeProof, makerSession } from '@scanner/domain';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppProblem } from '../../types/feedback';
 import { inBackground, onceUntilSuccess } from '../../utils/tasks';
 import { request } from '../api/request';
+import { type CodeRequests, createCodeRequests } from '../signIn/codeRequests';
+import { queueSignOut } from '../signIn/signOuts';
 import { watchOtherTabs } from '../storage/otherTabs';
 import { secrets } from '../storage/secrets';
 import { createMakerServices, type MakerServices } from './makerServices';
@@ -15,8 +17,8 @@ export interface MakerSession {
   /** Undefined until loaded, null when signed out. */
   services: StoreApi<MakerServices | null | undefined>;
   load: () => Promise<void>;
-  sendCode: (email: string, language: Language) => Promise<void>;
-  signIn: (email: string, code: string) => Promise<void>;
+  codeRequests: CodeRequests;
+  signIn: (proof: CodeProof) => Promise<void>;
   /** Also removes the maker's key and threads from this device. */
   signOut: () => Promise<void>;
 }
@@ -58,9 +60,9 @@ export function createMakerSession(report: (problem: AppProblem) => void): Maker
   return {
     services,
     load: onceUntilSuccess(restore),
-    sendCode: (email, language) => request(api.makerLogin, { body: { email, language } }),
-    async signIn(email, code) {
-      const session = await request(api.makerVerify, { body: { email, code } });
+    codeRequests: createCodeRequests(report),
+    async signIn(proof) {
+      const session = await request(api.makerVerify, { body: proof });
       // Without the link, which can be longer than a keychain entry should be.
       await secrets.set(SESSION, JSON.stringify({ ...session, maker: { ...session.maker, storeUrl: null } }));
       await open(session, true);
@@ -68,8 +70,8 @@ export function createMakerSession(report: (problem: AppProblem) => void): Maker
     async signOut() {
       const current = services.getState();
       if (!current) return;
-      inBackground(current.call(api.makerLogout, {}));
       await close(current);
+      await queueSignOut({ role: 'maker', token: current.token });
       await current.wipe();
     },
   };

@@ -11,7 +11,7 @@ const queuedPhotos = () => new Directory(Paths.document, 'photos/queued').list()
 
 async function submitWithPhoto(shopper) {
   const { uri } = await pickPhoto('library');
-  await shopper.submitProduct(NEW, { ...FIELDS, kind: 'food' }, uri);
+  await shopper.submissions.submitProduct(NEW, { ...FIELDS, kind: 'food' }, uri);
   // As the system does with caches.
   new File(uri).delete();
 }

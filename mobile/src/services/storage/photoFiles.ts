@@ -21,7 +21,11 @@ function readKept(): Map<string, string> {
 }
 
 export const photoFiles = {
-  uriOf: (photoUrl: string): string => (kept ??= readKept()).get(fileName(photoUrl)) ?? SERVER_URL + photoUrl,
+  uriOf(photoUrl: string): string {
+    // A maker's preview shows a photo that has not been sent yet.
+    if (!photoUrl.startsWith('/')) return photoUrl;
+    return (kept ??= readKept()).get(fileName(photoUrl)) ?? SERVER_URL + photoUrl;
+  },
 
   /** Keeps exactly these photos as files, so that a list has its pictures in a shop with no signal. */
   async keepOnly(photoUrls: string[]): Promise<void> {

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { readBase64 } from '../device/readBase64';
+
 const QUEUED = 'photos/queued/';
 const fetched = new Set<string>();
 
@@ -20,13 +22,7 @@ export const photoFiles = {
   },
 
   async queue(name: string, uri: string): Promise<void> {
-    const picture = await (await fetch(uri)).blob();
-    const dataUrl = await new Promise<string>((resolve) => {
-      const reader = new FileReader();
-      reader.onload = () => resolve(reader.result as string);
-      reader.readAsDataURL(picture);
-    });
-    await AsyncStorage.setItem(QUEUED + name, dataUrl.slice(dataUrl.indexOf(',') + 1));
+    await AsyncStorage.setItem(QUEUED + name, await readBase64(uri));
   },
 
   readQueued: async (name: string): Promise<string | undefined> =>

@@ -1,3 +1,5 @@
+import { expect, test } from 'vitest';
+
 import { toCsv } from './csv';
 
 test('quotes, separators and line breaks stay inside their cell', () => {
