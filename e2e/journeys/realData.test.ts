@@ -54,6 +54,45 @@ test('sheets drawn at random from real catalogue files read cleanly', async ({ o
   }
 });
 
+test('the first screen of a real sheet helps to decide, whenever it has ingredients or nutrition', async ({
+  openPhone,
+  server,
+}) => {
+  test.slow();
+  const drawn = [];
+  for (const [count, file, kind] of [
+    [20, 'off-fr-1000-popular.jsonl', 'food'],
+    [10, 'obf-api-2025-09.jsonl', 'beauty'],
+  ]) {
+    const earlier = new Set((await server.sql('select barcode from products')).map((row) => row.barcode));
+    await server.cli('import', 'products', join(DATA, 'products', file), '--kind', kind);
+    const rows = await server.sql(`select barcode from products order by md5(barcode || '${SEED}')`);
+    const barcodes = rows.map((row) => row.barcode).filter((barcode) => !earlier.has(barcode));
+    const sheets = await Promise.all(
+      barcodes
+        .slice(0, 100)
+        .map((barcode) => server.call('GET', `/products/${String(barcode).padStart(14, '0')}`)),
+    );
+    const sparse = sheets.filter((sheet) => !sheet.ingredients).slice(0, 2);
+    drawn.push(...sheets.filter((sheet) => sheet.ingredients).slice(0, count - sparse.length), ...sparse);
+  }
+  expect(drawn).toHaveLength(30);
+
+  const { page } = await openPhone({ locale: 'fr-FR', camera: 'denied' });
+  await page.getByRole('button').last().click();
+  for (const [index, { barcode, kind, ingredients, nutrition }] of drawn.entries()) {
+    await page.getByRole('textbox').fill(barcode);
+    await page.keyboard.press('Enter');
+    await expect(shown(page, /^Données produit/)).toBeVisible();
+    const firstCard = page
+      .getByRole('heading', { name: /coup d’œil|ingrédient|valeurs nutri/i, level: 2 })
+      .first();
+    if (ingredients || (kind === 'food' && nutrition)) await expect.soft(firstCard, barcode).toBeInViewport();
+    if (process.env.SCREENSHOTS || index % 10 === 0) await inspect(page, `first-screen-${index}`);
+    await button(page, 'Retour').click();
+  }
+});
+
 test('the barcode of a real notice shows its banner, though the catalogue lacks it', async ({
   openPhone,
   server,

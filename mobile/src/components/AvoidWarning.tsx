@@ -1,4 +1,4 @@
-import type { AvoidMatch } from '@scanner/domain/ingredients';
+import type { Language } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,13 +21,13 @@ export function AvoidWarning({ verdict }: Props): ReactElement | null {
   if (!verdict) return null;
   return (
     <>
-      {verdict.matches.length > 0 && <Matches matches={verdict.matches} />}
+      {verdict.matches.length > 0 && <Matches {...verdict} />}
       {verdict.missing && <Note icon="help-circle-outline" text={t(`avoidMissing.${verdict.missing}`)} />}
     </>
   );
 }
 
-function Matches({ matches }: { matches: AvoidMatch[] }): ReactElement {
+function Matches({ matches, plainNameOf }: AvoidVerdict): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors } = useTheme();
   const tone = matches.some(isCertain) ? 'danger' : 'caution';
@@ -49,7 +49,10 @@ function Matches({ matches }: { matches: AvoidMatch[] }): ReactElement {
         </Txt>
         {matches.map((match) => (
           <Txt key={match.kind + match.key} variant="detail" tone="muted">
-            {joinDetails(matches.length > 1 && avoidedName(match, t), evidenceOf(match, t))}
+            {joinDetails(
+              matches.length > 1 && avoidedName(match, t),
+              evidenceOf(match, t, (word) => plainNameOf?.(word, i18n.language as Language)),
+            )}
           </Txt>
         ))}
       </View>

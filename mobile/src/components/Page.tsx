@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,10 +14,11 @@ interface Props {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a `RowList`. */
   fixed?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function Page({ backdrop, header, footer, fixed, children }: Props): ReactElement {
+export function Page({ backdrop, header, footer, fixed, scrollRef, children }: Props): ReactElement {
   const styles = useStyles(makeStyles);
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
@@ -31,6 +32,7 @@ export function Page({ backdrop, header, footer, fixed, children }: Props): Reac
         <View style={[styles.column, styles.fill]}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

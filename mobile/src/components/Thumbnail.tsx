@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme';
 import type { ProductLine } from '../types/sheet';
+import { AisleIcon } from './AisleIcon';
 import { Icon, type IconName } from './Icon';
 
 const PLACEHOLDERS: Record<NonNullable<ProductLine['kind']> | 'none', IconName> = {
@@ -13,11 +14,11 @@ const PLACEHOLDERS: Record<NonNullable<ProductLine['kind']> | 'none', IconName> 
   none: 'barcode-outline',
 };
 
-interface Props extends Pick<ProductLine, 'photoUri' | 'kind'> {
+interface Props extends Pick<ProductLine, 'photoUri' | 'kind' | 'aisle'> {
   size: number;
 }
 
-export function Thumbnail({ photoUri, kind, size }: Props): ReactElement {
+export function Thumbnail({ photoUri, kind, aisle, size }: Props): ReactElement {
   const { colors } = useTheme();
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
   const frame = {
@@ -38,6 +39,8 @@ export function Thumbnail({ photoUri, kind, size }: Props): ReactElement {
           onError={() => setBrokenUri(photoUri)}
           style={StyleSheet.absoluteFill}
         />
+      ) : aisle ? (
+        <AisleIcon aisle={aisle} size={size * 0.5} tone="muted" />
       ) : (
         <Icon name={PLACEHOLDERS[kind ?? 'none']} size={size * 0.42} tone="muted" />
       )}

@@ -1,5 +1,4 @@
-import { nameInRecalls, type ProductSummary } from '@scanner/domain';
-import type { IngredientFacts } from '@scanner/domain/ingredients';
+import { nameInRecalls, type ProductPreview, type ProductSummary } from '@scanner/domain';
 import { hasChoices } from '@scanner/domain/ingredients/choices';
 
 import { photoFiles } from '../services/storage/photoFiles';
@@ -13,12 +12,17 @@ import { useLocalSheet } from './sheet';
 
 type LineMaker = (
   barcode: string,
-  product: ProductSummary | (ProductSummary & IngredientFacts) | null | undefined,
+  product: ProductSummary | ProductPreview | null | undefined,
   standInName?: string,
 ) => ProductLine;
 
+const uriOf = (url: string | null | undefined): string | null => (url ? photoFiles.uriOf(url) : null);
+
 export const photoUriOf = (product: ProductSummary | null | undefined): string | null =>
-  product?.photoUrl ? photoFiles.uriOf(product.photoUrl) : null;
+  uriOf(product?.photoUrl);
+
+export const thumbnailUriOf = (product: ProductSummary | null | undefined): string | null =>
+  uriOf(product?.thumbnailUrl ?? product?.photoUrl);
 
 /** For products that came with something else, such as a share. Those with ingredients are tagged with what is avoided. */
 export function useLineOf(): LineMaker {
@@ -28,7 +32,8 @@ export function useLineOf(): LineMaker {
     name: productName(barcode, product, standInName),
     detail: joinDetails(makerOf(product), product?.format),
     kind: product?.kind ?? null,
-    photoUri: photoUriOf(product),
+    aisle: product?.aisle,
+    photoUri: thumbnailUriOf(product),
     grade: product?.nutriScore ?? null,
     recalled: isRecalled(barcode),
     recallMark: markOf(barcode, product),

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { NetworkError } from '../services/api/errors';
@@ -30,15 +30,20 @@ export const useSavedSheet = (barcode: string | undefined): SavedSheet | null =>
   useLocalSheet(barcode) ?? null;
 
 /** Reads the phone's copy first, so that a saved sheet is drawn whole in its first frame. */
-export function useOpenSheet(): (barcode: string, pack?: Omit<Routes['Product'], 'barcode'>) => void {
+export function useOpenSheet({ isOverSheet = false } = {}): (
+  barcode: string,
+  pack?: Omit<Routes['Product'], 'barcode'>,
+) => void {
   const { sheets, queryClient } = useShopper();
   const navigation = useNavigation();
+  // From a sheet, `navigate` would replace its product, and Back would skip it.
+  const open = isOverSheet ? StackActions.push : CommonActions.navigate;
   return (barcode, pack) => {
     // The request leaves before the screen is drawn, not after.
     void queryClient.prefetchQuery(sheets.refreshQuery(barcode));
     void queryClient
       .prefetchQuery(sheets.localQuery(barcode))
-      .then(() => navigation.navigate('Product', { barcode, ...pack }));
+      .then(() => navigation.dispatch(open('Product', { barcode, ...pack })));
   };
 }
 

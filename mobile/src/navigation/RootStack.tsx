@@ -10,9 +10,12 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { DoubleTapGuard, ignoreSecondTap } from '../components/DoubleTapGuard';
 import { useProblemToasts } from '../hooks/problems';
+import { AvoidScreen } from '../screens/avoid/AvoidScreen';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
 import { AddPhotoScreen } from '../screens/contribute/AddPhotoScreen';
 import { ReportScreen } from '../screens/contribute/ReportScreen';
+import { CompareScanScreen } from '../screens/compare/CompareScanScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
 import { ApplyScreen } from '../screens/maker/ApplyScreen';
@@ -85,6 +88,9 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="Rate" component={RateScreen} />
         <Stack.Screen name="Recalls" component={AllRecallsScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="CompareScan" component={CompareScanScreen} />
+        <Stack.Screen name="Avoid" component={AvoidScreen} />
         <Stack.Screen name="Recall" component={RecallScreen} />
         <Stack.Screen name="AddToList" component={AddToListScreen} />
         <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />

@@ -13,6 +13,7 @@ import { isOneOf } from '../utils/productText';
 /** A link can hold anything, so each parameter is put in the form that screens expect. */
 const parse = {
   barcode: (spelling: string): string => toBarcodeKey(spelling) ?? spelling,
+  barcodes: (list: string): string[] => list.split(','),
   list: (name: string): ListName => (isOneOf(LIST_NAMES, name) ? name : 'repurchase'),
 };
 
@@ -50,6 +51,9 @@ export const LINKS: LinkingOptions<Routes> = {
       Product: { path: 'product/:barcode', parse },
       Photo: { path: 'product/:barcode/photo', parse },
       Rate: { path: 'product/:barcode/rate', parse },
+      Compare: { path: 'compare/:barcodes', parse },
+      CompareScan: { path: 'compare/:barcodes/scan', parse },
+      Avoid: 'avoid',
       Conversation: { path: 'product/:barcode/messages', parse },
       Recalls: 'recalls',
       Recall: { path: 'recall/:id', parse },

@@ -19,6 +19,9 @@ export type Routes = {
   Photo: { barcode: string };
   Rate: { barcode: string };
   Recalls: undefined;
+  Compare: { barcodes: string[] };
+  CompareScan: { barcodes: string[] };
+  Avoid: undefined;
   Recall: { id: string; barcode?: string };
   AddToList: { list: ListName };
   ScanToTick: { list: ListName };

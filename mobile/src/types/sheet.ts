@@ -1,4 +1,4 @@
-import { type NutriScore, type ProductKind, productSummary, sheetLookup } from '@scanner/domain';
+import { type Aisle, type NutriScore, type ProductKind, productSummary, sheetLookup } from '@scanner/domain';
 import { z } from 'zod';
 
 import type { AvoidVerdict } from './avoid';
@@ -22,6 +22,8 @@ export interface ProductLine {
   name: string;
   detail: string;
   kind: ProductKind | 'text' | null;
+  /** Chooses the picture that stands in for a missing photo. */
+  aisle?: Aisle | null;
   photoUri: string | null;
   grade: NutriScore | null;
   recalled: boolean;

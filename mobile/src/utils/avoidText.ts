@@ -26,9 +26,16 @@ export function matchTag(match: AvoidMatch, t: TFunction): string {
   return isCertain(match) ? name : t('avoid.maybe', { name });
 }
 
-export function evidenceOf({ evidence, words }: AvoidMatch, t: TFunction): string {
+export function evidenceOf(
+  { evidence, words }: AvoidMatch,
+  t: TFunction,
+  plainNameOf: (word: string) => string | null | undefined,
+): string {
   const distinct = new Map(words.map(({ word }) => [word.toLowerCase(), word]));
-  const quoted = [...distinct.values()].slice(0, MAX_QUOTED_WORDS).map((word) => t('avoid.quoted', { word }));
+  const quoted = [...distinct.values()].slice(0, MAX_QUOTED_WORDS).map((word) => {
+    const plainName = plainNameOf(word);
+    return t('avoid.quoted', { word }) + (plainName ? ` (${plainName})` : '');
+  });
   const reason = t(`evidence.${evidence}`);
   return quoted.length > 0 ? t('avoid.withDetail', { text: reason, detail: quoted.join(', ') }) : reason;
 }

@@ -1,4 +1,4 @@
-import { foldText, printedBarcode, type ProductSummary } from '@scanner/domain';
+import { foldText, printedBarcode, type Product, type ProductSummary } from '@scanner/domain';
 
 export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
@@ -31,3 +31,8 @@ export const unbroken = (text: string): string => text.replace(/(\d) (?=[a-z%])/
 
 /** Lets a host or an e-mail address wrap between its parts, not in the middle of one. */
 export const wrappable = (address: string): string => address.replace(/[.@]/g, '\u200b$&');
+
+const NOVA_GROUPS = [1, 2, 3, 4] as const;
+
+export const novaGroup = ({ nova }: Product): (typeof NOVA_GROUPS)[number] | undefined =>
+  NOVA_GROUPS.find((group) => group === nova);

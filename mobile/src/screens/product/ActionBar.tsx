@@ -50,7 +50,8 @@ export function ActionBar({ barcode, product }: Props): ReactElement {
             <Action
               icon="chatbubble-outline"
               text={t('sheet.message')}
-              label={t('sheet.messageMaker')}
+              label={t('sheet.messageMaker') + (product.makerKey ? '' : `, ${t('chat.notJoined')}`)}
+              isUnavailable={!product.makerKey}
               onPress={() => navigation.navigate('Conversation', { barcode })}
             />
             <Action
@@ -103,15 +104,21 @@ interface ActionProps {
   text: string;
   label?: string;
   isOn?: boolean;
+  /** Crossed out, but it can still be pressed to learn why. */
+  isUnavailable?: boolean;
   onPress: () => void;
 }
 
-function Action({ icon, text, label = text, isOn, onPress }: ActionProps): ReactElement {
+function Action({ icon, text, label = text, isOn, isUnavailable, onPress }: ActionProps): ReactElement {
   const styles = useStyles(makeStyles);
-  const tone = isOn ? 'good' : 'text';
+  const idleTone = isUnavailable ? 'muted' : 'text';
+  const tone = isOn ? 'good' : idleTone;
   return (
     <Touchable label={label} onPress={onPress} style={styles.action}>
-      <Icon name={icon} tone={tone} />
+      <View>
+        <Icon name={icon} tone={tone} />
+        {isUnavailable && <View style={styles.slash} />}
+      </View>
       <Txt variant="barLabel" tone={tone} maxFontSizeMultiplier={1.5} centered>
         {text}
       </Txt>
@@ -131,6 +138,15 @@ function makeStyles({ colors, handedRow }: Theme) {
       justifyContent: 'center',
       gap: 2,
       paddingHorizontal: 2,
+    },
+    slash: {
+      position: 'absolute',
+      top: '50%',
+      left: -2,
+      right: -2,
+      height: 1.5,
+      backgroundColor: colors.muted,
+      transform: [{ rotate: '45deg' }],
     },
     scan: {
       width: 52,

@@ -1,33 +1,48 @@
-import { ALLERGENS, type Product } from '@scanner/domain';
+import type { Product } from '@scanner/domain';
+import type { ParseKeys } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Tag } from '../../components/Tag';
+import { TagList } from '../../components/TagList';
 import { Txt } from '../../components/Txt';
-import { isOneOf } from '../../utils/productText';
+import type { Contents } from '../../types/contents';
+import { allergenName } from '../../utils/avoidText';
 
 interface Props {
   product: Product;
+  contents: Contents;
 }
 
-/** Only what the source declares. Silence is never shown as "none". */
-export function AllergenCard({ product: { kind, allergens, traces } }: Props): ReactElement | null {
+/** Why no allergen is listed. Silence is never shown as "none". */
+function reasonForNone({ product, contents }: Props): ParseKeys {
+  if (product.declaresNoAllergens) return 'allergens.makerSaysNone';
+  if (contents.isReadable) return 'allergens.noneRecognised';
+  return product.ingredients ? 'allergens.unreadable' : 'sheet.readThePack';
+}
+
+export function AllergenCard({ product, contents }: Props): ReactElement | null {
   const { t } = useTranslation();
-  if (kind !== 'food') return null;
+  const { declared, named, traces } = contents.allergens;
+  const containsAny = declared.length + named.length > 0;
+  const isFood = product.kind === 'food';
+  if (!isFood && !containsAny && traces.length === 0) return null;
 
   return (
-    <Card title={t('sheet.allergens')}>
-      {allergens.length > 0 ? (
-        <AllergenLine label={t('sheet.contains')} ids={allergens} tone="danger" />
-      ) : (
-        <Txt tone="muted">{t('sheet.readThePack')}</Txt>
-      )}
-      {traces.length > 0 && <AllergenLine label={t('sheet.mayContain')} ids={traces} tone="caution" />}
-      {allergens.length > 0 && (
+    <Card title={t(isFood ? 'sheet.allergens' : 'allergens.inCosmetic')}>
+      {isFood && !containsAny && <Txt>{t(reasonForNone({ product, contents }))}</Txt>}
+      <AllergenLine label={t('allergens.declared')} allergens={declared} tone="danger" />
+      <AllergenLine
+        label={t(declared.length > 0 ? 'allergens.alsoNamed' : 'evidence.named')}
+        allergens={named}
+        tone="danger"
+      />
+      <AllergenLine label={t('sheet.mayContain')} allergens={traces} tone="caution" />
+      {traces.length === 0 && product.declaresNoTraces && <Txt>{t('allergens.makerSaysNoTraces')}</Txt>}
+      {(containsAny || contents.isReadable || product.declaresNoAllergens) && (
         <Txt variant="detail" tone="muted">
-          {t('sheet.asDeclared')}
+          {t(contents.isReadable ? 'allergens.packDecides' : 'allergens.mayBePartial')}
         </Txt>
       )}
     </Card>
@@ -36,25 +51,21 @@ export function AllergenCard({ product: { kind, allergens, traces } }: Props): R
 
 interface LineProps {
   label: string;
-  ids: string[];
+  allergens: string[];
   tone: 'danger' | 'caution';
 }
 
-function AllergenLine({ label, ids, tone }: LineProps): ReactElement {
+function AllergenLine({ label, allergens, tone }: LineProps): ReactElement | null {
   const { t } = useTranslation();
+  if (allergens.length === 0) return null;
   return (
-    <View accessible style={styles.line}>
-      <Txt tone="muted" style={styles.label}>
+    <View accessible role="group" style={styles.line}>
+      <Txt variant="detail" tone="muted">
         {label}
       </Txt>
-      {ids.map((id) => (
-        <Tag key={id} text={isOneOf(ALLERGENS, id) ? t(`allergen.${id}`) : id} tone={tone} />
-      ))}
+      <TagList tags={allergens.map((allergen) => ({ text: allergenName(allergen, t), tone }))} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  label: { minWidth: 86 },
-});
+const styles = StyleSheet.create({ line: { gap: 4 } });

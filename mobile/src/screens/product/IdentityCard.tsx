@@ -9,8 +9,9 @@ import { Tag } from '../../components/Tag';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
-import { photoUriOf } from '../../hooks/productLine';
+import { thumbnailUriOf } from '../../hooks/productLine';
 import { joinDetails, makerOf, unbroken } from '../../utils/productText';
+import { ScoreRow } from './ScoreRow';
 
 const NARROWEST_TEXT = 128;
 
@@ -26,43 +27,47 @@ export function IdentityCard({ product }: Props): ReactElement {
   const maker = makerOf(product);
   const who = joinDetails(maker, !foldText(maker).includes(foldText(brand)) && brand);
   const pack = joinDetails(product.format, product.packaging);
-  const photoUri = photoUriOf(product);
-  const picture = <Thumbnail photoUri={photoUri} kind={kind} size={96} />;
+  const photoUri = thumbnailUriOf(product);
+  const picture = <Thumbnail photoUri={photoUri} kind={kind} aisle={product.aisle} size={80} />;
 
   return (
     <Card style={styles.card}>
-      {/* The name is read out before the photo, and large text takes a line of its own. */}
-      <View style={[styles.texts, { flexBasis: NARROWEST_TEXT * fontScale }]}>
-        <Txt variant="heading" role="heading" aria-level={1}>
-          {name}
-        </Txt>
-        {who !== '' && <Txt>{who}</Txt>}
-        {pack !== '' && <Txt tone="muted">{unbroken(pack)}</Txt>}
-        {product.status === 'pending' && (
-          <>
-            <Tag text={t('sheet.unverified')} tone="caution" />
-            <Txt variant="detail" tone="muted">
-              {t('sheet.pendingNote')}
-            </Txt>
-          </>
+      <View style={styles.identity}>
+        {/* The name is read out before the photo, and large text takes a line of its own. */}
+        <View style={[styles.texts, { flexBasis: NARROWEST_TEXT * fontScale }]}>
+          <Txt variant="heading" role="heading" aria-level={1}>
+            {name}
+          </Txt>
+          {who !== '' && <Txt>{who}</Txt>}
+          {pack !== '' && <Txt tone="muted">{unbroken(pack)}</Txt>}
+          {product.status === 'pending' && (
+            <>
+              <Tag text={t('sheet.unverified')} tone="caution" />
+              <Txt variant="detail" tone="muted">
+                {t('sheet.pendingNote')}
+              </Txt>
+            </>
+          )}
+        </View>
+        {photoUri ? (
+          <Touchable
+            label={t('sheet.openPhoto', { name })}
+            onPress={() => navigation.navigate('Photo', { barcode })}
+          >
+            {picture}
+          </Touchable>
+        ) : (
+          picture
         )}
       </View>
-      {photoUri ? (
-        <Touchable
-          label={t('sheet.openPhoto', { name })}
-          onPress={() => navigation.navigate('Photo', { barcode })}
-        >
-          {picture}
-        </Touchable>
-      ) : (
-        picture
-      )}
+      <ScoreRow product={product} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { gap: 12, paddingBottom: 12 },
+  identity: {
     flexDirection: 'row-reverse',
     flexWrap: 'wrap',
     alignItems: 'center',

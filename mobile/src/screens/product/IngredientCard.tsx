@@ -1,61 +1,60 @@
-import type { Product } from '@scanner/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { GroupHeading } from '../../components/GroupHeading';
 import { Txt } from '../../components/Txt';
-import { markedRuns, splitIngredients } from '../../utils/ingredients';
+import type { AvoidVerdict } from '../../types/avoid';
+import type { Contents } from '../../types/contents';
 import { unbroken } from '../../utils/productText';
-import { TableRow } from './TableRow';
+import { textRuns } from '../../utils/textRuns';
+import { SubstanceList } from './SubstanceList';
 
 interface Props {
-  product: Product;
+  text: string;
+  contents: Contents;
+  verdict: AvoidVerdict | null;
 }
 
-export function IngredientCard({ product: { kind, ingredients, ingredientMarks } }: Props): ReactElement {
+export function IngredientCard({
+  text,
+  contents: { allergenRanges, additives },
+  verdict,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
-  const items = kind === 'beauty' ? splitIngredients(ingredients ?? '') : [];
+  if (text === '' && additives.length === 0) return null;
+  const runs = textRuns(unbroken(text), [
+    ['avoided', verdict?.matches.flatMap(({ words }) => words) ?? []],
+    ['allergen', allergenRanges],
+    ['additive', additives.flatMap(({ ranges }) => ranges)],
+  ]);
 
-  if (items.length > 1) {
-    return (
-      <Card title={t('sheet.inLabelOrder')}>
-        <View role="list">
-          {items.map((item, index) => (
-            <TableRow key={index} isFirst={index === 0}>
-              <Txt variant="code" tone="muted" style={styles.position}>
-                {index + 1}
-              </Txt>
-              <Txt style={styles.item}>{item}</Txt>
-            </TableRow>
-          ))}
-        </View>
-      </Card>
-    );
-  }
   return (
-    <Card title={t('sheet.ingredients')}>
-      {ingredients ? (
+    <Card title={t(text === '' ? 'sheet.additives' : 'sheet.ingredients')}>
+      {text !== '' && (
         <Txt selectable>
-          {markedRuns(unbroken(ingredients), ingredientMarks).map(({ text, isMarked }, index) =>
-            isMarked ? (
-              <Txt key={index} style={styles.allergen}>
-                {text}
+          {runs.map(({ text: words, mark }, index) =>
+            mark ? (
+              <Txt key={index} tone={mark === 'avoided' ? 'danger' : 'text'} style={styles[mark]}>
+                {words}
               </Txt>
             ) : (
-              text
+              words
             ),
           )}
         </Txt>
-      ) : (
-        <Txt tone="muted">{t('sheet.readThePack')}</Txt>
       )}
+      {text !== '' && additives.length > 0 && (
+        <GroupHeading title={t('sheet.additiveCount', { count: additives.length })} />
+      )}
+      {additives.length > 0 && <SubstanceList substances={additives} verdict={verdict} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  position: { minWidth: 18, flexShrink: 0 },
-  item: { flex: 1 },
+  avoided: { fontWeight: '700', textDecorationLine: 'underline' },
   allergen: { fontWeight: '700' },
+  additive: { fontStyle: 'italic' },
 });

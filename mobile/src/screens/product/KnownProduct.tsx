@@ -1,40 +1,67 @@
 import { type Product, readStoreUrl } from '@scanner/domain';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { StoreCard } from '../../components/StoreCard';
-import { Txt } from '../../components/Txt';
+import { useAvoidVerdict } from '../../hooks/avoid';
+import { useContents } from '../../hooks/contents';
 import { useOpenStore } from '../../hooks/externalLinks';
-import { useFormats } from '../../i18n/formats';
 import { AllergenCard } from './AllergenCard';
+import { Alternatives } from './Alternatives';
+import { AvoidOffer } from './AvoidOffer';
+import { CosmeticListCard, CosmeticRulesCard } from './CosmeticCards';
+import { GlanceCard } from './GlanceCard';
 import { IdentityCard } from './IdentityCard';
 import { IngredientCard } from './IngredientCard';
+import { LabelCard } from './LabelCard';
 import { NutritionCard } from './NutritionCard';
-import { ScoreCards } from './ScoreCards';
-import { AdditiveCard, LabelCard } from './TagCards';
+import { SheetFoot } from './SheetFoot';
 
 interface Props {
   product: Product;
+  /** For a maker's console: the product's own facts, without what concerns the shopper. */
+  isPreview?: boolean;
 }
 
-export const KnownProduct = memo(function KnownProduct({ product }: Props): ReactElement {
+export const KnownProduct = memo(function KnownProduct({ product, isPreview }: Props): ReactElement {
   return (
     <>
       <IdentityCard product={product} />
-      <ScoreCards product={product} />
       <AfterFirstFrame>
-        <Store product={product} />
-        <AllergenCard product={product} />
-        <IngredientCard product={product} />
-        {product.kind === 'food' && <NutritionCard nutrition={product.nutrition} />}
-        {product.kind === 'food' && <AdditiveCard additives={product.additives} />}
-        <LabelCard labels={product.labels} />
-        <Source product={product} />
+        <Details product={product} isPreview={isPreview} />
       </AfterFirstFrame>
     </>
   );
 });
+
+function Details({ product, isPreview }: Props): ReactElement {
+  const contents = useContents(product);
+  const verdict = useAvoidVerdict(isPreview ? null : product);
+  return (
+    <>
+      {product.kind === 'food' ? (
+        <GlanceCard product={product} />
+      ) : (
+        <CosmeticRulesCard contents={contents} verdict={verdict} />
+      )}
+      <Store product={product} />
+      <AllergenCard product={product} contents={contents} />
+      {/* What follows starts below the first screen. */}
+      <AfterFirstFrame>
+        {!isPreview && product.ingredients !== null && <AvoidOffer />}
+        {contents.cosmeticLists.length > 0 ? (
+          <CosmeticListCard contents={contents} verdict={verdict} />
+        ) : (
+          <IngredientCard text={product.ingredients ?? ''} contents={contents} verdict={verdict} />
+        )}
+        {product.kind === 'food' && <NutritionCard product={product} />}
+        <LabelCard labels={product.labels} conflicts={contents.conflicts} />
+        {!isPreview && <Alternatives product={product} />}
+        {!isPreview && <SheetFoot product={product} />}
+      </AfterFirstFrame>
+    </>
+  );
+}
 
 function Store({ product }: Props): ReactElement | null {
   const openStore = useOpenStore();
@@ -42,17 +69,4 @@ function Store({ product }: Props): ReactElement | null {
   return link.ok ? (
     <StoreCard makerName={product.makerName} host={link.host} onPress={() => openStore(link.url)} />
   ) : null;
-}
-
-function Source({ product: { credits, dataUpdatedOn } }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  if (credits.length === 0) return null;
-  const source = credits.map((credit) => t(`credit.${credit}`)).join(', ');
-  return (
-    <Txt variant="detail" tone="muted" centered>
-      {t('sheet.source', { source })}
-      {dataUpdatedOn && `\n${formats.day(dataUpdatedOn)}`}
-    </Txt>
-  );
 }

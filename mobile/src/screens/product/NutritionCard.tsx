@@ -1,48 +1,65 @@
-import { NUTRIENTS, type Nutrition } from '@scanner/domain';
-import type { ReactElement } from 'react';
+import { type Nutrient, NUTRIENTS, type Product } from '@scanner/domain';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Choices } from '../../components/Choices';
 import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
+import { amountText, standaloneName } from '../../utils/nutrition';
 import { TableRow } from './TableRow';
 
-const WHOLES = { saturates: 'fat', sugars: 'carbohydrate' } as const;
+const WHOLES: Partial<Record<Nutrient, Nutrient>> = { saturates: 'fat', sugars: 'carbohydrate' };
+const BASES = ['hundred', 'serving'] as const;
 
 interface Props {
-  nutrition: Nutrition | null;
+  product: Product;
 }
 
-export function NutritionCard({ nutrition }: Props): ReactElement | null {
+export function NutritionCard({ product: { nutrition, serving } }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formats = useFormats();
-  const rows = NUTRIENTS.flatMap((name) => {
-    const value = nutrition?.values[name];
-    if (value === undefined) return [];
-    const amount =
-      name === 'energyKcal' ? `${formats.amount(Math.round(value))} kcal` : `${formats.amount(value)} g`;
-    if (name !== 'saturates' && name !== 'sugars')
-      return { name: t(`nutrient.${name}`), amount, isPart: false };
-    // Without its whole above it, "of which sugars" would seem a part of another row.
-    const isPart = nutrition?.values[WHOLES[name]] !== undefined;
-    return { name: t(isPart ? `nutrient.${name}` : `nutrient.${name}Alone`), amount, isPart };
-  });
-  if (!nutrition || rows.length === 0) return null;
+  const [basis, setBasis] = useState<(typeof BASES)[number]>('hundred');
+  const given = NUTRIENTS.filter((nutrient) => nutrition?.values[nutrient] !== undefined);
+  if (!nutrition || given.length === 0) return null;
+
+  // Turning grams into millilitres would need the product's density.
+  const hasServing = serving !== null && nutrition.per === `100${serving.unit}`;
+  const quantity = hasServing && basis === 'serving' ? serving.amount : 100;
+  const perHundred = t(`sheet.per${nutrition.per}`);
 
   return (
-    <Card title={t('sheet.nutrition')} aside={t(`sheet.per${nutrition.per}`)}>
+    <Card title={t('sheet.nutrition')} aside={hasServing ? undefined : perHundred}>
+      {hasServing && (
+        <Choices
+          kind="segments"
+          label={t('sheet.nutrition')}
+          values={BASES}
+          selected={basis}
+          onSelect={setBasis}
+          nameOf={(value) =>
+            value === 'hundred'
+              ? perHundred
+              : t('sheet.perServing', { size: `${formats.amount(serving.amount)} ${serving.unit}` })
+          }
+        />
+      )}
       <View role="list">
-        {rows.map(({ name, amount, isPart }, index) => (
-          <TableRow key={name} isFirst={index === 0}>
-            <Txt tone="muted" style={isPart && styles.indented}>
-              {name}
-            </Txt>
-            <Txt variant="code" style={styles.amount}>
-              {amount}
-            </Txt>
-          </TableRow>
-        ))}
+        {given.map((nutrient, index) => {
+          // Without its whole above it, "of which sugars" would seem a part of another row.
+          const isPart = given.some((other) => other === WHOLES[nutrient]);
+          return (
+            <TableRow key={nutrient} isFirst={index === 0}>
+              <Txt tone="muted" style={isPart && styles.indented}>
+                {t(isPart ? `nutrient.${nutrient}` : standaloneName(nutrient))}
+              </Txt>
+              <Txt variant="code" style={styles.amount}>
+                {amountText(nutrition, nutrient, formats, quantity)}
+              </Txt>
+            </TableRow>
+          );
+        })}
       </View>
     </Card>
   );

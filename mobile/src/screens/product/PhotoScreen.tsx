@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native';
 import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
-import { useSheetLine } from '../../hooks/productLine';
+import { Txt } from '../../components/Txt';
+import { photoUriOf, useSheetLine } from '../../hooks/productLine';
 import { useSheet } from '../../hooks/sheet';
 import type { ScreenProps } from '../../types/routes';
 
@@ -14,14 +15,27 @@ export function PhotoScreen({ route: { params } }: ScreenProps<'Photo'>): ReactE
   const { t } = useTranslation();
   const { sheet, waiting } = useSheet(params.barcode);
   const { name, photoUri } = useSheetLine(params.barcode, sheet);
+  const credit = sheet?.product?.photoCredit;
 
   return (
-    <Page fixed header={<TitleBar hasBack title={name} />}>
+    <Page
+      fixed
+      header={<TitleBar hasBack title={name} />}
+      footer={
+        credit && (
+          <Txt variant="detail" tone="muted" centered>
+            {t(`photoCredit.${credit}`)}
+          </Txt>
+        )
+      }
+    >
       {sheet ? (
         <Image
           accessible
           accessibilityLabel={t('sheet.photoOf', { name })}
-          source={photoUri}
+          source={photoUriOf(sheet.product)}
+          placeholder={photoUri}
+          placeholderContentFit="contain"
           contentFit="contain"
           cachePolicy="memory-disk"
           style={styles.photo}

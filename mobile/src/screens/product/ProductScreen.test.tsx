@@ -1,54 +1,57 @@
-import { screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 
-import { A, aProduct, aRecall, B, backend, barcodeNumber, C } from '../../../test/backend';
+import { screen, within } from '@testing-library/react-native';
+
+import { A, aRecall, B, backend, barcodeNumber, C } from '../../../test/backend';
 import { settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
+import { openSheet, openSheetWith } from '../../../test/sheets';
 import { fill, launchAt, pass, press } from '../../../test/touch';
+import { SHEET_RETRY_MS } from '../../hooks/sheet';
 
 const OTHER = barcodeNumber(1);
-const open = (barcode, preferences = undefined) => launchAt(`product/${barcode}`, { preferences });
 const text = (content) => screen.queryByText(content);
-
-function openWith(fields, preferences = undefined) {
-  backend.addProducts(aProduct(OTHER, fields));
-  return open(OTHER, preferences);
-}
 
 test('allergens are bold in the ingredients, and declared on two lines in the app’s language', async () => {
   const ingredients = 'lécithine de soja, "bio"';
-  await openWith(
+  await openSheetWith(
     { ingredients, ingredientMarks: [[13, 17]], allergens: ['nuts'], traces: ['peanuts'] },
     { language: 'it' },
   );
   expect(text(ingredients)).toBeOnTheScreen();
   expect(text('soja')).toHaveStyle({ fontWeight: '700' });
-  for (const words of ['Contiene', 'Frutta a guscio', 'Può contenere', 'Arachidi'])
+  for (const words of ['Contiene, secondo la fonte', 'Frutta a guscio', 'Può contenere', 'Arachidi'])
     expect(text(words)).toBeOnTheScreen();
 });
 
 test('a cosmetic lists its ingredients in order, and has no food card', async () => {
-  await open(C);
-  const items = screen.getAllByRole('listitem');
-  expect(items).toHaveLength(3);
-  ['1Aqua', '21,2-Hexanediol', '3Parfum (Linalool, Citral)'].forEach((item, index) =>
-    expect(items[index]).toHaveTextContent(item),
-  );
+  await openSheet(C);
+  for (const [position, name] of [
+    ['1', /^Aqua, Water/],
+    ['2', /^1,2-Hexanediol/],
+    ['3', /^Parfum \(Linalool, Citral\)/],
+  ])
+    expect(within(screen.getAllByRole('button', { name }).at(-1)).getByText(position)).toBeOnTheScreen();
+  expect(text('4')).toBeNull();
   for (const title of ['Nutri-Score', 'Allergens', 'Nutrition']) expect(text(title)).toBeNull();
 });
 
 test('what the source leaves out is said to be missing, or has no card', async () => {
-  await openWith({});
+  await openSheetWith({});
   expect(screen.getByLabelText('Nutri-Score Not provided')).toBeOnTheScreen();
-  expect(screen.getAllByText('Not provided: read the pack')).toHaveLength(2);
-  for (const title of ['Nutrition', 'Additives', 'Labels']) expect(text(title)).toBeNull();
+  expect(text('Not provided: read the pack')).toBeOnTheScreen();
+  expect(text('Not provided: photo, maker, size, packaging, ingredients, nutrition')).toBeOnTheScreen();
+  expect(text('Not enough votes')).toBeOnTheScreen();
+  for (const title of ['At a glance', 'Ingredients', 'Nutrition', 'Additives', 'Labels'])
+    expect(text(title)).toBeNull();
   expect(screen.queryByRole('link')).toBeNull();
 
-  await openWith({ nutriScoreApplies: false });
+  await openSheetWith({ nutriScoreApplies: false });
   expect(screen.getByLabelText('Nutri-Score Not applicable')).toBeOnTheScreen();
 });
 
 test('a zero is shown, an absent nutrient is not, and numbers follow the language', async () => {
-  await openWith(
+  await openSheetWith(
     { nutrition: { per: '100ml', values: { energyKcal: 44.6, sugars: 10.333333, salt: 0 } } },
     { language: 'fr' },
   );
@@ -57,13 +60,13 @@ test('a zero is shown, an absent nutrient is not, and numbers follow the languag
   [/45 kcal$/, /^Sucres10,3 g$/, /^Sel0 g$/].forEach((row, index) =>
     expect(rows[index]).toHaveTextContent(row),
   );
-  expect(text('pour 100 ml')).toBeOnTheScreen();
+  expect(screen.getAllByText('pour 100 ml')).toHaveLength(2);
 });
 
 test('a screen reader meets the recalls first, then the name, the grade, the votes and the store', async () => {
   backend.addRecall(aRecall(A));
   backend.addRecall(aRecall(A, { id: 'second', risk: 'Verre' }));
-  await open(A);
+  await openSheet(A);
   const order = [
     'Recalled: check your lot. ',
     'Miel de lavande',
@@ -95,7 +98,7 @@ test('the banner opens the recall with this product’s lots, and its official s
       ],
     }),
   );
-  await open(A);
+  await openSheet(A);
   await press(/^Recalled/);
   for (const words of [
     'Présence de Listeria',
@@ -112,7 +115,7 @@ test('the banner opens the recall with this product’s lots, and its official s
 test('an ended recall leaves a quiet line, and old knowledge of recalls is flagged', async () => {
   backend.addRecall(aRecall(A, { endDate: '2026-03-01' }));
   backend.store.feed.recallsCheckedAt = '2026-03-02T05:00:00.000Z';
-  await open(A);
+  await openSheet(A);
   expect(text('Recalled: check your lot')).toBeNull();
   expect(text('Past recall, ended 1 Mar 2026')).toBeOnTheScreen();
   expect(text('Recalls last loaded 2 Mar 2026, 06:00: newer ones may be missing')).toBeOnTheScreen();
@@ -120,29 +123,38 @@ test('an ended recall leaves a quiet line, and old knowledge of recalls is flagg
 
 test('a seen sheet opens while the server hangs, and offline 40 days later with its age', async () => {
   pass(Date.parse('2026-11-02T10:00:00Z') - Date.now());
-  await open(A);
+  await openSheet(A);
   backend.neverAnswers = true;
-  await open(A);
+  await openSheet(A);
   expect(screen.getByRole('heading', { name: 'Miel de lavande' })).toBeOnTheScreen();
 
   backend.neverAnswers = false;
   await settle(backend.goOffline);
   pass(40 * 86_400_000);
-  await open(A);
+  await openSheet(A);
   expect(screen.getByRole('heading', { name: 'Miel de lavande' })).toBeOnTheScreen();
   expect(text('Saved copy from 2 Nov 2026')).toBeOnTheScreen();
 });
 
+test('a sheet that got no answer loads by itself, though the system saw no change of network', async () => {
+  backend.override('getSheet', () => Response.error());
+  await openSheet(A);
+  expect(text('No connection')).toBeOnTheScreen();
+  backend.overrides.delete('getSheet');
+  await settle(() => setTimeout(SHEET_RETRY_MS));
+  expect(screen.getByRole('heading', { name: 'Miel de lavande' })).toBeOnTheScreen();
+});
+
 test('a server error is told apart from no connection, and can be tried again', async () => {
   backend.refuse('getSheet', 500, 'internal', { times: 1 });
-  await open(A);
+  await openSheet(A);
   expect(text('Something went wrong')).toBeOnTheScreen();
   await press('Try again');
   expect(screen.getByRole('heading', { name: 'Miel de lavande' })).toBeOnTheScreen();
 });
 
 test('the store opens as it is, and offline its link can be copied', async () => {
-  await open(A);
+  await openSheet(A);
   await press('Buy from Rucher des Collines, miel.example', 'link');
   expect(phone.openedPages).toEqual(['https://miel.example/boutique']);
 
@@ -154,13 +166,13 @@ test('the store opens as it is, and offline its link can be copied', async () =>
 });
 
 test('a store link that breaks the rule has no card, whatever the server says', async () => {
-  await openWith({ name: 'Thé', storeUrl: 'javascript:alert(1)' });
+  await openSheetWith({ name: 'Thé', storeUrl: 'javascript:alert(1)' });
   expect(text('Thé')).toBeOnTheScreen();
   expect(screen.queryByRole('link')).toBeNull();
 });
 
 test('the code is copied as printed, and the photo opens full screen', async () => {
-  await open(A);
+  await openSheet(A);
   await press(/^Copy the barcode/);
   expect(phone.clipboard).toBe('9521234000013');
   await press(/^Photo of/);
@@ -168,7 +180,7 @@ test('the code is copied as printed, and the photo opens full screen', async () 
 });
 
 test('a cosmetic is rated on its own criteria first, offline too', async () => {
-  await open(C);
+  await openSheet(C);
   await settle(backend.goOffline);
   await press('Rate');
   expect(screen.getAllByRole('radio')).toHaveLength(35);
@@ -184,7 +196,7 @@ test('a cosmetic is rated on its own criteria first, offline too', async () => {
 
 test('an unknown product shows its recall, asks before losing a draft, and is sent with its photo', async () => {
   backend.addRecall(aRecall(OTHER));
-  await open(OTHER);
+  await openSheet(OTHER);
   expect(text('Recalled: check your lot')).toBeOnTheScreen();
   expect(text('Lot rappelé')).toBeOnTheScreen();
   await fill('Name', ' Tisane ');
@@ -210,7 +222,7 @@ test('a sheet that the server failed to give fills in when it is back, and is no
 });
 
 test('leaving with stars that are not saved asks first', async () => {
-  await open(A);
+  await openSheet(A);
   await press('Rate');
   await press('Taste: 4 stars', 'radio');
   await press('Back');
@@ -222,7 +234,7 @@ test('leaving with stars that are not saved asks first', async () => {
 });
 
 test('a link that holds no barcode says so, and asks nothing', async () => {
-  await open('12345');
+  await openSheet('12345');
   expect(text('Code not readable, try again')).toBeOnTheScreen();
   expect(backend.requestsTo('getSheet')).toEqual([]);
 });

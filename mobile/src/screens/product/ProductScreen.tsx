@@ -1,17 +1,20 @@
 import { barcodeUse, toBarcodeKey } from '@scanner/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
+import { AvoidWarning } from '../../components/AvoidWarning';
 import { EmptyState } from '../../components/EmptyState';
 import { LoadStateView } from '../../components/LoadStateView';
 import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { TitleBar } from '../../components/TitleBar';
+import { useAvoidHaptic, useAvoidVerdict } from '../../hooks/avoid';
 import { useSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
-import type { ScreenProps } from '../../types/routes';
+import type { Routes, ScreenProps } from '../../types/routes';
 import { OfflineCatalogueLink } from '../offline/OfflineCatalogueLink';
 import { OfflineSheetNote } from '../offline/OfflineSheetNote';
 import { ActionBar } from './ActionBar';
@@ -23,7 +26,7 @@ import { UnknownProduct } from './UnknownProduct';
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   const { t } = useTranslation();
   const barcode = toBarcodeKey(route.params.barcode);
-  if (barcode !== null) return <Sheet barcode={barcode} />;
+  if (barcode !== null) return <Sheet {...route.params} barcode={barcode} />;
   return (
     <Page header={<TitleBar hasBack />}>
       <EmptyState icon="barcode-outline" title={t('scanner.unreadable')} />
@@ -31,17 +34,26 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   );
 }
 
-function Sheet({ barcode }: { barcode: string }): ReactElement {
+function Sheet({ barcode, ...pack }: Routes['Product']): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { sheet, recalls, isStale, waiting } = useSheet(barcode);
   const product = sheet?.product ?? null;
+  const verdict = useAvoidVerdict(product);
+  useAvoidHaptic(verdict);
   const use = barcodeUse(barcode);
   // An unknown shop label has an explanation of its own.
   const isReusedCode = use === 'shopBrand' || (use === 'shopLabel' && sheet?.product !== null);
 
+  // A recall that arrives while the shopper reads further down would go unseen.
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (recalls.warningKey !== '') scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [recalls.warningKey]);
+
   return (
     <Page
+      scrollRef={scrollView}
       header={<SheetHeader barcode={barcode} sheet={sheet} />}
       footer={
         <AfterFirstFrame>
@@ -53,8 +65,10 @@ function Sheet({ barcode }: { barcode: string }): ReactElement {
         showsTitles={!product || isReusedCode}
         barcode={barcode}
         recalls={recalls}
+        pack={pack}
         onRetry={waiting.retry}
       />
+      <AvoidWarning verdict={verdict} />
       {sheet?.isFromCatalogue && <OfflineSheetNote builtAt={sheet.savedAt} isStale={isStale} />}
       {sheet && !sheet.isFromCatalogue && isStale && (
         <Note

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { RecallSearchLink } from '../../components/RecallSearchLink';
 import { useQueuedName } from '../../hooks/submissions';
 import { SubmissionForm } from './SubmissionForm';
 
@@ -17,7 +18,12 @@ export function UnknownProduct({ barcode }: Props): ReactElement {
 
   if (use === 'shopLabel' || use === 'publication') {
     const icon = use === 'shopLabel' ? 'pricetag-outline' : 'book-outline';
-    return <EmptyState icon={icon} title={t(`unknown.${use}Title`)} body={t(`unknown.${use}Body`)} />;
+    return (
+      <>
+        <EmptyState icon={icon} title={t(`unknown.${use}Title`)} body={t(`unknown.${use}Body`)} />
+        {use === 'shopLabel' && <RecallSearchLink />}
+      </>
+    );
   }
   if (name !== undefined) {
     return (
@@ -32,6 +38,7 @@ export function UnknownProduct({ barcode }: Props): ReactElement {
     <>
       <EmptyState icon="help" title={t('unknown.title')} body={t('unknown.invite')} />
       <SubmissionForm barcode={barcode} />
+      <RecallSearchLink />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type Criteria, type Criterion, type Product, type ProductKind } from '@scanner/domain';
+import { type Criteria, type Criterion, type Product } from '@scanner/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,19 +11,13 @@ import { LoadStateView } from '../../components/LoadStateView';
 import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { Txt } from '../../components/Txt';
-import { useShopper } from '../../hooks/appServices';
-import { useOwnRating } from '../../hooks/ratings';
+import { useOwnRating, useRatingActions } from '../../hooks/ratings';
 import { useSheet } from '../../hooks/sheet';
 import { useToast } from '../../hooks/toast';
 import type { ScreenProps } from '../../types/routes';
 import { inBackground } from '../../utils/tasks';
+import { CRITERIA_BY_KIND } from './criteriaByKind';
 import { StarPicker } from './StarPicker';
-
-/** All seven for each kind, those that suit it first. */
-const ORDERS: Record<ProductKind, Criterion[]> = {
-  food: ['taste', 'price', 'texture', 'packaging', 'ecology', 'scent', 'efficacy'],
-  beauty: ['efficacy', 'scent', 'texture', 'price', 'packaging', 'ecology', 'taste'],
-};
 
 export function RateScreen({ route: { params } }: ScreenProps<'Rate'>): ReactElement {
   const { t } = useTranslation();
@@ -45,13 +39,15 @@ export function RateScreen({ route: { params } }: ScreenProps<'Rate'>): ReactEle
 function RatingForm({ product, saved }: { product: Product; saved: Criteria | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { ratings } = useShopper();
+  const ratings = useRatingActions();
   const toast = useToast();
   const [criteria, setCriteria] = useState(saved ?? {});
   const [stage, setStage] = useState<'editing' | 'saving' | 'done'>('editing');
   const isLeaving = stage !== 'editing';
 
-  const isChanged = ORDERS[product.kind].some((criterion) => criteria[criterion] !== saved?.[criterion]);
+  const isChanged = CRITERIA_BY_KIND[product.kind].some(
+    (criterion) => criteria[criterion] !== saved?.[criterion],
+  );
 
   function choose(criterion: Criterion, stars: number | undefined): void {
     setCriteria(({ [criterion]: _replaced, ...others }) =>
@@ -94,7 +90,7 @@ function RatingForm({ product, saved }: { product: Product; saved: Criteria | nu
   return (
     <Page header={<TitleBar hasBack title={t('rate.title')} subtitle={product.name} />} footer={buttons}>
       <Txt tone="muted">{t('rate.hint')}</Txt>
-      {ORDERS[product.kind].map((criterion) => (
+      {CRITERIA_BY_KIND[product.kind].map((criterion) => (
         <StarPicker
           key={criterion}
           criterion={t(`rate.${criterion}`)}

@@ -8,6 +8,7 @@ import { Page } from '../../components/Page';
 import { TitleBar } from '../../components/TitleBar';
 import { useDeleteMyData } from '../../hooks/settings';
 import { useToast } from '../../hooks/toast';
+import { AvoidMenuRow } from '../avoid/AvoidMenuRow';
 import { OfflineCatalogueLink } from '../offline/OfflineCatalogueLink';
 import { NotificationSwitch } from './NotificationSwitch';
 import { BeepChoice, HandChoice, LanguageChoice, LogoChoice, ThemeChoice } from './PreferenceChoices';
@@ -17,6 +18,7 @@ export function SettingsTab(): ReactElement {
   const navigation = useNavigation();
   return (
     <Page header={<TitleBar title={t('tabs.Settings')} />}>
+      <AvoidMenuRow />
       <LanguageChoice />
       <HandChoice />
       <ThemeChoice />

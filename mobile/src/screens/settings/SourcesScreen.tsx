@@ -19,6 +19,9 @@ export function SourcesScreen(): ReactElement {
       <Card title={t('maker.products')}>
         <Txt>{t('sources.products')}</Txt>
       </Card>
+      <Card title={t('sheet.ingredients')}>
+        <Txt>{t('sources.ingredients')}</Txt>
+      </Card>
       <Card title={t('sheet.nutriScore')}>
         <Txt>{t('sources.nutriScore')}</Txt>
       </Card>

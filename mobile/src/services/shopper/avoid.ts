@@ -50,7 +50,9 @@ export function avoidVerdict(
   if (!facts || !tables) return UNCHECKED;
   const known = verdicts.get(facts);
   if (known?.choices === choices) return known.verdict;
-  const verdict = tables.checkAvoided(facts, choices);
+  const verdict: AvoidVerdict = tables.checkAvoided(facts, choices);
+  if (facts.kind === 'beauty')
+    verdict.plainNameOf = (word, language) => tables.explainCosmetic(word, language).plainName;
   verdicts.set(facts, { choices, verdict });
   return verdict;
 }

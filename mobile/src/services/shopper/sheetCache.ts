@@ -39,7 +39,12 @@ export function createSheetCache(sheets: Sheets, lists: Lists, history: History)
       ]);
 
       const fresh = await sheets.summaries.load();
-      await photoFiles.keepOnly(listed.flatMap((barcode) => fresh.get(barcode)?.product?.photoUrl ?? []));
+      const products = listed.flatMap((barcode) => fresh.get(barcode)?.product ?? []);
+      // The rows' small pictures are downloaded first.
+      await photoFiles.keepOnly([
+        ...products.flatMap(({ thumbnailUrl }) => thumbnailUrl ?? []),
+        ...products.flatMap(({ photoUrl }) => photoUrl ?? []),
+      ]);
     }),
 
     async trim() {

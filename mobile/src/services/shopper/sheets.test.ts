@@ -60,6 +60,19 @@ describe('saved sheets', () => {
     expect((await shopper.sheets.summaries.load()).get(C).product.name).toBe('Shampoing doux');
   });
 
+  test('a reply that left before a rating does not bring the old score back', async () => {
+    backend.addProducts(aProduct(B, { scoreAvg: 4, voteCount: 3 }));
+    const shopper = await startHavingSeen(B);
+    const slow = backend.hold('getSheet');
+    const late = shopper.sheets.fetch(B);
+    await pass();
+    await shopper.sheets.setScore(B, { scoreAvg: 3.3, voteCount: 4, criterionScores: {} });
+    slow.release();
+    expect((await late).product.voteCount).toBe(4);
+    expect((await shopper.sheets.read(B)).product.scoreAvg).toBe(3.3);
+    expect((await shopper.sheets.fetch(B)).product.scoreAvg).toBe(4);
+  });
+
   test('a rating given offline brings the new score to the saved sheet, and can be taken back', async () => {
     backend.addProducts(aProduct(B, { scoreAvg: 4, voteCount: 2 }));
     const shopper = await startHavingSeen(B);
