@@ -102,7 +102,7 @@ describe('additives', () => {
     ['carraghénanse, diphosphqtes', ['E407', 'E450']],
     ['FD&C Yellow No 5, Red 40', ['E102', 'E129']],
     ['caramel (sucre, eau), riche en calcium', []],
-    ["carottes, carrots, Karotten, graines d'amarante, diphosphate ferrique", []],
+    ["carottes, carrots, Karotten, fibra de cítricos, graines d'amarante, diphosphate ferrique", []],
     ['vitamine E 100 mg, sale e 100 % olio, peppers red 3,5 %', []],
     ['colour: annatto or lutein', ['E160b', 'E161b']],
     ['sans aspartame', []],

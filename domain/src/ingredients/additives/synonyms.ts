@@ -40,7 +40,7 @@ export const ADDITIVE_SYNONYMS: Record<string, string> = {
   E320: 'bha, hydroxyanisole butylé',
   E321: 'bht, hydroxytoluène butylé',
   E322: '{soja|sonnenblumen|raps|zonnebloem|koolzaad}lecithin, lécitihine, lécthine, léchitine, léthicine, lezithin',
-  E330: 'citrique, acide citrique et lactique, zitronensäure',
+  E330: 'acide citrique et lactique, zitronensäure',
   E336: 'crème de tartre, cream of tartar, weinstein, cremor tartaro',
   E337: 'potassium sodium tartrate',
   E338: 'acide orthophosphorique',
