@@ -21,6 +21,7 @@ async function bundleServer() {
     entryPoints: {
       cli: 'server/src/cli.ts',
       cleaningThread: 'server/src/catalogue/cleaning/thread.ts',
+      photoChild: 'server/src/products/photoChild.ts',
       workbookChild: 'server/src/catalogue/files/workbookChild.ts',
       feedChild: 'server/src/recalls/feed/child.ts',
     },

@@ -14,6 +14,7 @@ export function spawnCli(args, settings, cwd) {
   process.once('exit', killOrphan);
 
   const cli = {
+    pid: child.pid,
     output: '',
     ended: once(child, 'close').then(([code]) => {
       process.off('exit', killOrphan);

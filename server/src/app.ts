@@ -5,9 +5,11 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { Dependencies } from './dependencies';
 import { prepareCallers } from './http/callers';
+import { compressReplies } from './http/compression';
 import { sendFailure } from './http/errors';
 import { HttpError } from './http/httpError';
 import { enforceSchemas } from './http/schemas';
+import { queueUploads } from './http/uploadQueue';
 import { webAppRoutes } from './http/webApp';
 import { ROUTE_PLUGINS } from './routes';
 
@@ -25,6 +27,8 @@ export async function buildApp(deps: Dependencies): Promise<FastifyInstance> {
   app.decorate('deps', deps).decorate('callers', prepareCallers(deps)).decorateRequest('caller');
 
   enforceSchemas(app);
+  queueUploads(app, BODY_LIMIT_BYTES);
+  await compressReplies(app);
   app.setErrorHandler<FastifyError>((error, request, reply) => sendFailure(deps.log, error, request, reply));
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'not_found', 'No such route. /openapi.json lists them.');

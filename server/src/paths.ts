@@ -9,5 +9,6 @@ export const WEB_BUILD_DIR = inServer('../mobile/dist/web');
 
 // Threads and child processes cannot load TypeScript, so these are bundles even when the sources run.
 export const CLEANING_THREAD = inServer('dist/cleaningThread.js');
+export const PHOTO_CHILD = inServer('dist/photoChild.js');
 export const WORKBOOK_CHILD = inServer('dist/workbookChild.js');
 export const FEED_CHILD = inServer('dist/feedChild.js');

@@ -1,25 +1,12 @@
 import { createHash } from 'node:crypto';
 
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
-import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
 
 import type { Db } from '../database/database';
 import { type Layer, LAYERS } from './facts';
+import { thumbnailOf } from './photoEncoding';
 import { photos, products } from './tables';
-
-const MAX_PHOTO_PIXELS = 50_000_000;
-/** An interlaced or progressive picture is decoded whole. Others pass through a few lines at a time. */
-const MAX_DECODED_MEGABYTES = 150;
-const LARGE_PHOTO_PIXELS = 2_000_000;
-const LONG_SIDE = 900;
-const THUMBNAIL_SIDE = 200;
-const ACCEPTED_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
-
-// No picture is read twice, and each of libvips' own threads keeps the memory that it once needed.
-sharp.cache(false);
-sharp.concurrency(1);
-const oneLargePhotoAtATime = pLimit(1);
+import { encodeUpload } from './uploadEncoding';
 
 export interface Photo {
   jpeg: Buffer;
@@ -27,49 +14,14 @@ export interface Photo {
   sourceDigest?: string | null;
 }
 
-/** Why a picture cannot be used, as the end of a sentence. */
-export class PhotoProblem extends Error {}
-
-function refuseAsDamaged(): never {
-  throw new PhotoProblem('it is damaged or cut short');
-}
-
-const within = (side: number, picture: Sharp): Sharp =>
-  picture.resize(side, side, { fit: 'inside', withoutEnlargement: true });
-
-/** Upright, small and without metadata. Rejects what is no picture, or too large a one. */
-export async function preparePhoto(picture: Buffer, degreesClockwise = 0): Promise<Photo> {
-  // Checked first, so that no other decoder ever sees a stranger's bytes.
-  if (!ACCEPTED_SIGNATURE.test(picture.toString('latin1', 0, 12))) {
-    throw new PhotoProblem('it is not a JPEG, PNG or WebP picture');
-  }
-  const source = sharp(picture, { limitInputPixels: false, failOn: 'error', autoOrient: true });
-  const { width, height, channels, depth, format, isProgressive } = await source
-    .metadata()
-    .catch(refuseAsDamaged);
-  const pixels = width * height;
-  if (pixels > MAX_PHOTO_PIXELS) {
-    throw new PhotoProblem(`it has more than ${MAX_PHOTO_PIXELS / 1e6} million pixels`);
-  }
-  if (isProgressive && pixels * channels * (depth === 'uchar' ? 1 : 2) > MAX_DECODED_MEGABYTES * 1e6) {
-    throw new PhotoProblem(`it unpacks to more than ${MAX_DECODED_MEGABYTES} MB: make it smaller`);
-  }
-
-  const encode = (): Promise<Buffer> =>
-    within(LONG_SIDE, source)
-      .rotate(degreesClockwise)
-      .flatten({ background: '#ffffff' })
-      .jpeg({ quality: 82 })
-      .toBuffer()
-      .catch(refuseAsDamaged);
-  // A plain JPEG is shrunk as it is decoded, in little memory whatever its size.
-  const isLarge = pixels > LARGE_PHOTO_PIXELS && (format !== 'jpeg' || isProgressive);
-  const jpeg = await (isLarge ? oneLargePhotoAtATime(encode) : encode());
+export function photoOf(jpeg: Buffer): Photo {
   return { jpeg, digest: createHash('sha256').update(jpeg).digest('hex').slice(0, 32) };
 }
 
-const thumbnailOf = (jpeg: Buffer): Promise<Buffer> =>
-  within(THUMBNAIL_SIDE, sharp(jpeg)).jpeg({ quality: 75 }).toBuffer();
+/** An upload, ready to store. Rejects with a `PhotoProblem` what is no picture, or too large a one. */
+export async function preparePhoto(picture: Buffer): Promise<Photo> {
+  return photoOf(await encodeUpload(picture));
+}
 
 async function readStored(
   db: Db,

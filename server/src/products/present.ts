@@ -6,10 +6,11 @@ import {
   type Product,
   type ProductPreview,
 } from '@scanner/domain';
-import { mergeAdditives, readIngredients } from '@scanner/domain/ingredients';
+import { mergeAdditives } from '@scanner/domain/ingredients';
 
 import { presentScore, type ScoreRecord } from '../ratings/score';
 import { type Layer, numberOf, openCreditOf, type ProductFacts } from './facts';
+import { readingOf } from './readings';
 
 /** A product with its maker, page and score, as `productRecord` selects it. */
 export interface ProductRecord {
@@ -88,7 +89,7 @@ export function presentProduct(record: ProductRecord): Product {
   const { facts, maker, score } = record;
   const preview = presentPreview(record);
   const isFood = preview.kind === 'food';
-  const reading = readIngredients(preview.ingredients, preview.kind);
+  const reading = readingOf(preview.ingredients, preview.kind);
   const credits = [...new Set(record.credits)].filter((credit) => credit !== null);
 
   // Copying so many fields with a spread is a visible part of a sheet's time.

@@ -1,4 +1,5 @@
-import type { SheetLookup } from '@scanner/domain';
+import { LIMITS, type SheetLookup } from '@scanner/domain';
+import DataLoader from 'dataloader';
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
@@ -31,7 +32,7 @@ const sheetColumns = {
   barcode: sql<string>`asked.barcode`,
   record: productRecord(sql`asked.barcode`),
   ...recallColumns(sql`asked.barcode`),
-  viewerId: sql<string | null>`(select id from users where token_hash = ${sql.placeholder('tokenHash')})`,
+  viewerId: sql<string | null>`(select id from users where users.token_hash = asked.token_hash)`,
 };
 
 export interface SheetReader {
@@ -43,33 +44,44 @@ export interface SheetReader {
   ): Promise<{ viewerId: string | null; items: SheetLookup[] }>;
 }
 
-/** Sheets, recalls and the token check in one prepared statement: this is the server's hot path. */
+interface SheetKey {
+  barcode: string;
+  tokenHash: string | null;
+}
+
+/**
+ * The server's hot path. Requests that arrive together share one prepared statement, which reads their sheets
+ * and recalls and checks their tokens. Nothing is kept: each statement starts after its requests came in.
+ */
 export function prepareSheetReader(db: Db): SheetReader {
   const checkRecalls = createRecallChecker(db);
-  const barcodes = sql.placeholder('barcodes');
-  // PostgreSQL plans an array of unknown length again on each call, so one barcode has its own statement.
-  const readOne = db
+  // The subquery hides the list's length from PostgreSQL, which would otherwise plan each call again.
+  const list = (name: string): SQL => sql`(select string_to_array(${sql.placeholder(name)}, ','))`;
+  const statement = db
     .select(sheetColumns)
-    .from(sql`(select ${barcodes}::text as barcode) asked`)
-    .prepare('sheet');
-  const readMany = db
-    .select(sheetColumns)
-    .from(sql`unnest(string_to_array(${barcodes}, ',')) asked (barcode)`)
+    .from(
+      sql`unnest(${list('barcodes')}, ${list('tokenHashes')}) with ordinality asked (barcode, token_hash, place)`,
+    )
+    .orderBy(sql`asked.place`)
     .prepare('sheets');
+  const loader = new DataLoader(
+    (keys: readonly SheetKey[]) =>
+      statement.execute({
+        barcodes: keys.map((key) => key.barcode).join(),
+        tokenHashes: keys.map((key) => key.tokenHash).join(),
+      }),
+    { cache: false, maxBatchSize: LIMITS.sheetsPerLookup, batchScheduleFn: (run) => setImmediate(run) },
+  );
 
-  return async (asked, tokenHash, now) => {
-    const rows = await (asked.length === 1 ? readOne : readMany).execute({
-      barcodes: asked.join(),
-      tokenHash,
-    });
-    return {
-      viewerId: rows[0]?.viewerId ?? null,
-      items: await Promise.all(
-        rows.map(async (row) => {
-          const product = row.record && presentProduct(row.record);
-          return { barcode: row.barcode, product, ...(await checkRecalls(row, product, now)) };
-        }),
-      ),
-    };
+  return async (barcodes, tokenHash, now) => {
+    const rows = await Promise.all(
+      barcodes.map((barcode, index) => loader.load({ barcode, tokenHash: index === 0 ? tokenHash : null })),
+    );
+    const items: SheetLookup[] = [];
+    for (const row of rows) {
+      const product = row.record && presentProduct(row.record);
+      items.push({ barcode: row.barcode, product, ...(await checkRecalls(row, product, now)) });
+    }
+    return { viewerId: rows[0]?.viewerId ?? null, items };
   };
 }

@@ -1,6 +1,9 @@
+import { gunzipSync } from 'node:zlib';
+
 import { api } from '@scanner/domain';
 import { expect, test } from 'vitest';
 
+import { numberedBarcode, times } from '../../test/fixtures';
 import { A, B, testServer } from '../../test/server';
 
 const server = testServer();
@@ -52,4 +55,26 @@ test('a lookup answers for known and unknown codes alike', async () => {
 test('OpenAPI describes the sheet', async () => {
   const { paths } = (await server.app.inject('/openapi.json')).json();
   expect(Object.keys(paths['/products/{barcode}'].get.responses)).toEqual(['200', '404', '4XX']);
+});
+
+test('requests that arrive together each get their own sheet and token check, and never a stale one', async () => {
+  const { token } = await server.newShopper();
+  const barcodes = times(150, numberedBarcode);
+  const ask = (barcode, index) =>
+    server.call(api.getSheet, { params: { barcode }, token: [token, 'forgotten', undefined][index % 3] });
+  const statuses = (await Promise.all(barcodes.map(ask))).map(({ status }) => status);
+  expect(statuses).toEqual(times(150, (index) => (index % 3 === 1 ? 401 : 404)));
+
+  for (const barcode of barcodes) await server.addProduct(barcode, { name: barcode });
+  const names = (await Promise.all(barcodes.map(ask))).map(({ body }) => body.name);
+  expect(names).toEqual(barcodes.map((barcode, index) => (index % 3 === 1 ? undefined : barcode)));
+});
+
+test('a large reply is compressed for a client that accepts it', async () => {
+  const payload = { barcodes: times(100, numberedBarcode) };
+  const ask = (headers) =>
+    server.app.inject({ method: 'POST', url: api.lookUpSheets.path, payload, headers });
+  const [plain, compressed] = [await ask({}), await ask({ 'accept-encoding': 'gzip' })];
+  expect(compressed.headers['content-encoding']).toBe('gzip');
+  expect(gunzipSync(compressed.rawPayload).toString()).toBe(plain.body);
 });

@@ -2,7 +2,8 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { HttpError } from '../http/httpError';
-import { type Photo, PhotoProblem, preparePhoto } from '../products/photos';
+import { PhotoProblem } from '../products/photoEncoding';
+import { type Photo, preparePhoto } from '../products/photos';
 import { submissions } from './tables';
 
 /** A file of this size in base64, and room for the text beside it. */

@@ -5,7 +5,9 @@ import { plainText } from './text';
 
 const HTML_MARK = /<span class="allergen">([^<]*)<\/span>/g;
 // Copied from the pack, at times with the formula's number.
-const HEADING = /^[\d -]*(ingr[ée]dients?( ?\/ ?ingr[ée]dients?| ?\(?inci\)?)?|inci)\s?:\s*/i;
+const HEADING = /^[\d -]*((liste des )?ingr[ée]dients?( ?\/ ?ingr[ée]dients?| ?\(?inci\)?)?|inci)\s?:\s*/i;
+// Pasted from Open Food Facts' own page.
+const TAG_PREFIX = /(?<=^|[ ,:])(en|fr):(?=[a-z])/g;
 // A marker hugs its words and spans one ingredient, so a stray underscore cannot pair with a distant one.
 const MARKED = /_([^_\s,;](?:[^_,;]*[^_\s,;])?)_/;
 
@@ -26,7 +28,9 @@ export function readIngredients(
   kind: ProductKind | undefined,
 ): Pick<ProductFacts, 'ingredients' | 'ingredientMarks'> | undefined {
   const list = cell && kind === 'beauty' ? withLinesAsItems(cell) : cell;
-  const source = plainText(list?.replace(HTML_MARK, '_$1_').replace(/__+/g, '_'))?.replace(HEADING, '');
+  const source = plainText(list?.replace(HTML_MARK, '_$1_').replace(/__+/g, '_'))
+    ?.replace(HEADING, '')
+    .replace(TAG_PREFIX, '');
   if (!source) return undefined;
 
   let ingredients = '';

@@ -8,7 +8,8 @@ import { pMapIterable } from 'p-map';
 
 import { type Db, rowsOf } from '../../database/database';
 import type { FrontPhoto, Layer } from '../../products/facts';
-import { PhotoProblem, preparePhoto, storePhoto } from '../../products/photos';
+import { encodePhoto, inspectPicture, PhotoProblem } from '../../products/photoEncoding';
+import { photoOf, storePhoto } from '../../products/photos';
 import { MEGABYTE } from '../files/fileTooLarge';
 import { type Problem, ProblemCounter } from '../problemCounter';
 import { chooseFront, findPhotos, type PhotoSource } from './folder';
@@ -72,7 +73,8 @@ async function importPhoto(
   const layer = files || (target.isOpenOnly && !own) ? 'open' : 'supplied';
   const sourceDigest = createHash('sha256').update(picture).update(`${front.angle}`).digest('base64url');
   if (sourceDigest === target.sourceDigest && layer === target.photoLayer) return 'unchanged';
-  const photo = await preparePhoto(picture, front.angle);
+  await inspectPicture(picture);
+  const photo = photoOf(await encodePhoto(picture, front.angle));
   if (await storePhoto(db, barcode, { ...photo, sourceDigest }, layer)) return 'stored';
   throw new PhotoProblem("the product keeps its maker's photo");
 }
