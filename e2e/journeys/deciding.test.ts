@@ -3,6 +3,7 @@ import { button, SAMPLES, scanAndReturn, shown, start, tab, typeCode } from '../
 import { expect, test } from '../support/test';
 
 const OWN_WORD = 'topinambour';
+const LIP_BALM = '9521234000365';
 
 /** Every address, header, body and socket frame that the page sends from now on. */
 async function recordTraffic({ page, context }) {
@@ -103,7 +104,7 @@ test('a cosmetic’s ingredient is explained with its source, and can be avoided
 }) => {
   const { page } = await openPhone();
   await start(page);
-  await typeCode(page, SAMPLES.shampoo);
+  await typeCode(page, LIP_BALM);
   await expect(page.getByRole('heading', { name: /ingredients ha(s|ve) EU rules/ })).toBeInViewport();
   await page.getByRole('button', { name: 'Allergen that must be labelled' }).first().click();
   await expect(page.getByRole('link', { name: 'Regulation (EC) 1223/2009' })).toBeVisible();

@@ -61,7 +61,8 @@ test('the first screen of a real sheet helps to decide, whenever it has ingredie
   test.slow();
   const drawn = [];
   for (const [count, file, kind] of [
-    [20, 'off-fr-1000-popular.jsonl', 'food'],
+    [12, 'off-fr-1000-popular.jsonl', 'food'],
+    [8, 'off-dump-2026-04.jsonl', 'food'],
     [10, 'obf-api-2025-09.jsonl', 'beauty'],
   ]) {
     const earlier = new Set((await server.sql('select barcode from products')).map((row) => row.barcode));
@@ -99,7 +100,8 @@ test('the barcode of a real notice shows its banner, though the catalogue lacks 
 }) => {
   await server.cli('import', 'recalls', join(DATA, 'recalls/espaces-week-2026-10-20.transcribed.json'));
   const { barcodes, lastDays } = await server.call('GET', '/recalls/active');
-  const barcode = barcodes.find((code) => !code.startsWith('0952') && !lastDays[code]);
+  // Neither a sample nor a weighed pack's label.
+  const barcode = barcodes.find((code) => !/^0(952|02|2)/.test(code) && !lastDays[code]);
 
   const { page } = await openPhone({ camera: printedBarcode(barcode) });
   await start(page);

@@ -78,7 +78,7 @@ test('with no signal, a seen sheet opens with its age and an unseen one still wa
   openPhone,
 }) => {
   const { page, setOffline } = await openPhone();
-  const recallsLoaded = page.waitForResponse(/recalls\/active/);
+  const recallsLoaded = page.waitForResponse(/recalls\/changes/);
   await page.reload();
   await recallsLoaded;
   await start(page);
@@ -111,10 +111,11 @@ test('in German at twice the text size on a small phone, a recalled sheet keeps 
     viewport: { width: 320, height: 640 },
     path: `/app/product/${SAMPLES.biscuits}`,
   });
+  const salt = page.getByRole('listitem').getByText('Salz');
   await button(page, 'Jetzt scannen').click();
-  await expect(shown(page, 'Salz')).toBeVisible();
+  await expect(salt).toBeVisible();
   await enlargeText(page, 2);
-  await expect(shown(page, 'Salz')).toBeVisible();
+  await expect(salt).toBeVisible();
   await inspect(page, 'de-DE-large-text');
 
   for (const name of ['Nachkaufen', 'Favorit', 'Bewerten'])
@@ -122,7 +123,9 @@ test('in German at twice the text size on a small phone, a recalled sheet keeps 
   await expect(page.getByRole('button', { name: 'Rückruf' })).toBeInViewport();
   await page.getByRole('heading', { name: 'Sablés' }).scrollIntoViewIfNeeded();
   await inspect(page, 'de-DE-large-text-cards');
-  await shown(page, 'Salz').scrollIntoViewIfNeeded();
-  await expect(shown(page, 'Salz')).toBeInViewport();
+  await shown(page, /^Britische Schwellen/).scrollIntoViewIfNeeded();
+  await inspect(page, 'de-DE-large-text-levels');
+  await salt.scrollIntoViewIfNeeded();
+  await expect(salt).toBeInViewport();
   await inspect(page, 'de-DE-large-text-end');
 });

@@ -33,13 +33,16 @@ function looseStrings(node) {
     : (Array.isArray(node) ? node : (node.children ?? [])).flatMap(looseStrings);
 }
 
+/** A sheet is drawn over three frames, and its last part makes a request. */
+const FRAMES_TO_REST = 3;
+
 export async function settle(action = undefined) {
   await inAct(async () => {
     await action?.();
     await backend.quiet();
   });
   // React runs the effects of the last render as `act` ends, and they may start more work or ask for a frame.
-  await inAct(() => nextTimers().then(backend.quiet));
+  for (let frame = 0; frame < FRAMES_TO_REST; frame++) await inAct(() => nextTimers().then(backend.quiet));
   expect(looseStrings(screen.toJSON())).toEqual([]);
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '../rules/limits';
 import { barcodeInput, instant, itemsOf, revisionQuery } from '../schemas/common';
-import { productSheet, productSummary, sheetLookup, submission, unknownProduct } from '../schemas/product';
+import { productPreview, productSheet, sheetLookup, submission, unknownProduct } from '../schemas/product';
 import { productScore, rating, ratingInput } from '../schemas/rating';
 import type { Endpoint } from './endpoint';
 
@@ -51,7 +51,7 @@ export const productEndpoints = {
     path: '/latest',
     summary: 'The products scanned most recently in France',
     access: 'visitor',
-    reply: itemsOf(productSummary),
+    reply: itemsOf(productPreview),
   },
   getRatings: {
     method: 'GET',

@@ -1,6 +1,5 @@
 import type { IngredientFacts } from '@scanner/domain/ingredients';
 import type { AvoidChoices } from '@scanner/domain/ingredients/choices';
-import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { haptics } from '../services/device/beeps';
@@ -9,6 +8,7 @@ import { avoidVerdict } from '../services/shopper/avoid';
 import type { AvoidChoice, AvoidVerdict } from '../types/avoid';
 import { inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
+import { useOnNewWarning } from './newWarning';
 
 export const useAvoidChoices = (): AvoidChoices =>
   useStore(useShopper().avoid.value, ({ choices }) => choices);
@@ -48,10 +48,10 @@ export function useAvoidVerdict(product: IngredientFacts | null | undefined): Av
   return product ? verdictOf(product) : null;
 }
 
+export const avoidWarningKey = (verdict: AvoidVerdict | null): string =>
+  verdict?.matches.map(({ key }) => key).join() ?? '';
+
 /** Vibrates once, when a match appears. */
 export function useAvoidHaptic(verdict: AvoidVerdict | null): void {
-  const hasMatch = verdict !== null && verdict.matches.length > 0;
-  useEffect(() => {
-    if (hasMatch) haptics.avoid();
-  }, [hasMatch]);
+  useOnNewWarning(avoidWarningKey(verdict), haptics.avoid);
 }

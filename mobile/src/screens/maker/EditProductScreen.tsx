@@ -108,7 +108,7 @@ function Editor({ barcode, saved, draft, setDraft }: Props & { saved: EditablePr
     </>
   );
   const sheet = preview.data ? (
-    <KnownProduct product={preview.data} />
+    <KnownProduct product={preview.data} isPreview />
   ) : (
     <LoadStateView {...loadStateOf(preview)} />
   );

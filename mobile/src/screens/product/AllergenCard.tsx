@@ -30,7 +30,7 @@ export function AllergenCard({ product, contents }: Props): ReactElement | null 
   if (!isFood && !containsAny && traces.length === 0) return null;
 
   return (
-    <Card title={t(isFood ? 'sheet.allergens' : 'allergens.inCosmetic')}>
+    <Card title={t('sheet.allergens')}>
       {isFood && !containsAny && <Txt>{t(reasonForNone({ product, contents }))}</Txt>}
       <AllergenLine label={t('allergens.declared')} allergens={declared} tone="danger" />
       <AllergenLine
@@ -40,6 +40,11 @@ export function AllergenCard({ product, contents }: Props): ReactElement | null 
       />
       <AllergenLine label={t('sheet.mayContain')} allergens={traces} tone="caution" />
       {traces.length === 0 && product.declaresNoTraces && <Txt>{t('allergens.makerSaysNoTraces')}</Txt>}
+      {contents.cosmeticLists.length > 0 && (
+        <Txt variant="detail" tone="muted">
+          {t('allergens.inCosmetic')}
+        </Txt>
+      )}
       {(containsAny || contents.isReadable || product.declaresNoAllergens) && (
         <Txt variant="detail" tone="muted">
           {t(contents.isReadable ? 'allergens.packDecides' : 'allergens.mayBePartial')}

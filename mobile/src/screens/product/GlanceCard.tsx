@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
-import { amountText, isDrinkProduct, LEVEL_TONES, levelsOf, standaloneName } from '../../utils/nutrition';
+import { amountText, isDrinkProduct, LEVEL_TONES, levelsOf } from '../../utils/nutrition';
 import { novaGroup } from '../../utils/productText';
 import { Meter } from './Meter';
 
@@ -40,7 +40,7 @@ export function GlanceCard({ product }: Props): ReactElement | null {
       {levels.map((level) => (
         <Meter
           key={level.nutrient}
-          name={t(standaloneName(level.nutrient))}
+          name={t(`glance.${level.nutrient}`)}
           share={barShare(level)}
           tone={BAR_TONES[level.level]}
         >
@@ -69,7 +69,7 @@ export function GlanceCard({ product }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  amount: { minWidth: 50, textAlign: 'right' },
+  amount: { minWidth: 55, textAlign: 'right' },
   level: { minWidth: 62 },
   notes: { gap: 6 },
 });

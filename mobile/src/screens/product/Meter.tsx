@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Txt } from '../../components/Txt';
 import { RADIUS, type Tone, useTheme } from '../../theme';
 
-const NAME_WIDTH = 84;
+const NAME_WIDTH = 94;
 
 interface Props {
   name: string;

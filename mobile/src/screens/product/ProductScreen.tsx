@@ -1,5 +1,5 @@
 import { barcodeUse, toBarcodeKey } from '@scanner/domain';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
@@ -11,7 +11,8 @@ import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { TitleBar } from '../../components/TitleBar';
-import { useAvoidHaptic, useAvoidVerdict } from '../../hooks/avoid';
+import { avoidWarningKey, useAvoidHaptic, useAvoidVerdict } from '../../hooks/avoid';
+import { useOnNewWarning } from '../../hooks/newWarning';
 import { useSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
 import type { Routes, ScreenProps } from '../../types/routes';
@@ -45,11 +46,11 @@ function Sheet({ barcode, ...pack }: Routes['Product']): ReactElement {
   // An unknown shop label has an explanation of its own.
   const isReusedCode = use === 'shopBrand' || (use === 'shopLabel' && sheet?.product !== null);
 
-  // A recall that arrives while the shopper reads further down would go unseen.
+  // A warning that arrives while the shopper reads further down would go unseen.
   const scrollView = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (recalls.warningKey !== '') scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [recalls.warningKey]);
+  useOnNewWarning(recalls.warningKey + avoidWarningKey(verdict), () =>
+    scrollView.current?.scrollTo({ y: 0, animated: false }),
+  );
 
   return (
     <Page

@@ -21,7 +21,7 @@ interface Props {
 export function ScoreRow({ product }: Props): ReactElement {
   const styles = useStyles(makeStyles);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, product.kind === 'beauty' && styles.slim]}>
       {product.kind === 'food' && <Grade product={product} />}
       <CommunityScore product={product} />
     </View>
@@ -85,7 +85,7 @@ function CommunityScore({ product }: Props): ReactElement {
         style={styles.score}
       >
         {scoreAvg !== null && <Txt variant="title">{formats.score(scoreAvg)}</Txt>}
-        <View style={styles.texts}>
+        <View style={[styles.texts, product.kind === 'beauty' && styles.inOneLine]}>
           {scoreAvg === null ? <Txt variant="detail">{verdict}</Txt> : <Stars score={scoreAvg} />}
           {voteCount > 0 && (
             <Txt variant="detail" tone="muted">
@@ -115,7 +115,9 @@ function makeStyles({ colors }: Theme) {
       borderTopWidth: 1,
       borderColor: colors.hairline,
     },
+    slim: { paddingTop: 2, marginBottom: -8 },
     score: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 10 },
     texts: { flexShrink: 1 },
+    inOneLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   });
 }

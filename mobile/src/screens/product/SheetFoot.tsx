@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
 import { makerOf } from '../../utils/productText';
+import { SheetContributions } from '../contribute/SheetContributions';
 
 interface Props {
   product: Product;
@@ -37,6 +38,7 @@ export function SheetFoot({ product }: Props): ReactElement {
           {t('missing.line', { facts: missing.join(', ') })}
         </Txt>
       )}
+      <SheetContributions product={product} />
       {sources.length > 0 && (
         <Txt variant="detail" tone="muted" centered>
           {sources.join('\n')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { RecallSearchLink } from '../../components/RecallSearchLink';
 import { useQueuedName } from '../../hooks/submissions';
+import { SheetContributions } from '../contribute/SheetContributions';
 import { SubmissionForm } from './SubmissionForm';
 
 interface Props {
@@ -39,6 +40,7 @@ export function UnknownProduct({ barcode }: Props): ReactElement {
       <EmptyState icon="help" title={t('unknown.title')} body={t('unknown.invite')} />
       <SubmissionForm barcode={barcode} />
       <RecallSearchLink />
+      <SheetContributions />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { productSummary, recall } from '@scanner/domain';
+import { productPreview, recall } from '@scanner/domain';
 import { QueryClient } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { inBackground } from '../../utils/tasks';
 import type { KeyValueStore } from '../storage/keyValueStore';
 
 /** The only queries kept across restarts. Sheets are too many for one key, and have their own. */
-const PERSISTED: Record<string, z.ZodType> = { latest: z.array(productSummary), recall };
+const PERSISTED: Record<string, z.ZodType> = { latest: z.array(productPreview), recall };
 const KEY = 'queries';
 
 const savedQuery = z.union(
