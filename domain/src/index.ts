@@ -18,6 +18,7 @@ export * from './schemas/alert';
 export * from './schemas/alternative';
 export * from './schemas/chat';
 export * from './schemas/common';
+export * from './schemas/household';
 export * from './schemas/list';
 export * from './schemas/maker';
 export * from './schemas/makerProduct';

@@ -203,8 +203,8 @@ test('long names wrap, and a list exported as a file keeps its text as text', as
   await button(page, 'Send as a CSV file').click();
   const csv = await readFile(await (await download).path(), 'utf8');
   expect(csv.split('\r\n').slice(3)).toEqual([
-    `"'=1+1","","","","1","no"`,
-    `"Miel de châtaignier","Rucher Montalbe","250 g","${SAMPLES.honey}","2","no"`,
+    `"'=1+1","","","","1","no","",""`,
+    `"Miel de châtaignier","Rucher Montalbe","250 g","${SAMPLES.honey}","2","no","",""`,
     '',
   ]);
 });

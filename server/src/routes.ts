@@ -4,6 +4,7 @@ import { alertRoutes } from './alerts/routes';
 import { alternativeRoutes } from './alternatives/routes';
 import { chatRoutes } from './chat/routes';
 import { healthRoutes } from './health/routes';
+import { householdRoutes } from './households/routes';
 import { linkRoutes } from './links/routes';
 import { listRoutes } from './lists/routes';
 import { makerRoutes } from './makers/routes';
@@ -30,6 +31,7 @@ export const ROUTE_PLUGINS: ((app: FastifyInstance) => void | Promise<void>)[] =
   offlineRoutes,
   ratingRoutes,
   listRoutes,
+  householdRoutes,
   alertRoutes,
   shareRoutes,
   makerRoutes,

@@ -10,9 +10,17 @@ export const EMAIL = 'contact@rucher.example';
 const bytes = (length) => Buffer.alloc(length, 1).toString('base64');
 export const cursorOf = (position) => Buffer.from(JSON.stringify(position)).toString('base64url');
 
-const params = { barcode: A, id: ID, list: 'favourite', token: 'token', part: 0 };
+const params = { barcode: A, id: ID, list: 'favourite', token: 'token', colour: 'pink', part: 0 };
 const cells = { name: 'Miel', ingredients: '_Miel_', salt: '0', storeUrl: 'miel.example' };
-const item = { ticked: true, quantity: 2, addedAt: WHEN, revision: 1 };
+const item = {
+  ticked: true,
+  quantity: 2,
+  note: 'bio',
+  aisle: 'dairy',
+  addedAt: WHEN,
+  askedAt: WHEN,
+  revision: 1,
+};
 const scan = scanOf(A, WHEN);
 export const thread = { id: ID, barcode: A, keyVersion: 1, encapsulation: bytes(32) };
 export const key = { publicKey: bytes(32), wrappedPrivateKey: bytes(72) };
@@ -37,7 +45,11 @@ export const GOOD_REQUESTS = {
   },
   putListItem: { body: item },
   putListLine: { body: { ...item, text: 'lait' } },
-  deleteListItem: { query: { revision: 1 } },
+  getLists: { query: { since: 1 } },
+  patchListItem: { body: item },
+  patchListLine: { body: { ...item, text: 'lait' } },
+  joinHousehold: { body: { token: 'token' } },
+  deleteListItem: { query: { revision: 1, clear: WHEN } },
   deleteListLine: { query: { revision: 1 } },
   makerLogin: { body: { email: EMAIL, language: 'fr' } },
   makerVerify: { body: { email: EMAIL, code: '12345678' } },

@@ -35,6 +35,8 @@ export const serverFrame = z.discriminatedUnion('type', [
   /** Follows `auth`, and comes again whenever frames may have been missed: time to resync. */
   z.object({ type: z.literal('ready') }),
   z.object({ type: z.literal('pong') }),
+  /** The household's list or its members have changed. */
+  z.object({ type: z.literal('list.changed') }),
   z.object({ type: z.literal('message.new'), message }),
   messageState,
   /** To a maker's consoles: a representative has read up to `seq`, or changed something else. */

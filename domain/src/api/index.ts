@@ -1,5 +1,6 @@
 import { alternativeEndpoints } from './alternativeEndpoints';
 import { chatEndpoints } from './chatEndpoints';
+import { householdEndpoints } from './householdEndpoints';
 import { listEndpoints } from './listEndpoints';
 import { makerEndpoints } from './makerEndpoints';
 import { offlineEndpoints } from './offlineEndpoints';
@@ -17,6 +18,7 @@ export const api = {
   ...recallEndpoints,
   ...offlineEndpoints,
   ...listEndpoints,
+  ...householdEndpoints,
   ...makerEndpoints,
   ...reviewEndpoints,
   ...chatEndpoints,

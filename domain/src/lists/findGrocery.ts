@@ -12,6 +12,8 @@ const LONGEST_TERM = 4;
 const SHORTEST_COMPOUND_PART = 4;
 /** "Apple juice" is a juice, and so is "jus de pomme". */
 const NOUN_COMES_LAST: Language[] = ['en', 'de', 'nl'];
+/** In those languages the noun comes before one of these. The French ones are for visitors who copy a French name. */
+const LINKING_WORDS = ['for', 'with', 'in', 'für', 'mit', 'voor', 'met', 'de', 'd', 'à', 'au', 'aux'];
 const JOINS_WORDS: Language[] = ['de', 'nl'];
 /** What tells a plural from its singular. */
 const ENDINGS: Record<Language, RegExp> = {
@@ -66,8 +68,10 @@ function findIn(language: Language, words: string[], splitsCompounds: boolean): 
 /** The everyday grocery that a text is about, looked for in `language` first, then in the others. */
 export function findGrocery(text: string, language: Language): Grocery | undefined {
   const words = wordsOf(text.normalize('NFC'));
+  const linkAt = words.findIndex((word, at) => at > 0 && LINKING_WORDS.includes(word));
   for (const candidate of new Set([language, ...LANGUAGES])) {
-    const grocery = findIn(candidate, words, candidate === language && JOINS_WORDS.includes(language));
+    const subject = linkAt > 0 && NOUN_COMES_LAST.includes(candidate) ? words.slice(0, linkAt) : words;
+    const grocery = findIn(candidate, subject, candidate === language && JOINS_WORDS.includes(language));
     if (grocery) return grocery;
   }
   return undefined;

@@ -3,6 +3,8 @@ export const LIMITS = {
   listItems: 1000,
   quantity: 99,
   lineLength: 120,
+  noteLength: 200,
+  invitationDays: 7,
   nameLength: 200,
   urlLength: 2000,
   messageLength: 1000,

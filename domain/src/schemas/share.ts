@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../rules/limits';
 import { barcodeInput, barcodeKey, instant } from './common';
 import { lineText, listName, quantity } from './list';
-import { productSummary } from './product';
+import { productPreview } from './product';
 
 const sharedItemInput = z.union([
   z.object({ barcode: barcodeInput, quantity: quantity.default(1) }),
@@ -25,7 +25,7 @@ export const sharedItem = z.object({
   barcode: barcodeKey.nullable(),
   text: z.string().nullable(),
   quantity,
-  product: productSummary.nullable(),
+  product: productPreview.nullable(),
   standInName: z.string().optional().describe('What a recall calls a product that the catalogue lacks'),
   recalled: z.boolean(),
 });

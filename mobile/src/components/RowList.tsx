@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACE } from '../theme';
@@ -9,6 +9,8 @@ interface Props<Item> extends FlashListProps<Item> {
   renderItem: ListRenderItem<Item>;
   /** The page's footer already keeps the list clear of the bottom. */
   aboveFooter?: boolean;
+  /** A search or an order: each new one is shown from its first row. */
+  scrollsToTopOn?: string;
 }
 
 const Gap = (): ReactElement => <View style={styles.gap} />;
@@ -24,15 +26,25 @@ function Cell({ index: _index, onLayout, ...view }: ViewProps & { index: number 
 }
 
 /** `data` must not come from a deferred render: FlashList drops its layouts while rendering, before the commit. */
-export function RowList<Item>({ aboveFooter, renderItem, ...list }: Props<Item>): ReactElement {
+export function RowList<Item>({
+  aboveFooter,
+  scrollsToTopOn,
+  renderItem,
+  ...list
+}: Props<Item>): ReactElement {
   // When the data shrinks during its first layout, FlashList asks once more for the rows that are gone.
   const renderRow = useCallback<ListRenderItem<Item>>(
     (row) => (row.item === undefined ? null : renderItem(row)),
     [renderItem],
   );
   const clearance = useBottomClearance();
+  const flashList = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    if (scrollsToTopOn !== undefined) flashList.current?.scrollToTop({ animated: false });
+  }, [scrollsToTopOn]);
   return (
     <FlashList
+      ref={flashList}
       CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       keyboardShouldPersistTaps="handled"

@@ -2,7 +2,8 @@ import { OverlayProvider } from '@gluestack-ui/overlay';
 import { createToastHook, ToastProvider } from '@gluestack-ui/toast';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, RADIUS, SPACE, type Theme, useStyles } from '../theme';
 import type { ToastMessage } from '../types/feedback';
@@ -18,6 +19,8 @@ const READ_AT_A_GLANCE = 60;
 /** Clear of the tab bar and a row of buttons, or of Android's own bar under the keyboard. */
 const [ABOVE_BARS, ABOVE_KEYBOARD] = [148, 64];
 const BELOW_TITLE = 64;
+/** What a list leaves under its last row, so that a toast does not cover it. */
+export const TOAST_ROOM = 72;
 
 // Without its second argument, the library never hides a toast.
 const useGluestackToast = createToastHook(View, View);
@@ -38,13 +41,29 @@ export function Toasts({ messages, children }: Props): ReactElement {
   );
 }
 
+function addUp(earlier: ToastMessage | undefined, later: ToastMessage): ToastMessage {
+  const { tally, action } = later;
+  if (!earlier?.tally || !tally || !action || earlier.topic !== later.topic) return later;
+  const count = earlier.tally.count + tally.count;
+  const onPress = (): void => {
+    action.onPress();
+    earlier.action?.onPress();
+  };
+  return {
+    ...later,
+    text: tally.describe(count),
+    tally: { ...tally, count },
+    action: { ...action, onPress },
+  };
+}
+
 function Presenter({ messages }: Pick<Props, 'messages'>): null {
   const { show, close } = useGluestackToast();
 
   useEffect(() => {
     /** By topic. The first is on screen. */
     const warnings = new Map<string, ToastMessage>();
-    let confirmationId: string | undefined;
+    let confirmation: { id: string; message: ToastMessage } | undefined;
     let warningId: string | undefined;
 
     function present(
@@ -59,6 +78,16 @@ function Presenter({ messages }: Pick<Props, 'messages'>): null {
         duration: action || isWarning || text.length > READ_AT_A_GLANCE ? LONG_MS : BRIEF_MS,
         render: ({ id }) => <Pill {...message} onDone={() => close(id)} />,
       });
+    }
+
+    function showConfirmation(message: ToastMessage): void {
+      if (confirmation) close(confirmation.id);
+      const id = present(message, {
+        onCloseComplete() {
+          if (confirmation?.id === id) confirmation = undefined;
+        },
+      });
+      confirmation = { id, message };
     }
 
     function showFirstWarning(): void {
@@ -82,8 +111,7 @@ function Presenter({ messages }: Pick<Props, 'messages'>): null {
         const [first] = warnings.set(topic, message).keys();
         if (first === topic) showFirstWarning();
       } else {
-        if (confirmationId) close(confirmationId);
-        confirmationId = present(message);
+        showConfirmation(addUp(confirmation?.message, message));
       }
     });
   }, [messages, show, close]);
@@ -95,11 +123,14 @@ function Pill({ text, action, isWarning, onDone }: ToastMessage & { onDone: () =
   const styles = useStyles(makeStyles);
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * SPACE.screen;
   const keyboardHeight = useKeyboardHeight();
-  const bottom = keyboardHeight > 0 ? keyboardHeight + ABOVE_KEYBOARD : ABOVE_BARS;
+  // The library puts toasts in React Native's SafeAreaView, which is a plain view on Android.
+  const safeArea = useSafeAreaInsets();
+  const insets = Platform.OS === 'android' ? safeArea : { top: 0, bottom: 0 };
+  const bottom = keyboardHeight > 0 ? keyboardHeight + ABOVE_KEYBOARD : insets.bottom + ABOVE_BARS;
   const tone = isWarning ? 'onFill' : 'ground';
 
   return (
-    <View style={[styles.berth, { width }, isWarning ? { top: BELOW_TITLE } : { bottom }]}>
+    <View style={[styles.anchor, { width }, isWarning ? { top: insets.top + BELOW_TITLE } : { bottom }]}>
       <View role="alert" style={[styles.pill, isWarning ? styles.warning : styles.confirmation]}>
         <Txt tone={tone} style={styles.text}>
           {text}
@@ -131,7 +162,7 @@ function Pill({ text, action, isWarning, onDone }: ToastMessage & { onDone: () =
 function makeStyles({ colors, handedRow }: Theme) {
   return StyleSheet.create({
     // Out of the flow, so that the library's boxes stay empty: they would take the taps meant for the bars.
-    berth: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'box-none' },
+    anchor: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'box-none' },
     pill: {
       maxWidth: '100%',
       flexDirection: handedRow,

@@ -1,9 +1,10 @@
-import { LIMITS, type ListName } from '@scanner/domain';
+import { type Aisle, type EntryPatch, LIMITS, type ListName } from '@scanner/domain';
 import { useTranslation } from 'react-i18next';
 
 import { haptics } from '../services/device/beeps';
-import { entryId } from '../services/shopper/lists';
-import type { Listable, ListEntry } from '../types/list';
+import type { EntryPlace, Listable, ListAddition, ListEntry } from '../types/list';
+import { otherList } from '../utils/listEntries';
+import { joinDetails } from '../utils/productText';
 import { inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
 import { useToast } from './toast';
@@ -11,58 +12,103 @@ import { useToast } from './toast';
 interface ListActions {
   /** `name` is how a toast calls the item. */
   add: (list: ListName, item: Listable, name: string) => void;
-  toggle: (entry: ListEntry) => void;
-  addToQuantity: (entry: ListEntry, step: number) => void;
-  remove: (entry: ListEntry, name: string) => Promise<void>;
-  clearTicked: (list: ListName) => void;
+  /** Says how many were added, and how many were not. */
+  addAll: (list: ListName, items: Listable[]) => Promise<void>;
+  /** The first tick of a recalled product calls `warn` instead. */
+  toggle: (entry: ListEntry, warn: () => void) => void;
+  change: (entry: EntryPlace, fields: EntryPatch) => void;
+  addToQuantity: (entry: EntryPlace, step: number) => void;
+  moveToAisle: (entry: ListEntry, aisle: Aisle) => void;
+  transfer: (entry: EntryPlace, how: 'move' | 'copy') => void;
+  remove: (entry: EntryPlace, name: string) => Promise<void>;
+  clearTicked: (list: ListName, keys?: string[]) => void;
 }
 
 /** Edits, each with the toast that confirms or undoes it. The storage reports one that could not be saved. */
 export function useListActions(): ListActions {
   const { t } = useTranslation();
-  const { lists } = useShopper();
+  const { lists, activeRecalls } = useShopper();
   const toast = useToast();
+  const fullText = (): string => t('lists.full', { max: LIMITS.listItems });
 
-  function offerUndo(text: string, entries: ListEntry[]): void {
-    toast({ text, action: { label: t('common.undo'), onPress: () => inBackground(lists.putBack(entries)) } });
-  }
-
-  async function remove(entry: ListEntry, name: string): Promise<void> {
-    await lists.remove([entry]);
-    offerUndo(t('lists.removed', { name }), [entry]);
-  }
-
-  async function add(list: ListName, item: Listable, name: string): Promise<void> {
-    const { added, overflow } = await lists.add(list, [item]);
-    if (added > 0) return toast({ text: t('lists.added', { list: t(`lists.${list}`) }) });
-    if (overflow > 0) return toast({ text: t('lists.full', { max: LIMITS.listItems }), isWarning: true });
-    const entry = 'barcode' in item ? lists.current().get(entryId({ list, key: item.barcode })) : undefined;
+  function confirmRemoval(entries: ListEntry[], text?: string): void {
+    if (entries.length === 0) return;
+    const describe = (count: number): string => t('lists.cleared', { count });
     toast({
-      text: t('lists.already'),
-      action: entry && { label: t('common.remove'), onPress: () => inBackground(remove(entry, name)) },
+      text: text ?? describe(entries.length),
+      action: { label: t('common.undo'), onPress: () => inBackground(lists.putBack(entries)) },
+      topic: 'removals',
+      tally: { count: entries.length, describe },
     });
   }
 
-  async function clearTicked(list: ListName): Promise<void> {
-    const entries = await lists.clearTicked(list);
-    const count = entries.length;
-    if (count > 0)
-      offerUndo(t(list === 'favourite' ? 'lists.unticked' : 'lists.cleared', { count }), entries);
+  const remove = async (entry: EntryPlace, name: string): Promise<void> =>
+    confirmRemoval(await lists.remove([entry]), t('lists.removed', { name }));
+
+  function confirmAddition({ added, overflow }: ListAddition, list: ListName): void {
+    if (overflow > 0) toast({ text: fullText(), isWarning: true });
+    else toast({ text: added > 0 ? t('lists.added', { list: t(`lists.${list}`) }) : t('lists.already') });
+  }
+
+  async function add(list: ListName, item: Listable, name: string): Promise<void> {
+    const addition = await lists.add(list, [item]);
+    if (addition.duplicates === 0 || !('barcode' in item)) return confirmAddition(addition, list);
+    const onPress = (): void => inBackground(remove({ list, key: item.barcode }, name));
+    toast({ text: t('lists.already'), action: { label: t('common.remove'), onPress } });
+  }
+
+  async function toggle(entry: ListEntry, warn: () => void): Promise<void> {
+    const isRecalled = entry.barcode !== null && activeRecalls.index.getState().isRecalled(entry.barcode);
+    if (isRecalled && !entry.ticked && !lists.habits.wasWarned(entry)) {
+      warn();
+      haptics.warn();
+      return lists.habits.markWarned(entry);
+    }
+    haptics.tick();
+    return lists.update(entry, ({ ticked }) => ({ ticked: !ticked }));
+  }
+
+  async function transfer(entry: EntryPlace, how: 'move' | 'copy'): Promise<void> {
+    const [addition, list] = [await lists.transfer(entry, how), otherList(entry.list)];
+    if (how === 'move' && addition.overflow === 0)
+      toast({ text: t('lists.moved', { list: t(`lists.${list}`) }) });
+    else confirmAddition(addition, list);
+  }
+
+  async function clearTicked(list: ListName, keys?: string[]): Promise<void> {
+    const entries = await lists.clearTicked(list, keys);
+    if (list === 'repurchase' || entries.length === 0) return confirmRemoval(entries);
+    toast({
+      text: t('lists.unticked', { count: entries.length }),
+      action: { label: t('common.undo'), onPress: () => inBackground(lists.tick(entries)) },
+    });
   }
 
   return {
     remove,
     add: (list, item, name) => inBackground(add(list, item, name)),
-    clearTicked: (list) => inBackground(clearTicked(list)),
-    toggle(entry) {
-      haptics.tick();
-      inBackground(lists.update(entry, ({ ticked }) => ({ ticked: !ticked })));
+    async addAll(list, items) {
+      const { added, duplicates, overflow } = await lists.add(list, items);
+      const text = joinDetails(
+        t('share.saved', { count: added }),
+        duplicates > 0 && t('share.skipped', { count: duplicates }),
+        overflow > 0 && fullText(),
+      );
+      toast({ text, isWarning: overflow > 0 });
     },
+    toggle: (entry, warn) => inBackground(toggle(entry, warn)),
+    change: (entry, fields) => inBackground(lists.update(entry, () => fields)),
     addToQuantity: (entry, step) =>
       inBackground(
         lists.update(entry, ({ quantity }) => ({
           quantity: Math.min(Math.max(quantity + step, 1), LIMITS.quantity),
         })),
       ),
+    moveToAisle: (entry, aisle) =>
+      inBackground(
+        Promise.all([lists.update(entry, () => ({ aisle })), lists.habits.rememberAisle(entry, aisle)]),
+      ),
+    transfer: (entry, how) => inBackground(transfer(entry, how)),
+    clearTicked: (list, keys) => inBackground(clearTicked(list, keys)),
   };
 }

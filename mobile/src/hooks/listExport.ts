@@ -1,36 +1,40 @@
 import { type ListName, printedBarcode, toCsv } from '@scanner/domain';
 import { useTranslation } from 'react-i18next';
 
-import { useFormats } from '../i18n/formats';
 import { shareCsv } from '../services/device/shareDialog';
-import { entryId } from '../services/shopper/lists';
-import type { ListEntry } from '../types/list';
+import type { ListEntry, ListOrder } from '../types/list';
 import type { ProductLine, SavedSummary } from '../types/sheet';
-import { arrangeList } from '../utils/arrangeList';
 import { lineAsText } from '../utils/lineAsText';
+import { listableOf } from '../utils/listEntries';
+import { listMessage } from '../utils/listMessage';
 import { makerOf } from '../utils/productText';
-import { usePreferences, useShopper } from './appServices';
-import { entriesOf } from './lists';
+import { useShopper } from './appServices';
+import { useListEntries, useListSlots } from './lists';
 import { textLine, useLineOf } from './productLine';
 import { useShare } from './sharing';
 import { useToast } from './toast';
 
-const COLUMNS = ['name', 'maker', 'format', 'barcode', 'quantity', 'inBasket'] as const;
+const COLUMNS = ['name', 'maker', 'format', 'barcode', 'quantity', 'inBasket', 'note', 'recall'] as const;
 
-/** Sends a whole list, in the order shown. */
-export function useListExport(
-  list: ListName,
-  onDone: () => void,
-): { asLink: () => void; asCsv: () => void; isSharing: boolean } {
+interface ListExport {
+  /** Null when everything is ticked, which leaves nothing to buy. */
+  asLink: (() => void) | null;
+  asCsv: () => void;
+  isSharing: boolean;
+}
+
+/** Sends a list in the order shown. */
+export function useListExport(list: ListName, order: ListOrder, onDone: () => void): ListExport {
   const { t, i18n } = useTranslation();
-  const { lists, sheets } = useShopper();
-  const { listOrder: order } = usePreferences();
-  const { compare } = useFormats();
+  const { sheets } = useShopper();
   const { share, isSharing } = useShare(onDone);
   const lineOf = useLineOf();
   const toast = useToast();
   const title = t(`lists.${list}`);
 
+  const byKey = new Map(useListEntries(list).map((entry) => [entry.key, entry]));
+  const entries = useListSlots(list, order)?.flatMap(({ key }) => byKey.get(key) ?? []) ?? [];
+  const wanted = entries.filter(({ ticked }) => !ticked || list === 'favourite');
   const summaryOf = (key: string): SavedSummary | undefined => sheets.summaries.rows.getState()?.get(key);
 
   function entryLine({ key, text }: ListEntry): ProductLine {
@@ -38,32 +42,30 @@ export function useListExport(
     return text === null ? lineOf(key, product, standInName) : textLine(text);
   }
 
-  function orderedEntries(): ListEntry[] {
-    const rows = lists.current();
-    return arrangeList(entriesOf(rows, list), { order, search: '', summaryOf, compare }).flatMap(
-      (slot) => (slot.kind === 'entry' && rows.get(entryId({ list, key: slot.key }))) || [],
-    );
-  }
-
   function asLink(): void {
-    const entries = orderedEntries();
-    const lines = entries.map((entry) => lineAsText(entryLine(entry), t, entry.quantity));
-    const items = entries.map(({ key, text, quantity }) =>
-      text === null ? { barcode: key, quantity } : { text, quantity },
-    );
-    share({ text: [title, ...lines].join('\n• '), subject: { kind: 'list', list, items } });
+    const lines = wanted.map((entry) => lineAsText(entryLine(entry), t, entry.quantity));
+    const message = { title, lines, andMore: (count: number) => t('share.andMore', { number: count }) };
+    const items = wanted.map((entry) => ({ ...listableOf(entry), quantity: entry.quantity }));
+    share({
+      text: listMessage(message),
+      withLink: (url) => listMessage({ ...message, url }),
+      subject: { kind: 'list', list, items },
+    });
   }
 
   function asCsv(): void {
-    const rows = orderedEntries().map((entry) => {
-      const product = summaryOf(entry.key)?.product;
+    const rows = entries.map((entry) => {
+      const [product, line] = [summaryOf(entry.key)?.product, entryLine(entry)];
       return [
-        entryLine(entry).name,
+        line.name,
         makerOf(product),
         product?.format ?? '',
         entry.barcode === null ? '' : printedBarcode(entry.barcode),
         entry.quantity,
         t(entry.ticked ? 'csv.yes' : 'csv.no'),
+        entry.note,
+        // Left empty rather than "no": many notices name no barcode.
+        line.recallMark ? t(`recall.marks.${line.recallMark}`) : '',
       ];
     });
     // Where the comma is the decimal mark, spreadsheets expect semicolons.
@@ -76,5 +78,5 @@ export function useListExport(
       .finally(onDone);
   }
 
-  return { asLink, asCsv, isSharing };
+  return { asLink: wanted.length > 0 ? asLink : null, asCsv, isSharing };
 }

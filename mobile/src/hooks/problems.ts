@@ -15,6 +15,7 @@ import { useRows } from './rows';
 import { useToast } from './toast';
 
 function subjectOf(change: Change, t: TFunction): string {
+  if (change.kind === 'list.add') return change.text ?? printedBarcode(change.key);
   if (change.kind === 'list.put') return change.entry.text ?? printedBarcode(change.entry.key);
   if (change.kind === 'product.submit') return change.name;
   if (change.kind === 'photo.submit') return t('contribute.aPhoto');

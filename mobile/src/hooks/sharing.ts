@@ -1,4 +1,11 @@
-import { api, LIMITS, type ListName, type RequestOf, type Share, type SharedItem } from '@scanner/domain';
+import {
+  api,
+  productSummary,
+  type ListName,
+  type RequestOf,
+  type Share,
+  type SharedItem,
+} from '@scanner/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -6,8 +13,9 @@ import { isApiError } from '../services/api/errors';
 import { request } from '../services/api/request';
 import { shareText } from '../services/device/shareDialog';
 import type { LoadState } from '../types/loading';
-import { joinDetails } from '../utils/productText';
+import { listableOf } from '../utils/listEntries';
 import { useIsOnline, useShopper } from './appServices';
+import { useListActions } from './listActions';
 import { loadStateOf } from './loadState';
 import { useToast } from './toast';
 
@@ -16,32 +24,40 @@ const LINK_TIMEOUT_MS = 4000;
 
 interface Outgoing {
   text: string;
+  /** The message once a link is made. By default, the link follows the text. */
+  withLink?: (url: string) => string;
   subject: RequestOf<typeof api.createShare>['body'];
 }
 
-/** Opens the system's share dialog with the text and a link, or the text alone when no link can be made. */
-export function useShare(onDone?: () => void): { share: (outgoing: Outgoing) => void; isSharing: boolean } {
+/** Opens the system's share dialog, or copies the message where there is none. */
+export function useShareDialog(): (message: string) => Promise<void> {
   const { t } = useTranslation();
-  const { call } = useShopper();
-  const isOnline = useIsOnline();
   const toast = useToast();
-
-  async function openDialog(message: string): Promise<void> {
+  return async (message) => {
     try {
       if ((await shareText(message)) === 'copied') toast({ text: t('share.copied') });
     } catch {
       toast({ text: t('common.failed') });
     }
-    onDone?.();
-  }
+  };
+}
+
+/** Shares the text with a link. When no link can be made, it shares the text alone and says so. */
+export function useShare(onDone?: () => void): { share: (outgoing: Outgoing) => void; isSharing: boolean } {
+  const { t } = useTranslation();
+  const { call } = useShopper();
+  const isOnline = useIsOnline();
+  const toast = useToast();
+  const openDialog = useShareDialog();
 
   const { mutate, isPending } = useMutation({
-    async mutationFn({ text, subject }: Outgoing) {
+    async mutationFn({ text, subject, withLink = (url) => `${text}\n${url}` }: Outgoing) {
       const link =
         isOnline &&
         (await call(api.createShare, { body: subject }, { timeoutMs: LINK_TIMEOUT_MS }).catch(() => null));
+      if (!link) toast({ text: t('share.noLink'), isWarning: true });
       // Not awaited: iOS may never say that its dialog has closed.
-      void openDialog(link ? `${text}\n${link.url}` : text);
+      void openDialog(link ? withLink(link.url) : text).then(onDone);
     },
   });
   return { share: mutate, isSharing: isPending };
@@ -68,29 +84,20 @@ interface Saving {
 
 /** Adds a share's items to a list, skipping those that are on it already. */
 export function useSaveShare(onSaved: () => void): { save: (saving: Saving) => void; isSaving: boolean } {
-  const { t } = useTranslation();
-  const { lists, sheets } = useShopper();
-  const toast = useToast();
+  const { sheets } = useShopper();
+  const { addAll } = useListActions();
 
   const { mutate, isPending } = useMutation({
     async mutationFn({ list, items }: Saving) {
-      await sheets.mergeSummaries(items.flatMap((item) => item.product ?? []));
-      return lists.add(
+      await sheets.mergeSummaries(
+        items.flatMap(({ product }) => (product ? productSummary.parse(product) : [])),
+      );
+      await addAll(
         list,
-        items.map(({ barcode, text, quantity }) =>
-          barcode === null ? { text: text ?? '', quantity } : { barcode, quantity },
-        ),
+        items.map((item) => ({ ...listableOf(item), quantity: item.quantity })),
       );
     },
-    onSuccess({ added, duplicates, overflow }) {
-      const text = joinDetails(
-        t('share.saved', { count: added }),
-        duplicates > 0 && t('share.skipped', { count: duplicates }),
-        overflow > 0 && t('lists.full', { max: LIMITS.listItems }),
-      );
-      toast({ text, isWarning: overflow > 0 });
-      onSaved();
-    },
+    onSuccess: onSaved,
   });
   return { save: mutate, isSaving: isPending };
 }

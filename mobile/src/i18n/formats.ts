@@ -41,7 +41,7 @@ function createFormats(language: string): Formats {
     longDate: dates({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     time: dates(time),
     dateAndTime: dates({ ...date, ...time }),
-    compare: (one, other) => (collator ??= new Intl.Collator(locale)).compare(one, other),
+    compare: (one, other) => (collator ??= new Intl.Collator(locale, { numeric: true })).compare(one, other),
   };
 }
 

@@ -12,10 +12,12 @@ import { DoubleTapGuard, ignoreSecondTap } from '../components/DoubleTapGuard';
 import { useProblemToasts } from '../hooks/problems';
 import { AvoidScreen } from '../screens/avoid/AvoidScreen';
 import { ConversationScreen } from '../screens/chat/ConversationScreen';
-import { AddPhotoScreen } from '../screens/contribute/AddPhotoScreen';
-import { ReportScreen } from '../screens/contribute/ReportScreen';
 import { CompareScanScreen } from '../screens/compare/CompareScanScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
+import { AddPhotoScreen } from '../screens/contribute/AddPhotoScreen';
+import { ReportScreen } from '../screens/contribute/ReportScreen';
+import { HouseholdScreen } from '../screens/household/HouseholdScreen';
+import { JoinHouseholdScreen } from '../screens/household/JoinHouseholdScreen';
 import { AddToListScreen } from '../screens/lists/AddToListScreen';
 import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
 import { ApplyScreen } from '../screens/maker/ApplyScreen';
@@ -94,6 +96,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="Recall" component={RecallScreen} />
         <Stack.Screen name="AddToList" component={AddToListScreen} />
         <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />
+        <Stack.Screen name="Household" component={HouseholdScreen} />
+        <Stack.Screen name="JoinHousehold" component={JoinHouseholdScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="OfflineCatalogue" component={OfflineCatalogueScreen} />
         <Stack.Screen name="Sources" component={SourcesScreen} />

@@ -59,6 +59,8 @@ export const LINKS: LinkingOptions<Routes> = {
       Recall: { path: 'recall/:id', parse },
       AddToList: { path: 'lists/:list/add', parse },
       ScanToTick: { path: 'lists/:list/scan', parse },
+      Household: 'household',
+      JoinHousehold: 'join/:token',
       Share: 'share/:token',
       Sources: 'sources',
       Maker: 'maker',

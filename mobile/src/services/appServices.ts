@@ -56,7 +56,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
       notificationsOn: true,
       pushToken: null,
       theme: 'dark',
-      listOrder: 'added',
+      listOrder: null,
       onboarded: false,
     },
   );

@@ -18,6 +18,7 @@ import { type Avoid, createAvoid } from './shopper/avoid';
 import { startCacheCleanup } from './shopper/cacheCleanup';
 import type { ShopperContext } from './shopper/context';
 import { createHistory, type History } from './shopper/history';
+import { createHousehold, type Household } from './shopper/household';
 import { createLists, type Lists } from './shopper/lists';
 import { createQueryClient, persistQueries } from './shopper/queryCache';
 import { createRatings, type Ratings } from './shopper/ratings';
@@ -36,6 +37,7 @@ export interface Shopper extends Omit<ShopperContext, 'storage'> {
   sheetCache: SheetCache;
   activeRecalls: ActiveRecallList;
   lists: Lists;
+  household: Household;
   history: History;
   scannedLots: ScannedLots;
   ratings: Ratings;
@@ -115,7 +117,9 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
   }
 
   outbox.onDelivered(async (change) => {
-    if (change.kind === 'list.put' && !change.entry.ticked) inBackground(sheetCache.prefetchSheets());
+    if (change.kind === 'list.add' || change.kind === 'list.put') inBackground(sheetCache.prefetchSheets());
+    if (change.kind === 'list.remove' && activeRecalls.index.getState().isRecalled(change.key))
+      inBackground(alerts.refresh());
     if (change.kind === 'scan.delete' || change.kind === 'scans.clear') inBackground(alerts.refresh());
     // A scan made offline gets its sheet now.
     if (
@@ -164,12 +168,14 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
       ),
     );
   const pollRecalls = (): void => inBackground(Promise.all([alerts.refresh(), activeRecalls.refresh()]));
+  const pollLists = (): void => inBackground(lists.refresh().then(sheetCache.prefetchSheets));
 
   socket.frames.listen(({ type }) => {
     if (type === 'alert.new') {
       alerts.refreshWithRetries();
       inBackground(activeRecalls.refresh());
     }
+    if (type === 'list.changed') pollLists();
     if (type !== 'ready') return;
     outbox.flush();
     // Asked only now, so that no alert can fall between the answer and the first frame.
@@ -182,12 +188,14 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     isStale = true;
     alerts.stopRetrying();
     pollRecalls();
+    if (lists.membership.value.getState().members.length > 0) pollLists();
   });
 
   return {
     ...{ outbox, call, queryClient, sheets, sheetCache, activeRecalls },
     ...{ lists, history, ratings, avoid, alerts, chat, push },
     scannedLots,
+    household: createHousehold(context, lists),
     submissions: createSubmissions(context, sheets),
     load: () => Promise.all([outbox.load(), history.stats.load(), avoid.load()]),
     sendSettings: () => outbox.add(() => [settingsChange()]),

@@ -1,7 +1,7 @@
-import { alertOutcome, criteria, listName, productKind, scanEvent, userSettings } from '@scanner/domain';
+import { alertOutcome, criteria, productKind, scanEvent, userSettings } from '@scanner/domain';
 import { z } from 'zod';
 
-import { listEntry } from './list';
+import { listChanges } from './list';
 
 const barcode = z.string();
 
@@ -11,8 +11,7 @@ export const change = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('scan.delete'), id: z.string() }),
   z.object({ kind: z.literal('scans.clear'), until: z.string() }),
   z.object({ kind: z.literal('scans.restore'), items: z.array(scanEvent), scanCount: z.number() }),
-  z.object({ kind: z.literal('list.put'), entry: listEntry }),
-  z.object({ kind: z.literal('list.remove'), list: listName, key: z.string(), barcode: barcode.nullable() }),
+  ...listChanges,
   z.object({ kind: z.literal('rating.put'), barcode, criteria }),
   z.object({ kind: z.literal('rating.delete'), barcode }),
   z.object({ kind: z.literal('settings'), settings: userSettings }),

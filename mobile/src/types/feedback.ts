@@ -29,4 +29,6 @@ export interface ToastMessage {
   isWarning?: boolean;
   /** Of warnings on one topic, only the latest is shown. */
   topic?: string;
+  /** Adds this confirmation to the one on its topic that is still shown. Their action then does both. */
+  tally?: { count: number; describe: (count: number) => string };
 }

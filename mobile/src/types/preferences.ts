@@ -7,7 +7,8 @@ export const THEME_CHOICES = ['dark', 'light', 'system'] as const;
 
 export const preferences = userSettings.extend({
   theme: unknownAs('dark', z.enum(THEME_CHOICES)),
-  listOrder: unknownAs('added', z.enum(LIST_ORDERS)),
+  /** Null until the shopper chooses one. */
+  listOrder: z.enum(LIST_ORDERS).nullable(),
   onboarded: z.boolean(),
 });
 export type Preferences = z.infer<typeof preferences>;

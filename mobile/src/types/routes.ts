@@ -25,6 +25,8 @@ export type Routes = {
   Recall: { id: string; barcode?: string };
   AddToList: { list: ListName };
   ScanToTick: { list: ListName };
+  Household: undefined;
+  JoinHousehold: { token: string };
   Share: { token: string };
   Sources: undefined;
   /** Without `makerId`, it is with the product's present maker. */

@@ -1,3 +1,4 @@
+import { formatsFor } from '../i18n/formats';
 import { arrangeList } from './arrangeList';
 
 const PRODUCTS = {
@@ -14,6 +15,8 @@ const [miel, eclairs, cire] = Object.keys(PRODUCTS);
 const unseen = '09521234000044';
 const ENTRIES = [miel, 'line', eclairs, unseen, cire].map((key, index) => ({
   key,
+  barcode: key === 'line' ? null : key,
+  note: '',
   text: key === 'line' ? 'bananes' : null,
   addedAt: `2027-01-0${index + 1}T10:00:00.000Z`,
 }));
@@ -23,8 +26,8 @@ const arrange = (order, search = '', entries = [...ENTRIES].reverse()) =>
     order,
     search,
     summaryOf: (key) => ({ product: PRODUCTS[key] }),
-    compare: new Intl.Collator('fr').compare,
-  }).map((slot) => slot.key ?? slot);
+    compare: formatsFor('fr').compare,
+  }).map((slot) => (slot.kind === 'entry' ? slot.key : { name: slot.name, storeUrl: slot.storeUrl }));
 
 test('by date added, and in one order when the dates are equal', () => {
   expect(arrange('added')).toEqual([miel, 'line', eclairs, unseen, cire]);
@@ -37,7 +40,7 @@ test('by name, as the language sorts; a product not yet seen goes by its code', 
 });
 
 test('by maker, under headings with their store, and what has no maker last', () => {
-  const heading = (name, storeUrl = null) => ({ kind: 'maker', name, storeUrl });
+  const heading = (name, storeUrl = null) => ({ name, storeUrl });
   expect(arrange('maker')).toEqual([
     ...[heading('Biscuiterie'), eclairs],
     ...[heading('Rucher', 'https://miel.example/'), cire, miel],
@@ -45,7 +48,19 @@ test('by maker, under headings with their store, and what has no maker last', ()
   ]);
 });
 
+test('numbers sort by value, and a maker’s spellings share one heading', () => {
+  const products = { a: { name: '20 crêpes', brand: 'Nestlé' }, b: { name: '4 crêpes', brand: 'nestle' } };
+  const entries = Object.keys(products).map((key) => ({ key, text: null }));
+  const summaryOf = (key) => ({ product: products[key] });
+  expect(arrangeList(entries, { order: 'maker', search: '', summaryOf, ...formatsFor('fr') })).toMatchObject([
+    { name: 'Nestlé' },
+    { key: 'b' },
+    { key: 'a' },
+  ]);
+});
+
 test.each([
+  ['9521234000020', [eclairs]],
   ['ECLAIR', [eclairs]],
   [' rucher  mi ', [miel]],
   ['abeille', [miel]],

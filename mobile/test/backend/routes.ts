@@ -2,6 +2,7 @@ import { LIMITS, overallStars } from '@scanner/domain';
 
 import { alternativeRoutes } from './alternativeRoutes';
 import { aProduct } from './builders';
+import { listRoutes } from './lists';
 import { offlineRoutes } from './offlineRoutes';
 import { recallRoutes } from './recallRoutes';
 import { searchRoutes } from './searchRoutes';
@@ -15,22 +16,6 @@ function sheetOf(barcode, user) {
   const { product, ...check } = lookUp(barcode, user);
   if (!product) throw new HttpError(404, 'product_unknown', { details: check });
   return { ...product, ...check };
-}
-
-function putItem({ user, params: { list, barcode = null, id }, body }) {
-  const key = `${list}/${barcode ?? id}`;
-  const current = user.items.get(key);
-  if (!current && [...user.items.values()].filter((item) => item.list === list).length >= LIMITS.listItems)
-    throw new HttpError(409, 'list_full');
-  if (!takeRevision(user, key, body.revision)) return;
-  const { ticked, quantity, text = null, addedAt = current?.addedAt ?? now() } = body;
-  const itemId = id ?? current?.id ?? crypto.randomUUID();
-  user.items.set(key, { id: itemId, list, barcode, text, ticked, quantity, addedAt });
-}
-
-function deleteItem({ user, params: { list, barcode, id }, query }) {
-  const key = `${list}/${barcode ?? id}`;
-  if (takeRevision(user, key, query.revision)) user.items.delete(key);
 }
 
 function keepScan(user, scan) {
@@ -83,13 +68,7 @@ export const routes = {
     return sheetOf(body.barcode, user);
   },
 
-  getLists: ({ user }) => ({
-    items: [...user.items.values()].map((item) => ({ ...item, product: productOf(item.barcode) })),
-  }),
-  putListItem: putItem,
-  putListLine: putItem,
-  deleteListItem: deleteItem,
-  deleteListLine: deleteItem,
+  ...listRoutes,
 
   addScan({ user, body: scan }) {
     const isRepeat = [...user.scans.values()].some(

@@ -1,6 +1,7 @@
 import { and, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../dependencies';
+import { householdInvitations } from '../households/tables';
 import { logFailure } from '../http/errors';
 import { rateWindows } from '../http/tables';
 import { listItems } from '../lists/tables';
@@ -30,6 +31,7 @@ async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
       .delete(submissions)
       .where(lt(submissions.approvedAt, addMilliseconds(now, -APPROVED_REPORT_DAYS * DAY_MS))),
     db.delete(latestScans).where(lt(latestScans.scannedAt, latestSince(now))),
+    db.delete(householdInvitations).where(lt(householdInvitations.expiresAt, now)),
     db.delete(listItems).where(lt(listItems.removedAt, longAgo)),
     db.delete(ratings).where(and(isNull(ratings.criteria), lt(ratings.updatedAt, longAgo))),
     // The row stays, so that its link still says "expired".

@@ -1,9 +1,10 @@
 import { api, LIMITS } from '@scanner/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { type HourlyLimit, consumeRateLimit } from '../http/rateLimit';
 import { route } from '../http/route';
 import { newToken } from '../http/tokens';
+import { publicOrigin } from '../links/publicOrigin';
 import { DAY_MS, addMilliseconds } from '../time';
 import { sharePageRoute } from './page/route';
 import { prepareShareReader } from './reader';
@@ -13,11 +14,9 @@ export const NEW_SHARES: HourlyLimit = { what: 'shares', perHour: 200 };
 const TOKEN_BYTES = 16;
 
 export function shareRoutes(app: FastifyInstance): void {
-  const { database, clock, settings } = app.deps;
+  const { database, clock } = app.deps;
   const { db } = database;
   const readShare = prepareShareReader(db);
-  const originOf = (request: FastifyRequest): string =>
-    settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
 
   route(app, api.createShare, async ({ caller: { userId }, body, request }) => {
     const createdAt = clock();
@@ -35,10 +34,10 @@ export function shareRoutes(app: FastifyInstance): void {
       createdAt,
       expiresAt,
     });
-    return { token, url: `${originOf(request)}/s/${token}`, expiresAt: expiresAt.toISOString() };
+    return { token, url: `${publicOrigin(request)}/s/${token}`, expiresAt: expiresAt.toISOString() };
   });
 
   route(app, api.getShare, ({ params }) => readShare(params.token, clock()));
 
-  sharePageRoute(app, readShare, originOf);
+  sharePageRoute(app, readShare, publicOrigin);
 }

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { limitLockWaits } from '../database/database';
 import { isOutdated } from '../database/revisions';
+import { leaveHousehold } from '../households/members';
 import { unauthorized } from '../http/httpError';
 import { type HourlyLimit, consumeRateLimit, networkOf } from '../http/rateLimit';
 import { route } from '../http/route';
@@ -56,6 +57,7 @@ export function userRoutes(app: FastifyInstance): void {
 
   route(app, api.deleteMe, ({ caller: { userId } }) =>
     withShopperLocked(db, userId, async (tx) => {
+      await leaveHousehold(tx, clock(), userId);
       // Scores and Latest in France are derived from the shopper's rows. Everything else cascades.
       await withdrawVotes(tx, userId);
       await eraseScans(tx, userId);

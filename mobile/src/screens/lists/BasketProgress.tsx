@@ -10,36 +10,34 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Txt } from '../../components/Txt';
 import { useListActions } from '../../hooks/listActions';
 import { useBasket } from '../../hooks/lists';
+import { SortButton } from './SortButton';
 
 interface Props {
   list: ListName;
+  /** During a search, the entries that it shows. No other is cleared. */
+  shownKeys?: string[];
 }
 
 /** Its height never depends on the ticks, or the rows below would move under the finger. */
-export function BasketProgress({ list }: Props): ReactElement {
+export function BasketProgress({ list, shownKeys }: Props): ReactElement {
   const { t } = useTranslation();
   const { ticked, total } = useBasket(list);
+  const shown = useBasket(list, shownKeys);
   const { clearTicked } = useListActions();
   const isShopping = useIsFocused() && ticked > 0 && ticked < total;
 
   return (
     <View style={styles.block}>
       <View style={styles.line}>
-        <Txt
-          variant="tag"
-          tone="muted"
-          numberOfLines={2}
-          adjustsFontSizeToFit
-
-          style={styles.count}
-        >
+        <Txt variant="tag" tone="muted" numberOfLines={2} adjustsFontSizeToFit style={styles.count}>
           {t('lists.progress', { ticked, total })}
         </Txt>
+        <SortButton list={list} />
         <Button
           label={t('lists.clearTicked')}
           variant="plain"
-          disabled={ticked === 0}
-          onPress={() => clearTicked(list)}
+          disabled={shown.ticked === 0}
+          onPress={() => clearTicked(list, shownKeys)}
         />
       </View>
       <ProgressBar fraction={ticked / total} />
@@ -50,6 +48,6 @@ export function BasketProgress({ list }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   block: { marginTop: -8 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  count: { flexGrow: 1, flexBasis: 100 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 2 },
+  count: { flexGrow: 1, flexBasis: 80 },
 });

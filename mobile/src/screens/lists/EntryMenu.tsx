@@ -1,75 +1,102 @@
-import { LIMITS, type ListName, readStoreUrl } from '@scanner/domain';
-import type { ReactElement } from 'react';
+import { LIMITS, readStoreUrl } from '@scanner/domain';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../components/announce';
-import { Card } from '../../components/Card';
 import { Drawer } from '../../components/Drawer';
-import { IconButton } from '../../components/IconButton';
+import { Field } from '../../components/Field';
 import { MenuRow } from '../../components/MenuRow';
 import { StoreCard } from '../../components/StoreCard';
 import { Tag } from '../../components/Tag';
-import { Txt } from '../../components/Txt';
-import { useIsOnline } from '../../hooks/appServices';
+import { useIsOnline, usePreference } from '../../hooks/appServices';
 import { useOpenStore } from '../../hooks/externalLinks';
 import { useListActions } from '../../hooks/listActions';
-import { useEntryLine, useListEntry } from '../../hooks/lists';
+import { useEntryDraft } from '../../hooks/listEntryDraft';
+import { useEntryLine, useFirstAisles } from '../../hooks/lists';
 import { useProductSummary } from '../../hooks/productLine';
 import { useOpenSheet } from '../../hooks/sheet';
-import { RADIUS } from '../../theme';
+import { SPACE } from '../../theme';
+import type { ListEntry } from '../../types/list';
+import { aisleOfEntry, walkingOrder } from '../../utils/arrangeList';
+import { otherList } from '../../utils/listEntries';
 import { inBackground } from '../../utils/tasks';
+import { AisleRow } from './AisleRow';
+import { QuantityField } from './QuantityField';
 
 interface Props {
-  list: ListName;
-  entryKey: string;
+  entry: ListEntry;
   onClose: () => void;
 }
 
-export function EntryMenu({ list, entryKey, onClose }: Props): ReactElement | null {
+export function EntryMenu({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const actions = useListActions();
   const openStore = useOpenStore();
   const isOnline = useIsOnline();
-  const entry = useListEntry(list, entryKey);
-  const product = useProductSummary(entryKey);
-  const { name, recalled } = useEntryLine(entry);
-  useAnnouncement(entry && t('lists.quantityIs', { quantity: entry.quantity }));
-  if (!entry) return null;
+  const product = useProductSummary(entry.key);
+  const line = useEntryLine(entry);
+  const draft = useEntryDraft(entry);
+  const aisle = aisleOfEntry(entry, product, usePreference('language').selected);
+  const { firstAisles } = useFirstAisles();
+  const [isChoosingAisle, setChoosingAisle] = useState(false);
 
-  const { barcode, quantity } = entry;
+  const { barcode } = entry;
+  const name = entry.text ?? line.name;
+  const list = t(`lists.${otherList(entry.list)}`);
   const store = readStoreUrl(product?.storeUrl ?? '');
+
+  /** Every way out saves what was typed first. */
+  const closing = (action?: () => void) => (): void => {
+    draft.save();
+    onClose();
+    action?.();
+  };
 
   function visit(url: string): void {
     // The offline toast would lie behind the drawer; iOS shows no browser while a drawer is closing.
-    if (!isOnline) onClose();
+    if (!isOnline) closing()();
     openStore(url);
   }
 
+  if (isChoosingAisle) {
+    return (
+      <Drawer title={name} onClose={closing()}>
+        <View role="radiogroup" aria-label={t('lists.aisle')} style={styles.aisles}>
+          {walkingOrder(firstAisles).map((choice) => (
+            <AisleRow
+              key={choice}
+              role="radio"
+              aisle={choice}
+              isChosen={choice === aisle}
+              onPress={closing(() => actions.moveToAisle(entry, choice))}
+            />
+          ))}
+        </View>
+      </Drawer>
+    );
+  }
+
   return (
-    <Drawer title={name} onClose={onClose}>
-      {recalled && <Tag text={t('recall.banner')} tone="danger" icon="warning" />}
-      <Card style={styles.stepper}>
-        <Txt variant="label" style={styles.name}>
-          {t('lists.quantity')}
-        </Txt>
-        <IconButton
-          label={t('lists.fewer')}
-          icon="remove"
-          disabled={quantity === 1}
-          onPress={() => actions.addToQuantity(entry, -1)}
+    <Drawer title={name} onClose={closing()}>
+      {line.recalled && <Tag text={t('recall.banner')} tone="danger" icon="warning" />}
+      <QuantityField entry={entry} draft={draft} />
+      {barcode === null && (
+        <Field
+          label={t('lists.wording')}
+          icon="pencil"
+          enterKeyHint="done"
+          maxLength={LIMITS.lineLength}
+          {...draft.field('text')}
         />
-        <Txt variant="heading" centered style={styles.quantity}>
-          {quantity}
-        </Txt>
-        <IconButton
-          label={t('lists.more')}
-          icon="add"
-          disabled={quantity === LIMITS.quantity}
-          onPress={() => actions.addToQuantity(entry, 1)}
-        />
-      </Card>
+      )}
+      <Field
+        label={t('lists.note')}
+        icon="chatbox-outline"
+        enterKeyHint="done"
+        maxLength={LIMITS.noteLength}
+        {...draft.field('note')}
+      />
       {product && store.ok && (
         <StoreCard makerName={product.makerName} host={store.host} onPress={() => visit(store.url)} />
       )}
@@ -77,27 +104,33 @@ export function EntryMenu({ list, entryKey, onClose }: Props): ReactElement | nu
         <MenuRow
           label={t('lists.openSheet')}
           icon="reader-outline"
-          onPress={() => {
-            onClose();
-            openSheet(barcode);
-          }}
+          onPress={closing(() => openSheet(barcode))}
         />
       )}
+      <MenuRow
+        label={t('lists.aisle')}
+        detail={t(aisle ? `aisles.${aisle}` : 'lists.noMaker')}
+        icon="footsteps-outline"
+        onPress={() => setChoosingAisle(true)}
+      />
+      <MenuRow
+        label={t('lists.moveTo', { list })}
+        icon="arrow-redo-outline"
+        onPress={closing(() => actions.transfer(entry, 'move'))}
+      />
+      <MenuRow
+        label={t('lists.copyTo', { list })}
+        icon="copy-outline"
+        onPress={closing(() => actions.transfer(entry, 'copy'))}
+      />
       <MenuRow
         label={t('common.remove')}
         icon="trash-outline"
         tone="danger"
-        onPress={() => {
-          onClose();
-          inBackground(actions.remove(entry, name));
-        }}
+        onPress={closing(() => inBackground(actions.remove(entry, name)))}
       />
     </Drawer>
   );
 }
 
-const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', paddingVertical: 8, borderRadius: RADIUS.row },
-  name: { flex: 1 },
-  quantity: { minWidth: 32 },
-});
+const styles = StyleSheet.create({ aisles: { gap: SPACE.rows } });

@@ -1,27 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, StyleSheet } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { A, aProduct, aRecall, B, backend, barcodeNumber, C } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
+import { BISCUITS, HONEY, lines, names, openList, placeOf, SHAMPOO, tick } from '../../../test/lists';
 import { phone } from '../../../test/phone';
 import { fill, launchAt, press, show, submit } from '../../../test/touch';
 import * as productRow from '../../components/ProductRow';
-
-const [HONEY, BISCUITS, SHAMPOO] = ['Miel de lavande', 'Sablés au beurre', 'Shampoing doux'];
-const placeOf = (node, edge) => StyleSheet.flatten(node.props.style)?.[edge] ?? placeOf(node.parent, edge);
-// Rows are recycled, so their order is in their cells' positions.
-const names = (state = {}) =>
-  screen
-    .queryAllByRole('checkbox', state)
-    .sort((one, other) => placeOf(one, 'top') - placeOf(other, 'top'))
-    .map(({ props }) => props.accessibilityLabel.replace('In basket: ', ''));
-const tick = (name) => press(`In basket: ${name}`, 'checkbox');
-const lines = (count) => Array.from({ length: count }, (_, index) => ({ text: `Item ${index + 1}` }));
-
-async function openList(items = [A, B, C].map((barcode) => ({ barcode })), list = 'repurchase') {
-  const { shopper } = await launchAt(`lists?list=${list}`);
-  await settle(() => shopper.lists.add(list, items));
-}
 
 test('an empty list leads to the Scanner', async () => {
   await launchAt('lists');
@@ -211,6 +196,7 @@ test('the recall’s warning shows every lot, and closing it leaves the tick as 
   backend.addRecall(aRecall(B));
   await openList();
   await tick(HONEY);
+  await press('My lot is not concerned');
   await press('Scan to tick');
   await show(A);
   expect(screen.getAllByText(/^Lot L\d$/)).toHaveLength(6);
@@ -238,7 +224,7 @@ test('a list is shared with its names and link inside the message, or as a file'
   await press('Send as a link');
   expect(phone.sharedMessages).toEqual([
     {
-      message: `Repurchase\n• 2 × ${HONEY} · Rucher des Collines · 250 g\n• =1+1\nhttps://scanner.example/s/share1`,
+      message: `Repurchase\nhttps://scanner.example/s/share1\n• 2 × ${HONEY} · Rucher des Collines · 250 g\n• =1+1`,
     },
   ]);
 

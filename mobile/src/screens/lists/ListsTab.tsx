@@ -8,10 +8,11 @@ import { Choices } from '../../components/Choices';
 import { EmptyState } from '../../components/EmptyState';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
-import { useListSizes } from '../../hooks/lists';
+import { useListOrder, useListSizes, useListSlots } from '../../hooks/lists';
 import type { TabRoutes } from '../../types/routes';
 import { joinDetails } from '../../utils/productText';
 import { BasketProgress } from './BasketProgress';
+import { DroppedNotice } from './DroppedNotice';
 import { ListButtons } from './ListButtons';
 import { ListRows } from './ListRows';
 import { ListTitle } from './ListTitle';
@@ -23,6 +24,8 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
   const isEmpty = sizes[list] === 0;
   const [search, setSearch] = useState<string | null>(null);
   const isSearching = search !== null;
+  const order = useListOrder(list).selected;
+  const slots = useListSlots(list, order, search ?? '');
 
   // The keyboard leaves little room, and the results need all of it.
   const isTyping = useKeyboardHeight() > 0;
@@ -31,6 +34,7 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
     <>
       <ListTitle
         list={list}
+        order={order}
         size={sizes[list]}
         isSearching={isSearching}
         onSearch={(isOn) => setSearch(isOn ? '' : null)}
@@ -47,7 +51,9 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
           onSelect={(name) => navigation.setParams({ list: name })}
         />
       )}
-      {!isEmpty && !isTyping && <BasketProgress list={list} />}
+      {!isEmpty && !isTyping && (
+        <BasketProgress list={list} shownKeys={search ? slots?.map(({ key }) => key) : undefined} />
+      )}
     </>
   );
   const whenNone = isEmpty ? (
@@ -60,9 +66,23 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
     <EmptyState icon="search" title={t('common.noMatch')} />
   );
 
+  const footer = !isSearching && (
+    <>
+      <DroppedNotice />
+      <ListButtons list={list} isEmpty={isEmpty} />
+    </>
+  );
+
   return (
-    <Page fixed header={header} footer={!isSearching && <ListButtons list={list} isEmpty={isEmpty} />}>
-      <ListRows key={list} list={list} search={search ?? ''} whenNone={whenNone} aboveFooter={!isSearching} />
+    <Page fixed header={header} footer={footer}>
+      <ListRows
+        key={list}
+        list={list}
+        slots={slots}
+        arrangement={`${order} ${search}`}
+        whenNone={whenNone}
+        aboveFooter={!isSearching}
+      />
     </Page>
   );
 }

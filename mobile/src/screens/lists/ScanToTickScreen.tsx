@@ -8,14 +8,14 @@ import { useBasket } from '../../hooks/lists';
 import { useScanToTick } from '../../hooks/scanToTick';
 import type { ScreenProps } from '../../types/routes';
 import { ScanningPage } from '../scanner/ScanningPage';
-import { RecallInterruption } from './RecallInterruption';
 import { TickOutcome } from './TickOutcome';
+import { TickWarning } from './TickWarning';
 
 export function ScanToTickScreen({ route, navigation }: ScreenProps<'ScanToTick'>): ReactElement {
   const { t } = useTranslation();
   const { list } = route.params;
   const basket = useBasket(list);
-  const { barcode, isWarning, scan, answerWarning, addAndTick } = useScanToTick(list);
+  const { last, warning, scan, answerWarning, addAndTick, tickLine, undo } = useScanToTick(list);
 
   const header = (
     <TitleBar title={t('lists.scanToTick')} subtitle={t('lists.progress', basket)}>
@@ -23,10 +23,10 @@ export function ScanToTickScreen({ route, navigation }: ScreenProps<'ScanToTick'
     </TitleBar>
   );
   return (
-    <ScanningPage header={header} onScan={scan} isPaused={isWarning}>
+    <ScanningPage header={header} onScan={(_, pack) => scan(pack)} isPaused={warning !== undefined}>
       <KeepAwake />
-      {barcode && <TickOutcome list={list} barcode={barcode} onAdd={addAndTick} />}
-      {barcode && isWarning && <RecallInterruption barcode={barcode} onAnswer={answerWarning} />}
+      {last && <TickOutcome list={list} scan={last} onAdd={addAndTick} onTickLine={tickLine} onUndo={undo} />}
+      {warning && <TickWarning pack={warning} onAnswer={answerWarning} />}
     </ScanningPage>
   );
 }

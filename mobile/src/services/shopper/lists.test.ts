@@ -1,6 +1,7 @@
 import { LIMITS } from '@scanner/domain';
 
 import { A, B, backend, barcodeNumber, C } from '../../../test/backend';
+import { phone } from '../../../test/phone';
 import { listsOf, pass, startServices, waitingKinds } from '../../../test/startServices';
 
 const products = (...barcodes) => barcodes.map((barcode) => ({ barcode }));
@@ -70,7 +71,7 @@ describe('syncing', () => {
       const stale = backend.hold('getLists');
       const refresh = shopper.lists.refresh();
       await stale.arrived;
-      const ticks = [A, B, C].map(() => backend.hold('putListItem'));
+      const ticks = [A, B, C].map(() => backend.hold('patchListItem'));
       await Promise.all([A, B, C].map((barcode) => tick(shopper, barcode)));
       const states = watch(shopper);
 
@@ -95,6 +96,17 @@ describe('syncing', () => {
     });
     await shopper.lists.refresh();
     expect(shown(shopper)).toEqual({ [`repurchase/${A}`]: row(false, 2) });
+  });
+
+  test('a refresh asks only for what changed, and for everything when a stored row has been lost', async () => {
+    await (await startWith(A, B)).lists.refresh();
+    const answers = [];
+    backend.override('getLists', (request, usual) => answers[answers.push(usual(request)) - 1]);
+    await startServices();
+    expect(answers.map(({ items }) => items)).toEqual([[]]);
+
+    phone.storage.delete(`shopper/lists/repurchase/${B}`);
+    expect(shown((await startServices()).shopper)).toEqual(saved());
   });
 
   test('a write whose reply is lost has one effect', async () => {

@@ -1,129 +1,192 @@
-import { api, foldText, LIMITS, type ListName, type ProductSummary } from '@scanner/domain';
+import {
+  type EntryPatch,
+  lastAskedAt,
+  LIMITS,
+  type ListName,
+  type ProductSummary,
+  putEntry,
+} from '@scanner/domain';
 
 import type { Change } from '../../types/change';
-import { type Listable, type ListAddition, type ListEntry, listEntry } from '../../types/list';
+import type { EntryPlace, Listable, ListAddition, ListEntry } from '../../types/list';
+import {
+  createSubjectIndex,
+  entriesOf,
+  entryId,
+  listableOf,
+  otherList,
+  subjectOf,
+} from '../../utils/listEntries';
+import { inBackground } from '../../utils/tasks';
 import { newId } from '../device/ids';
-import { createSyncedCollection, type SyncedCollection } from '../sync/syncedCollection';
+import type { SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
-
-export const entryId = ({ list, key }: Pick<ListEntry, 'list' | 'key'>): string => `${list}/${key}`;
-
-const put = (entry: ListEntry): Change => ({ kind: 'list.put', entry });
-const remove = ({ list, key, barcode }: ListEntry): Change => ({ kind: 'list.remove', list, key, barcode });
-
-/** Two lines that read the same are one item, as two scans of a product are. */
-const identityOf = (item: { barcode?: string | null; text?: string | null }): string =>
-  item.barcode ?? `text ${foldText(item.text ?? '')}`;
-
-type Adjustment = Partial<Pick<ListEntry, 'ticked' | 'quantity'>>;
+import { createMembership, type Membership } from './household';
+import { createListSync, putChange, removeChange } from './listSync';
+import { createShoppingHabits, type ShoppingHabits } from './shoppingHabits';
 
 export interface Lists extends SyncedCollection<ListEntry> {
+  membership: Membership;
+  habits: ShoppingHabits;
+  /** What is on the list already is asked for again, which unticks it. */
   add: (list: ListName, items: Listable[]) => Promise<ListAddition>;
   /** `adjust` sees the entry as it is by then, so quick taps add up. */
-  update: (
-    entry: Pick<ListEntry, 'list' | 'key'>,
-    adjust: (current: ListEntry) => Adjustment,
-  ) => Promise<void>;
-  remove: (entries: ListEntry[]) => Promise<void>;
-  /** Undo: puts entries back as they were, place, quantity and tick included. */
+  update: (entry: EntryPlace, adjust: (current: ListEntry) => EntryPatch) => Promise<void>;
+  /** Resolves with the entries as they were, as `clearTicked` does. */
+  remove: (entries: EntryPlace[]) => Promise<ListEntry[]>;
+  /** Removes from Repurchase, and only unticks favourites. `keys` limits it to those entries. */
+  clearTicked: (list: ListName, keys?: string[]) => Promise<ListEntry[]>;
+  /** Undoes a removal, with place, quantity and tick. What has been added again since stays as it is. */
   putBack: (entries: ListEntry[]) => Promise<void>;
-  /** Resolves with the entries as they were. */
-  clearTicked: (list: ListName) => Promise<ListEntry[]>;
-  everything: () => Change[];
+  tick: (entries: EntryPlace[]) => Promise<void>;
+  /** Puts a product in the place of the unticked line that turned out to be its name. */
+  replaceLine: (list: ListName, text: string, barcode: string) => Promise<void>;
+  /** Puts an entry on the other list, with its quantity, note and aisle. */
+  transfer: (entry: EntryPlace, how: 'move' | 'copy') => Promise<ListAddition>;
 }
 
+const patchChange = ({ list, key, barcode }: ListEntry, fields: EntryPatch): Change => ({
+  kind: 'list.patch',
+  list,
+  key,
+  barcode,
+  fields,
+});
+
+const withDetailsOf = ({ quantity, note, aisle }: ListEntry, item: Listable): Listable => ({
+  ...item,
+  quantity,
+  note: note || undefined,
+  aisle: aisle ?? undefined,
+});
+
 export function createLists(
-  { storage, outbox, call }: ShopperContext,
-  mergeSummaries: (products: ProductSummary[]) => Promise<void>,
+  context: ShopperContext,
+  onProducts: (products: ProductSummary[]) => Promise<void>,
 ): Lists {
-  const synced = createSyncedCollection(storage, outbox, {
-    folder: 'lists',
-    schema: listEntry,
-    effects: {
-      'list.put': ({ entry }) => [[entryId(entry), entry]],
-      'list.remove': (removed) => [[entryId(removed), undefined]],
-    },
-    async fetch() {
-      const { items } = await call(api.getLists, {});
-      await mergeSummaries(items.flatMap((item) => item.product ?? []));
-      const entries = items.map(({ id, product, ...item }) => ({ ...item, key: item.barcode ?? id }));
-      return new Map(entries.map((entry) => [entryId(entry), entry]));
-    },
-  });
+  const membership = createMembership(context.storage);
+  const habits = createShoppingHabits(context.storage);
+  const synced = createListSync(context, { membership, onProducts, onClearedElsewhere: habits.countCleared });
 
-  outbox.route('list.put', {
-    send({ entry: { list, key, text, ticked, quantity, addedAt } }, revision) {
-      const body = { ticked, quantity, addedAt, revision };
-      return text === null
-        ? call(api.putListItem, { params: { list, barcode: key }, body })
-        : call(api.putListLine, { params: { list, id: key }, body: { ...body, text } });
-    },
-  });
-  outbox.route('list.remove', {
-    send: ({ list, key, barcode }, revision) =>
-      barcode === null
-        ? call(api.deleteListLine, { params: { list, id: key }, query: { revision } })
-        : call(api.deleteListItem, { params: { list, barcode }, query: { revision } }),
-  });
+  const load: Lists['load'] = async () =>
+    (await Promise.all([synced.load(), membership.load(), habits.load()]))[0];
+  const currentOf = (places: EntryPlace[]): ListEntry[] =>
+    places.flatMap((place) => synced.current().get(entryId(place)) ?? []);
 
-  const entriesOf = (list: ListName): ListEntry[] =>
-    [...synced.current().values()].filter((entry) => entry.list === list);
+  /** `plan` runs once earlier edits are visible, and pushes the changes of this one. */
+  async function edit<Result>(plan: (changes: Change[]) => Result): Promise<Result> {
+    await load();
+    let result!: Result;
+    await context.outbox.add(() => {
+      const changes: Change[] = [];
+      result = plan(changes);
+      return changes;
+    });
+    return result;
+  }
 
-  async function edit(plan: () => Change[]): Promise<void> {
-    await synced.load();
-    await outbox.add(plan);
+  const patchEach = (places: EntryPlace[], adjust: (current: ListEntry) => EntryPatch): Promise<void> =>
+    edit(
+      (changes) => void changes.push(...currentOf(places).map((entry) => patchChange(entry, adjust(entry)))),
+    );
+
+  function planAdditions(changes: Change[], list: ListName, items: Listable[]): ListAddition {
+    const outcome = { added: 0, duplicates: 0, overflow: 0 };
+    const entries = entriesOf(synced.current(), list);
+    const listed = createSubjectIndex(entries);
+    const moved = createSubjectIndex(habits.value.getState().movedToAisle);
+    let size = entries.length;
+    // After every date on the list, whatever this phone's clock says, so that "date added" is the order given.
+    let time = Math.max(Date.now(), ...entries.map((entry) => Date.parse(lastAskedAt(entry)) + 1));
+
+    for (const item of items) {
+      const subject = subjectOf(item);
+      const before = listed.find(subject);
+      if (!before && size++ >= LIMITS.listItems) {
+        outcome.overflow++;
+        continue;
+      }
+      const { key, barcode, text } = before ?? { ...subject, key: subject.barcode ?? newId() };
+      const details = {
+        quantity: item.quantity,
+        note: item.note,
+        aisle: item.aisle ?? (before ? undefined : moved.find(subject)?.aisle),
+      };
+      const addition = { list, key, barcode, text, askedAt: new Date(time++).toISOString() };
+      const after = putEntry(before, addition, { ...details, askedAt: addition.askedAt });
+      const isDuplicate =
+        before?.ticked === false && before.quantity === after.quantity && before.note === after.note;
+      outcome[isDuplicate ? 'duplicates' : 'added']++;
+      listed.add(after);
+      // Sent for a duplicate too: another phone may have ticked or removed it meanwhile.
+      changes.push({ kind: 'list.add', ...addition, details });
+    }
+    return outcome;
+  }
+
+  function clearChange(entry: ListEntry): Change {
+    // A shopping trip must not wipe favourites.
+    if (entry.list === 'favourite') return patchChange(entry, { ticked: false });
+    const isInHousehold = membership.value.getState().members.length > 0;
+    return removeChange(entry, isInHousehold ? lastAskedAt(entry) : undefined);
   }
 
   return {
     ...synced,
+    load,
+    membership,
+    habits,
 
-    async add(list, items) {
-      const outcome = { added: 0, duplicates: 0, overflow: 0 };
-      await edit(() => {
-        const present = entriesOf(list);
-        const taken = new Set(present.map(identityOf));
-        // One millisecond apart and after all others, so that "date added" is the order given.
-        const start = Math.max(Date.now(), ...present.map((entry) => Date.parse(entry.addedAt) + 1));
-        const changes: Change[] = [];
-        for (const item of items) {
-          if (taken.has(identityOf(item))) outcome.duplicates++;
-          else if (present.length + outcome.added >= LIMITS.listItems) outcome.overflow++;
-          else {
-            taken.add(identityOf(item));
-            const subject =
-              'barcode' in item
-                ? { key: item.barcode, barcode: item.barcode, text: null }
-                : { key: newId(), barcode: null, text: item.text };
-            const addedAt = new Date(start + outcome.added++).toISOString();
-            changes.push(put({ ...subject, list, ticked: false, quantity: item.quantity ?? 1, addedAt }));
-          }
-        }
-        return changes;
-      });
-      return outcome;
-    },
+    add: (list, items) => edit((changes) => planAdditions(changes, list, items)),
+    update: (place, adjust) => patchEach([place], adjust),
+    tick: (places) => patchEach(places, () => ({ ticked: true })),
 
-    update: (target, adjust) =>
-      edit(() => {
-        const entry = synced.current().get(entryId(target));
-        return entry ? [put({ ...entry, ...adjust(entry) })] : [];
+    remove: (places) =>
+      edit((changes) => {
+        const entries = currentOf(places);
+        changes.push(...entries.map((entry) => removeChange(entry)));
+        return entries;
       }),
 
-    remove: (entries) => edit(() => entries.map(remove)),
-    putBack: (entries) => edit(() => entries.map(put)),
-
-    async clearTicked(list) {
-      let ticked: ListEntry[] = [];
-      await edit(() => {
-        ticked = entriesOf(list).filter((entry) => entry.ticked);
-        // A shopping trip must not wipe favourites.
-        return ticked.map((entry) =>
-          list === 'favourite' ? put({ ...entry, ticked: false }) : remove(entry),
-        );
+    async clearTicked(list, keys) {
+      const cleared = await edit((changes) => {
+        const chosen = keys
+          ? currentOf(keys.map((key) => ({ list, key })))
+          : entriesOf(synced.current(), list);
+        const ticked = chosen.filter((entry) => entry.ticked);
+        changes.push(...ticked.map(clearChange));
+        return ticked;
       });
-      return ticked;
+      if (list === 'repurchase') inBackground(habits.countCleared(cleared));
+      return cleared;
     },
 
-    everything: () => [...synced.current().values()].map(put),
+    putBack: (entries) =>
+      edit((changes) => {
+        for (const list of new Set(entries.map((entry) => entry.list))) {
+          const listed = createSubjectIndex(entriesOf(synced.current(), list));
+          changes.push(
+            ...entries.filter((entry) => entry.list === list && !listed.find(entry)).map(putChange),
+          );
+        }
+      }),
+
+    replaceLine: (list, text, barcode) =>
+      edit((changes) => {
+        const line = createSubjectIndex(entriesOf(synced.current(), list)).find({ barcode: null, text });
+        if (line?.ticked !== false) return;
+        const { overflow } = planAdditions(changes, list, [withDetailsOf(line, { barcode })]);
+        if (overflow === 0) changes.push(removeChange(line));
+      }),
+
+    transfer: (place, how) =>
+      edit((changes) => {
+        const entries = currentOf([place]);
+        const items = entries.map((entry) => withDetailsOf(entry, listableOf(entry)));
+        const outcome = planAdditions(changes, otherList(place.list), items);
+        if (how === 'move' && outcome.overflow === 0)
+          changes.push(...entries.map((entry) => removeChange(entry)));
+        return outcome;
+      }),
   };
 }

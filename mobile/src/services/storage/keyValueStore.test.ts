@@ -36,7 +36,7 @@ describe('with the phone’s storage full', () => {
     await add(shopper, A);
     phone.storageFull = true;
     await pass(5000);
-    expect([names(shopper.lists.current()), waitingKinds(shopper)]).toEqual([[rowA], ['list.put']]);
+    expect([names(shopper.lists.current()), waitingKinds(shopper)]).toEqual([[rowA], ['list.add']]);
     phone.storageFull = false;
     await pass(10_000);
     expect([names(shopper.lists.current()), waitingKinds(shopper)]).toEqual([[rowA], []]);

@@ -53,7 +53,7 @@ test('a change refused for good is reported, undone, kept for the shopper to see
   await shopper.lists.add('repurchase', [{ barcode: A }, { barcode: B }]);
   await pass();
 
-  const refusal = { error: 'list_full', change: { kind: 'list.put', entry: { barcode: A } } };
+  const refusal = { error: 'list_full', change: { kind: 'list.add', barcode: A } };
   expect(problems).toMatchObject([{ kind: 'refused', ...refusal }]);
   expect([...shopper.lists.current().keys()]).toEqual([`repurchase/${B}`]);
   expect([...backend.user.items.keys()]).toEqual([`repurchase/${B}`]);
@@ -71,7 +71,7 @@ test.each([
   backend.override('putListItem', response);
   await add(shopper, A);
   await pass(5000);
-  expect(waitingKinds(shopper)).toEqual(['list.put']);
+  expect(waitingKinds(shopper)).toEqual(['list.add']);
   expect(problems).toEqual([]);
   expect(backend.store.users.size).toBe(1);
 });

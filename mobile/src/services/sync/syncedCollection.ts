@@ -92,7 +92,10 @@ export function createSyncedCollection<Row>(
   function showWaitingChanges(): void {
     const base = confirmed.rows.getState();
     if (!base) return;
-    const [shown, next] = [rows.getState(), withWaiting(base)];
+    const [shown, next] = [rows.getState(), new Map(withWaiting(base))];
+    // An effect makes a new row each time. An equal one keeps its identity, so that it is not drawn again.
+    for (const [key, row] of shown ?? [])
+      if (next.get(key) !== row && isSameData(next.get(key), row)) next.set(key, row);
     if (shown?.size === next.size && [...next].every(([key, row]) => shown.get(key) === row)) return;
     rows.setState(next, true);
   }

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAnnouncement } from '../../components/announce';
+import { IconButton } from '../../components/IconButton';
+import { Note } from '../../components/Note';
+import { useMembership } from '../../hooks/household';
+
+/** It goes under the rows, so that its arrival moves none. */
+export function DroppedNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const { wasDropped, dismissNotice } = useMembership();
+  useAnnouncement(wasDropped ? t('household.dropped') : undefined);
+  if (!wasDropped) return null;
+  return (
+    <Note icon="people-outline" text={t('household.dropped')}>
+      <IconButton label={t('problem.dismiss')} icon="close" variant="bare" onPress={dismissNotice} />
+    </Note>
+  );
+}
