@@ -77,7 +77,7 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
     await inspect(makerPage, 'maker-products');
     await makerPage.getByLabel('Search by name or barcode').fill('chataignier');
     await expect(rows).toHaveCount(1);
-    await rows.click();
+    await press(makerPage, 'Page link of Miel de châtaignier');
     await expect(storeCard(makerPage)).toContainText('www.miel.example');
     await inspect(makerPage, 'maker-product-page');
     await saveLink(makerPage, 'Product page address', 'Pots.Miel.example/châtaignier');
@@ -98,7 +98,7 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
   });
 
   await test.step('with both links cleared, saved sheets lose their card', async () => {
-    await makerPage.getByRole('button', { name: 'Own page' }).click();
+    await press(makerPage, 'Page link of Miel de châtaignier');
     await saveLink(makerPage, 'Product page address', '');
     await expect(makerPage.getByText('Own page')).toBeHidden();
     await openSection(makerPage, 'Store');
@@ -116,7 +116,7 @@ test('a session outlasts a restart, and ends at sign-out or at once on revocatio
   server,
   openPhone,
 }) => {
-  const { page } = await openPhone({ path: '/app/maker' });
+  const { page, setOffline } = await openPhone({ path: '/app/maker' });
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
   await inspect(page, 'maker-email');
   const code = await askForCode(server, page, ' Anne@Miel.example ');
@@ -124,6 +124,7 @@ test('a session outlasts a restart, and ends at sign-out or at once on revocatio
   await press(page, 'Sign in');
   await expect(page.getByRole('alert')).toHaveText('This code is wrong or has expired');
   await inspect(page, 'maker-code');
+  await page.reload();
   await page.getByLabel('8-digit code').fill(code);
   await page.keyboard.press('Enter');
 
@@ -132,9 +133,12 @@ test('a session outlasts a restart, and ends at sign-out or at once on revocatio
   await page.reload();
   await noteRecoveryCode(page);
 
+  await setOffline(true);
   await press(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByLabel('Work e-mail')).toBeVisible();
+  await page.reload();
+  await setOffline(false);
   await expect.poll(() => server.sql('select from maker_sessions')).toEqual([]);
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('maker'))))

@@ -12,7 +12,7 @@ export const press = (page, name) => button(page, name).click();
 export const openSection = (page, name) => tab(page, name).click();
 
 export async function askForCode(server, page, email) {
-  await page.getByLabel('Work e-mail').fill(email);
+  await page.getByRole('textbox', { name: 'Work e-mail' }).fill(email);
   return server.signInCode(() => press(page, 'Send me a code'));
 }
 
@@ -20,6 +20,13 @@ export async function signIn(server, page, email) {
   const code = await askForCode(server, page, email);
   await page.getByLabel('8-digit code').fill(code);
   await press(page, 'Sign in');
+}
+
+/** The Review screen on a phone of its own, signed in. */
+export async function openReview(server, openPhone) {
+  const { page } = await openPhone({ path: '/app/review' });
+  await signIn(server, page, 'operator@scanner.example');
+  return page;
 }
 
 /** At the maker's first sign-in, or the first after a key reset. */

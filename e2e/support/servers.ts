@@ -95,6 +95,7 @@ export async function startProduction(folder, postgresUrl) {
     RECALL_FEED,
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'scanner@scanner.example',
+    OPERATOR_EMAILS: 'operator@scanner.example',
   };
   const server = await launch('serve', folder, settings);
   const twins = [];

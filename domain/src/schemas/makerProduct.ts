@@ -81,7 +81,10 @@ export const uploadReport = z.object({
   forReview: z.int(),
   skipped: problems,
   leftOut: problems,
+  replacedEdits: problems.describe('By fact, the lines that replace a value typed in the console'),
+  coverage: z.object({ products: z.int(), brand: z.int(), ingredients: z.int(), nutrition: z.int() }),
   unusedColumns: z.array(z.string()),
+  unusedSheets: z.array(z.string()),
 });
 export type UploadReport = z.infer<typeof uploadReport>;
 

@@ -78,7 +78,7 @@ export type ReviewItemOf<Kind extends ReviewKind> = Extract<ReviewItem, { kind: 
 /** What the operator changes while approving. Each field is for the kind of that name. */
 export const corrections = z
   .object({
-    product: submissionFields.partial(),
+    product: submissionFields.extend({ photo: z.literal('none') }).partial(),
     report: productCells.describe("The product's cells to change"),
     application: applicationFields.partial(),
     claim: z.object({ leaveOut: z.array(barcodeInput).max(LIMITS.claimRows) }),

@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 
 import { TOUCH_TARGET } from '../theme';
+import { pressOnSpace } from './spaceKey';
 
 /** iOS has no trait for a tab, and would read it as plain text. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -23,6 +24,7 @@ interface Props extends Omit<PressableProps, 'style'> {
 export function Touchable({ label, role = 'button', style, disabled, ...pressable }: Props): ReactElement {
   return (
     <Pressable
+      {...pressOnSpace}
       {...pressable}
       role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}

@@ -24,10 +24,11 @@ export function useCodeSteps(purpose: CodePurpose): CodeSteps {
   const { last } = progress;
 
   useEffect(() => {
-    const resume = (saved?: AwaitedCode): void =>
-      setProgress(
-        saved && !hasExpired(saved) ? { step: 'code', last: saved } : { step: 'address', last: saved },
-      );
+    function resume(saved?: AwaitedCode): void {
+      if (saved && !hasExpired(saved)) return setProgress({ step: 'code', last: saved });
+      if (saved) codeRequests.forget(purpose);
+      setProgress({ step: 'address', last: saved });
+    }
     inBackground(codeRequests.read(purpose).then(resume, () => resume()));
   }, [codeRequests, purpose]);
 

@@ -12,6 +12,7 @@ import { type Changes, mergeStaged, previewMerge } from './merging';
 import { checkPhotoFolder } from './photos/folder';
 import { importPhotos, type PhotoReport } from './photos/importPhotos';
 import { type Problem, ProblemCounter } from './problemCounter';
+import { findReplacedEdits } from './replacedEdits';
 import {
   type Coverage,
   dropRemoved,
@@ -58,6 +59,7 @@ export interface ProductReport extends Changes {
   unusedSheets: string[];
   /** The rows of a maker's upload that are not theirs. They are not loaded, nor counted above. */
   held: HeldRow[];
+  replacedEdits: Problem[];
   photos?: PhotoReport;
 }
 
@@ -113,6 +115,7 @@ export async function importProducts(
   async function load(db: Db): Promise<ProductReport> {
     const dropped = [...(await dropRepeats(db)), ...(await dropRemoved(db))];
     const held = asMaker ? await holdOthersRows(db, asMaker.makerId) : [];
+    const replacedEdits = asMaker ? await findReplacedEdits(db) : [];
     const { added, updated } = await (dryRun ? previewMerge : mergeStaged)(db, asMaker);
     const photos = folder === undefined || dryRun ? undefined : await importPhotos(database.db, folder);
     const coverage = await measureCoverage(db);
@@ -128,6 +131,7 @@ export async function importProducts(
       unusedColumns: source.isExport ? [] : (source.header?.unused ?? []),
       unusedSheets: source.unusedSheets ?? [],
       held,
+      replacedEdits,
       photos,
     };
   }

@@ -7,6 +7,7 @@ import type { Database } from '../database/database';
 import { startHousekeeping } from '../database/housekeeping';
 import { recoverFromRestore } from '../database/restore';
 import type { Log, Mailer, Dependencies } from '../dependencies';
+import { startMessageMails } from '../makers/messageMails';
 import { createMetrics } from '../metrics/metrics';
 import { OperatorError } from '../operatorError';
 import { isFile } from '../recalls/feed/source';
@@ -92,6 +93,8 @@ export async function runServer(plan: ServerOptions): Promise<void> {
       () => refresh.stop(),
       () => housekeeping.stop(),
     );
+    const messageMails = startMessageMails(deps);
+    stops.unshift(() => messageMails.stop());
     const indexing = startIndexing(deps);
     stops.unshift(() => indexing.stop());
     // A download can take minutes, during which the recalls already stored are served.

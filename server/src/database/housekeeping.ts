@@ -2,12 +2,11 @@ import { and, isNull, lt, lte, sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../dependencies';
 import { householdInvitations } from '../households/tables';
-import { logFailure } from '../http/errors';
 import { rateWindows } from '../http/tables';
 import { listItems } from '../lists/tables';
-import { sendMessageMails } from '../makers/messageMails';
 import { makerSessions, signInCodes } from '../makers/tables';
 import { ratings } from '../ratings/tables';
+import { repeatEvery } from '../repeat';
 import { operatorSessions, submissions } from '../review/tables';
 import { latestSince } from '../scans/latest';
 import { latestScans } from '../scans/tables';
@@ -43,23 +42,8 @@ async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   for (const chore of chores) await chore;
 }
 
-/** Sweeps and tells makers of waiting messages now, then every hour. */
-export function startHousekeeping(deps: Dependencies): { stop(): Promise<void> } {
-  const { database, clock, log } = deps;
-  const run = (): Promise<void> =>
-    database
-      .withSession(({ db }) => deleteExpiredRows(db, clock()))
-      .then(() => sendMessageMails(deps))
-      .catch((error: unknown) => logFailure(log, 'housekeeping', error));
-  let running = run();
-  const timer = setInterval(() => {
-    running = running.then(run);
-  }, HOUR_MS);
-
-  return {
-    stop: () => {
-      clearInterval(timer);
-      return running;
-    },
-  };
+export function startHousekeeping({ database, clock, log }: Dependencies): { stop(): Promise<void> } {
+  return repeatEvery(HOUR_MS, 'housekeeping', log, () =>
+    database.withSession(({ db }) => deleteExpiredRows(db, clock())),
+  );
 }

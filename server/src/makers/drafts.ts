@@ -5,7 +5,7 @@ import { type Db, rowsOf } from '../database/database';
 import { HttpError } from '../http/httpError';
 import type { ProductRecord } from '../products/present';
 import { waitingEdit } from '../review/claims';
-import { blankRecord, readRecord, withEdit } from './editing';
+import { blankRecord, readRecord, withEdit, withoutFormerPage } from './editing';
 import { MAKER_RULES, makerOf } from './linking';
 import { makers } from './tables';
 
@@ -37,6 +37,9 @@ export async function openDraft(db: Db, makerId: string, barcode: string): Promi
   const needsReview = owner !== makerId;
   const waiting = needsReview ? await waitingEdit(db, makerId, barcode) : undefined;
   const [maker = null] = await db.select().from(makers).where(eq(makers.id, makerId));
-  const record = withEdit(known ?? blankRecord(barcode), waiting?.content.rows[0]?.facts ?? {});
+  const record = withEdit(
+    known ?? blankRecord(barcode),
+    withoutFormerPage(known, makerId, waiting?.content.rows[0]?.facts),
+  );
   return { record: { ...record, maker }, needsReview };
 }

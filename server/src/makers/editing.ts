@@ -61,6 +61,15 @@ export function withEdit(record: ProductRecord, edit: ConsoleFacts): ProductReco
   return { ...record, facts: Object.fromEntries(facts), page: 'pageUrl' in edit ? null : record.page };
 }
 
+/** A product that changes hands must not go on leading to its former maker's shop. */
+export function withoutFormerPage(
+  known: ProductRecord | undefined,
+  makerId: string,
+  facts: ConsoleFacts = {},
+): ConsoleFacts {
+  return known?.maker && known.maker.id !== makerId ? { pageUrl: null, pagePath: null, ...facts } : facts;
+}
+
 export async function saveEdit(tx: Db, barcode: string, facts: ConsoleFacts, editor: Editor): Promise<void> {
   await saveConsoleFacts(tx, barcode, facts, editor);
   // A link set on its own would outrank the one just saved.

@@ -1,8 +1,10 @@
 import { and, eq, isNull, lte, or, sql } from 'drizzle-orm';
 
 import type { Dependencies } from '../dependencies';
-import { logFailure } from '../http/errors';
-import { addMilliseconds, DAY_MS } from '../time';
+import { countUses } from '../http/rateLimit';
+import { hashToken } from '../http/tokens';
+import { repeatEvery } from '../repeat';
+import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { messagesMail } from './mails';
 import { representatives } from './tables';
 
@@ -11,7 +13,6 @@ export async function sendMessageMails({
   database: { db },
   clock,
   mailer,
-  log,
   settings,
 }: Dependencies): Promise<void> {
   if (!mailer) return;
@@ -27,19 +28,13 @@ export async function sendMessageMails({
   );
 
   for (const representative of await db.select().from(representatives).where(isDue)) {
-    const isThem = eq(email, representative.email);
-    // Of several processes, only the one whose update succeeds sends the mail.
-    const [taken] = await db
-      .update(representatives)
-      .set({ messageMailedAt: clock() })
-      .where(and(isThem, isDue))
-      .returning();
-    if (!taken) continue;
-    try {
-      await mailer(messagesMail(representative, settings));
-    } catch (error) {
-      logFailure(log, 'mail', error);
-      await db.update(representatives).set({ messageMailedAt: representative.messageMailedAt }).where(isThem);
-    }
+    // One try an hour, shared by all processes: only one sends, and a failure is not repeated at once.
+    const { used } = await countUses(db, clock(), hashToken(`message mail ${representative.email}`), HOUR_MS);
+    if (used > 1) continue;
+    await mailer(messagesMail(representative, settings));
+    await db.update(representatives).set({ messageMailedAt: clock() }).where(eq(email, representative.email));
   }
 }
+
+export const startMessageMails = (deps: Dependencies): { stop(): Promise<void> } =>
+  repeatEvery(MINUTE_MS, 'mail', deps.log, () => sendMessageMails(deps));

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { jsonLines, operatorOf } from '../../test/catalogue';
 import { numberedBarcode, signIn, times } from '../../test/fixtures';
-import { aPhoto, OPERATOR_EMAILS, signInOperator } from '../../test/review';
+import { aPhoto, approveAll, OPERATOR_EMAILS, signInOperator } from '../../test/review';
 import { A, B, testServer } from '../../test/server';
 import { products } from '../products/tables';
 
@@ -135,6 +135,13 @@ describe("a barcode that is not the maker's", () => {
     expect(server.mails).toMatchObject([{ to: ANNE, text: expect.stringContaining('have been reviewed') }]);
   });
 
+  test("no longer leads to its former maker's page once it has changed hands", async () => {
+    await loadProducts(`barcode;name;store_url\n${FOREIGN};Galettes;kerlan.example/galettes`);
+    await edit(FOREIGN, { format: '100 g' });
+    await approveAll(server);
+    expect((await sheetOf(FOREIGN)).storeUrl).toBe('https://miel.example/');
+  });
+
   test('can be edited again while it waits, but not after the operator has looked and before they approve', async () => {
     await edit(UNCLAIMED, { name: 'Cire' });
     const operator = await signInOperator(server);
@@ -193,6 +200,20 @@ describe('an upload', () => {
       name: 'Cire',
       storeUrl: 'https://miel.example/products/cire',
     });
+  });
+
+  test('names the typed edits that it would replace', async () => {
+    await upload(`barcode;name;allergens\n${A};Nougat;gluten`, true);
+    await edit(A, { allergens: 'gluten, milk', format: '100 g' });
+    expect((await upload(`barcode;name;allergens\n${A};Nougat tendre;gluten`)).body.replacedEdits).toEqual([
+      { cause: 'allergens', count: 1, places: [2] },
+    ]);
+  });
+
+  test("cannot take a barcode by naming the maker's own brand or name", async () => {
+    await loadMakers('name;brands\nRucher;Ruche');
+    const file = `barcode;name;brand;maker\n${FOREIGN};À moi;Ruche;Rucher\n${UNCLAIMED};À moi;Ruche;Rucher`;
+    expect((await upload(file, true)).body).toMatchObject({ added: 0, updated: 0, forReview: 2 });
   });
 
   const rows = (count, barcodeOf) =>

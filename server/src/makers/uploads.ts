@@ -31,7 +31,7 @@ async function importFile(
 ): Promise<UploadReport> {
   const limits = { rows: LIMITS.uploadRows, bytes: LIMITS.uploadUnpackedBytes };
   const run = (dryRun: boolean): Promise<ProductReport> =>
-    importProducts(database, file, { asMaker: editor, limits, dryRun }).catch(explain);
+    importProducts(database, file, { asMaker: { ...editor, fromFile: true }, limits, dryRun }).catch(explain);
 
   // Tried first, so that a file with too many rows for review changes nothing.
   let report = await run(true);

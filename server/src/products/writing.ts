@@ -12,11 +12,12 @@ export interface Editor {
   /** The representative's address, which only `product show` prints. */
   author: string;
   at: Date;
+  fromFile?: true;
 }
 
 /** The `console_authors` entries that name `editor` for each fact of the JSON object `facts`. */
-export function authorsOf(facts: SQL, { author, at }: Pick<Editor, 'author' | 'at'>): SQL {
-  return sql`(select coalesce(jsonb_object_agg(fact, ${JSON.stringify({ author, at })}::text::jsonb), '{}')
+export function authorsOf(facts: SQL, { author, at, fromFile }: Omit<Editor, 'makerId'>): SQL {
+  return sql`(select coalesce(jsonb_object_agg(fact, ${JSON.stringify({ author, at, fromFile })}::text::jsonb), '{}')
     from jsonb_object_keys(${facts}) fact)`;
 }
 

@@ -29,7 +29,7 @@ import { submissions } from './tables';
 const shortId = ({ id }: WaitingItem): string => id.slice(0, 13);
 
 const CORRECTABLE: Record<ReviewKind, readonly string[]> = {
-  product: ['name', 'maker', 'kind'],
+  product: ['name', 'maker', 'kind', 'photo'],
   photo: [],
   report: CELL_FIELDS,
   application: ['name', 'storeUrl', 'brands', 'prefixes'],

@@ -4,14 +4,14 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import type { Mail } from '../dependencies';
 import { HttpError } from '../http/httpError';
-import { factsOfEdit, readRecord, saveEdit } from '../makers/editing';
+import { factsOfEdit, readRecord, saveEdit, withoutFormerPage } from '../makers/editing';
 import { outcomeMail } from '../makers/mails';
 import { liveRepresentatives } from '../makers/signIn';
 import { makers, representatives } from '../makers/tables';
 import type { Layer } from '../products/facts';
 import { storePhoto } from '../products/photos';
 import { products } from '../products/tables';
-import { addApprovedSubmission, authorsOf } from '../products/writing';
+import { addApprovedSubmission, authorsOf, type Editor } from '../products/writing';
 import { deleteRatingsOf } from '../ratings/votes';
 import type { Settings } from '../settings';
 import { enrolApplicant } from './applications';
@@ -62,6 +62,21 @@ async function correctProduct(tx: Db, barcode: string, cells: Cells, reviewer: R
   );
 }
 
+async function grantClaim(tx: Db, claim: Submission<'claim'>, leaveOut: string[], at: Date): Promise<void> {
+  const { makerId, content } = claim;
+  const editor: Editor = {
+    makerId,
+    author: content.email,
+    at,
+    fromFile: claim.barcode === null || undefined,
+  };
+  for (const { barcode, facts } of content.rows) {
+    if (leaveOut.includes(barcode)) continue;
+    await saveEdit(tx, barcode, withoutFormerPage(await readRecord(tx, barcode), makerId, facts), editor);
+    await publishPhoto(tx, claim, 'console');
+  }
+}
+
 async function publish(
   tx: Db,
   item: Submission,
@@ -72,7 +87,7 @@ async function publish(
     case 'product': {
       const fields = { ...item.content, ...corrections.product };
       await addApprovedSubmission(tx, item.barcode, submittedFacts(fields, item.submittedAt));
-      await publishPhoto(tx, item, 'shopper');
+      if (fields.photo !== 'none') await publishPhoto(tx, item, 'shopper');
       return;
     }
     case 'photo':
@@ -89,15 +104,7 @@ async function publish(
     case 'application':
       return enrolApplicant(tx, { ...item.content, ...corrections.application });
     case 'claim':
-      for (const { barcode, facts } of item.content.rows) {
-        if (corrections.claim?.leaveOut.includes(barcode)) continue;
-        await saveEdit(tx, barcode, facts, {
-          makerId: item.makerId,
-          author: item.content.email,
-          at: reviewer.at,
-        });
-        await publishPhoto(tx, item, 'console');
-      }
+      return grantClaim(tx, item, corrections.claim?.leaveOut ?? [], reviewer.at);
   }
 }
 

@@ -55,6 +55,14 @@ test('a submission is shown beside the product that arrived meanwhile, and appro
   expect((await sheetOf(A)).name).toBe('Vrai');
 });
 
+test('a product can be approved without its photo', async () => {
+  await (
+    await server.newShopper()
+  ).call(api.submitProduct, { body: { barcode: A, name: 'Miel', photo: await aPhoto() } });
+  await operator.approve(await operator.first(), { product: { photo: 'none' } });
+  expect(await sheetOf(A)).toMatchObject({ name: 'Miel', photoUrl: null });
+});
+
 describe('an application', () => {
   test('needs the code that was mailed for it', async () => {
     await enrol(server, 'Autre', ANNE);

@@ -4,8 +4,12 @@ import type { FastifyInstance } from 'fastify';
 import { logFailure } from '../http/errors';
 import { publish } from './events';
 
-/** Reading a thread has a frame of its own, and signing out changes nothing for colleagues. */
-const UNANNOUNCED: (string | undefined)[] = [api.readMakerThread.path, api.makerLogout.path];
+/** Reading a thread has a frame of its own, and neither signing out nor a preview changes anything for colleagues. */
+const UNANNOUNCED: (string | undefined)[] = [
+  api.readMakerThread.path,
+  api.makerLogout.path,
+  api.previewMakerProduct.path,
+];
 
 /** Tells a maker's open consoles of each write by a representative. It is a hook, so that no route can forget. */
 export function announceMakerChanges(app: FastifyInstance): void {

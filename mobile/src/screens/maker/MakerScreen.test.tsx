@@ -9,10 +9,11 @@ import {
 } from '@scanner/domain/sealing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { A, aProduct, B, backend, HttpError } from '../../../test/backend';
+import { A, aProduct, B, backend } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
+import { enrolMaker, signInAt } from '../../../test/maker';
 import { phone } from '../../../test/phone';
-import { fill, press } from '../../../test/touch';
+import { fill, pass, press } from '../../../test/touch';
 
 const shownCode = () => screen.getByText(/^(\w{4}-){7}\w{4}$/).props.children;
 
@@ -24,32 +25,10 @@ async function askForCode() {
   await press('Send me a code');
 }
 
-async function signIn() {
-  await askForCode();
-  await fill('8-digit code', '1234 5678');
-  await press('Sign in');
-}
+const signIn = () => signInAt('maker');
 
 beforeEach(() => {
-  maker = {
-    id: randomUUID(),
-    name: 'Rucher',
-    email: 'anne@miel.example',
-    storeUrl: null,
-    productCount: 2,
-    key: null,
-  };
-  let version = 0;
-  backend.makerTokens.add('maker-token');
-  backend.override('makerLogin', () => undefined);
-  backend.override('makerVerify', () => ({ token: 'maker-token', maker }));
-  backend.override('getMaker', () => maker);
-  backend.override('getMakerThreads', () => ({ items: [] }));
-  backend.override('putMakerStore', ({ body }) => Object.assign(maker, body));
-  backend.override('createMakerKey', ({ body }) => {
-    if ((maker.key ??= { ...body, version: ++version }).publicKey === body.publicKey) return maker.key;
-    throw new HttpError(409, 'key_exists');
-  });
+  maker = enrolMaker();
   phone.launchUrl = 'productscanner://maker';
 });
 
@@ -61,6 +40,30 @@ test.each([
   await askForCode();
   expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(maker.email);
+});
+
+test('the code step outlasts a restart, for as long as its code', async () => {
+  await askForCode();
+  await launchApp();
+  expect(screen.getByLabelText('8-digit code')).toBeOnTheScreen();
+  pass(11 * 60_000);
+  await launchApp();
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue(maker.email);
+});
+
+test('signing out offline ends the session on the server once there is a network, even after a restart', async () => {
+  backend.override('makerLogout', ({ token }) => void backend.makerTokens.delete(token));
+  await signIn();
+  await settle(backend.goOffline);
+  await press('Sign out');
+  await settle(() => fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)));
+  phone.launchUrl = null;
+  await launchApp();
+  expect(backend.makerTokens.size).toBe(1);
+
+  await settle(backend.goOnline);
+  expect(backend.makerTokens.size).toBe(0);
+  expect([...phone.keychain.values()].join()).not.toContain('maker-token');
 });
 
 describe('the first key', () => {

@@ -18,6 +18,12 @@ import { ErrorText } from '../shared/ErrorText';
 import { SignedIn } from './SignedIn';
 
 const COUNTS = ['added', 'updated', 'unchanged', 'forReview'] as const;
+const COVERED_FACTS = [
+  ['brand', 'editor.brand'],
+  ['ingredients', 'sheet.ingredients'],
+  ['nutrition', 'sheet.nutrition'],
+] as const;
+const UNUSED = ['unusedColumns', 'unusedSheets'] as const;
 const LINES_NAMED = 20;
 
 export function UploadScreen(): ReactElement {
@@ -88,12 +94,27 @@ function Report({ name, report }: CheckedFile): ReactElement {
           <FactLine key={count} name={t(`upload.${count}`)} value={report[count]} />
         ))}
       </Card>
+      <Problems title={t('upload.replacedEdits')} problems={report.replacedEdits} />
       <Problems title={t('upload.skipped')} problems={report.skipped} />
       <Problems title={t('upload.leftOut')} problems={report.leftOut} />
-      {report.unusedColumns.length > 0 && (
-        <Card title={t('upload.unusedColumns')}>
-          <Txt tone="muted">{report.unusedColumns.join(', ')}</Txt>
+      {report.coverage.products > 0 && (
+        <Card title={t('upload.coverage')}>
+          {COVERED_FACTS.map(([fact, name]) => (
+            <FactLine
+              key={fact}
+              name={t(name)}
+              value={`${report.coverage[fact]} / ${report.coverage.products}`}
+            />
+          ))}
         </Card>
+      )}
+      {UNUSED.map(
+        (part) =>
+          report[part].length > 0 && (
+            <Card key={part} title={t(`upload.${part}`)}>
+              <Txt tone="muted">{report[part].join(', ')}</Txt>
+            </Card>
+          ),
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
 import { GroupHeading } from '../../components/GroupHeading';
+import { SwitchCard } from '../../components/SwitchCard';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Txt } from '../../components/Txt';
 import { refusedFields } from '../../hooks/failures';
@@ -30,13 +31,23 @@ function InCatalogue({ product }: { product: Catalogued }): ReactElement {
 
 export function ProductReview({ item }: { item: ReviewItemOf<'product'> }): ReactElement {
   const decision = useDecision(item.id);
+  const { t } = useTranslation();
+  const [photo, setPhoto] = useState<'none'>();
   const form = useForm({ resolver: zodResolver(submissionFields), defaultValues: item.fields });
   return (
     <DecisionPage
       item={item}
       decision={decision}
-      onApprove={form.handleSubmit((product) => decision.mutate({ product }))}
+      onApprove={form.handleSubmit((product) => decision.mutate({ product: { ...product, photo } }))}
     >
+      {item.photoUrl && (
+        <SwitchCard
+          label={t('review.photo')}
+          hint={t('review.photoHint')}
+          isOn={!photo}
+          onChange={(isOn) => setPhoto(isOn ? undefined : 'none')}
+        />
+      )}
       <SubmissionFields form={form} />
       <InCatalogue product={item.catalogued} />
     </DecisionPage>
