@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { alertsAbout } from '../services/shopper/alerts';
 import type { LoadState } from '../types/loading';
+import { isRedMark } from '../utils/recallMarks';
 import { inBackground } from '../utils/tasks';
 import { useIsOnline, useShopper } from './appServices';
 import { useRecallIndex } from './recallState';
@@ -34,9 +35,9 @@ export function useAlertsLoadState(): LoadState | null {
   return { state: isOnline ? status : 'offline', retry: () => inBackground(alerts.refresh()) };
 }
 
-/** The shopper has settled an alert for every notice that names this barcode. */
+/** The shopper has settled an alert for every active notice that names this barcode. */
 export function useAreAlertsSettled(barcode: string): boolean {
-  const notices = useRecallIndex().noticesOf(barcode);
+  const notices = useRecallIndex().noticesOf(barcode).filter(({ mark }) => isRedMark(mark));
   return useFromRows(useShopper().alerts, (rows) => {
     if (!rows || notices.length === 0) return false;
     return notices.every(({ id }) => alertsAbout(rows, id, barcode)[0]?.outcome);

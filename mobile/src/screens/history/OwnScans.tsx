@@ -11,6 +11,7 @@ import { IconButton } from '../../components/IconButton';
 import { ProductRow } from '../../components/ProductRow';
 import { RowList } from '../../components/RowList';
 import { useDeleteScans, useHistoryPages } from '../../hooks/history';
+import { useAreAlertsSettled } from '../../hooks/alerts';
 import { useProductLine } from '../../hooks/productLine';
 import { useOpenSheet } from '../../hooks/sheet';
 import { useFormats } from '../../i18n/formats';
@@ -84,10 +85,11 @@ function ScanRow({ scan, onDelete }: { scan: ScanEvent; onDelete: (scan: ScanEve
   const openSheet = useOpenSheet();
   const { barcode, scannedAt } = scan;
   const line = useProductLine(barcode);
+  const recallMark = useAreAlertsSettled(barcode) ? null : line.recallMark;
 
   return (
     <ProductRow
-      line={{ ...line, detail: joinDetails(formats.time(scannedAt), line.detail) }}
+      line={{ ...line, recallMark, detail: joinDetails(formats.time(scannedAt), line.detail) }}
       onPress={() => openSheet(barcode)}
     >
       <IconButton
