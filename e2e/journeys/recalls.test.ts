@@ -23,9 +23,13 @@ async function waitForList(page) {
 
 test.describe('on real notices', () => {
   test.skip(!existsSync(REAL), 'needs the public notices of ../shared/data');
-  test.beforeEach(({ server }) => server.cli('import', 'recalls', join(REAL, 'espaces-week-2026-10-20.transcribed.json')));
+  test.beforeEach(({ server }) =>
+    server.cli('import', 'recalls', join(REAL, 'espaces-week-2026-10-20.transcribed.json')),
+  );
 
-  test('a weighed pack’s label shows its recall through the camera, online and off', async ({ openPhone }) => {
+  test('a weighed pack’s label shows its recall through the camera, online and off', async ({
+    openPhone,
+  }) => {
     const label = (price) => `2887938${price}${checkDigit(`2887938${price}`)}`;
     const warning = /^This pack may be recalled. Jambon à l'ancienne.*Lot 02625631/;
     const { page, showToCamera, setOffline } = await openPhone({ camera: label('02450') });
@@ -44,9 +48,15 @@ test.describe('on real notices', () => {
     await inspect(page, 'recall-weighed-offline');
   });
 
-  test('a notice with no barcode is found in the Inbox, and warns on its product', async ({ openPhone, server }) => {
+  test('a notice with no barcode is found in the Inbox, and warns on its product', async ({
+    openPhone,
+    server,
+  }) => {
     await server.cli('import', 'recalls', join(REAL, 'espaces-records-20.json'));
-    await server.writeFile('range.csv', `barcode,name,brand\n${SAMPLES.unknown},Tome des Bauges,Nos Régions ont du Talent\n`);
+    await server.writeFile(
+      'range.csv',
+      `barcode,name,brand\n${SAMPLES.unknown},Tome des Bauges,Nos Régions ont du Talent\n`,
+    );
     await server.cli('import', 'products', 'range.csv');
     const { page } = await openPhone();
     await start(page);
@@ -68,7 +78,10 @@ test.describe('on real notices', () => {
   });
 });
 
-test('a recall that arrives on a scrolled sheet comes into view, and its alert can be settled', async ({ openPhone, server }) => {
+test('a recall that arrives on a scrolled sheet comes into view, and its alert can be settled', async ({
+  openPhone,
+  server,
+}) => {
   await server.importSamples();
   const { page } = await openPhone({ camera: SAMPLES.honey, viewport: { width: 360, height: 640 } });
   await start(page);
@@ -86,7 +99,9 @@ test('a recall that arrives on a scrolled sheet comes into view, and its alert c
   await button(page, 'Back').click();
   await expect(banner(page, /^Dealt with, Miel de châtaignier, Blessures/)).toBeVisible();
   await inspect(page, 'recall-settled');
-  await expect.poll(async () => (await server.call('GET', '/alerts', { token })).items).toMatchObject([{ outcome: 'dealtWith' }]);
+  await expect
+    .poll(async () => (await server.call('GET', '/alerts', { token })).items)
+    .toMatchObject([{ outcome: 'dealtWith' }]);
 });
 
 test('a browser keeps the feed at its full size beside the shopper’s data', async ({ openPhone, server }) => {
@@ -106,7 +121,10 @@ test('a browser keeps the feed at its full size beside the shopper’s data', as
 test('a feed with a renamed products column fails the command and shows in /health', async ({ server }) => {
   await server.cli('import', 'recalls');
   const before = await server.call('GET', '/recalls/active');
-  await server.writeFile('feed.json', await readFile(inRoot('server/test/recallCases/recall-renamed-column.json')));
+  await server.writeFile(
+    'feed.json',
+    await readFile(inRoot('server/test/recallCases/recall-renamed-column.json')),
+  );
   await expect(server.cli('import', 'recalls')).rejects.toThrow('no identification_produits column');
   expect((await server.call('GET', '/health')).recallsProblem).toContain('identification_produits');
   expect(await server.call('GET', '/recalls/active')).toEqual(before);

@@ -13,6 +13,8 @@ test.each([
   ['Steaks hachés 5%', 'Steak haché 5 % 2x125g', true],
   ['Steaks hachés 5%', 'Steaks hachés 15%', false],
   ['Tome des Bauges', 'Tomme de Savoie', false],
+  ['Le pur jus', 'Pur jus pomme', false],
+  ['Orange sans pulpe', 'Orange avec pulpe', false],
   ['Fromage', 'Fromage râpé', false],
   ['Fromage de chèvre', 'Fromage de brebis', false],
   ['Merguez maison', 'Couscous poulet merguez', false],

@@ -3,11 +3,11 @@ import { foldText } from './text';
 
 const wordSet = (words: string): Set<string> => new Set(words.split(' ').map(stemOf));
 
-const SMALL_WORDS = wordSet('a au aux avec d de des du en et l la le les ou par pour s sur un une');
+const SMALL_WORDS = wordSet('a au aux d de des du en et l la le les ou par pour s sur un une');
 /** Words that say how a product is packed, sold or praised, and not what it is. */
 const PACK_WORDS = wordSet(
   'aoc aop bac barquette bio biologique bocal boite bouteille brique bte caissette coupe environ etui fermier ' +
-    'fermiere flacon igp lot maison pack paquet piece pot rayon sachet stg tube vendu vendue veritable vrac x',
+    'fermiere flacon igp lot maison pack paquet piece pot pur rayon sachet stg tube vendu vendue veritable vrac x',
 );
 const PACK_PHRASES = /\b(au lait cru|sous vide|sous atmosphere|label rouge)\b/g;
 const QUANTITY = /\bx?\d+([.,x/]\d+)*(?![\d.,]* ?%) ?(k?gr?s?|mg|[mc]?l|litres?|grammes?|tranches?)?\b/g;
