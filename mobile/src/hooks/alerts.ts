@@ -37,7 +37,9 @@ export function useAlertsLoadState(): LoadState | null {
 
 /** The shopper has settled an alert for every active notice that names this barcode. */
 export function useAreAlertsSettled(barcode: string): boolean {
-  const notices = useRecallIndex().noticesOf(barcode).filter(({ mark }) => isRedMark(mark));
+  const notices = useRecallIndex()
+    .noticesOf(barcode)
+    .filter(({ mark }) => isRedMark(mark));
   return useFromRows(useShopper().alerts, (rows) => {
     if (!rows || notices.length === 0) return false;
     return notices.every(({ id }) => alertsAbout(rows, id, barcode)[0]?.outcome);

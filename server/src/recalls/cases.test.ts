@@ -100,6 +100,13 @@ test('a notice that the first release stored wrong opens, and the next read repa
   expect(await recallsOf(barcode)).toBe('9001 T41 9527001000026 T42 useBy 2027-02-10');
   expect((await server.call(api.getRecallChanges)).body.items).toMatchObject([{ id, brand: '' }]);
 
+  const identification_produits = '9527001000026$t42$date limite de consommation$2027-02-08$';
+  const date_publication = '2026-12-01';
+  await read(
+    await feedFile([{ numero_fiche: id, numero_version: 1, date_publication, identification_produits }]),
+  );
+  expect(await recallsOf(barcode)).toMatch(/^9001/);
+
   await read(caseFile('list-of-whole-products'));
   expect(await recallsOf(barcode)).toBe('9001 T41 useBy 2027-02-01');
   expect(await recallsOf('9527001000026')).toBe('9001 T42 useBy 2027-02-08');

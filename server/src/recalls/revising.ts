@@ -1,4 +1,4 @@
-import { lotsOf, type RecallLot } from '@scanner/domain';
+import { lotsOf, type RecallLot, toBarcodeKey } from '@scanner/domain';
 
 import type { ProductsQuality } from './feed/identification';
 import type { RecallNotice } from './tables';
@@ -52,7 +52,9 @@ export function reviseNotice(revision: Revision): RecallNotice {
   const lacking = stored.barcodes.filter((barcode) => !incoming.barcodes.includes(barcode));
   // A notice with one mistyped code is never fully understood, and its other lots must still be correctable.
   const namesEverything = products === 'partial' && lacking.length === 0 && incoming.lots.length > 0;
-  if (canWithdraw || (namesEverything && (isNewer || isRepair)))
+  // At the same version, only a lot that was mistaken for a barcode may go.
+  const isLot = (key: string): boolean => incoming.lots.some(({ lot }) => toBarcodeKey(lot ?? '') === key);
+  if ((canWithdraw && (!isRepair || lacking.every(isLot))) || (namesEverything && (isNewer || isRepair)))
     return { ...notice, barcodes: incoming.barcodes, lots: incoming.lots };
 
   return {

@@ -25,7 +25,10 @@ export const recalls = pgTable(
   {
     id: text().primaryKey(),
     version: integer().notNull(),
-    /** The newest version that named every stored barcode. Only a later one can take a barcode away. */
+    /**
+     * The newest version that named every stored barcode. Only a later one can take a barcode away.
+     * A migration sets it to -1 when the parser changes, so that the next read replaces the lots.
+     */
     productsVersion: integer().notNull().default(-1),
     /** Of the record last read, so that an unchanged one is skipped. */
     digest: text(),

@@ -74,7 +74,14 @@ describe('with no signal', () => {
     backend.addRecall(aRecall(A, { endDate: '2090-01-01' }));
     await launchAt(`product/${A}`);
     await settle(() => backend.goOffline());
-    const timers = ['setTimeout', 'clearTimeout', 'setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'];
+    const timers = [
+      'setTimeout',
+      'clearTimeout',
+      'setImmediate',
+      'clearImmediate',
+      'nextTick',
+      'queueMicrotask',
+    ];
     jest.useFakeTimers({ now: new Date('2095-01-01'), doNotFake: [...timers, 'requestAnimationFrame'] });
     await launchAt(`product/${A}`);
     expect(banner(/^Recalled: check your lot/)).toHaveStyle(RED);
@@ -97,7 +104,10 @@ test('an ended recall warns in amber while its lots are in date', async () => {
 test('a possible match is amber on the sheet and on a list’s row, and spares the brand’s other products', async () => {
   const names = { productName: 'Sablés au beurre x12', brand: 'Biscuiterie du Port' };
   backend.addRecall(aRecall(A, { barcodes: [], title: 'Sablés au beurre x12', ...names }));
-  Object.assign(backend.store.products.get(C), { makerName: 'Biscuiterie du Port', name: 'Sablés au citron' });
+  Object.assign(backend.store.products.get(C), {
+    makerName: 'Biscuiterie du Port',
+    name: 'Sablés au citron',
+  });
   const { shopper } = await launchAt('lists');
   await settle(() => shopper.lists.add('repurchase', [{ barcode: B }, { barcode: C }]));
   expect(screen.getAllByText('Possible recall')).toHaveLength(1);

@@ -2,7 +2,7 @@ import type { RecallLot } from '@scanner/domain';
 import { z } from 'zod';
 
 import { barcodesInCell, barcodesInText, labelledBarcodes, withoutLabelledBarcodes } from './barcodes';
-import { type Cells, CELLS_PER_PRODUCT, DATE_KIND, splitProducts } from './productCells';
+import { type Cells, CELLS_PER_PRODUCT, DATE, DATE_KIND, splitProducts } from './productCells';
 import { lotWording } from './wording';
 
 /**
@@ -65,19 +65,20 @@ function readProduct(cells: Cells): Identification {
     ];
     return { barcodes, lots: [], badCodes: 0, quality: 'unknownShape' };
   }
-  const [code = '', , dateKind = ''] = cells;
+  const [code = '', , dateKind = '', ...dates] = cells;
   const barcodes = barcodesOf(cells);
   const isBadCode = /\d/.test(code) && barcodesInCell(code).length === 0;
   const details = lotOf(cells);
   // "See the attached list" says nothing about which products are meant.
   const isLotAlone = DATE_KIND.test(dateKind) && /\d/.test(cells.join());
+  const quality = !isBadCode && (barcodes.length > 0 || isLotAlone) ? 'understood' : 'partial';
   return {
     barcodes,
     lots: details
       ? (barcodes.length > 0 ? barcodes : [null]).map((barcode) => ({ barcode, ...details }))
       : [],
     badCodes: Number(isBadCode),
-    quality: !isBadCode && (barcodes.length > 0 || isLotAlone) ? 'understood' : 'partial',
+    quality: dates.every((date) => !date || DATE.test(date)) ? quality : 'unknownShape',
   };
 }
 

@@ -45,6 +45,13 @@ test('a bad code is counted, and its lot is kept', () => {
   });
 });
 
+test('dates in another format are reported, and the barcode keeps its lot', () => {
+  expect(readIdentification(['9521234000013', 'a17', USE_BY, '01/02/2027'])).toMatchObject({
+    lots: [lot(A, 'A17')],
+    quality: 'unknownShape',
+  });
+});
+
 test('a lot that looks like a barcode stays a lot when its place is known', () => {
   expect(readIdentification('$95212340$non concerné$$').barcodes).toEqual([]);
 });

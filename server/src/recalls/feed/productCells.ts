@@ -14,7 +14,7 @@ export type Cells = [
 export const CELLS_PER_PRODUCT = 5;
 
 export const DATE_KIND = /^(date \D+|non concern[eé])$/i;
-const DATE = /^\d{4}-\d\d-\d\d$/;
+export const DATE = /^\d{4}-\d\d-\d\d$/;
 const CODE = /^(\d{8}|(\d ?){12,14}|\d{7}x{5}[\dx])$/;
 const SEVERAL_CODES = /^\d{12,14}(\W+(et |ou )?\d{12,14})+$/;
 /** A comma joins two products only after the two date cells: a lot can hold commas of its own. */
@@ -35,10 +35,10 @@ const cellsOf = (product: string): string[] => product.split('$').map((text) => 
 /** Puts cells back in their places when the empty ones were dropped, working from the dates backwards. */
 function restorePlaces(given: string[]): Cells {
   const cells = given.filter(Boolean);
-  const takeLast = (shape: RegExp): string | undefined =>
-    shape.test(cells.at(-1) ?? '') ? cells.pop() : undefined;
-  const dates = [takeLast(DATE), takeLast(DATE)].filter(Boolean).reverse();
-  const dateKind = takeLast(DATE_KIND);
+  const kindAt = cells.findLastIndex((text) => DATE_KIND.test(text));
+  const datesAt = kindAt >= 0 ? kindAt + 1 : cells.findLastIndex((text) => !DATE.test(text)) + 1;
+  const dates = cells.splice(Math.max(datesAt, cells.length - 2));
+  const dateKind = kindAt === cells.length - 1 ? cells.pop() : undefined;
   const [first = '', ...rest] = cells;
   // With more than a code and a lot, the product keeps too many cells, and so counts as not understood.
   if (rest.length > 0) return [...cells, dateKind, dates[0], dates[1]] as Cells;
