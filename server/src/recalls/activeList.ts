@@ -39,9 +39,9 @@ async function buildList(db: Db, now: Date, feed: FeedRecord | undefined): Promi
 
 /** Every phone asks for the same list, so it is built once for each state of the feed and each day in Paris. */
 export function cacheActiveList(db: Db): (now: Date) => Promise<ActiveList> {
-  const cache = createFeedCache<ActiveList>();
+  const cache = createFeedCache<ActiveList>(2);
   return async (now) => {
     const feed = await readFeedRecord(db);
-    return cache(JSON.stringify([parisDay(now), feed]), 'list', () => buildList(db, now, feed));
+    return cache(JSON.stringify([parisDay(now), feed]), () => buildList(db, now, feed));
   };
 }

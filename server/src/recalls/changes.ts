@@ -13,6 +13,8 @@ import { type RecallNotice, recalls } from './tables';
 
 /** Few enough for a phone to read between two frames, and to get on a weak signal. */
 export const CHANGES_PER_PAGE = 500;
+/** Every page of the full list, and the latest updates. */
+const CACHED_PAGES = 80;
 
 /** The database's list, then the change number and id of the last notice sent. */
 const position = z.tuple([z.string(), z.int(), api.getRecall.params.shape.id]);
@@ -54,11 +56,11 @@ async function readChanges(
 
 /** Phones follow one another through the same cursors, so each page is built once. */
 export function cacheChanges(db: Db): (cursor: string | undefined, now: Date) => Promise<PreparedJson> {
-  const cache = createFeedCache<PreparedJson>();
+  const cache = createFeedCache<PreparedJson>(CACHED_PAGES);
   return async (cursor, now) => {
     const asked = readCursor(cursor, position);
     const feed = await readFeedRecord(db);
-    return cache(JSON.stringify([parisDay(now), feed]), cursor ?? '', async () =>
+    return cache(JSON.stringify([parisDay(now), feed, cursor]), async () =>
       prepareJson(await readChanges(db, now, feed, asked)),
     );
   };

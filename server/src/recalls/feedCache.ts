@@ -1,21 +1,13 @@
-/** Enough for every page of the phones' list, and for the cursors of the last weeks. */
-const MOST_ENTRIES = 200;
+import { LRUCache } from 'lru-cache';
 
-export type FeedCache<Value> = (state: string, key: string, build: () => Promise<Value>) => Promise<Value>;
-
-/** Keeps what is derived from the notices until `state` changes. Callers that arrive together share one build. */
-export function createFeedCache<Value>(): FeedCache<Value> {
-  const entries = new Map<string, Promise<Value>>();
-  let current: string | undefined;
-
-  return (state, key, build) => {
-    if (state !== current || entries.size >= MOST_ENTRIES) entries.clear();
-    current = state;
-    let entry = entries.get(key);
-    if (!entry) {
-      entries.set(key, (entry = build()));
-      entry.catch(() => entries.delete(key));
-    }
-    return entry;
-  };
+/** `key` holds the state of the feed that the value is derived from. Callers that arrive together share one build. */
+export function createFeedCache<Value extends object>(
+  max: number,
+): (key: string, build: () => Promise<Value>) => Promise<Value> {
+  const cache = new LRUCache<string, Value, () => Promise<Value>>({
+    max,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _stale, { context: build }) => build(),
+  });
+  return (key, build) => cache.forceFetch(key, { context: build });
 }

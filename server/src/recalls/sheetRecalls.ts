@@ -36,14 +36,14 @@ export type RecallChecker = (
 ) => Promise<RecallCheck>;
 
 export function createRecallChecker(db: Db): RecallChecker {
-  const cache = createFeedCache<PossibleMatcher>();
+  const cache = createFeedCache<PossibleMatcher>(2);
 
   async function possibleNotices(
     product: NamedProduct,
     generation: string,
     now: Date,
   ): Promise<RecallNotice[]> {
-    const matches = await cache(generation, 'matcher', () => loadPossibleMatcher(db));
+    const matches = await cache(generation, () => loadPossibleMatcher(db));
     const ids = matches(product).map(({ id }) => id);
     if (ids.length === 0) return [];
     const rows = await db

@@ -18,7 +18,7 @@ export function AllRecalls(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [scope, setScope] = useState<RecallScope>('foodAndBeauty');
-  const { recalls, waiting, loadMore } = useRecallSearch(typed, scope);
+  const { items: recalls, waiting, loadMore } = useRecallSearch(typed, scope);
   const feed = useRecallIndex();
 
   return (

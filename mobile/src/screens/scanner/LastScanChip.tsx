@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BlurBackground } from '../../components/BlurBackground';
 import { GradeRing } from '../../components/GradeRing';
-import { Tag } from '../../components/Tag';
+import { RecallTag } from '../../components/RecallTag';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
@@ -21,13 +21,13 @@ export function LastScanChip(): ReactElement | null {
 const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement {
   const openSheet = useOpenSheet();
   const { t } = useTranslation();
-  const { name, photoUri, kind, grade, recalled } = useSheetLine(barcode, useSavedSheet(barcode));
+  const { name, photoUri, kind, grade, recallMark } = useSheetLine(barcode, useSavedSheet(barcode));
   const label = t('scanner.lastScan', { name });
 
   return (
     <BlurBackground>
       <Touchable
-        label={recalled ? `${label}, ${t('recall.tag')}` : label}
+        label={recallMark ? `${label}, ${t(`recall.marks.${recallMark}`)}` : label}
         onPress={() => openSheet(barcode)}
         style={styles.chip}
       >
@@ -36,9 +36,9 @@ const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement 
           <Txt variant="label" numberOfLines={2}>
             {name}
           </Txt>
-          {recalled && <Tag text={t('recall.tag')} tone="danger" icon="warning" />}
+          {recallMark && <RecallTag mark={recallMark} />}
         </View>
-        {grade && !recalled && <GradeRing mark={grade} size={30} />}
+        {grade && !recallMark && <GradeRing mark={grade} size={30} />}
       </Touchable>
     </BlurBackground>
   );
