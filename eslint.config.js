@@ -86,6 +86,24 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { name: 'react', message: 'Services hold no React.' }] },
   },
   {
+    files: ['mobile/src/screens/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/hooks/appServices'],
+              importNames: ['useAppServices', 'useShopper'],
+              message: "A screen reaches services through its subject's hooks.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/src/**/*.tsx'],
     ignores: TESTS,
     rules: {

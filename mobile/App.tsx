@@ -1,6 +1,5 @@
 import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ICON_FONT } from './src/components/Icon';
@@ -13,11 +12,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
   const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...ICON_FONT });
   return (
     <AppServicesContext value={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <AppShell canDrawText={hasFonts || fontError !== null} />
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppShell canDrawText={hasFonts || fontError !== null} />
+      </SafeAreaProvider>
     </AppServicesContext>
   );
 }

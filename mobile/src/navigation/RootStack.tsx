@@ -10,34 +10,11 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { DoubleTapGuard, ignoreSecondTap } from '../components/DoubleTapGuard';
 import { useProblemToasts } from '../hooks/problems';
-import { AvoidScreen } from '../screens/avoid/AvoidScreen';
-import { ConversationScreen } from '../screens/chat/ConversationScreen';
-import { CompareScanScreen } from '../screens/compare/CompareScanScreen';
-import { CompareScreen } from '../screens/compare/CompareScreen';
-import { AddPhotoScreen } from '../screens/contribute/AddPhotoScreen';
-import { ReportScreen } from '../screens/contribute/ReportScreen';
-import { HouseholdScreen } from '../screens/household/HouseholdScreen';
-import { JoinHouseholdScreen } from '../screens/household/JoinHouseholdScreen';
-import { AddToListScreen } from '../screens/lists/AddToListScreen';
-import { ScanToTickScreen } from '../screens/lists/ScanToTickScreen';
-import { ApplyScreen } from '../screens/maker/ApplyScreen';
-import { EditProductScreen } from '../screens/maker/EditProductScreen';
-import { MakerScreen } from '../screens/maker/MakerScreen';
-import { MakerThreadScreen } from '../screens/maker/MakerThreadScreen';
-import { UploadScreen } from '../screens/maker/UploadScreen';
-import { OfflineCatalogueScreen } from '../screens/offline/OfflineCatalogueScreen';
-import { PhotoScreen } from '../screens/product/PhotoScreen';
 import { ProductScreen } from '../screens/product/ProductScreen';
-import { RateScreen } from '../screens/rate/RateScreen';
-import { AllRecallsScreen } from '../screens/recall/AllRecallsScreen';
-import { RecallScreen } from '../screens/recall/RecallScreen';
-import { ReviewItemScreen } from '../screens/review/ReviewItemScreen';
-import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
-import { SourcesScreen } from '../screens/settings/SourcesScreen';
-import { ShareScreen } from '../screens/share/ShareScreen';
 import { useTheme } from '../theme';
 import type { Routes } from '../types/routes';
+import { deferred, usePreloadedScreens } from './deferred';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LINKS } from './links';
 import { OnboardingGate } from './OnboardingGate';
@@ -60,6 +37,7 @@ export function RootStack(): ReactElement {
   const navigation = useNavigationContainerRef<Routes>();
   const [isReady, setReady] = useState(false);
   useProblemToasts(isReady ? navigation : null);
+  usePreloadedScreens();
   const theme = useMemo(
     () => ({
       ...DarkTheme,
@@ -86,32 +64,34 @@ export function RootStack(): ReactElement {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'none' }} />
-        <Stack.Screen name="Photo" component={PhotoScreen} />
-        <Stack.Screen name="Rate" component={RateScreen} />
-        <Stack.Screen name="Recalls" component={AllRecallsScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
-        <Stack.Screen name="CompareScan" component={CompareScanScreen} />
-        <Stack.Screen name="Avoid" component={AvoidScreen} />
-        <Stack.Screen name="Recall" component={RecallScreen} />
-        <Stack.Screen name="AddToList" component={AddToListScreen} />
-        <Stack.Screen name="ScanToTick" component={ScanToTickScreen} />
-        <Stack.Screen name="Household" component={HouseholdScreen} />
-        <Stack.Screen name="JoinHousehold" component={JoinHouseholdScreen} />
-        <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="OfflineCatalogue" component={OfflineCatalogueScreen} />
-        <Stack.Screen name="Sources" component={SourcesScreen} />
+        <Stack.Screen name="Search" options={{ animation: 'none' }}>
+          {() => <SearchScreen Results={deferred('SearchResults')} />}
+        </Stack.Screen>
+        <Stack.Screen name="Photo" component={deferred('PhotoScreen')} />
+        <Stack.Screen name="Rate" component={deferred('RateScreen')} />
+        <Stack.Screen name="Recalls" component={deferred('AllRecallsScreen')} />
+        <Stack.Screen name="Compare" component={deferred('CompareScreen')} />
+        <Stack.Screen name="CompareScan" component={deferred('CompareScanScreen')} />
+        <Stack.Screen name="Avoid" component={deferred('AvoidScreen')} />
+        <Stack.Screen name="Recall" component={deferred('RecallScreen')} />
+        <Stack.Screen name="AddToList" component={deferred('AddToListScreen')} />
+        <Stack.Screen name="ScanToTick" component={deferred('ScanToTickScreen')} />
+        <Stack.Screen name="Household" component={deferred('HouseholdScreen')} />
+        <Stack.Screen name="JoinHousehold" component={deferred('JoinHouseholdScreen')} />
+        <Stack.Screen name="Share" component={deferred('ShareScreen')} />
+        <Stack.Screen name="OfflineCatalogue" component={deferred('OfflineCatalogueScreen')} />
+        <Stack.Screen name="Sources" component={deferred('SourcesScreen')} />
         <Stack.Screen name="Product" component={ProductScreen} />
-        <Stack.Screen name="Conversation" component={ConversationScreen} />
-        <Stack.Screen name="Maker" component={MakerScreen} />
-        <Stack.Screen name="MakerThread" component={MakerThreadScreen} />
-        <Stack.Screen name="MakerProduct" component={EditProductScreen} />
-        <Stack.Screen name="MakerUpload" component={UploadScreen} />
-        <Stack.Screen name="MakerApply" component={ApplyScreen} />
-        <Stack.Screen name="AddPhoto" component={AddPhotoScreen} />
-        <Stack.Screen name="Report" component={ReportScreen} />
-        <Stack.Screen name="Review" component={ReviewScreen} />
-        <Stack.Screen name="ReviewItem" component={ReviewItemScreen} />
+        <Stack.Screen name="Conversation" component={deferred('ConversationScreen')} />
+        <Stack.Screen name="Maker" component={deferred('MakerScreen')} />
+        <Stack.Screen name="MakerThread" component={deferred('MakerThreadScreen')} />
+        <Stack.Screen name="MakerProduct" component={deferred('EditProductScreen')} />
+        <Stack.Screen name="MakerUpload" component={deferred('UploadScreen')} />
+        <Stack.Screen name="MakerApply" component={deferred('ApplyScreen')} />
+        <Stack.Screen name="AddPhoto" component={deferred('AddPhotoScreen')} />
+        <Stack.Screen name="Report" component={deferred('ReportScreen')} />
+        <Stack.Screen name="Review" component={deferred('ReviewScreen')} />
+        <Stack.Screen name="ReviewItem" component={deferred('ReviewItemScreen')} />
       </Stack.Navigator>
       <DoubleTapGuard />
     </NavigationContainer>

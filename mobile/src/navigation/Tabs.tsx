@@ -1,12 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { HistoryTab } from '../screens/history/HistoryTab';
-import { InboxTab } from '../screens/inbox/InboxTab';
-import { ListsTab } from '../screens/lists/ListsTab';
 import { ScannerTab } from '../screens/scanner/ScannerTab';
-import { SettingsTab } from '../screens/settings/SettingsTab';
 import type { TabRoutes } from '../types/routes';
+import { deferred } from './deferred';
 import { ErrorBoundary } from './ErrorBoundary';
 import { TabBar } from './TabBar';
 
@@ -20,10 +17,10 @@ export function Tabs(): ReactElement {
       tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
     >
       <Tab.Screen name="Scan" component={ScannerTab} />
-      <Tab.Screen name="Lists" component={ListsTab} />
-      <Tab.Screen name="History" component={HistoryTab} />
-      <Tab.Screen name="Inbox" component={InboxTab} />
-      <Tab.Screen name="Settings" component={SettingsTab} />
+      <Tab.Screen name="Lists" component={deferred('ListsTab')} />
+      <Tab.Screen name="History" component={deferred('HistoryTab')} />
+      <Tab.Screen name="Inbox" component={deferred('InboxTab')} />
+      <Tab.Screen name="Settings" component={deferred('SettingsTab')} />
     </Tab.Navigator>
   );
 }

@@ -40,6 +40,11 @@ test.each([
     ],
     [A, B],
   ],
+  [
+    'a household’s invitation counts once',
+    Array(5).fill({ ...ADVERT, text: `https://a.example/app/join/${'a'.repeat(22)}` }),
+    ['invitation'],
+  ],
   ['an advertising code changes nothing', [ADVERT, [ADVERT, SHORT], [ADVERT, SHORT]], [SHORT]],
   ['an EAN then a DataMatrix are one scan with a lot', Array(9).fill([A, matrix('J204')]), [A, '+J204']],
   ['a DataMatrix then an EAN are one scan with a lot', Array(9).fill([matrix('J204'), A]), [`${A} J204`]],

@@ -1,3 +1,5 @@
+import { invitationTokenOf } from '@scanner/domain';
+
 import { isRetailType, type PackCode, readScannedCode } from './packCode';
 
 /** Longer than the gap between two reads of a code that is held still. */
@@ -20,7 +22,10 @@ interface Read {
 
 export type FilterResult =
   /** `completed` adds a lot or a date to the scan that was just accepted. */
-  { kind: 'accepted' | 'completed'; code: PackCode } | { kind: 'unreadable' } | { kind: 'ignored' };
+  | { kind: 'accepted' | 'completed'; code: PackCode }
+  | { kind: 'invitation'; token: string }
+  | { kind: 'unreadable' }
+  | { kind: 'ignored' };
 
 export interface ScanFilter {
   read: (read: Read, now: number) => FilterResult;
@@ -67,7 +72,8 @@ export function createScanFilter(): ScanFilter {
   return {
     read({ text, type, distance }, clock) {
       const code = readScannedCode(text, type);
-      if (!code && !isRetailType(type)) return IGNORED;
+      const token = invitationTokenOf(text);
+      if (!code && !token && !isRetailType(type)) return IGNORED;
       const now = (pausedAt ?? clock) - timeOff;
       inView.forEach(({ goneAt }, key) => now > goneAt && inView.delete(key));
 
@@ -89,6 +95,7 @@ export function createScanFilter(): ScanFilter {
       if (distance > 1 && (seenProduct.isScanned || !isAlone(seen, now))) return IGNORED;
       seen.isScanned = seenProduct.isScanned = true;
       lastScan = { product, clock, detailsDistance };
+      if (token) return { kind: 'invitation', token };
       return code ? { kind: 'accepted', code } : { kind: 'unreadable' };
     },
     pause(clock) {

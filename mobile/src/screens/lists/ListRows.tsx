@@ -2,6 +2,7 @@ import { type ListName, readStoreUrl } from '@scanner/domain';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '../../components/Button';
 import { GroupHeading } from '../../components/GroupHeading';
@@ -57,7 +58,7 @@ export function ListRows({
   if (!slots) return null;
 
   return (
-    <>
+    <GestureHandlerRootView>
       <View {...touchProps} style={styles.fill}>
         <RowList
           scrollsToTopOn={arrangement}
@@ -74,7 +75,7 @@ export function ListRows({
         />
       </View>
       {drawer && <OpenDrawer list={list} drawer={drawer} onClose={closeDrawer} />}
-    </>
+    </GestureHandlerRootView>
   );
 }
 

@@ -56,6 +56,7 @@ export function CameraBackdrop({
     const result = filter.read({ ...code, distance: distanceFromViewfinder(corners, screen) }, Date.now());
     if (result.kind === 'accepted') onScan(result.code);
     if (result.kind === 'completed') onScanCompleted(result.code);
+    if (result.kind === 'invitation') navigation.navigate('JoinHousehold', { token: result.token });
     if (result.kind === 'unreadable') toast({ text: t('scanner.unreadable') });
   });
 

@@ -1,5 +1,5 @@
-import { SEARCH_LIMITS, toBarcodeKey } from '@scanner/domain';
-import { lazy, type ReactElement, Suspense } from 'react';
+import { SEARCH_LIMITS } from '@scanner/domain';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,18 +8,21 @@ import { SearchField } from '../../components/SearchField';
 import { TitleBar } from '../../components/TitleBar';
 import { useSearchText } from '../../hooks/searchText';
 import { useOpenSheet } from '../../hooks/sheet';
+import { readTypedCode } from '../../utils/packCode';
 
-const SearchResults = lazy(async () => ({ default: (await import('./SearchResults')).SearchResults }));
+interface Props {
+  /** Only the results load later: the field must be there for the second letter typed. */
+  Results: ComponentType<{ typed: string }>;
+}
 
-/** Only the results load on demand: the field must be there for the second letter typed. */
-export function SearchScreen(): ReactElement {
+export function SearchScreen({ Results }: Props): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useSearchText();
   const openSheet = useOpenSheet();
 
   function submit(): void {
-    const barcode = toBarcodeKey(typed);
-    if (barcode) openSheet(barcode);
+    const code = readTypedCode(typed);
+    if (code) openSheet(code.barcode, code);
   }
 
   const header = (
@@ -38,9 +41,7 @@ export function SearchScreen(): ReactElement {
   );
   return (
     <Page fixed header={header}>
-      <Suspense>
-        <SearchResults typed={typed} />
-      </Suspense>
+      <Results typed={typed} />
     </Page>
   );
 }
