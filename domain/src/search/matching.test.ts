@@ -39,9 +39,10 @@ test('an empty query keeps every row, and one of signs only the rows that have t
   expect(searchMatcher('🍋')({ name: '3 🍋' })).toBe(true);
 });
 
-test('the whole name comes first, then whole words, completed words and typos', () => {
-  expect(ranked('lait', ['Riz', 'Laid', 'Laitue', 'Riz au lait', 'Lait'])).toEqual([
+test('the whole name comes first, then its first word, other whole words, completed words and typos', () => {
+  expect(ranked('lait', ['Riz', 'Laid', 'Laitue', 'Riz au lait', 'Lait cru', 'Lait'])).toEqual([
     'Lait',
+    'Lait cru',
     'Riz au lait',
     'Laitue',
     'Laid',

@@ -8,10 +8,17 @@ export type Searchable = Partial<Pick<ProductSummary, 'name' | 'brand' | 'makerN
 };
 
 /** A match this far or farther needed a letter corrected. */
-export const TYPO_DISTANCE = 16;
-const DISTANCE = { otherNumber: 0.5, longerName: 1, completed: 2, shortened: 4, typo: TYPO_DISTANCE };
+export const TYPO_DISTANCE = 50;
+const DISTANCE = {
+  otherNumber: 1,
+  longerName: 2,
+  otherFirstWord: 2,
+  completed: 6,
+  shortened: 12,
+  typo: TYPO_DISTANCE,
+};
 
-/** So many words are likely copied from a pack, and then singular or plural settles a tie. */
+/** So many words are likely copied from a pack, where singular or plural settles a tie. Fewer name a kind of product. */
 const TERMS_OF_A_LABEL = 3;
 
 /** Fewer digits are more likely a format or a name, such as "1664". */
@@ -28,6 +35,15 @@ export function wordsOfItem({ name = '', brand = '', makerName = '', format = ''
 export function nameKey(text: string): string {
   const words = splitWords(text).filter((word) => !isStopWord(word));
   return [...new Set(words.map(stemOf))].sort().join(' ');
+}
+
+/** How an index marks the first word of a name. It says what the product is: "Lait entier", not "Chocolat au lait". */
+export const asFirstWord = (stem: string): string => `^${stem}`;
+
+/** What an index of many products keeps of one. */
+export function indexedWords(item: Searchable): string[] {
+  const first = splitWords(item.name ?? '').find((word) => !isStopWord(word));
+  return first ? [...wordsOfItem(item), asFirstWord(stemOf(first))] : wordsOfItem(item);
 }
 
 function barcodeMatcher(query: string): (item: Searchable) => boolean {
@@ -98,6 +114,7 @@ export function searchDistance(query: string): (item: Searchable, words?: string
     return (
       total +
       (name.every(wasTyped) ? 0 : DISTANCE.longerName) +
+      (terms.length >= TERMS_OF_A_LABEL || name.slice(0, 1).every(wasTyped) ? 0 : DISTANCE.otherFirstWord) +
       (terms.length >= TERMS_OF_A_LABEL && terms.some(hasOtherNumber) ? DISTANCE.otherNumber : 0)
     );
   };

@@ -1,4 +1,4 @@
-import { nameKey, wordsOfItem } from '@scanner/domain';
+import { nameKey, indexedWords } from '@scanner/domain';
 
 /** What the index is made from. */
 export interface IndexedFacts {
@@ -33,7 +33,7 @@ export const isWholeName = (word: string): boolean => word.startsWith('=');
 export function entryWords(facts: IndexedFacts): string[] {
   const whole = wholeNameWord(facts.name);
   let bytes = 0;
-  return [...wordsOfItem(facts), ...(whole ? [whole] : [])].filter(
+  return [...indexedWords(facts), ...(whole ? [whole] : [])].filter(
     (word) => (bytes += Buffer.byteLength(word) + BYTES_PER_WORD) <= MAX_ENTRY_BYTES,
   );
 }

@@ -76,8 +76,8 @@ test("our own shoppers' scans count", async () => {
 test('a word that thousands share is paged in order, without repeats, up to the limit', async () => {
   const count = PRODUCTS_PER_BATCH + 100;
   await addAll(times(count, (index) => ({ name: `Laitue ${index}`, popularity: count - index })));
-  await addAll([{ name: 'Riz au lait' }, { name: 'Lait' }], count);
-  expect(await updateSearchIndex(server.db)).toBe(count + 2);
+  await addAll([{ name: 'Riz au lait' }, { name: 'Lait cru' }, { name: 'Lait' }], count);
+  expect(await updateSearchIndex(server.db)).toBe(count + 3);
 
   const names = [];
   for (let cursor; cursor !== null;) {
@@ -87,8 +87,9 @@ test('a word that thousands share is paged in order, without repeats, up to the 
   }
   expect(names).toEqual([
     'Lait',
+    'Lait cru',
     'Riz au lait',
-    ...times(SEARCH_LIMITS.results - 2, (index) => `Laitue ${index}`),
+    ...times(SEARCH_LIMITS.results - 3, (index) => `Laitue ${index}`),
   ]);
 });
 

@@ -1,4 +1,5 @@
 import {
+  asFirstWord,
   asMistyped,
   asTyped,
   closestFirst,
@@ -27,13 +28,16 @@ export function prepareSearch(db: Db): Search {
   const readVocabulary = prepareVocabularyReader(db);
   const readCandidates = prepareCandidateReader(db);
 
-  /** Whole names, then whole words, then a completed last word, then typos. Each kind is in order of rank. */
+  /** Whole names, then first words, whole words, a completed last word, and typos. Each kind is in order of rank. */
   async function findCandidates(query: string, limit: number): Promise<Candidate[]> {
     const terms = searchTerms(query);
     const last = terms.at(-1);
     if (!last) return [];
 
-    const known = await readVocabulary(terms.map(asTyped));
+    const [firstWords, ...known] = await readVocabulary([
+      { words: terms.map(({ stem }) => asFirstWord(stem)), prefixes: [] },
+      ...terms.map(asTyped),
+    ]);
     const matches = await readCandidates(known, limit);
     if (matches.length < FEW_MATCHES)
       return [...matches, ...(await readCandidates(await readVocabulary(terms.map(asMistyped)), limit))];
@@ -41,15 +45,12 @@ export function prepareSearch(db: Db): Search {
       return matches;
 
     const name = wholeNameWord(query);
+    const whole = known.map((term) => ({ ...term, prefixes: [] }));
     const hasOnlyWholeWords = matches.every(({ words }) => words.includes(last.stem));
     const closer = await Promise.all([
       name ? readCandidates([{ words: [name], prefixes: [], products: 1 }], limit) : [],
-      hasOnlyWholeWords
-        ? []
-        : readCandidates(
-            known.map((term) => ({ ...term, prefixes: [] })),
-            limit,
-          ),
+      firstWords ? readCandidates([firstWords, ...whole], limit) : [],
+      hasOnlyWholeWords ? [] : readCandidates(whole, limit),
     ]);
     return [...closer.flat(), ...matches];
   }

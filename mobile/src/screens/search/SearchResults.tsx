@@ -42,6 +42,7 @@ export function SearchResults({ typed }: { typed: string }): ReactElement {
       keyExtractor={({ key }) => key}
       getItemType={(row) => ('heading' in row ? 'heading' : 'product')}
       renderItem={renderRow}
+      scrollsToTopOn={typed}
       onEndReached={loadMore}
       ListFooterComponent={
         <SearchStatus status={status} count={onPhone.length + catalogue.length} retry={retry} />

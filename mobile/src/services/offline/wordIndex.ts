@@ -1,26 +1,27 @@
 import {
+  asFirstWord,
   asMistyped,
   asTyped,
   FEW_MATCHES,
+  indexedWords,
   isStopWord,
   linesByBarcode,
   namesInOfflineLine,
   searchTerms,
   type Spellings,
-  wordsOfItem,
 } from '@scanner/domain';
 
 /** For each product of a part: its barcode, its tier and its words. Made once, so that no search folds 100,000 names. */
 export function wordsFileOf(text: string): string {
   const products = [...linesByBarcode(text).values()].map(namesInOfflineLine);
   return products
-    .map((product) => [product.barcode, product.tier, ...wordsOfItem(product)].join(' '))
+    .map((product) => [product.barcode, product.tier, ...indexedWords(product)].join(' '))
     .join('\n');
 }
 
 export interface WordIndex {
   add: (wordsFile: string) => void;
-  /** Barcodes: whole words first, then a completed last word, then typos; each kind by tier. */
+  /** Barcodes: first words, then whole words, a completed last word, and typos; each kind by tier. */
   find: (query: string, limit: number) => string[];
 }
 
@@ -74,7 +75,13 @@ export function createWordIndex(): WordIndex {
         prefixes: [],
       }));
       const mistyped = matches.length < FEW_MATCHES ? productsWith(terms.map(asMistyped), limit) : [];
-      const found = new Set([...productsWith(whole, limit), ...matches, ...mistyped]);
+      const first = { words: terms.map(({ stem }) => asFirstWord(stem)), prefixes: [] };
+      const found = new Set([
+        ...productsWith([first, ...whole], limit),
+        ...productsWith(whole, limit),
+        ...matches,
+        ...mistyped,
+      ]);
       return [...found].slice(0, limit).flatMap((product) => barcodes[product] ?? []);
     },
   };
