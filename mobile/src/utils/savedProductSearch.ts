@@ -2,6 +2,7 @@ import {
   closestFirst,
   type Searchable,
   searchDistance,
+  searchMatcher,
   searchTerms,
   TYPO_DISTANCE,
   wordsOfItem,
@@ -17,6 +18,9 @@ const SHORTEST_MISTYPED = 5;
 
 /** Folding thousands of names again at each keystroke would slow the typing. */
 const wordsBySummary = new WeakMap<SavedSummary, string[]>();
+
+const searchableOf = (barcode: string, summary: SavedSummary | undefined): Searchable =>
+  summary?.product ?? { barcode, name: summary?.standInName };
 
 function wordsOf(item: Searchable, summary: SavedSummary | undefined): string[] {
   if (!summary) return [];
@@ -36,7 +40,7 @@ export function findSavedProducts(
   const distanceOf = searchDistance(query);
   const measured = [...new Set([...preferred, ...summaries.keys()])].map((barcode) => {
     const summary = summaries.get(barcode);
-    const item = summary?.product ?? { barcode, name: summary?.standInName };
+    const item = searchableOf(barcode, summary);
     return { barcode, distance: distanceOf(item, wordsOf(item, summary)) };
   });
   const matches = closestFirst(measured, ({ distance }) => distance);
@@ -44,4 +48,17 @@ export function findSavedProducts(
   const mayBeMistyped =
     asTyped.length === 0 && searchTerms(query).some(({ typed }) => typed.length >= SHORTEST_MISTYPED);
   return (mayBeMistyped ? matches : asTyped).slice(0, MOST_FOUND).map(({ barcode }) => barcode);
+}
+
+/** The rows, such as scans, whose product matches. Each product is tried once, however many rows name it. */
+export function filterByProduct<Row extends { barcode: string }>(
+  rows: Row[],
+  query: string,
+  summaries: ReadonlyMap<string, SavedSummary> | null,
+): Row[] {
+  if (query.trim() === '') return rows;
+  const matches = searchMatcher(query);
+  const barcodes = [...new Set(rows.map(({ barcode }) => barcode))];
+  const found = new Set(barcodes.filter((barcode) => matches(searchableOf(barcode, summaries?.get(barcode)))));
+  return rows.filter(({ barcode }) => found.has(barcode));
 }
