@@ -37,7 +37,7 @@ export function AllRecalls(): ReactElement {
         data={recalls}
         keyExtractor={(recall) => recall.id}
         renderItem={({ item }) => <RecallRow recall={item} />}
-        onEndReached={loadMore}
+        onEndReached={waiting ? undefined : loadMore}
         ListHeaderComponent={
           <Choices
             kind="pills"
