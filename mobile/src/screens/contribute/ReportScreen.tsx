@@ -22,7 +22,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
         label={t('contribute.whatIsWrong')}
         hint={t('contribute.reportHint')}
         multiline
-        numberOfLines={5}
+
         maxLength={LIMITS.reportLength}
         value={text}
         onChangeText={setText}

@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Choices } from '../../components/Choices';
 import { Field, type FieldProps } from '../../components/Field';
 import { Txt } from '../../components/Txt';
+import { cellLabel } from './cellLabel';
 import { AllergenCell, LabelCell } from './ListCells';
 
 const NOT_APPLICABLE = 'not applicable';
@@ -25,10 +26,10 @@ export function CellFields({ cells, refused, onChange, onSubmit, children }: Pro
   const { t } = useTranslation();
   const isFood = cells.kind !== 'beauty';
 
-  const text = (field: CellField, label: string, props: Partial<FieldProps> = {}): ReactElement => (
+  const text = (field: CellField, props: Partial<FieldProps> = {}): ReactElement => (
     <Field
       key={field}
-      label={label}
+      label={cellLabel(field, t)}
       value={cells[field] ?? ''}
       maxLength={LIMITS.nameLength}
       onChangeText={(typed) => onChange({ [field]: typed })}
@@ -38,12 +39,12 @@ export function CellFields({ cells, refused, onChange, onSubmit, children }: Pro
     />
   );
 
-  const choice = (field: CellField, label: string, names: [value: string, name: string][]): ReactElement => (
+  const choice = (field: CellField, names: [value: string, name: string][]): ReactElement => (
     <>
       <Txt variant="label">{label}</Txt>
       <Choices
         kind={names.length > 2 ? 'pills' : 'segments'}
-        label={label}
+        label={cellLabel(field, t)}
         values={names.map(([value]) => value)}
         selected={cells[field] ?? ''}
         nameOf={(value) => new Map(names).get(value) ?? value}
@@ -57,29 +58,28 @@ export function CellFields({ cells, refused, onChange, onSubmit, children }: Pro
   return (
     <>
       <Card>
-        {text('name', t('editor.name'), { error: t('unknown.nameMissing') })}
-        {text('brand', t('editor.brand'))}
-        {choice('kind', t('unknown.kind'), [
+        {text('name', { error: t('unknown.nameMissing') })}
+        {text('brand')}
+        {choice('kind', [
           ['food', t('unknown.food')],
           ['beauty', t('unknown.beauty')],
         ])}
-        {text('format', t('editor.format'), { placeholder: '250 g' })}
-        {text('packaging', t('editor.packaging'))}
-        {text('storeUrl', t('maker.pageUrl'), {
+        {text('format', { placeholder: '250 g' })}
+        {text('packaging')}
+        {text('storeUrl', {
           ...{ hint: t('maker.pageHint'), error: t('store.notAnAddress'), maxLength: LIMITS.urlLength },
-          ...{ inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
+          ...{ inputMode: 'url', multiline: true, autoCapitalize: 'none', autoCorrect: false },
         })}
         {children}
       </Card>
       <Card>
-        {text('ingredients', t('sheet.ingredients'), {
+        {text('ingredients', {
           multiline: true,
-          numberOfLines: 5,
           maxLength: LIMITS.cellLength,
           hint: t('editor.ingredientsHint'),
         })}
         {isFood &&
-          text('additives', t('sheet.additives'), {
+          text('additives', {
             placeholder: 'E322, E500',
             maxLength: LIMITS.cellLength,
           })}
@@ -98,23 +98,23 @@ export function CellFields({ cells, refused, onChange, onSubmit, children }: Pro
       </Card>
       {isFood && (
         <Card title={t('sheet.nutrition')}>
-          {choice('nutritionPer', t('editor.amountsPer'), [
+          {choice('nutritionPer', [
             ['100g', '100 g'],
             ['100ml', '100 ml'],
           ])}
           {NUTRIENTS.map((nutrient) =>
-            text(nutrient, `${t(`nutrient.${nutrient}`)} (${nutrient === 'energyKcal' ? 'kcal' : 'g'})`, {
+            text(nutrient, {
               keyboardType: 'numbers-and-punctuation',
               error: t('editor.amountInvalid'),
             }),
           )}
-          {text('serving', t('editor.serving'), { placeholder: '30 g' })}
-          {choice('nutriScore', t('sheet.nutriScore'), [
+          {text('serving', { placeholder: '30 g' })}
+          {choice('nutriScore', [
             ...nutriScore.options.map(asWritten),
             [NOT_APPLICABLE, t('sheet.notApplicable')],
             notProvided,
           ])}
-          {choice('nova', 'NOVA', [...['1', '2', '3', '4'].map(asWritten), notProvided])}
+          {choice('nova', [...['1', '2', '3', '4'].map(asWritten), notProvided])}
         </Card>
       )}
       <Card>

@@ -15,6 +15,7 @@ import { Txt } from '../../components/Txt';
 import { type CheckedFile, useUpload } from '../../hooks/makerProducts';
 import { useToast } from '../../hooks/toast';
 import { ErrorText } from '../shared/ErrorText';
+import { cellLabel } from './cellLabel';
 import { SignedIn } from './SignedIn';
 
 const COUNTS = ['added', 'updated', 'unchanged', 'forReview'] as const;
@@ -94,7 +95,10 @@ function Report({ name, report }: CheckedFile): ReactElement {
           <FactLine key={count} name={t(`upload.${count}`)} value={report[count]} />
         ))}
       </Card>
-      <Problems title={t('upload.replacedEdits')} problems={report.replacedEdits} />
+      <Problems
+        title={t('upload.replacedEdits')}
+        problems={report.replacedEdits.map((edit) => ({ ...edit, cause: cellLabel(edit.cause, t) }))}
+      />
       <Problems title={t('upload.skipped')} problems={report.skipped} />
       <Problems title={t('upload.leftOut')} problems={report.leftOut} />
       {report.coverage.products > 0 && (

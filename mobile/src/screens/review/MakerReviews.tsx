@@ -12,6 +12,7 @@ import { applicationForm, toApplicationInput } from '../../hooks/application';
 import { useDecision } from '../../hooks/review';
 import { joinDetails, makerOf } from '../../utils/productText';
 import { ApplicationFields } from '../maker/ApplicationFields';
+import { cellLabel } from '../maker/cellLabel';
 import { DecisionPage } from './DecisionPage';
 
 export function ApplicationReview({ item }: { item: ReviewItemOf<'application'> }): ReactElement {
@@ -83,7 +84,11 @@ export function ClaimReview({ item }: { item: ReviewItemOf<'claim'> }): ReactEle
           }
         >
           {changedCells(catalogued?.cells ?? {}, cells).map(({ field, before, after }) => (
-            <FactLine key={field} name={field} value={before ? `${before} → ${after || '–'}` : after} />
+            <FactLine
+              key={field}
+              name={cellLabel(field, t)}
+              value={before ? `${before} → ${after || '–'}` : after}
+            />
           ))}
         </SwitchCard>
       ))}
