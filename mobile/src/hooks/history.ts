@@ -1,15 +1,16 @@
 import { api, type ScanEvent, type ProductSummary } from '@scanner/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { request } from '../services/api/request';
+import { SCANS_PER_SCREEN } from '../services/shopper/history';
+import type { Rows } from '../services/storage/collection';
 import type { LoadState } from '../types/loading';
 import { groupByDay, type HistorySlot, newestFirst } from '../utils/groupByDay';
 import { inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
 import { loadStateOf } from './loadState';
-import { useRows } from './rows';
 import { useToday } from './today';
 
 const PAGE_SIZE = 100;
@@ -23,10 +24,40 @@ export function useDeleteScans(): (which: ScanEvent | 'all') => void {
   return (which) => inBackground(which === 'all' ? history.clear() : history.forget(which));
 }
 
+/** The newest scans at once, then all of them. Out of sight it stops watching, so that a scan costs it nothing. */
+function useScans(isShown: boolean): { rows: Rows<ScanEvent> | null; isLoaded: boolean } {
+  const { history, sheets } = useShopper();
+  const [newest, setNewest] = useState<Rows<ScanEvent> | null>(null);
+  const all = useStore(
+    useMemo(() => (isShown ? history.rows : createStore(history.rows.getState)), [history, isShown]),
+  );
+
+  useLayoutEffect(() => {
+    async function peek(): Promise<void> {
+      const scans = await history.peekNewest();
+      await sheets.summaries.peek([...scans.values()].map((scan) => scan.barcode));
+      setNewest(scans);
+    }
+    inBackground(peek());
+    return () => setNewest(null);
+  }, [history, sheets]);
+
+  useEffect(() => {
+    if (!newest) return;
+    const loadAll = (): void => inBackground(Promise.all([history.load(), sheets.summaries.load()]));
+    if (newest.size < SCANS_PER_SCREEN) return loadAll();
+    // Reading thousands blocks the thread, so it starts once the first rows have been drawn.
+    const frame = requestAnimationFrame(() => setTimeout(loadAll));
+    return () => cancelAnimationFrame(frame);
+  }, [history, sheets, newest]);
+
+  return { rows: all ?? (newest && newest.size >= SCANS_PER_SCREEN ? newest : null), isLoaded: all !== null };
+}
+
 /** Newest first, under a heading for each of the phone's days. */
 export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null; showMore: () => void } {
   const { history, sheets, sheetCache } = useShopper();
-  const rows = useRows(history, isShown);
+  const { rows, isLoaded } = useScans(isShown);
   const [count, setCount] = useState(PAGE_SIZE);
   const scans = useMemo(() => rows && newestFirst(rows.values()), [rows]);
   const today = useToday();
@@ -35,8 +66,11 @@ export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null
     [scans, count, today],
   );
 
+  useEffect(() => {
+    if (isLoaded && scans) inBackground(history.noteNewest(scans));
+  }, [history, isLoaded, scans]);
+
   // Rows that hold only a barcode get their product.
-  const isLoaded = rows !== null;
   useEffect(() => {
     if (isLoaded && isShown) inBackground(sheetCache.prefetchSheets());
   }, [isLoaded, isShown, sheetCache]);

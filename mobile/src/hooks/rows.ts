@@ -20,6 +20,12 @@ export function useRows<Row>({ rows, load }: LazyRows<Row>, isWatching = true): 
   return useStore(useMemo(() => (isWatching ? rows : createStore(rows.getState)), [rows, isWatching]));
 }
 
-export function useRow<Row>(source: LazyRows<Row>, key: string): Row | undefined {
-  return useFromRows(source, (rows) => rows?.get(key));
+export function useRow<Row>({ rows, load, peeked }: LazyRows<Row>, key: string): Row | undefined {
+  useEffect(() => {
+    if (!peeked?.has(key)) inBackground(load());
+  }, [load, peeked, key]);
+  return useStore(
+    rows,
+    useShallow((all) => (all ?? peeked)?.get(key)),
+  );
 }

@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import type { Change } from '../../types/change';
 import { reportIfUnexpected } from '../../utils/errors';
-import { inBatches } from '../../utils/tasks';
+import { inBackground, inBatches } from '../../utils/tasks';
 import { newId } from '../device/ids';
 import { scanCountry } from '../device/region';
-import type { Rows } from '../storage/collection';
+import { isSameData, type Rows } from '../storage/collection';
 import { ignoringWriteErrors } from '../storage/keyValueStore';
 import { createSavedValue, type SavedValue } from '../storage/savedValue';
 import { SCANS_LANE } from '../sync/lanes';
@@ -17,10 +17,16 @@ import type { ShopperContext } from './context';
 const scanStats = z.object({ scanCount: z.number(), lastBarcode: z.string().nullable() });
 type ScanStats = z.infer<typeof scanStats>;
 
+export const SCANS_PER_SCREEN = 8;
+
 type CleanUp = (deleted: ScanEvent | 'all') => Promise<void>;
 
 export interface History extends SyncedCollection<ScanEvent> {
   stats: SavedValue<ScanStats>;
+  /** About a screen of the newest scans, without reading all the others. */
+  peekNewest: () => Promise<Rows<ScanEvent>>;
+  /** Tells `peekNewest` which they are, from all scans, newest first. */
+  noteNewest: (scans: ScanEvent[]) => Promise<void>;
   record: (barcode: string) => Promise<void>;
   forget: (scan: ScanEvent) => Promise<void>;
   clear: () => Promise<void>;
@@ -60,6 +66,12 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
     scanCount: 0,
     lastBarcode: null,
   });
+  const newestIds = createSavedValue(
+    ignoringWriteErrors(storage.quiet),
+    'newestIds',
+    z.array(z.string()),
+    [],
+  );
   const lastCounted = new Map<string, number>();
 
   const synced = createSyncedCollection(storage, outbox, {
@@ -119,6 +131,7 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
   async function erase(deleted: ScanEvent | 'all', plan: () => Change[]): Promise<void> {
     await synced.load();
     await outbox.add(plan);
+    await synced.purge();
     for (const cleanUp of cleanUps) await cleanUp(deleted).catch(reportIfUnexpected);
     await stats.update((current) =>
       scans().some((scan) => scan.barcode === current.lastBarcode)
@@ -130,6 +143,11 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
   return {
     ...synced,
     stats,
+    peekNewest: () => newestIds.load().then(synced.peek),
+    noteNewest(newestFirst) {
+      const ids = newestFirst.slice(0, SCANS_PER_SCREEN).map(({ id }) => id);
+      return newestIds.update((known) => (isSameData(known, ids) ? known : ids));
+    },
 
     async record(barcode) {
       const now = Date.now();
@@ -143,6 +161,7 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
             lastCounted.delete(barcode);
             throw error;
           });
+        inBackground(newestIds.update((ids) => [scan.id, ...ids].slice(0, SCANS_PER_SCREEN)));
       }
       await stats.update(({ scanCount }) => ({
         scanCount: scanCount + Number(counts),

@@ -10,9 +10,13 @@ export type Rows<Row> = ReadonlyMap<string, Row>;
 export interface LazyRows<Row> {
   rows: StoreApi<Rows<Row> | null>;
   load: () => Promise<Rows<Row>>;
+  /** What a peek found, until the rows are loaded. */
+  peeked?: Rows<Row>;
 }
 
 export interface Collection<Row> extends LazyRows<Row> {
+  /** Reads a few rows, for a screen that shows them first and then loads all. */
+  peek: (keys: string[]) => Promise<Rows<Row>>;
   /** Works without loading. */
   write: (edits: readonly Edit<Row>[]) => Promise<void>;
 }
@@ -44,6 +48,7 @@ export function createCollection<Row>(
   schema: z.ZodType<Row>,
 ): Collection<Row> {
   const rows = createStore<Rows<Row> | null>(() => null);
+  const peeked = new Map<string, Row>();
   let isWanted = false;
 
   const readOnce = onceUntilSuccess(async () =>
@@ -53,6 +58,7 @@ export function createCollection<Row>(
   async function load(): Promise<Rows<Row>> {
     isWanted = true;
     await readOnce();
+    peeked.clear();
     return rows.getState() ?? new Map();
   }
 
@@ -67,6 +73,12 @@ export function createCollection<Row>(
   return {
     rows,
     load,
+    peeked,
+    async peek(keys) {
+      const found = await storage.readFolder(folder, schema, keys);
+      if (!rows.getState()) applyEdits(peeked, [...found]);
+      return found;
+    },
     async write(edits) {
       if (edits.length === 0) return;
       await storage.write(edits.map(([key, row]) => [`${folder}/${key}`, row]));

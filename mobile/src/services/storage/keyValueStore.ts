@@ -20,7 +20,12 @@ export type Edit<Value = unknown> = readonly [key: string, value: Value | undefi
 /** One owner's part of the phone's storage. Each value has a key of its own, so writes never overwrite each other. */
 export interface KeyValueStore {
   read: <Value>(key: string, schema: z.ZodType<Value>) => Promise<Value | undefined>;
-  readFolder: <Value>(folder: string, schema: z.ZodType<Value>) => Promise<Map<string, Value>>;
+  /** The whole folder, or only these keys of it. */
+  readFolder: <Value>(
+    folder: string,
+    schema: z.ZodType<Value>,
+    keys?: string[],
+  ) => Promise<Map<string, Value>>;
   keysIn: (folder: string) => Promise<string[]>;
   /** Evicts caches to make room. If there is still none, it tells the person and throws. */
   write: (edits: readonly Edit[]) => Promise<void>;
@@ -87,8 +92,8 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
 
   const quiet: KeyValueStore = {
     read: async (key, schema) => (await readKeys(root, [key], schema)).get(key),
-    readFolder: async (folder, schema) =>
-      readKeys(`${root}${folder}/`, await keysUnder(`${root}${folder}/`), schema),
+    readFolder: async (folder, schema, keys) =>
+      readKeys(`${root}${folder}/`, keys ?? (await keysUnder(`${root}${folder}/`)), schema),
     keysIn: (folder) => keysUnder(`${root}${folder}/`),
 
     write,

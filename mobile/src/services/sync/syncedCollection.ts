@@ -40,6 +40,10 @@ interface SyncedCollectionOptions<Row> {
 export interface SyncedCollection<Row> extends LazyRows<Row> {
   /** The rows as shown now; empty until loaded. */
   current: () => Rows<Row>;
+  /** These rows and those that wait to be sent, without loading the others. */
+  peek: (keys: string[]) => Promise<Rows<Row>>;
+  /** Takes the rows that waiting changes delete out of storage now, and not once they are sent. */
+  purge: () => Promise<void>;
   /** After a restore, it first queues what the server lost. */
   refresh: () => Promise<void>;
   /** Whether the server was restored since the last refresh. */
@@ -147,6 +151,12 @@ export function createSyncedCollection<Row>(
     rows,
     current,
     isResendDue,
+    peek: (keys) => confirmed.peek(keys).then(withWaiting),
+    purge: () =>
+      enqueue(async () => {
+        const deleted = [...(await confirmed.load()).keys()].filter((key) => !current().has(key));
+        await confirmed.write(deleted.map((key) => [key, undefined]));
+      }),
     everything: () => resend(current(), new Map()),
     load: () => outbox.load().then(() => confirmed.load().then(current)),
     refresh: coalesce(() => refresh().finally(() => (deliveredDuringFetch = null))),
