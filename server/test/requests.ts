@@ -40,6 +40,8 @@ export const GOOD_REQUESTS = {
   settleAlert: { body: { edition: 1, outcome: 'notMyLot', revision: 1 } },
   searchProducts: { query: { q: 'private' } },
   getRecalls: { query: { q: 'sablés' } },
+  getRecallChanges: { query: { cursor: '' } },
+  getAlerts: { query: { limit: 2, cursor: '' } },
   createShare: {
     body: { kind: 'list', list: 'favourite', items: [{ barcode: A }, { text: 'lait', quantity: 2 }] },
   },
