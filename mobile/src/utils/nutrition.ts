@@ -5,6 +5,7 @@ import {
   type NutrientLevel,
   nutrientLevels,
 } from '@scanner/domain/ingredients/levels';
+import type { TFunction } from 'i18next';
 
 import type { Formats } from '../i18n/formats';
 
@@ -24,6 +25,16 @@ export const isDrinkProduct = ({ categories, nutrition, name }: Product): boolea
 
 export const levelsOf = (product: Product): NutrientLevel[] =>
   nutrientLevels(product.nutrition?.values ?? {}, isDrinkProduct(product));
+
+/** An amount given as "less than" may in truth be at a lower level. */
+export function levelText(
+  { nutrient, level }: NutrientLevel,
+  nutrition: Nutrition | null,
+  t: TFunction,
+): string {
+  const isUpperLimit = level !== 'low' && nutrition?.lessThan.includes(nutrient);
+  return (isUpperLimit ? '≤ ' : '') + t(`glance.${level}`);
+}
 
 /** "< 0.5 g" or "45 kcal", in `quantity` grams or millilitres. Null for a nutrient that the source does not give. */
 export function amountText(

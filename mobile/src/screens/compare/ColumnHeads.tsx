@@ -50,7 +50,7 @@ function ColumnHead({ barcode, onRemove }: { barcode: string; onRemove: () => vo
         style={styles.product}
       >
         <Thumbnail {...line} size={56} />
-        <Txt variant="label" centered style={styles.name}>
+        <Txt variant="label" centered style={columns.name}>
           {line.name}
         </Txt>
         <Txt variant="detail" tone="muted" centered>
@@ -74,5 +74,4 @@ function ColumnHead({ barcode, onRemove }: { barcode: string; onRemove: () => vo
 
 const styles = StyleSheet.create({
   product: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', gap: 4 },
-  name: { fontSize: 14 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,18 +8,42 @@ import { Txt } from '../../components/Txt';
 import type { ComparedProduct } from '../../hooks/compare';
 import { useFormats } from '../../i18n/formats';
 import { type Theme, useStyles } from '../../theme';
+import { inBatches } from '../../utils/tasks';
 import { columns } from './columns';
-import { type Cell, comparisonRows } from './comparisonRows';
+import { type Cell, type ComparisonRow, comparisonRows } from './comparisonRows';
+
+const ROWS_PER_CARD = 7;
 
 interface Props {
   products: (ComparedProduct | null)[];
 }
 
-export function ComparisonTable({ products }: Props): ReactElement | null {
+export function ComparisonTable({ products }: Props): ReactElement[] {
+  const rows = comparisonRows(products, useTranslation().t, useFormats());
+  return inBatches(rows, ROWS_PER_CARD).map((batch, index) => (
+    <Fragment key={index}>
+      {index > 0 && <Names products={products} />}
+      <Rows products={products} rows={batch} />
+    </Fragment>
+  ));
+}
+
+/** Repeated, because the products at the top have scrolled out of view by here. */
+function Names({ products }: Props): ReactElement {
+  return (
+    <View aria-hidden style={columns.row}>
+      {products.map((compared, column) => (
+        <Txt key={column} variant="label" centered style={[columns.cell, columns.name]}>
+          {compared?.product.name}
+        </Txt>
+      ))}
+    </View>
+  );
+}
+
+function Rows({ products, rows }: Props & { rows: ComparisonRow[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
-  const rows = comparisonRows(products, t, useFormats());
-  if (rows.length === 0) return null;
   const missing: Cell = { text: t('sheet.notProvided'), tone: 'muted', isLong: true };
 
   return (
@@ -77,7 +101,7 @@ function Value({
 
 function makeStyles({ colors }: Theme) {
   return StyleSheet.create({
-    table: { gap: 0, padding: 0, marginTop: -10 },
+    table: { gap: 0, padding: 0, marginTop: -6 },
     fact: { gap: 6, paddingVertical: 10 },
     ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   });

@@ -4,4 +4,5 @@ import { StyleSheet } from 'react-native';
 export const columns = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6, paddingHorizontal: 6 },
   cell: { flex: 1, minWidth: 0, alignItems: 'center' },
+  name: { fontSize: 14 },
 });

@@ -5,7 +5,7 @@ import type { ComparedProduct } from '../../hooks/compare';
 import type { Formats } from '../../i18n/formats';
 import type { Tone } from '../../theme';
 import { allergenName, matchTag } from '../../utils/avoidText';
-import { amountText, LEVEL_TONES, levelsOf, standaloneName } from '../../utils/nutrition';
+import { amountText, LEVEL_TONES, levelsOf, levelText, standaloneName } from '../../utils/nutrition';
 import { joinDetails, novaGroup } from '../../utils/productText';
 import { distinctCosmetics } from '../../utils/substances';
 
@@ -54,12 +54,12 @@ export function comparisonRows(
       ({ product }) => {
         const text = amountText(product.nutrition, nutrient, formats);
         if (!product.nutrition || !text || product.kind !== 'food') return null;
-        const level = levelsOf(product).find((one) => one.nutrient === nutrient)?.level;
+        const level = levelsOf(product).find((one) => one.nutrient === nutrient);
         const detail = joinDetails(
-          level && t(`glance.${level}`),
+          level && levelText(level, product.nutrition, t),
           !sharedBasis && t(`sheet.per${product.nutrition.per}`),
         );
-        return { text, detail, tone: level && LEVEL_TONES[level] };
+        return { text, detail, tone: level && LEVEL_TONES[level.level] };
       },
     );
 

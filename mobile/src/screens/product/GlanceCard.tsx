@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
-import { amountText, isDrinkProduct, LEVEL_TONES, levelsOf } from '../../utils/nutrition';
+import { amountText, isDrinkProduct, LEVEL_TONES, levelsOf, levelText } from '../../utils/nutrition';
 import { novaGroup } from '../../utils/productText';
 import { Meter } from './Meter';
 
@@ -48,7 +48,7 @@ export function GlanceCard({ product }: Props): ReactElement | null {
             {amountText(nutrition, level.nutrient, formats)}
           </Txt>
           <Txt variant="label" tone={LEVEL_TONES[level.level]} style={styles.level}>
-            {t(`glance.${level.level}`)}
+            {levelText(level, nutrition, t)}
           </Txt>
         </Meter>
       ))}

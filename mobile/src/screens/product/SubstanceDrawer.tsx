@@ -34,6 +34,12 @@ export function SubstanceDrawer({ substance, onClose }: Props): ReactElement {
           {t('substance.modelWritten')}
         </Txt>
       )}
+      <Button
+        label={t(isAvoided ? 'substance.stopAvoiding' : 'substance.avoid')}
+        icon={isAvoided ? 'hand-left' : 'hand-left-outline'}
+        variant="outline"
+        onPress={toggle}
+      />
       {findings.map((finding, index) => (
         <FindingCard key={index} finding={finding} />
       ))}
@@ -42,12 +48,6 @@ export function SubstanceDrawer({ substance, onClose }: Props): ReactElement {
           {t(choice.list === 'additives' ? 'substance.unknownAdditive' : 'substance.noRule')}
         </Txt>
       )}
-      <Button
-        label={t(isAvoided ? 'substance.stopAvoiding' : 'substance.avoid')}
-        icon={isAvoided ? 'hand-left' : 'hand-left-outline'}
-        variant="outline"
-        onPress={toggle}
-      />
     </Drawer>
   );
 }

@@ -65,9 +65,9 @@ test.each([
 });
 
 test('the table is read per serving, and "less than" stays', async () => {
-  const nutrition = per100g({ protein: 20, fibre: 0.5 }, ['fibre']);
+  const nutrition = per100g({ protein: 20, fibre: 0.5, salt: 0.4 }, ['fibre', 'salt']);
   await openSheetWith({ nutrition, serving: { amount: 30, unit: 'g' } });
-  expect(text('< 0.5 g')).toBeOnTheScreen();
+  for (const words of ['< 0.5 g', '≤ Medium']) expect(text(words)).toBeOnTheScreen();
   await press('serving of 30 g', 'radio');
   for (const amount of ['6 g', '< 0.15 g']) expect(text(amount)).toBeOnTheScreen();
 
