@@ -12,7 +12,7 @@ import { A, B, C, testServer } from '../../test/server';
 import { OperatorError } from '../operatorError';
 import { products } from '../products/tables';
 import { MAX_LINE_MEGABYTES, NOT_UTF8, TOO_LONG } from './files/lines';
-import { CUT_SHORT } from './files/tabExport';
+import { BROKEN, CUT_SHORT } from './files/tabExport';
 import { importProducts } from './importProducts';
 import { totalOf } from './problemLines';
 
@@ -130,6 +130,18 @@ test('bad lines are counted by cause, and the rest load', async () => {
 test('a row whose cells have moved is skipped', async () => {
   const report = await loadProducts(tabs(HEADER, [A, '', 'Sablés', 'au beurre', '', '', '', '', '']));
   expect(byCause(report.skipped)).toEqual({ 'more cells than the header has columns': [2] });
+});
+
+test('a row that a line break cut in two is skipped, and one that only lost its empty cells loads', async () => {
+  const broken = [A, '', 'Sablés', '', '', 'en:milk,\nen:nuts', '', '1'];
+  const report = await loadProducts(tabs(HEADER, broken, [B, '', 'Miel'], [C, '', 'Thé']));
+  expect(report).toMatchObject({ added: 2, skipped: [{ cause: BROKEN, places: [2] }, { places: [3] }] });
+});
+
+test("an export's table replaces the one before it, so that no withdrawn amount stays", async () => {
+  const load = (nutriments) => loadProducts(jsonLines({ code: A, product_name: 'Nougat', nutriments }));
+  for (const table of [{ fat_100g: 14, fiber_100g: 1.74 }, { fat_100g: 12 }, {}]) await load(table);
+  expect((await sheetOf(A)).nutrition.values).toEqual({ fat: 12 });
 });
 
 test('a second run changes nothing, even when the file spells one barcode twice', async () => {

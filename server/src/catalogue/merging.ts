@@ -1,3 +1,4 @@
+import { NUTRIENTS } from '@scanner/domain';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { type Db, limitLockWaits, rowsOf } from '../database/database';
@@ -20,10 +21,13 @@ interface MergePlan {
 // A spreadsheet has no date of its own, so its facts are dated by the import that last changed them.
 const DATED = sql`s.facts || jsonb_build_object('updatedOn', current_date)`;
 
-// An older export only fills the gaps of a newer one.
+export const NUTRIENT_KEYS = sql.raw(`'{${NUTRIENTS.join()}}'::text[]`);
+
+// An older export only fills the gaps of a newer one. A newer table replaces the old one whole.
 const MERGED_OPEN = sql`case
   when not s.is_open then p.open_facts
   when s.facts ->> 'updatedOn' < p.open_facts ->> 'updatedOn' then s.facts || p.open_facts
+  when s.facts ?| ${NUTRIENT_KEYS} then (coalesce(p.open_facts, '{}') - ${NUTRIENT_KEYS}) || s.facts
   else coalesce(p.open_facts, '{}') || s.facts end`;
 
 const MERGED_SUPPLIED = sql`case

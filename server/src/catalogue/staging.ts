@@ -1,9 +1,9 @@
-import { NUTRIENTS } from '@scanner/domain';
 import { type SQL, sql } from 'drizzle-orm';
 
 import { type Db, rowsOf, type Session } from '../database/database';
 import { MAKER_RULES, makerOf } from '../makers/linking';
 import type { ProductFacts } from '../products/facts';
+import { NUTRIENT_KEYS } from './merging';
 import { MAX_PLACES, type Problem } from './problemCounter';
 
 /** How many of the file's products have each of these. */
@@ -108,7 +108,7 @@ export async function measureCoverage(db: Db): Promise<Coverage> {
     sql`select count(*)::int as products,
         count(*) filter (where facts ? 'brand')::int as brand,
         count(*) filter (where facts ? 'ingredients')::int as ingredients,
-        count(*) filter (where facts ?| string_to_array(${NUTRIENTS.join()}, ','))::int as nutrition,
+        count(*) filter (where facts ?| ${NUTRIENT_KEYS})::int as nutrition,
         count(*) filter (where facts ->> 'nutriScore' <> 'notApplicable')::int as grade,
         count(photos.barcode)::int as photo
       from staged_products s left join photos on photos.barcode = s.barcode`,

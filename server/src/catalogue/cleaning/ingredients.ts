@@ -13,7 +13,10 @@ const MARKED = /_([^_\s,;](?:[^_,;]*[^_\s,;])?)_/;
 
 /** A cosmetic's list may have one ingredient a line. Beside other separators, a line break is only wrapping. */
 function withLinesAsItems(cell: string): string {
-  const list = cell.replace(HEADING, '').trim();
+  const list = cell
+    .replace(HEADING, '')
+    .replace(/^ingr[ée]dients\s/i, '')
+    .trim();
   if (/[;•·]|,(?!(?<=\d,)\d|(?<=\bN,)N)/.test(list)) return list;
   return list
     .split(/[\r\n]+/)

@@ -1,4 +1,4 @@
-const MAX_ENTRIES = 10_000;
+const MAX_ENTRIES = 30_000;
 const MAX_KEY_LENGTH = 200;
 
 /** An export repeats a few thousand tags millions of times, so each is read once. Memory stays bounded. */

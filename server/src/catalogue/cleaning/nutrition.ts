@@ -1,8 +1,10 @@
 import { type Nutrient, NUTRIENTS, type Serving } from '@scanner/domain';
+import { isDrink } from '@scanner/domain/ingredients/levels';
 
 import type { ProductFacts } from '../../products/facts';
 import type { ProductCells } from '../files/productFields';
 import { GRAMS, KCAL, KJ_AS_KCAL, readAmount, type Reading, readQuantity } from './amounts';
+import { memoize } from './memoize';
 import { type Amounts, impossibleAmong, isEnergyContradicted, isEstimate } from './plausibility';
 import type { RowContext } from './rowContext';
 
@@ -21,15 +23,22 @@ function unitIn(text = ''): Basis['unit'] {
   return isVolume ? 'ml' : 'g';
 }
 
+const namesDrink = memoize((categories) => isDrink(categories.split(','), '100g'));
+
+function unitOfProduct({ format, categories }: ProductCells): Basis['unit'] {
+  if (format) return unitIn(format);
+  return categories && namesDrink(categories) ? 'ml' : undefined;
+}
+
 /** Undefined for amounts per serving, when the serving's size is unknown. */
 function readBasis(cells: ProductCells, context: RowContext, serving?: Serving): Basis | undefined {
-  const { nutritionPer, format } = cells;
+  const { nutritionPer } = cells;
   const { per100Heading, isOpen } = context;
   if (nutritionPer && !per100Heading && !PER_100.test(nutritionPer))
     return readQuantity(nutritionPer) ?? (/serving|portion/i.test(nutritionPer) ? serving : undefined);
-  // Open Food Facts files a liquid's amounts under "_100g" too, so there the pack's format has to tell.
-  const hint = isOpen ? format : per100Heading?.replace('_100g', '');
-  return { amount: 100, unit: unitIn(nutritionPer) ?? unitIn(hint) };
+  // Open Food Facts files a liquid's amounts under "_100g" too, so there the product has to tell.
+  const implied = isOpen ? unitOfProduct(cells) : unitIn(per100Heading?.replace('_100g', ''));
+  return { amount: 100, unit: unitIn(nutritionPer) ?? implied };
 }
 
 function readCell(nutrient: Nutrient, cells: ProductCells): Reading | undefined {

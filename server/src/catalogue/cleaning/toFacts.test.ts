@@ -121,6 +121,8 @@ test.each([
     { salt: '0,005 g', energyKj: '1 431,0 kJ', sugars: '1e-05' },
     { salt: 0.005, energyKcal: 342, sugars: 0 },
   ],
+  [{ sugars: '10', categories: 'en:beverages,en:sodas' }, { nutritionPer: '100ml' }],
+  [{ kind: 'beauty', ingredients: 'INGREDIENTS AQUA, TALC' }, { ingredients: 'AQUA, TALC' }],
   [{ sugars: '10', format: '33cl' }, { nutritionPer: '100ml' }],
   [
     { fat: '< 0,5 g', salt: '99 mg', energyKcal: '418,4 kJ' },
