@@ -83,6 +83,7 @@ export const GOOD_REQUESTS = {
   createMakerKey: { body: key },
   createThread: { body: thread },
   getMessages: { query: { after: 0 } },
+  getMakerThreads: { query: { cursor: cursorOf([WHEN, ID]) } },
   getMakerMessages: { query: { after: 0 } },
   readThread: { body: { seq: 0 } },
   readMakerThread: { body: { seq: 0 } },

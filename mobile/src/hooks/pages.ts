@@ -33,6 +33,6 @@ export function usePages<Item>(
     items: data?.pages.flatMap(({ items }) => items),
     waiting: !data || error || isFetchingNextPage ? loadStateOf(query) : null,
     error,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    loadMore: () => void (hasNextPage && !isFetching && !error && fetchNextPage()),
   };
 }

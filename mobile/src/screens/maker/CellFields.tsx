@@ -41,7 +41,7 @@ export function CellFields({ cells, refused, onChange, onSubmit, children }: Pro
 
   const choice = (field: CellField, names: [value: string, name: string][]): ReactElement => (
     <>
-      <Txt variant="label">{label}</Txt>
+      <Txt variant="label">{cellLabel(field, t)}</Txt>
       <Choices
         kind={names.length > 2 ? 'pills' : 'segments'}
         label={cellLabel(field, t)}
