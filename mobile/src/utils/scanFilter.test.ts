@@ -14,7 +14,7 @@ function describeResult({ kind, code }) {
 }
 
 /** What comes of frames 500 ms apart. A frame holds one read, several, or none (null). */
-function film(filter, reads, start = 0) {
+function scansOf(filter, reads, start = 0) {
   return reads.flatMap((raw, index) => {
     const results = [raw ?? []].flat().map((read) => filter.read(inside(read), start + index * 500));
     return results.filter(({ kind }) => kind !== 'ignored').map(describeResult);
@@ -59,29 +59,29 @@ test.each([
     [`${A} J204`, `${A} J205`],
   ],
   ['a wrong check digit is reported once', ['9521234000014', '9521234000014'], ['unreadable']],
-])('%s', (_, reads, scans) => expect(film(createScanFilter(), reads)).toEqual(scans));
+])('%s', (_, reads, scans) => expect(scansOf(createScanFilter(), reads)).toEqual(scans));
 
 test('a code still in view after going back from its sheet does not open it again', () => {
   const filter = createScanFilter();
-  film(filter, [A]);
+  scansOf(filter, [A]);
   filter.pause(50);
   filter.resume(60_000);
-  expect(film(filter, [A, A, B], 61_000)).toEqual([B]);
+  expect(scansOf(filter, [A, A, B], 61_000)).toEqual([B]);
 });
 
 test('a code that left the view before the camera went off counts as soon as it is back on', () => {
   const filter = createScanFilter();
-  film(filter, [A]);
+  scansOf(filter, [A]);
   filter.pause(10_000);
   filter.resume(60_000);
-  expect(film(filter, [A], 60_100)).toEqual([A]);
+  expect(scansOf(filter, [A], 60_100)).toEqual([A]);
 });
 
 test('short looks between other scans add up to having left the view', () => {
   const filter = createScanFilter();
   const scans = [A, B, '9521234000037', A].flatMap((code, turn) => {
     filter.resume(turn * 10_000);
-    const opened = film(filter, [code], turn * 10_000 + 900);
+    const opened = scansOf(filter, [code], turn * 10_000 + 900);
     filter.pause(turn * 10_000 + 950);
     return opened;
   });
@@ -90,15 +90,15 @@ test('short looks between other scans add up to having left the view', () => {
 
 test('a code brought back soon after leaving its sheet counts again', () => {
   const filter = createScanFilter();
-  film(filter, [A]);
+  scansOf(filter, [A]);
   filter.pause(50);
   filter.resume(4000);
-  expect(film(filter, [A], 5100)).toEqual([A]);
+  expect(scansOf(filter, [A], 5100)).toEqual([A]);
 });
 
 test('a lot read just after the camera went off still completes the scan', () => {
   const filter = createScanFilter();
-  film(filter, [A]);
+  scansOf(filter, [A]);
   filter.pause(20);
-  expect(film(filter, [[matrix('J204'), B]], 60)).toEqual(['+J204']);
+  expect(scansOf(filter, [[matrix('J204'), B]], 60)).toEqual(['+J204']);
 });
