@@ -8,6 +8,7 @@ import { SCANS_PER_SCREEN } from '../services/shopper/history';
 import type { Rows } from '../services/storage/collection';
 import type { LoadState } from '../types/loading';
 import { groupByDay, type HistorySlot, newestFirst } from '../utils/groupByDay';
+import { filterByProduct } from '../utils/savedProductSearch';
 import { inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
 import { loadStateOf } from './loadState';
@@ -54,16 +55,20 @@ function useScans(isShown: boolean): { rows: Rows<ScanEvent> | null; isLoaded: b
   return { rows: all ?? (newest && newest.size >= SCANS_PER_SCREEN ? newest : null), isLoaded: all !== null };
 }
 
-/** Newest first, under a heading for each of the phone's days. */
-export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null; showMore: () => void } {
+/** Those that match `typed`, newest first, under a heading for each of the phone's days. */
+export function useHistoryPages(
+  isShown: boolean,
+  typed: string,
+): { slots: HistorySlot[] | null; isLoaded: boolean; showMore: () => void } {
   const { history, sheets, sheetCache } = useShopper();
   const { rows, isLoaded } = useScans(isShown);
   const [count, setCount] = useState(PAGE_SIZE);
   const scans = useMemo(() => rows && newestFirst(rows.values()), [rows]);
+  const summaries = useStore(sheets.summaries.rows, (all) => (typed === '' ? null : all));
   const today = useToday();
   const slots = useMemo(
-    () => scans && groupByDay(scans.slice(0, count), new Date(today)),
-    [scans, count, today],
+    () => scans && groupByDay(filterByProduct(scans, typed, summaries).slice(0, count), new Date(today)),
+    [scans, typed, summaries, count, today],
   );
 
   useEffect(() => {
@@ -89,7 +94,7 @@ export function useHistoryPages(isShown: boolean): { slots: HistorySlot[] | null
     enabled: isLoaded && isShown,
   });
 
-  return { slots, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
+  return { slots, isLoaded, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
 }
 
 /** Refreshed each time that it comes into view. */

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { aProduct, backend, barcodeNumber } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
-import { press } from '../../../test/touch';
+import { fill, press } from '../../../test/touch';
 
 const UNKNOWN = barcodeNumber(1);
 
@@ -18,6 +18,26 @@ test('a row gets its name once its product is known', async () => {
   backend.addProducts(aProduct(UNKNOWN, { name: 'Thé vert' }));
   await press('History', 'tab');
   expect(screen.getByText('Thé vert')).toBeOnTheScreen();
+});
+
+test('a long history opens on its newest scans before the rest is read, and can be searched', async () => {
+  const first = await launchApp();
+  for (let number = 10; number < 30; number++) {
+    backend.addProducts(aProduct(barcodeNumber(number), { name: `Thé ${number}` }));
+    await settle(() => first.shopper.history.record(barcodeNumber(number)));
+  }
+  const { shopper } = await launchApp();
+  const load = jest.spyOn(shopper.history, 'load').mockResolvedValue(new Map());
+  await press('History', 'tab');
+  expect(shopper.history.rows.getState()).toBeNull();
+  expect(screen.getByText('Thé 29')).toBeOnTheScreen();
+
+  load.mockRestore();
+  await settle(shopper.history.load);
+  await press('Search my scans', 'switch');
+  await fill('Search for a product', 'the 11');
+  expect(screen.getAllByText(/^Thé/).map((row) => row.children[0])).toEqual(['Thé 11']);
+  expect(screen.queryByText('Delete all history')).toBeNull();
 });
 
 test('at midnight, Today becomes Yesterday', async () => {

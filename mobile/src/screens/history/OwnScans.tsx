@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ScanEvent } from '@scanner/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -18,10 +18,11 @@ import { useFormats } from '../../i18n/formats';
 import { joinDetails } from '../../utils/productText';
 import { MedalCard } from './MedalCard';
 
-export function OwnScans(): ReactElement | null {
+export function OwnScans({ search }: { search: string }): ReactElement | null {
   const { t } = useTranslation();
   const deleteScans = useDeleteScans();
-  const { slots, showMore } = useHistoryPages(useIsFocused());
+  const { slots, isLoaded, showMore } = useHistoryPages(useIsFocused(), search);
+  const isSearching = search.trim() !== '';
   const [toDelete, setToDelete] = useState<ScanEvent | 'all' | null>(null);
   if (!slots) return null;
 
@@ -36,16 +37,23 @@ export function OwnScans(): ReactElement | null {
             <ScanRow scan={item.scan} onDelete={setToDelete} />
           ) : (
             <DayHeading {...item}>
-              {index === 0 && (
+              {index === 0 && !isSearching && (
                 <Button label={t('history.deleteAll')} variant="plain" onPress={() => setToDelete('all')} />
               )}
             </DayHeading>
           )
         }
         onEndReached={showMore}
-        ListHeaderComponent={MedalCard}
+        // The first frame draws only what is in view.
+        drawDistance={isLoaded ? undefined : 0}
+        scrollsToTopOn={search}
+        ListHeaderComponent={isSearching ? null : MedalCard}
         ListEmptyComponent={
-          <EmptyState icon="time-outline" title={t('history.empty')} body={t('history.emptyHint')} />
+          isSearching ? (
+            <EmptyState icon="search" title={t('common.noMatch')} />
+          ) : (
+            <EmptyState icon="time-outline" title={t('history.empty')} body={t('history.emptyHint')} />
+          )
         }
       />
       {toDelete && (
@@ -79,7 +87,13 @@ function DayHeading({
   );
 }
 
-function ScanRow({ scan, onDelete }: { scan: ScanEvent; onDelete: (scan: ScanEvent) => void }): ReactElement {
+const ScanRow = memo(function ScanRow({
+  scan,
+  onDelete,
+}: {
+  scan: ScanEvent;
+  onDelete: (scan: ScanEvent) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const openSheet = useOpenSheet();
@@ -100,4 +114,4 @@ function ScanRow({ scan, onDelete }: { scan: ScanEvent; onDelete: (scan: ScanEve
       />
     </ProductRow>
   );
-}
+});

@@ -80,7 +80,7 @@ test('a slow photo and a rate-limited rating hold up no tick', async () => {
   const { shopper } = await startServices();
   backend.hold('submitProduct');
   backend.refuse('putRating', 429, 'limit_reached', { times: 1, retryAfter: 20 });
-  await shopper.submitProduct(barcodeNumber(1), { name: 'Thé', maker: '' }, null);
+  await shopper.submissions.submitProduct(barcodeNumber(1), { name: 'Thé', maker: '' }, null);
   await shopper.ratings.save(A, { taste: 4 });
   await add(shopper, A);
   await pass(19_500);
