@@ -94,7 +94,7 @@ test('a maker who has not joined takes no message, and past the limit the text i
   openPhone,
 }) => {
   const { page } = await openShopper(openPhone, HONEY);
-  await press(page, 'Message maker');
+  await press(page, 'Message maker, This maker has not joined yet');
   await expect(page.getByText('This maker has not joined yet')).toBeVisible();
   await expect(box(page)).toBeHidden();
   await inspect(page, 'chat-not-joined');
