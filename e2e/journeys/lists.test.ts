@@ -66,6 +66,8 @@ test('a toast takes no tap that is meant for a bar, and several recalls make one
   const { page } = await openWithList({ openPhone, server }, [{ barcode: SAMPLES.honey }]);
   // `click` would wait for the toast to go.
   async function tapAtOnce(target) {
+    // Any sooner, the app would take it for the second half of a double tap.
+    await page.waitForTimeout(500);
     const { x, y, width, height } = await target.boundingBox();
     await page.touchscreen.tap(x + width / 2, y + height / 2);
   }

@@ -6,6 +6,14 @@ import { A, B, C } from './backend';
 import { settle } from './launchApp';
 import { launchAt, press } from './touch';
 
+// Toasts must outlast a test, however busy the machine is.
+const { setTimeout: realSetTimeout } = globalThis;
+beforeEach(() => {
+  globalThis.setTimeout = (run, ms, ...rest) =>
+    realSetTimeout(ms > 2000 ? () => undefined : run, ms, ...rest);
+});
+afterEach(() => void (globalThis.setTimeout = realSetTimeout));
+
 export const [HONEY, BISCUITS, SHAMPOO] = ['Miel de lavande', 'Sablés au beurre', 'Shampoing doux'];
 
 export const placeOf = (node, edge) =>

@@ -26,6 +26,8 @@ interface ScanToTick {
   /** The oldest scan that is recalled or avoided, until the shopper has said what to do. */
   warning: TickScan | undefined;
   scan: (pack: PackCode) => void;
+  /** The lot of the pack just scanned, from its second code. */
+  addLot: (pack: PackCode) => void;
   /** With no answer, the list goes back to what it was before the scan. */
   answerWarning: (isTaken?: boolean) => void;
   addAndTick: () => void;
@@ -107,6 +109,7 @@ export function useScanToTick(list: ListName): ScanToTick {
     last,
     warning,
     scan: (pack) => inBackground(scan(pack)),
+    addLot: (pack) => amend(pack.barcode, pack),
     addAndTick: () => last && inBackground(addAndTick(last.barcode)),
     tickLine: (key) => last && inBackground(tick(last.barcode, key)),
     undo: () => last && inBackground(undo(last)),

@@ -14,7 +14,7 @@ import { useListActions } from '../../hooks/listActions';
 import { useEntryDraft } from '../../hooks/listEntryDraft';
 import { useEntryLine, useFirstAisles } from '../../hooks/lists';
 import { useProductSummary } from '../../hooks/productLine';
-import { useOpenSheet } from '../../hooks/sheet';
+import { useOpenSheet, useSheet } from '../../hooks/sheet';
 import { SPACE } from '../../theme';
 import type { ListEntry } from '../../types/list';
 import { aisleOfEntry, walkingOrder } from '../../utils/arrangeList';
@@ -32,8 +32,6 @@ export function EntryMenu({ entry, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const openSheet = useOpenSheet();
   const actions = useListActions();
-  const openStore = useOpenStore();
-  const isOnline = useIsOnline();
   const product = useProductSummary(entry.key);
   const line = useEntryLine(entry);
   const draft = useEntryDraft(entry);
@@ -44,7 +42,6 @@ export function EntryMenu({ entry, onClose }: Props): ReactElement {
   const { barcode } = entry;
   const name = entry.text ?? line.name;
   const list = t(`lists.${otherList(entry.list)}`);
-  const store = readStoreUrl(product?.storeUrl ?? '');
 
   /** Every way out saves what was typed first. */
   const closing = (action?: () => void) => (): void => {
@@ -52,12 +49,6 @@ export function EntryMenu({ entry, onClose }: Props): ReactElement {
     onClose();
     action?.();
   };
-
-  function visit(url: string): void {
-    // The offline toast would lie behind the drawer; iOS shows no browser while a drawer is closing.
-    if (!isOnline) closing()();
-    openStore(url);
-  }
 
   if (isChoosingAisle) {
     return (
@@ -97,9 +88,7 @@ export function EntryMenu({ entry, onClose }: Props): ReactElement {
         maxLength={LIMITS.noteLength}
         {...draft.field('note')}
       />
-      {product && store.ok && (
-        <StoreCard makerName={product.makerName} host={store.host} onPress={() => visit(store.url)} />
-      )}
+      {barcode !== null && <StoreLink barcode={barcode} onClose={closing()} />}
       {barcode !== null && (
         <MenuRow
           label={t('lists.openSheet')}
@@ -131,6 +120,24 @@ export function EntryMenu({ entry, onClose }: Props): ReactElement {
       />
     </Drawer>
   );
+}
+
+/** It refreshes the sheet, since a refresh of the list does not bring a link that the maker has changed. */
+function StoreLink({ barcode, onClose }: { barcode: string; onClose: () => void }): ReactElement | null {
+  const openStore = useOpenStore();
+  const isOnline = useIsOnline();
+  const summary = useProductSummary(barcode);
+  const product = useSheet(barcode).sheet?.product ?? summary;
+  const store = readStoreUrl(product?.storeUrl ?? '');
+  if (!product || !store.ok) return null;
+
+  function visit(url: string): void {
+    // The offline toast would lie behind the drawer; iOS shows no browser while a drawer is closing.
+    if (!isOnline) onClose();
+    openStore(url);
+  }
+
+  return <StoreCard makerName={product.makerName} host={store.host} onPress={() => visit(store.url)} />;
 }
 
 const styles = StyleSheet.create({ aisles: { gap: SPACE.rows } });

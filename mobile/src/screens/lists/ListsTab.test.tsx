@@ -146,7 +146,9 @@ test('a product that the catalogue lacks is listed under its recall’s title, o
   const { shopper } = await launchAt('lists');
   await settle(() => shopper.lists.add('repurchase', [{ barcode: recalled }, { barcode: submitted }]));
   await settle(backend.goOffline);
-  await settle(() => shopper.submitProduct(submitted, { name: 'Confiture', maker: '', kind: 'food' }, null));
+  await settle(() =>
+    shopper.submissions.submitProduct(submitted, { name: 'Confiture', maker: '', kind: 'food' }, null),
+  );
   expect(names()).toEqual(['Lait de croissance', 'Confiture']);
 });
 

@@ -15,7 +15,7 @@ export function ScanToTickScreen({ route, navigation }: ScreenProps<'ScanToTick'
   const { t } = useTranslation();
   const { list } = route.params;
   const basket = useBasket(list);
-  const { last, warning, scan, answerWarning, addAndTick, tickLine, undo } = useScanToTick(list);
+  const { last, warning, scan, addLot, answerWarning, addAndTick, tickLine, undo } = useScanToTick(list);
 
   const header = (
     <TitleBar title={t('lists.scanToTick')} subtitle={t('lists.progress', basket)}>
@@ -23,7 +23,12 @@ export function ScanToTickScreen({ route, navigation }: ScreenProps<'ScanToTick'
     </TitleBar>
   );
   return (
-    <ScanningPage header={header} onScan={(_, pack) => scan(pack)} isPaused={warning !== undefined}>
+    <ScanningPage
+      header={header}
+      onScan={(_, pack) => scan(pack)}
+      onScanCompleted={(_, pack) => addLot(pack)}
+      isPaused={warning !== undefined}
+    >
       <KeepAwake />
       {last && <TickOutcome list={list} scan={last} onAdd={addAndTick} onTickLine={tickLine} onUndo={undo} />}
       {warning && <TickWarning pack={warning} onAnswer={answerWarning} />}

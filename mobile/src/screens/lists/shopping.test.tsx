@@ -21,15 +21,24 @@ import { phone } from '../../../test/phone';
 import { press, show } from '../../../test/touch';
 import { SwipeToDelete } from './SwipeToDelete';
 
+// The swipeable measures its bin on the UI thread. Here the bin starts at the row's left edge.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  measure: () => ({ pageX: 0 }),
+}));
+
 const [MILK, CHOCOLATE] = [1, 2].map(barcodeNumber);
 
 /** The events that the system sends to the row's pan gesture. */
-function swipe(name, translationX) {
+async function swipe(name, translationX) {
   let row = screen.getByRole('checkbox', { name: `In basket: ${name}` });
   while (row.type !== SwipeToDelete) row = row.parent;
   const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
   const [pan] = row.findAll(({ props }) => props.gesture);
-  return settle(() =>
+  const [box] = pan.findAll(({ props }) => props.onLayout);
+  await settle(() => box.props.onLayout({ nativeEvent: { layout: { width: 350 } } }));
+  await settle(() =>
     fireGestureHandler(
       pan.props.gesture,
       states.map((state) => ({ state, translationX, velocityX: 0 })),
@@ -123,8 +132,10 @@ describe('ticking', () => {
   test('a recall that arrives after the next scan still interrupts, about its own product', async () => {
     backend.blocksSockets = true;
     await openList();
-    backend.addRecall(aRecall(A));
     await press('Scan to tick');
+    // Only the sheet can then bring the recall.
+    backend.refuse('getActiveRecalls', 503, 'database_unavailable');
+    backend.addRecall(aRecall(A));
     const slow = backend.hold('getSheet');
     await show(A);
     await show(B);
