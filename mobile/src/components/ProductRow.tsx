@@ -80,7 +80,7 @@ export function ProductRow({
         style={[styles.main, Boolean(children) && styles.besideControls]}
       >
         <View style={struck && styles.faded}>
-          <Thumbnail photoUri={line.photoUri} kind={line.kind} size={52} />
+          <Thumbnail photoUri={line.photoUri} kind={line.kind} aisle={line.aisle} size={52} />
           {grade && (
             <View style={styles.grade}>
               <GradeRing mark={grade} size={26} />

@@ -276,6 +276,5 @@ test('with the keyboard open, a search has the screen to itself and a toast stay
 
   await press('Options for Item 3');
   await press('Remove');
-  const pill = screen.root.findAll(({ props }) => props.role === 'alert').at(-1);
-  expect(placeOf(pill, 'bottom')).toBeGreaterThan(300);
+  expect(placeOf(screen.getByText('Item 3 removed'), 'bottom')).toBeGreaterThan(300);
 });
