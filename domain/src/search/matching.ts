@@ -19,7 +19,7 @@ const DISTANCE = {
 };
 
 /** So many words are likely copied from a pack, where singular or plural settles a tie. Fewer name a kind of product. */
-const TERMS_OF_A_LABEL = 3;
+export const TERMS_OF_A_LABEL = 3;
 
 /** Fewer digits are more likely a format or a name, such as "1664". */
 const BARCODE_PART = /^\d{5,14}$/;

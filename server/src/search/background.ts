@@ -7,6 +7,7 @@ import { addMilliseconds, HOUR_MS } from '../time';
 import { indexQueuedBatch, PRODUCTS_PER_BATCH, rankScannedSince, updateSearchIndex } from './indexing';
 
 const CHECK_EVERY_MS = 5000;
+const PAUSE_AFTER_FAILURE_MS = 60_000;
 
 /** Keeps what is made from the catalogue up to date: after an upgrade, a relinking or an interrupted import too. */
 export function startIndexing(deps: Dependencies): { stop(): Promise<void> } {
@@ -16,8 +17,12 @@ export function startIndexing(deps: Dependencies): { stop(): Promise<void> } {
 
   async function repeat(name: string, pauseMs: number, job: () => Promise<unknown>): Promise<void> {
     while (!signal.aborted) {
-      await job().catch((error: unknown) => logFailure(log, name, error));
-      await sleep(pauseMs, undefined, { signal }).catch(() => undefined);
+      let pause = pauseMs;
+      await job().catch((error: unknown) => {
+        logFailure(log, name, error);
+        pause = PAUSE_AFTER_FAILURE_MS;
+      });
+      await sleep(pause, undefined, { signal }).catch(() => undefined);
     }
   }
 

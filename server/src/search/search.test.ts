@@ -3,12 +3,13 @@ import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { operatorOf } from '../../test/catalogue';
-import { enrol, numberedBarcode, times, useAllButOne } from '../../test/fixtures';
+import { enrol, numberedBarcode, times } from '../../test/fixtures';
 import { A, testServer } from '../../test/server';
+import { consumeRateLimit } from '../http/rateLimit';
 import { makers } from '../makers/tables';
 import { products } from '../products/tables';
 import { PRODUCTS_PER_BATCH, rankScannedSince, updateSearchIndex } from './indexing';
-import { SEARCHES } from './routes';
+import { SEARCHES, SEARCHES_PER_COUNT } from './routes';
 import { searchWords } from './tables';
 
 const server = testServer();
@@ -141,7 +142,17 @@ test('a query past a limit is refused, and none is logged', async () => {
   expect((await search('a'.repeat(SEARCH_LIMITS.length + 1))).body.error).toBe('request_invalid');
   expect((await search('a\0')).body.error).toBe('request_invalid');
   expect((await search('lait', 'nonsense')).body.error).toBe('cursor_invalid');
-  await useAllButOne(server, SEARCHES, '127.0.0.1');
-  expect([(await search('lait')).status, (await search('lait')).status]).toEqual([200, 429]);
+  const remoteAddress = '192.0.2.1';
+  await consumeRateLimit(
+    server.db,
+    server.now,
+    SEARCHES,
+    remoteAddress,
+    SEARCHES.perHour - SEARCHES_PER_COUNT,
+  );
+  const statuses = [];
+  while (statuses.length <= SEARCHES_PER_COUNT)
+    statuses.push((await server.app.inject({ url: '/search?q=lait', remoteAddress })).statusCode);
+  expect(statuses).toEqual([...times(SEARCHES_PER_COUNT, () => 200), 429]);
   expect(server.logs).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
   isStopWord,
   searchDistance,
   searchTerms,
+  TERMS_OF_A_LABEL,
 } from '@scanner/domain';
 
 import type { Db } from '../database/database';
@@ -39,20 +40,24 @@ export function prepareSearch(db: Db): Search {
       ...terms.map(asTyped),
     ]);
     const matches = await readCandidates(known, limit);
-    if (matches.length < FEW_MATCHES)
+    // Several words are unlikely to match a product by mistake.
+    if (matches.length < (terms.length >= TERMS_OF_A_LABEL ? 1 : FEW_MATCHES))
       return [...matches, ...(await readCandidates(await readVocabulary(terms.map(asMistyped)), limit))];
     if (matches.length <= WINDOW || isStopWord(last.typed) || known.at(-1)?.words.length === 0)
       return matches;
 
     const name = wholeNameWord(query);
     const whole = known.map((term) => ({ ...term, prefixes: [] }));
-    const hasOnlyWholeWords = matches.every(({ words }) => words.includes(last.stem));
-    const closer = await Promise.all([
-      name ? readCandidates([{ words: [name], prefixes: [], products: 1 }], limit) : [],
-      firstWords ? readCandidates([firstWords, ...whole], limit) : [],
-      hasOnlyWholeWords ? [] : readCandidates(whole, limit),
-    ]);
-    return [...closer.flat(), ...matches];
+    const closerKinds = [
+      name && [{ words: [name], prefixes: [], products: 1 }],
+      firstWords && [firstWords, ...whole],
+      matches.some(({ words }) => !words.includes(last.stem)) && whole,
+    ];
+    let closer: Candidate[] = [];
+    for (const kind of closerKinds)
+      if (kind && closer.length < limit)
+        closer = withoutRepeats([...closer, ...(await readCandidates(kind, limit))]);
+    return [...closer, ...matches];
   }
 
   return async (query, count) => {

@@ -11,6 +11,8 @@ import { readState, removeAllFiles } from './files';
 import { createReader, type OfflineReader } from './reader';
 
 const UPDATE_EVERY_MS = 24 * 60 * 60 * 1000;
+/** A weak signal comes back with no event from the system. */
+const RETRY_MS = 15_000;
 
 type AppStatus = StoreApi<{ isOnline: boolean; isInFront: boolean }>;
 
@@ -117,7 +119,13 @@ export function createOfflineCatalogue(onChanged: () => void): OfflineCatalogue 
         const { isOnline, isInFront } = app.getState();
         if (isOnline && isInFront) inBackground(enqueue(updateIfDue));
       }
+      let retry: ReturnType<typeof setTimeout> | undefined;
       const stops = [
+        () => clearTimeout(retry),
+        status.subscribe(({ problem }) => {
+          clearTimeout(retry);
+          if (problem === 'offline') retry = setTimeout(check, RETRY_MS);
+        }),
         app.subscribe(check),
         watchWifi((isUnmetered) => {
           isOnWifi = isUnmetered;
