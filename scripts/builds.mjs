@@ -43,7 +43,7 @@ async function precompress(folder) {
   const files = names
     .filter((name) => /\.(html|js|css|ttf|wasm)$/.test(name))
     .map((name) => join(folder, name));
-  // The two highest qualities are far slower, and every changed source pays for them.
+  // The two highest qualities would make every rebuild far slower.
   const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
   await Promise.all(
     files.map(async (file) => {

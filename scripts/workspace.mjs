@@ -18,7 +18,7 @@ export function runNode(args, { cwd = ROOT, env, stdio = 'inherit' } = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Set-up talks on stderr, so that a command's own output can be piped. */
+/** Set-up writes to stderr, so that a command's own output can be piped. */
 const TO_STDERR = ['ignore', 2, 2];
 
 /** A folder's own time counts too: it moves when a file is deleted. */

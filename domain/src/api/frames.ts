@@ -10,7 +10,7 @@ export const SOCKET_UNAUTHORIZED = 4401;
 export const clientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('auth'), token: z.string().max(200) }),
   z.object({ type: z.literal('message.send'), threadId: id, clientId: id, ciphertext }),
-  // Phones cannot see protocol pings, and need their own way to notice a dead line.
+  // React Native does not expose WebSocket pings, so the app sends its own to detect a dead connection.
   z.object({ type: z.literal('ping') }),
 ]);
 export type ClientFrame = z.infer<typeof clientFrame>;

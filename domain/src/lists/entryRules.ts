@@ -33,7 +33,7 @@ export function patchEntry(entry: EntryState, patch: EntryPatch): EntryState {
   };
 }
 
-/** Adds an entry, or asks again for the one that is there, which keeps the fields that are not given. */
+/** Adds an entry. Adding an existing one again unticks it, and keeps the fields that are not given. */
 export function putEntry(
   entry: EntryState | undefined,
   { list, key, barcode, text }: EntryTarget,
@@ -57,7 +57,7 @@ export function putEntry(
 export function clearEntry(entry: EntryState, seenAskedAt: string): EntryState | undefined {
   if (!entry.ticked) return entry;
   if (Date.parse(lastAskedAt(entry)) <= Date.parse(seenAskedAt)) return undefined;
-  // This phone's tick was for the earlier request. Left in place, it would hide the new one.
+  // The entry was added again after this phone ticked it. Untick it, or it would look already bought.
   return entry.tickedBy === null ? patchEntry(entry, { ticked: false }) : entry;
 }
 

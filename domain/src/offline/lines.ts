@@ -2,7 +2,7 @@ import { NUTRIENTS } from '../rules/vocabulary';
 import { product as productSchema, type Nutrition, type Product } from '../schemas/product';
 import { parseTolerantly } from '../schemas/tolerant';
 
-/** Names would double the catalogue, so values go by position. Phones store these: only ever add at the end. */
+/** Values are positional, as field names would double the size. Phones store this order: only append. */
 const COLUMNS = [
   ...['name', 'brand', 'makerName', 'format', 'packaging', 'ingredients', 'ingredientMarks', 'allergenWords'],
   ...['namedAllergens', 'namedTraces', 'allergens', 'traces', 'additiveWords', 'additives', 'categories'],

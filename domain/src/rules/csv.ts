@@ -6,7 +6,7 @@ function cell(value: string | number): string {
   return `"${text.replace(/"/g, '""')}"`;
 }
 
-/** With the mark by which Excel recognises UTF-8. */
+/** Starts with a byte order mark, without which Excel does not read the file as UTF-8. */
 export function toCsv(rows: (string | number)[][], separator: ',' | ';'): string {
   return BYTE_ORDER_MARK + rows.map((row) => `${row.map(cell).join(separator)}\r\n`).join('');
 }

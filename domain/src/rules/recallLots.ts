@@ -11,7 +11,7 @@ export function lotsOf<Lot extends { barcode: string | null }>(
   return lots.filter((lot) => lot.barcode === null || keys.includes(lot.barcode));
 }
 
-/** `notListed` never means that a pack is spared: notices also describe lots in prose and in attachments. */
+/** `notListed` does not mean that a pack is unaffected: notices also describe lots in prose and in attachments. */
 export type LotVerdict = 'named' | 'everyLot' | 'notListed';
 
 const EVERY_LOT = /^(tous|tout|toutes)( les?)?( lots?)?( sont)?( concernes?| confondus?)?\W*$/;

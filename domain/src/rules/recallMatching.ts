@@ -57,7 +57,7 @@ export function isMatchedByName(notice: NamedNotice & { barcodes: string[] }): b
   return notice.barcodes.length === 0 && notice.brand !== '' && notice.productName !== '';
 }
 
-/** Finds, among `notices`, those with a product's brand and the telling words of its name. */
+/** Finds, among `notices`, those with a product's brand and the distinctive words of its name. */
 export function createNameMatcher<Notice extends NamedNotice>(
   notices: Notice[],
 ): (product: NamedProduct) => Notice[] {

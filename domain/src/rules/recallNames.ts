@@ -1,6 +1,6 @@
 import { barcodeUse } from './barcode';
 
-/** A recall names a product that the catalogue lacks, unless shops reuse its code. */
+/** A name for an unknown product, taken from its recall. None for a code that shops reuse. */
 export function nameInRecalls({
   barcode,
   recalls,

@@ -12,7 +12,7 @@ export function foldText(text: string): string {
     .trim();
 }
 
-/** All that a maker is told about who wrote. */
+/** The anonymous label under which a maker sees a thread's shopper. */
 export function customerTag(threadId: string): string {
   return threadId.slice(-4);
 }

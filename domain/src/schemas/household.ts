@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { instant } from './common';
 
-/** All that tells a household's phones apart. Their number is the size of a full household. */
+/** Members are identified only by colour, so the number of colours is also a household's size limit. */
 export const MEMBER_COLOURS = ['green', 'pink', 'yellow', 'blue', 'orange', 'purple', 'red', 'grey'] as const;
 export const memberColour = z.enum(MEMBER_COLOURS);
 export type MemberColour = z.infer<typeof memberColour>;

@@ -26,7 +26,7 @@ export type CodeRequest = z.infer<typeof makerLogin>;
 export const makerVerification = z.object({ email: emailAddress, code: signInCode, deviceId });
 export type CodeProof = z.infer<typeof makerVerification>;
 
-/** Every EAN-8 key starts with zeros, so a prefix of zeros would take them all. */
+/** Every EAN-8 key starts with zeros, so a prefix of zeros would claim every EAN-8 product. */
 export const companyPrefix = z
   .string()
   .regex(/^(?!0000)\d{4,12}$/, 'not a GS1 company prefix of 4 to 12 digits');

@@ -102,7 +102,7 @@ export const productFeedback = z.object({
 });
 export type ProductFeedback = z.infer<typeof productFeedback>;
 
-/** All that a maker learns of a shopper's report. */
+/** A shopper's report as the maker sees it, without its sender. */
 export const reportedMistake = z.object({
   barcode: barcodeKey,
   productName: z.string(),

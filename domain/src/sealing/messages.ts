@@ -4,7 +4,7 @@ import { base64 } from '@scure/base';
 import type { Sender } from '../schemas/chat';
 import { encrypt, decrypt } from './aead';
 
-/** Bound into the seal, so that a message cannot be moved, repeated or given to the other side. */
+/** Authenticated with the ciphertext, so that a message cannot be moved, replayed or attributed to the other side. */
 export interface Envelope {
   threadId: string;
   sender: Sender;

@@ -18,7 +18,7 @@ export async function startThreadKey(
   };
 }
 
-/** The maker's side; null when the encapsulation is no usable point. */
+/** The maker's side; null when the encapsulation is not a valid X25519 public key. */
 export async function joinThreadKey(
   makerPrivateKey: string,
   thread: { id: string; encapsulation: string },

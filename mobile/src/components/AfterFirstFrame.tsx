@@ -1,6 +1,6 @@
 import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
-/** Holds back what can wait a frame, so that what the shopper came for is drawn sooner. */
+/** Renders its children one frame late, so that the content above them is drawn sooner. */
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
   const [isDue, setDue] = useState(false);
   useEffect(() => {

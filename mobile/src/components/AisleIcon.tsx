@@ -32,7 +32,7 @@ interface Props {
   tone?: Tone;
 }
 
-/** Always decoration: whatever holds it carries the name. */
+/** Decorative: its parent must have the accessibility label. */
 export function AisleIcon({ aisle, size = 22, tone = 'text' }: Props): ReactElement {
   const color = useTheme().colors[tone];
   return (

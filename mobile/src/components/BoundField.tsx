@@ -12,7 +12,7 @@ import { Field, type FieldProps } from './Field';
 interface Props<Values extends FieldValues, Output> extends FieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
-  /** Words the schema's complaint for the person typing. */
+  /** Turns a validation error into the message shown beside the field. */
   explain: (error: FieldError) => string;
 }
 

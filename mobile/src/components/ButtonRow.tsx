@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, type Theme, useStyles } from '../theme';
 
 interface Props {
-  /** The main action comes last, and lands under the thumb. */
+  /** Put the main action last: it is drawn on the side of the chosen hand. */
   children: ReactNode;
 }
 

@@ -35,7 +35,7 @@ export function Drawer({ title, onClose, children }: Props): ReactElement | null
     ignoreSecondTap();
     return ignoreSecondTap;
   }, []);
-  // It would cover a screen that opens over its own, as from a notification. It comes back with its own.
+  // Hidden while its screen is unfocused, or it would cover a screen opened on top, as from a notification.
   if (!useIsFocused()) return null;
 
   return (

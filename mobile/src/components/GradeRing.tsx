@@ -20,7 +20,7 @@ interface Props {
   size: number;
 }
 
-/** Our own ring: the official Nutri-Score logo is a trademark. Whatever holds it says the grade aloud. */
+/** Our own ring: the official Nutri-Score logo is a trademark. Its parent's accessibility label must give the grade. */
 export function GradeRing({ mark, size }: Props): ReactElement {
   const tone = TONES[mark];
   const ring = {

@@ -13,7 +13,7 @@ interface Props {
   tone?: Tone;
 }
 
-/** Always decoration: whatever holds it carries the name. */
+/** Decorative: its parent must have the accessibility label. */
 export function Icon({ name, size = 22, tone = 'text' }: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={useTheme().colors[tone]} />;
 }

@@ -12,7 +12,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A quiet remark about the content beside it. */
+/** A short secondary message about the content beside it. */
 export function Note({ icon, text, tone = 'caution', children }: Props): ReactElement {
   const styles = useStyles(makeStyles);
   return (

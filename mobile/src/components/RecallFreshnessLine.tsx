@@ -9,7 +9,7 @@ interface Props {
   feed: RecallFeedState;
 }
 
-/** The app never says "no recall": it says how recent its knowledge is. */
+/** Shows when recalls were last checked. The app never says "no recall", since its data can be incomplete. */
 export function RecallFreshnessLine({ feed }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();

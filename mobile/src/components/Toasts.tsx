@@ -161,7 +161,7 @@ function Pill({ text, action, isWarning, onDone }: ToastMessage & { onDone: () =
 
 function makeStyles({ colors, handedRow }: Theme) {
   return StyleSheet.create({
-    // Out of the flow, so that the library's boxes stay empty: they would take the taps meant for the bars.
+    // Absolute, so that the library's containers have no size: they would intercept taps meant for the bars.
     anchor: { position: 'absolute', alignSelf: 'center', alignItems: 'center', pointerEvents: 'box-none' },
     pill: {
       maxWidth: '100%',

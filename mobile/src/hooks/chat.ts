@@ -159,7 +159,7 @@ export function useConversation(
   const { chat, outbox, queryClient } = useShopper();
   const all = useThreads(chat.threadStore);
   const ofProduct = all?.filter((thread) => thread.barcode === barcode) ?? [];
-  // Fixed at the first message, so that a sheet that then changes cannot take it out of view.
+  // Fixed at the first message, so that the conversation stays in view if the product then changes maker.
   const [chosenId, setChosenId] = useState(askedMakerId);
   const makerId = chosenId ?? product?.makerId ?? ofProduct[0]?.makerId;
   const threads = ofProduct.filter((thread) => thread.makerId === makerId);

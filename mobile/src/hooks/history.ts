@@ -25,7 +25,7 @@ export function useDeleteScans(): (which: ScanEvent | 'all') => void {
   return (which) => inBackground(which === 'all' ? history.clear() : history.forget(which));
 }
 
-/** The newest scans at once, then all of them. Out of sight it stops watching, so that a scan costs it nothing. */
+/** The newest scans first, then all of them. Unsubscribes while hidden, so that a scan does not re-render it. */
 function useScans(isShown: boolean): { rows: Rows<ScanEvent> | null; isLoaded: boolean } {
   const { history, sheets } = useShopper();
   const [newest, setNewest] = useState<Rows<ScanEvent> | null>(null);

@@ -1,7 +1,7 @@
 import { useUnreadAlertCount } from './alerts';
 import { useUnreadThreadCount } from './chat';
 
-/** What waits in each part of the Inbox. */
+/** The number of unread items in each part of the Inbox. */
 export function useUnreadCounts(): { recalls: number; messages: number } {
   return { recalls: useUnreadAlertCount(), messages: useUnreadThreadCount() };
 }

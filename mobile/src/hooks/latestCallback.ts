@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
-/** One function for the life of a component, for a library that keeps the first one that it is given. */
+/** A stable function that calls the latest callback, for a library that keeps the first one that it is given. */
 export function useLatestCallback<Input>(callback: (input: Input) => void): (input: Input) => void {
   const latest = useRef(callback);
   useLayoutEffect(() => {

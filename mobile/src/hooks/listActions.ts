@@ -10,7 +10,7 @@ import { useShopper } from './appServices';
 import { useToast } from './toast';
 
 interface ListActions {
-  /** `name` is how a toast calls the item. */
+  /** `name` is the item's name in the toast. */
   add: (list: ListName, item: Listable, name: string) => void;
   /** Says how many were added, and how many were not. */
   addAll: (list: ListName, items: Listable[]) => Promise<void>;

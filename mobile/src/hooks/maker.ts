@@ -44,7 +44,7 @@ export function useSetMessageMails(): UseMutationResult<void, Error, boolean> {
 
 export const useKeyState = (): KeyState => useStore(useMakerServices().keyring.state);
 
-/** No frame tells of a key reset or of a colleague's work, so the server is asked whenever `view` changes. */
+/** No frame announces the operator's key reset, so the console refreshes whenever `view` changes. */
 export function useMakerRefresh(view: string): void {
   const { keyring, threadStore } = useMakerServices();
   useEffect(

@@ -35,7 +35,7 @@ function reasonOf(error: string, t: TFunction): string {
 const describeRefusal = ({ change, error }: RefusedChange, t: TFunction): string =>
   `${t('problem.refused', { what: subjectOf(change, t) })}. ${reasonOf(error, t)}`;
 
-/** Tells the shopper what happened behind the screen. `navigation` is null until it can take a notification's tap. */
+/** Shows background problems and recall notifications as toasts. `navigation` is null until it is ready. */
 export function useProblemToasts(navigation: NavigationContainerRef<Routes> | null): void {
   const { t } = useTranslation();
   const { problems, shopper } = useAppServices();
@@ -72,7 +72,7 @@ export function useProblemToasts(navigation: NavigationContainerRef<Routes> | nu
   }, [navigation, problems, shopper, t, toast]);
 }
 
-/** What the server turned down for good. Each stays until the shopper dismisses it. */
+/** The changes that the server rejected permanently. Each stays until the shopper dismisses it. */
 export function useRefusals(): { key: string; text: string; dismiss: () => void }[] {
   const { t } = useTranslation();
   const { refused } = useShopper().outbox;

@@ -61,7 +61,7 @@ export function useSheetLine(barcode: string, sheet: SavedSheet | null): Product
   return useLineOf()(barcode, sheet?.product, sheet ? nameInRecalls(sheet) : undefined);
 }
 
-/** A list's line that is no product. */
+/** The row of a list entry that is typed text, not a product. */
 export function textLine(text: string): ProductLine {
   return {
     name: text,

@@ -24,7 +24,7 @@ interface RecallState {
   waiting: LoadState;
 }
 
-/** A notice: the phone's copy at once, then the server's. Showing it reads its alerts. */
+/** A notice: the phone's copy at once, then the server's. Showing it marks its alerts as read. */
 export function useRecall(id: string, barcode?: string): RecallState {
   const { alerts } = useShopper();
   const alert = useFromRows(alerts, (rows) =>

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/shallow';
 import type { LazyRows, Rows } from '../services/storage/collection';
 import { inBackground } from '../utils/tasks';
 
-/** A part of the rows, so that a change to another part draws nothing again. `pick` gets null until they are read. */
+/** Selects from the rows, so that unrelated changes cause no re-render. `pick` gets null until they are loaded. */
 export function useFromRows<Row, Part>(
   { rows, load }: LazyRows<Row>,
   pick: (rows: Rows<Row> | null) => Part,
@@ -14,7 +14,7 @@ export function useFromRows<Row, Part>(
   return useStore(rows, useShallow(pick));
 }
 
-/** A screen that is out of sight can stop watching and keep its rows, so that it costs the one in front nothing. */
+/** A hidden screen can unsubscribe and keep its last rows, so that its re-renders do not slow the visible one. */
 export function useRows<Row>({ rows, load }: LazyRows<Row>, isWatching = true): Rows<Row> | null {
   useEffect(() => inBackground(load()), [load]);
   return useStore(useMemo(() => (isWatching ? rows : createStore(rows.getState)), [rows, isWatching]));

@@ -10,7 +10,7 @@ import { useIsOnline, useShopper } from './appServices';
 import { loadStateOf } from './loadState';
 import { useSheetRecalls } from './recallState';
 
-/** A weak signal comes back with no event from the system, so a sheet that got no answer is asked for again. */
+/** The system sends no event when a weak signal recovers, so an unanswered request is retried at this interval. */
 export const SHEET_RETRY_MS = 3000;
 
 interface SheetState {

@@ -1,2 +1,2 @@
-/** A phone has no page to label. */
+/** Only the web build has an HTML `lang` attribute to set. */
 export function declareLanguage(_language: string): void {}

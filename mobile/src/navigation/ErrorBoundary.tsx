@@ -10,7 +10,7 @@ interface State {
   hasCrashed: boolean;
 }
 
-/** A screen that cannot be drawn takes only itself down: the lists must still open in the shop. */
+/** Catches one screen's render error, which would otherwise unmount the whole app. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
   override state: State = { hasCrashed: false };
 

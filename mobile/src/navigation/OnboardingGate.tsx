@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Onboarding stands in front of the screens, inside the navigator, so the link that opened the app waits behind it. */
+/** Shows onboarding in place of a screen. It is inside the navigator, so that the link that opened the app is not lost. */
 export function OnboardingGate({ destination, children }: Props): ReactElement {
   const { onboarded } = usePreferences();
   const isAtWork = /^(Maker|Review)/.test(destination ?? '');

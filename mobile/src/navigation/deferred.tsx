@@ -8,7 +8,7 @@ import { useIsOnline } from '../hooks/appServices';
 import { inBackground } from '../utils/tasks';
 import type * as Screens from './deferredScreens';
 
-/** Leaves the network and the processor to the camera first. */
+/** Preloading any sooner would slow the camera's start. */
 const PRELOAD_DELAY_MS = 500;
 
 const screens = createStore<typeof Screens | 'loading' | 'offline'>(() => 'loading');

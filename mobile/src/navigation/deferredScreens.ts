@@ -1,4 +1,4 @@
-// All that a first scan does not need. One file for all: the web build loads at its start whatever two of them would share.
+// The screens that a first scan does not need. They form one chunk: code shared by two chunks would load at start-up.
 export { AvoidScreen } from '../screens/avoid/AvoidScreen';
 export { ConversationScreen } from '../screens/chat/ConversationScreen';
 export { CompareScanScreen } from '../screens/compare/CompareScanScreen';

@@ -152,7 +152,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
       inBackground(shopper.getState().activeRecalls.load());
       follow();
 
-      // Only to sleep: Android keeps the process when it closes the screen, and may open another on it.
+      // Pause the services without stopping them: Android keeps the process, and may mount the app in it again.
       return () => {
         status.setState({ isInFront: false });
         stopUpdating();

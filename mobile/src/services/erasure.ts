@@ -45,10 +45,10 @@ export function createErasure(): Erasure {
     clearTimeout(retry);
     try {
       for (const token of await tokensToErase()) {
-        // The phone is not wiped yet. Told now, the server would answer 401 to it, and be sent everything again.
+        // Not before the phone is wiped: its next request would get a 401, and upload everything to a new identity.
         if (token === (await secrets.get(SHOPPER_TOKEN))) continue;
         await request(api.deleteMe, {}, { token }).catch((error: unknown) => {
-          // The server no longer knows the token, which is what was asked.
+          // A 401 means that the shopper is already deleted.
           if (!isApiError(error, 'unauthorized')) throw error;
         });
         await revise((tokens) => tokens.filter((other) => other !== token));
@@ -74,7 +74,7 @@ export function createErasure(): Erasure {
       });
       shopper.stop();
       await shopper.wipe();
-      // Again, because a full browser has room for the note only now.
+      // Again, because a browser whose storage was full has room for the token only now.
       await noteToken();
       await secrets.remove(SHOPPER_TOKEN);
     },

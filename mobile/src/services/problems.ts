@@ -1,7 +1,7 @@
 import type { AppProblem } from '../types/feedback';
 import { createEmitter, type Emitter } from '../utils/emitter';
 
-/** Notices raised before a screen listens, as during start-up, wait for it. */
+/** Buffers the problems raised before a screen listens, as during start-up, so that none is lost. */
 export function createProblemEmitter(): Emitter<AppProblem> {
   const emitter = createEmitter<AppProblem>();
   const undelivered: AppProblem[] = [];

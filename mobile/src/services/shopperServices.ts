@@ -183,7 +183,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     inBackground(refreshIfStale());
     retryFailedQueries();
   });
-  // On a network that lets no socket through, each failed try is a poll.
+  // Poll for alerts after each failed connection, since some networks block WebSockets.
   socket.outages.listen(() => {
     isStale = true;
     alerts.stopRetrying();

@@ -13,7 +13,7 @@ export interface Theme {
   scheme: Scheme;
   hand: Hand;
   colors: Palette;
-  /** The one handedness rule: in a row with this direction, the last child lies under the thumb. */
+  /** The flex direction that puts a row's last child on the side of the chosen hand. */
   handedRow: 'row' | 'row-reverse';
 }
 

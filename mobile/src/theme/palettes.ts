@@ -64,5 +64,5 @@ export const MEDAL_COLORS = { bronze: '#e39a5c', silver: '#c9cedb', gold: '#ffd2
 
 export type Tone = keyof Palette;
 
-/** A faint wash of a colour, behind text of that colour. */
+/** The colour at low opacity, as a background for text of that colour. */
 export const wash = (color: string): string => `${color}17`;

@@ -5,7 +5,7 @@ import { listChanges } from './list';
 
 const barcode = z.string();
 
-/** Every write that the phone can owe the server. Each states its target, so a replay changes nothing. */
+/** Every write that can wait in the outbox. Each gives an absolute value, so a replay changes nothing. */
 export const change = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('scan.add'), scan: scanEvent }),
   z.object({ kind: z.literal('scan.delete'), id: z.string() }),

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../utils/emitter';
 import type { RefusedChange } from './change';
 
-/** Something that happened behind the screen and that the person must be told. */
+/** A problem in background work that must be shown to the user. */
 export type AppProblem =
   { kind: 'storageFull' } | { kind: 'unreadable' } | ({ kind: 'refused' } & RefusedChange);
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { AvoidVerdict } from './avoid';
 import type { RecallMark } from './recall';
 
-/** The server's last word on a barcode, known or not, with the time it was said. */
+/** The server's latest reply for a barcode, known or not, and when it was saved. */
 export const savedSheet = sheetLookup.extend({ savedAt: z.number() });
 export type SavedSheet = z.infer<typeof savedSheet> & { isFromCatalogue?: true };
 

@@ -34,7 +34,7 @@ export function productNamed(
 ): ProductSummary | undefined {
   const folded = foldText(text);
   const isNamedSo = ({ name }: ProductSummary): boolean => foldText(name) === folded;
-  // Some brand sells a product called "Lait". Who types that word wants milk, not that brand.
+  // An everyday word such as "lait" stays a line of text, even if a product has exactly that name.
   const isEverydayWord =
     searchWords(findGrocery(text, language)?.term ?? '').join() === searchWords(text).join();
   const namesakes = isEverydayWord ? [] : catalogue.filter(isNamedSo);

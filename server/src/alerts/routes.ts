@@ -14,7 +14,7 @@ import { alerts } from './tables';
 const position = z.tuple([instantInput, api.getRecall.params.shape.id, z.string().regex(/^\d+$/)]);
 
 function isAfter([createdAt, recallId, barcode]: z.infer<typeof position>): SQL {
-  // The barcode changes sides because it alone is sorted upwards.
+  // The barcodes are swapped in this comparison, because only that column is sorted in ascending order.
   return sql`(${alerts.createdAt}, ${alerts.recallId}, ${barcode}::text) < (${createdAt}::timestamptz, ${recallId}, ${alerts.barcode})`;
 }
 

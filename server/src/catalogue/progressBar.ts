@@ -5,7 +5,7 @@ export function progressBar(share: number): string {
   return share < 1 ? `Reading ${bar} ${Math.floor(share * 100)} %` : `Saving  ${bar}`;
 }
 
-/** Draws on standard error, and only for a person: a log gets the closing report alone. */
+/** Draws on standard error, and only in a terminal, so that logs hold only the final report. */
 export function withStatusLine<Result>(
   work: (show: (text: string) => void) => Promise<Result>,
 ): Promise<Result> {

@@ -14,7 +14,7 @@ export function photoLines({ stored, unchanged, skipped }: PhotoReport): string[
   ];
 }
 
-/** Only none is 0 %, and only all is 100 %. */
+/** Never rounds a partial share to 0 % or 100 %. */
 function percent(count: number, total: number): string {
   const rounded = Math.round((100 * count) / total);
   return `${count === 0 || count === total ? rounded : Math.min(99, Math.max(1, rounded))} %`;

@@ -11,7 +11,7 @@ import type { Database, DatabaseOptions, Db, Listener } from './database';
 import { type Failure, isTransient } from './failures';
 
 const RECONNECT_MS = 1000;
-/** Without it the system waits two hours before its first probe, and so before it notices a dead connection. */
+/** Without it the system waits two hours before its first probe, and so before it detects a dead connection. */
 const KEEP_ALIVE_DELAY_MS = 10_000;
 /** How much longer than PostgreSQL's own limit the client waits, for when PostgreSQL says nothing at all. */
 const SILENCE_MARGIN_MS = 1000;

@@ -20,7 +20,7 @@ export interface Operator {
   tokenHash: string;
 }
 
-/** Who holds a token. The roles live in separate tables, so none can pass for another. */
+/** Who holds a token. Each role has its own table, so a token never works for another role. */
 export interface Callers {
   shopper(tokenHash: string): Promise<Shopper | undefined>;
   maker(tokenHash: string): Promise<Representative | undefined>;

@@ -53,7 +53,7 @@ export function editEntry(db: Db, now: Date, edit: EntryEdit): Promise<string[]>
     let before = entryIn(named?.mergedInto ? await readRow(tx, edit, named.mergedInto) : named);
     if (line && !isReplay && (isShared || line.merge) && before?.key !== key)
       before = await findSameLine(tx, edit, line.text);
-    // A replay writes the entry as it is. The phone has just laid its old edit over it, and must get it again.
+    // A replay rewrites the entry unchanged, so that the phone, which has just applied its stale edit, fetches it again.
     const after = isReplay ? before : edit.apply(before, isShared);
     if (after && !before && (await tx.$count(listItems, isOnList(userId, list))) >= LIMITS.listItems)
       throw listFull();

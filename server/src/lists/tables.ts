@@ -27,7 +27,7 @@ export const listItems = pgTable(
     askedAt: instantColumn(),
     /** Rises with each write to this shopper's lists, so that a phone can ask for what changed. */
     version: bigint({ mode: 'number' }).notNull().default(0),
-    /** That of this shopper's own last request. */
+    /** The revision of this shopper's own last request, not of other members'. */
     revision: revisionColumn(),
     /** A removed item keeps its key and revision alone, so that a late request cannot bring it back. */
     removedAt: instantColumn(),

@@ -39,7 +39,7 @@ export function codeRoute(
     await consumeRateLimit(database.db, clock(), limit, network);
     const code = await issueCode(database.db, { purpose, network, now: clock() }, body);
     const known = await addressee(body.email);
-    // Up to the reply, every address costs the same work.
+    // Reply before looking the address up, so that timing does not reveal whether it is known.
     await reply.send();
     if (known && code)
       sendMail(codeMail({ email: body.email, language: body.language ?? known.language }, code));

@@ -67,7 +67,7 @@ export const makerSessions = pgTable('maker_sessions', {
   expiresAt: instantColumn().notNull(),
 });
 
-/** The maker's own word on a product's page. It outranks files; a null address means "cleared". */
+/** A product's page as set in the console. It outranks imported files; a null address means "cleared". */
 export const productPages = pgTable(
   'product_pages',
   { barcode: barcodeColumn().notNull(), makerId, url: text() },

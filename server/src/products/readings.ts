@@ -12,7 +12,7 @@ const readingsOf = (kind: ProductKind): LRUCache<string, IngredientReading> =>
 
 const readings = { food: readingsOf('food'), beauty: readingsOf('beauty') };
 
-/** A few products get most scans. The text itself is the key, so a reading cannot be stale. */
+/** Cached, since a few products get most scans. The text itself is the key, so a reading cannot be stale. */
 export function readingOf(ingredients: string | null, kind: ProductKind): IngredientReading {
   return readings[kind].memo(ingredients ?? '');
 }

@@ -54,7 +54,7 @@ async function readChanges(
   };
 }
 
-/** Phones follow one another through the same cursors, so each page is built once. */
+/** Caches pages by cursor, since all phones request the same ones. */
 export function cacheChanges(db: Db): (cursor: string | undefined, now: Date) => Promise<PreparedJson> {
   const cache = createFeedCache<PreparedJson>(CACHED_PAGES);
   return async (cursor, now) => {

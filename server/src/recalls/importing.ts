@@ -39,7 +39,7 @@ export interface FeedOutcome {
 }
 
 interface ReadOptions {
-  /** The feed has truly shrunk: take its length as the new normal. */
+  /** Accepts a feed that has really shrunk, and compares later reads with its new length. */
   acceptShorter?: boolean;
   /** Ends the read without recording anything. */
   stopSignal?: AbortSignal;

@@ -24,7 +24,7 @@ type Entry = Pick<typeof submissions.$inferInsert, 'id' | 'kind' | 'content'> & 
   photo?: string;
 };
 
-/** A shopper's first product or photo for a barcode stands: the operator approves what they looked at. */
+/** Keeps a shopper's first product or photo for a barcode, so that it cannot change while the operator reviews it. */
 async function enqueue(
   db: Db,
   { userId, network, now }: Sender,

@@ -12,7 +12,7 @@ export interface Candidate {
 
 /** Up to this many matches are quickly fetched and sorted. */
 const FEW_TO_SORT = 2000;
-/** A further word is expected to narrow a query in proportion to this, which one so common does not narrow at all. */
+/** For estimating matches: each further word keeps a share of them, its product count divided by this. */
 const VERY_COMMON = 150_000;
 /** How far down the ranking a query of common words is tried first. */
 const TOP_ENTRIES = sql.raw('20000');

@@ -101,7 +101,7 @@ export class Connection implements Member {
     return this.turn;
   }
 
-  /** A phone that hears "unauthorized" takes a new identity, so a database that is down must never say it. */
+  /** A database failure must never close as "unauthorized": the phone could then replace its identity. */
   private fail(error: unknown): void {
     if (toHttpError(error).status === 401) return this.drop();
     logFailure(this.app.deps.log, 'socket', error);
@@ -127,7 +127,7 @@ export class Connection implements Member {
 
     this.session = { tokenHash, role: 'userId' in caller ? 'shopper' : 'maker' };
     this.leaveHub = this.hub.join(caller, this);
-    // Looks the token up again: a revocation sent before the join has passed this socket by.
+    // Checks the token again, because this socket would have missed a revocation sent before it joined the hub.
     await this.sayReady();
   }
 

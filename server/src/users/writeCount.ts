@@ -16,7 +16,7 @@ function revisionOf({ body, query }: FastifyRequest): number | undefined {
 }
 
 /**
- * Lets a phone notice that the database went back to an older copy, whatever the kind of backup. Each write
+ * Lets a phone detect that the database was restored, whatever the kind of backup. Each write
  * is answered with the number of the shopper's writes so far, and the phone sends the highest that it has
  * seen with each request. The highest revision is kept too, for an app that is installed again.
  */

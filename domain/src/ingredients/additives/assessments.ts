@@ -100,7 +100,7 @@ export const EFSA_OPINIONS = `
 2004.83 | 2004-09-28 | assessed 214
 `;
 
-/** Later opinions that change the picture and that the taxonomy lacks, in the same columns. */
+/** Later opinions that revise a conclusion and that the taxonomy lacks, in the same columns. */
 export const LATER_EFSA_OPINIONS = `
 2023.8430 | 2023-12 | exceededByHighConsumers 968
 2021.6585 | 2021-05-06 | genotoxicity 171

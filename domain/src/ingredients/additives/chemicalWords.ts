@@ -6,7 +6,7 @@ const SMALL_WORDS = new Set([
   OF,
   ...'l la au en em in et ou and e y und der degli dell delle 1 4 5'.split(' '),
 ]);
-/** Spelt loosely or corrected, these would be additives: a carrot would be a carotene. */
+/** Food words that loose spelling would mistake for additives, such as "carotte" for "carotène". */
 const FOOD_WORD = /^(?:[ck]arr?ott?[ae]?|karotten|advantage|carbonero|citroenpuree|milchsauer)$/;
 const CATION_PATTERNS = Object.entries(CATION_SPELLINGS).map(([cation, spellings]) => ({
   cation,

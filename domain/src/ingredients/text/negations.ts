@@ -31,7 +31,7 @@ function precedesFree(words: Word[], last: number): boolean {
   );
 }
 
-/** Drops "sans gluten" and "gluten-free". A negation never reaches past a comma or an "and": that could hide an ingredient. */
+/** Drops "sans gluten" and "gluten-free". A negation stops at a comma or an "and", or it could hide an ingredient. */
 export function withoutNegated<Found extends WordRange>(words: Word[], hits: Found[]): Found[] {
   let lastNegated = -Infinity;
   return hits.filter(({ first, last }) => {

@@ -12,7 +12,7 @@ interface Props {
   product?: Product;
 }
 
-/** The quiet ways to improve a sheet, at its foot. */
+/** The links at the bottom of a sheet by which people can correct or complete it. */
 export function SheetContributions({ product }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

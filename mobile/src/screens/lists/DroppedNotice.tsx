@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Note } from '../../components/Note';
 import { useMembership } from '../../hooks/household';
 
-/** It goes under the rows, so that its arrival moves none. */
+/** Says that this phone is no longer in its household. Drawn below the rows, so that they do not shift. */
 export function DroppedNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { wasDropped, dismissNotice } = useMembership();

@@ -15,7 +15,7 @@ import type { ListEntry } from '../../types/list';
 import { joinDetails } from '../../utils/productText';
 import { SwipeToDelete } from './SwipeToDelete';
 
-/** It fits on one line of the narrowest phone. */
+/** A name of this many characters fits on one line of the narrowest phone. */
 const SHORT_NAME = 12;
 
 export interface EntryDrawer {

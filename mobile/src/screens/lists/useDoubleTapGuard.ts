@@ -2,7 +2,7 @@ import { useCallback, useRef } from 'react';
 
 const DOUBLE_TAP_MS = 500;
 
-/** Tells the second tap of a double tap. After a tap that moves the rows, that is a quick tap on any of them. */
+/** Detects the second tap of a double tap. After a tap that moves the rows, a quick tap on any row counts as one. */
 export function useDoubleTapGuard(): (rowKey: string, movesRows: boolean) => boolean {
   const lastTap = useRef<{ at: number; rowKey?: string }>({ at: -Infinity });
   return useCallback((rowKey, movesRows) => {

@@ -67,7 +67,7 @@ function Editor({ barcode, saved, draft, setDraft }: Props & { saved: EditablePr
   const hasDraft = draft.photoUri !== null || changedCells(saved.cells, cells).length > 0;
   const submit = (): void => void (hasDraft && !save.isPending && save.mutate(draft));
 
-  // In an effect, because the guard must first learn that nothing is left to lose.
+  // In an effect, so that `DiscardGuard` has re-rendered and does not ask about changes that were saved.
   const outcome = save.data?.outcome;
   useEffect(() => {
     if (!outcome) return;

@@ -16,7 +16,7 @@ import { useCopy } from '../../hooks/toast';
 import { RADIUS, type Theme, useStyles } from '../../theme';
 import { inBackground } from '../../utils/tasks';
 
-/** What stands between this device and the maker's messages. */
+/** Shown in place of the maker's messages until this device's chat key is ready. */
 export function KeyStep(): ReactElement {
   const { keyring } = useMakerServices();
   const key = useKeyState();

@@ -28,7 +28,7 @@ interface Props {
   product: Product | null;
 }
 
-/** In the middle of a shop, the next scan must still tick. */
+/** Returns to Scan to tick if the sheet was opened from it, so that the next scan still ticks the list. */
 function backToScanning({ routes }: NavigationState): NavigationAction {
   const ticking = routes.find(({ name }) => name === 'ScanToTick');
   return ticking

@@ -15,7 +15,7 @@ interface Props {
   contents: Contents;
 }
 
-/** Why no allergen is listed. Silence is never shown as "none". */
+/** Why no allergen is listed. Missing data must never be shown as "none". */
 function reasonForNone({ product, contents }: Props): ParseKeys {
   if (product.declaresNoAllergens) return 'allergens.makerSaysNone';
   if (contents.isReadable) return 'allergens.noneRecognised';

@@ -47,7 +47,7 @@ export function NutritionCard({ product: { nutrition, serving } }: Props): React
       )}
       <View role="list">
         {given.map((nutrient, index) => {
-          // Without its whole above it, "of which sugars" would seem a part of another row.
+          // Without the carbohydrate row above it, "of which sugars" would seem a part of another row.
           const isPart = given.some((other) => other === WHOLES[nutrient]);
           return (
             <TableRow key={nutrient} isFirst={index === 0}>

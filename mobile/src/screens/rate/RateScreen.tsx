@@ -65,7 +65,7 @@ function RatingForm({ product, saved }: { product: Product; saved: Criteria | nu
     setStage('done');
   }
 
-  // After a render, so that the guard below has stood down.
+  // In an effect, so that `DiscardGuard` has re-rendered and does not block leaving.
   useEffect(() => {
     if (stage === 'done') navigation.goBack();
   }, [stage, navigation]);

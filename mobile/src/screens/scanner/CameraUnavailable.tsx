@@ -14,7 +14,7 @@ interface Props {
   onRetry: () => void;
 }
 
-/** Why there is no picture, and the way to get one. */
+/** Says why the camera is unavailable, and how to enable it. */
 export function CameraUnavailable({ access, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   const askForCamera = useAskForCamera();

@@ -13,7 +13,7 @@ import { useLastBarcode } from '../../hooks/scanning';
 import { useOpenSheet, useSavedSheet } from '../../hooks/sheet';
 
 export function LastScanChip(): ReactElement | null {
-  // The scan's sheet is drawn first.
+  // Deferred, so that updating the chip does not delay the scan's sheet.
   const barcode = useDeferredValue(useLastBarcode());
   return barcode === null ? null : <Chip barcode={barcode} />;
 }

@@ -77,7 +77,7 @@ export function ScanningPage({
   );
 
   return (
-    // A camera's picture is dark under its shade, whatever the theme.
+    // The overlay on the camera is always dark, so the light theme's text would be unreadable on it.
     <ThemeContext value={hasCamera ? themeFor('dark', theme.hand) : theme}>
       <Page backdrop={backdrop} header={header} footer={footer}>
         {!hasCamera && <CameraUnavailable access={access} onRetry={() => setFailed(false)} />}

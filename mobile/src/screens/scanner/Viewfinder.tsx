@@ -28,7 +28,7 @@ interface Props {
   isSweeping: boolean;
 }
 
-/** A clear frame in a shade, which keeps text readable over a bright shelf. */
+/** A clear frame in a dark overlay, which keeps text readable over a bright camera image. */
 export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();

@@ -24,7 +24,7 @@ export function WelcomeScreen({ leadsToScanner }: Props): ReactElement {
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
-    // Left to the navigator, the back button would close the screen that a link has waiting behind this one.
+    // By default, Android's back button would close the screen that a link opened behind onboarding.
     const leaving = BackHandler.addEventListener('hardwareBackPress', () => {
       BackHandler.exitApp();
       return true;

@@ -12,7 +12,7 @@ export class ApiError extends ExpectedError {
     super(`${status} ${code}`);
   }
 
-  /** An outage, a limit or an ended session passes. Any other error that no caller handles means a wrong request. */
+  /** Outages, rate limits and ended sessions are expected. Any other unhandled error is a bug in the request. */
   override get isExpected(): boolean {
     return this.status >= 500 || [401, 408, 429].includes(this.status);
   }

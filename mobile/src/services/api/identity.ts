@@ -32,7 +32,7 @@ export function createIdentity(storage: KeyValueStore, request: Call, resend: ()
   async function establish(): Promise<string> {
     let token = await secrets.get(SHOPPER_TOKEN);
     if (token === null || refusedTokens.has(token)) {
-      // Noted first: after a crash, the new and empty user must not replace the phone's lists.
+      // Stored first, or after a crash the new identity's empty lists would replace the phone's.
       await storage.write([[RESEND_DUE, true]]);
       token = (await request(api.createIdentity, {})).token;
       assertOpen();

@@ -110,7 +110,7 @@ export function createConversations(
 
     async bubbles(threadIds) {
       const [threads, refused] = await Promise.all([threadStore.threads.load(), outbox.refused.load()]);
-      // Taken before the stored messages, so that one moving from here to there is never in neither.
+      // Read before the stored messages, or a message delivered between the two reads would be missing from both.
       const waiting = outbox.waiting.getState().map((entry) => entry.change);
       const stored = inReadingOrder(
         [...(await threadStore.messages.load()).values()].filter((one) => threadIds.includes(one.threadId)),

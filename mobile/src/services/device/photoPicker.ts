@@ -6,7 +6,7 @@ const LONG_SIDE = 1200;
 export type PhotoSource = 'camera' | 'library';
 export type PickedPhoto = { kind: 'picked'; uri: string } | { kind: 'cancelled' } | { kind: 'denied' };
 
-/** A small upright picture. Drawing it anew drops the original's metadata, its place included. */
+/** A small upright picture. Re-encoding it drops the original's metadata, including its GPS position. */
 export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return { kind: 'denied' };
   const launch = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;

@@ -1,2 +1,2 @@
-// Browsers have all that Hermes lacks.
+// Browsers need no polyfill.
 export {};

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ExpectedError } from '../../utils/errors';
 import type { FileStore } from './types';
 
-// Documents, because the system empties caches.
+// In the documents folder, because the system can empty the cache folder at any time.
 const fileAt = (path: string): File => new File(Paths.document, 'files', path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, 'files', path);
 

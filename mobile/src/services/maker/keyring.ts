@@ -70,7 +70,7 @@ export function createKeyring(
     const draft = saved && !saved.wasAccepted ? saved : await (await loadSealing()).generateMakerKey();
     await edit(() => ({ draft }));
     await call(api.createMakerKey, { body: draft.published }).catch((error: unknown) => {
-      // A colleague was quicker.
+      // Another representative published a key first.
       if (!isApiError(error, 'key_exists')) throw error;
     });
     await refreshAccount();

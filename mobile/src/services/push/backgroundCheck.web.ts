@@ -1,2 +1,2 @@
-/** A closed page runs nothing. */
+/** Browsers have no background task for a closed page. */
 export function checkRecallsInBackground(_check: () => Promise<void>): void {}

@@ -34,7 +34,7 @@ function groupByBarcode(entries: RecallEntry[]): Map<string, RecallEntry[]> {
   return groups;
 }
 
-/** Its tables are built on first use, so that starting on the Scanner pays for neither. */
+/** Its lookup tables are built on first use, so that they do not slow start-up. */
 export function createNoticeFinder({ entries, today }: RecallList): RecallIndex['noticesOf'] {
   let byBarcode: Map<string, RecallEntry[]> | undefined;
   let byName: ((product: NamedProduct) => RecallEntry[]) | undefined;

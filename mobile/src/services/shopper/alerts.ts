@@ -49,7 +49,7 @@ export function createAlerts({ storage, outbox, call }: ShopperContext): Alerts 
   });
 
   outbox.route('alert.read', {
-    // An alert that the server no longer has needs no reading.
+    // A 404 means that the alert is gone, so there is nothing to mark as read.
     send: ({ id, edition }) => ignoreNotFound(call(api.readAlert, { params: { id }, body: { edition } })),
   });
   outbox.route('alert.settle', {

@@ -4,7 +4,7 @@ import type { Call } from '../api/request';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { Outbox } from '../sync/outbox';
 
-/** What each of the shopper's subjects is built on. */
+/** The dependencies that the shopper's services share. */
 export interface ShopperContext {
   storage: KeyValueStore;
   outbox: Outbox;

@@ -19,7 +19,7 @@ import { isListChange } from './listSync';
 
 const savedMembership = z.object({
   members: z.array(householdMember),
-  /** This phone was removed, or the server forgot it, and the shopper has not dismissed the notice yet. */
+  /** This phone was removed, or the server forgot it, and the shopper has not dismissed the warning yet. */
   wasDropped: z.boolean(),
 });
 export type MembershipState = z.infer<typeof savedMembership>;

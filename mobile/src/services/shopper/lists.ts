@@ -28,7 +28,7 @@ import { createShoppingHabits, type ShoppingHabits } from './shoppingHabits';
 export interface Lists extends SyncedCollection<ListEntry> {
   membership: Membership;
   habits: ShoppingHabits;
-  /** What is on the list already is asked for again, which unticks it. */
+  /** Adding an item that is already on the list unticks it. */
   add: (list: ListName, items: Listable[]) => Promise<ListAddition>;
   /** `adjust` sees the entry as it is by then, so quick taps add up. */
   update: (entry: EntryPlace, adjust: (current: ListEntry) => EntryPatch) => Promise<void>;

@@ -123,7 +123,7 @@ export function createSheets(
       return { barcode, product: null, ...parseTolerantly(recallCheck, error.extra.body) };
     });
     const sheet = toSaved(lookup);
-    // A full phone must still show the sheet.
+    // Not awaited, so that the sheet still shows when storage is full.
     inBackground(save([sheet]));
     return sheet;
   }

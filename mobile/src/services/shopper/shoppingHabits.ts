@@ -20,7 +20,7 @@ const habits = z.object({
 });
 export type Habits = z.infer<typeof habits>;
 
-/** What the lists learn about their shopper. It stays on the phone. */
+/** The shopper's aisle choices and past purchases. They are stored only on the phone. */
 export interface ShoppingHabits extends SavedValue<Habits> {
   countCleared: (entries: Subject[]) => Promise<void>;
   rememberAisle: (entry: Subject, aisle: Aisle) => Promise<void>;

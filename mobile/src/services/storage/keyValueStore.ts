@@ -29,7 +29,7 @@ export interface KeyValueStore {
   keysIn: (folder: string) => Promise<string[]>;
   /** Evicts caches to make room. If there is still none, it tells the person and throws. */
   write: (edits: readonly Edit[]) => Promise<void>;
-  /** The same store, for work behind the screen: a failed write throws, but is not shown. */
+  /** The same store, for background work: a failed write throws, but is not shown. */
   readonly quiet: KeyValueStore;
   /** Passes on what another browser tab writes under `prefix`, with the rest of each key. */
   follow: <Value>(prefix: string, schema: z.ZodType<Value>, apply: (edit: Edit<Value>) => void) => void;
@@ -133,7 +133,7 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
   };
 }
 
-/** A failed write is reported as ever, but does not fail its caller, whose value then lasts until the app closes. */
+/** A failed write is still reported, but does not throw. The caller's value then lasts until the app closes. */
 export function ignoringWriteErrors(storage: KeyValueStore): KeyValueStore {
   return {
     ...storage,

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 
 import { SERVER_URL } from '../../config/serverAddress';
 
-// Documents, because the system empties caches.
+// In the documents folder, because the system can empty the cache folder at any time.
 const folder = (name: 'listed' | 'queued'): Directory => new Directory(Paths.document, 'photos', name);
 const fileName = (photoUrl: string): string => photoUrl.split('/').slice(-2).join('-');
 
@@ -12,7 +12,7 @@ function ready(directory: Directory): Directory {
   return directory;
 }
 
-/** The listed photos' addresses by name. Rows ask as they are drawn, and each look at the disk blocks the screen. */
+/** The listed photos' URIs by file name. Cached, because rows ask while rendering and disk reads are synchronous. */
 let kept: Map<string, string> | undefined;
 
 function readKept(): Map<string, string> {

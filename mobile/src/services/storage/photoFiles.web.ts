@@ -5,7 +5,7 @@ import { readBase64 } from '../device/readBase64';
 const QUEUED = 'photos/queued/';
 const fetched = new Set<string>();
 
-/** A page has no files. Photos never change, so the browser's own cache keeps them. */
+/** A browser has no file system. A photo's URL never changes its content, so the HTTP cache keeps it. */
 export const photoFiles = {
   uriOf: (photoUrl: string): string => photoUrl,
 

@@ -5,7 +5,7 @@ export class StorageFullError extends ExpectedError {}
 
 /** Removes some of what can be fetched again. It must store nothing. */
 export interface Eviction {
-  /** False for what is worth more than another cache, and gives way only to a person's own data. */
+  /** Whether it may be evicted to make room for another cache. If false, only a write of the user's own data evicts it. */
   yieldsToCaches: boolean;
   run: () => Promise<void>;
 }

@@ -34,7 +34,7 @@ interface LaneSource<Entry> {
   discard: (entry: Entry) => Promise<void>;
 }
 
-/** An outage or a limit would stop any change. A 500 or a bug may be this change's alone. */
+/** Counts only failures that may be caused by this change (a 500 or a bug), not outages or rate limits. */
 function faultsIn(error: unknown): number {
   if (error instanceof StorageFullError) return FAULTS_UNTIL_STUCK;
   return Number(error instanceof ApiError ? error.status === 500 : !(error instanceof NetworkError));

@@ -34,7 +34,7 @@ export interface ChangeSender<Sent extends Change> {
    * whose subject is the same or the start of it, such as `scans/`.
    */
   subject?: (change: Sent) => string;
-  /** Either takes the place of a failing change to its subject. A deletion also works with storage full. */
+  /** Both supersede a failing change to the same subject. A deletion also works with storage full. */
   action?: 'replace' | 'delete';
   send: (change: Sent, revision: number) => Promise<unknown>;
 }

@@ -9,11 +9,11 @@ import { createSavedValue } from '../storage/savedValue';
 
 const savedReceipts = z.object({ writeCount: z.number(), restores: z.number() });
 
-/** Notices that the server's database went back to an older copy, from its count of this shopper's writes. */
+/** Detects that the server's database was restored from a backup, by its count of this shopper's writes. */
 export interface Receipts {
   /** `request`, with the count sent and kept. */
   request: Call;
-  /** How many restores this phone has noticed. */
+  /** How many restores this phone has detected. */
   restores: () => Promise<number>;
   onRestore: (listener: () => void) => Unsubscribe;
   /** For a new identity, whose count starts again. */
@@ -39,7 +39,7 @@ export function createReceipts(storage: KeyValueStore): Receipts {
       return reply as ReplyOf<typeof endpoint>;
     } catch (error) {
       if (!isApiError(error, 'writes_lost') || writeCount === 0) throw error;
-      // However many requests were told at once, it is one restore.
+      // Concurrent requests can all get `writes_lost`. Count them as one restore.
       const reset = { writeCount: 0, restores: restores + 1 };
       await saved.update((now) => (now.restores === restores ? reset : now));
       if (saved.value.getState() === reset) restored.emit();

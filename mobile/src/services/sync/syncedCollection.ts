@@ -104,7 +104,7 @@ export function createSyncedCollection<Row>(
     rows.setState(next, true);
   }
   confirmed.rows.subscribe(showWaitingChanges);
-  // A tick must not cost a copy of all history.
+  // Ignore other collections' changes, or each tick on a list would copy all of history.
   outbox.waiting.subscribe(
     (now, before) => ownChanges(now).length !== ownChanges(before).length && showWaitingChanges(),
   );

@@ -11,7 +11,7 @@ import type { RowContext } from './rowContext';
 const VOLUME = /\d\s?([mcd]?l|litres?|liters?|fl\.? ?oz)\b/i;
 const MASS = /\d\s?(k?g|gr|grammes?|grams?|oz|lbs?)\b/i;
 const PER_100 = /^\D*100(?!\d)/;
-/** "1,431" is a thousand times more in London than in Paris. */
+/** "1,431" is ambiguous: the comma can be a thousands separator or a decimal mark. */
 const AMBIGUOUS_KJ = /^[1-3][.,]\d{3}(?![\d.,e])/i;
 
 /** What a row's amounts are for. The unit is absent when the row does not say. */
@@ -36,7 +36,7 @@ function readBasis(cells: ProductCells, context: RowContext, serving?: Serving):
   const { per100Heading, isOpen } = context;
   if (nutritionPer && !per100Heading && !PER_100.test(nutritionPer))
     return readQuantity(nutritionPer) ?? (/serving|portion/i.test(nutritionPer) ? serving : undefined);
-  // Open Food Facts files a liquid's amounts under "_100g" too, so there the product has to tell.
+  // Open Food Facts uses "_100g" for liquids too, so the unit is inferred from the product's format or category.
   const implied = isOpen ? unitOfProduct(cells) : unitIn(per100Heading?.replace('_100g', ''));
   return { amount: 100, unit: unitIn(nutritionPer) ?? implied };
 }

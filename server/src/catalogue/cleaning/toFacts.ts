@@ -19,7 +19,7 @@ const OPEN_PAGE = /^https?:\/\/[\w.-]*\bopen(food|beauty)facts\.org\//;
 const FOOD = /^(food|aliment(s|aire|ation)?|nourriture|epicerie|boissons?|drinks?)$/;
 const BEAUTY = /^(beauty|beaute|cosmetiques?|cosmetics?|hygiene)$/;
 const NONE = /^(none|neant|aucune?|(aucune?|sans|no|pas d[e']) ?(additif|additive|label)s?)\.?$/;
-/** Phones keep every sheet that they have seen. */
+/** Caps a sheet's size, because phones store hundreds of them. */
 export const MAX_CELL_LENGTH = 20_000;
 const DAY_SECONDS = 86_400;
 const LATEST_TIME = Date.UTC(2100, 0) / 1000;
@@ -91,7 +91,7 @@ function readCount(cell: string | undefined): number | undefined {
   return /^\d{1,9}$/.test(digits) ? Number(digits) : undefined;
 }
 
-/** A maker's "none" empties a list. In open data it often means that nobody has looked. */
+/** A maker's "none" empties a list. Open data's is ignored, because it often only means "not filled in". */
 function noneIn(cell: string | undefined, { isOpen }: RowContext): [] | undefined {
   return !isOpen && cell && NONE.test(foldText(cell)) ? [] : undefined;
 }

@@ -35,7 +35,7 @@ async function unpackedSize(file: string): Promise<number> {
   return size;
 }
 
-/** One cell in a far corner makes a table of billions, so a process with little memory reads the workbook. */
+/** Read in a child process with a memory limit: one far-off cell can expand a sheet to billions of cells. */
 async function readSheets(file: string, maxBytes: number): Promise<Sheet[]> {
   if ((await unpackedSize(file).catch(refuseAsUnreadable)) > maxBytes) throw tooManyBytes(maxBytes);
   const { stdout } = await promisify(execFile)(

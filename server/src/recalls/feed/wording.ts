@@ -1,6 +1,6 @@
 import { foldText } from '@scanner/domain';
 
-// The feed is all lower case. These rules give its text back the capitals that people expect.
+// The feed is all lower case. These rules restore its capitals.
 
 const SMALL_WORDS = new Set('a au aux de des du en et la le les ou par sur un une'.split(' '));
 const LOT_WORDS = new Set([...SMALL_WORDS, ...'aucun est lot lots non pas tous tout'.split(' ')]);
