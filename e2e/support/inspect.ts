@@ -37,7 +37,8 @@ export async function inspect(page, name) {
 
 /** A phone's text size setting, which a browser lacks: the app is told the scale, and all text but icons grows by it. */
 export async function enlargeText(page, factor) {
-  await page.route('**/index-*.js', async (route) => {
+  const entryScript = await page.locator('body script[src*="/index-"]').getAttribute('src');
+  await page.route(`**${entryScript}`, async (route) => {
     const script = await (await route.fetch()).text();
     expect(script).toContain('fontScale:1');
     await route.fulfill({

@@ -1,4 +1,4 @@
-import { foldText, printedBarcode, type Product, type ProductSummary } from '@scanner/domain';
+import { printedBarcode, type Product, type ProductSummary } from '@scanner/domain';
 
 export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
@@ -12,15 +12,6 @@ export const productName = (
 /** Who to name as the maker: open data often gives only a brand. */
 export const makerOf = (product: ProductSummary | null | undefined): string =>
   product?.makerName || product?.brand || '';
-
-/** Whether every word typed is somewhere in the text, ignoring case and accents. */
-export function searchFor(typed: string): (text: string) => boolean {
-  const words = foldText(typed).split(' ').filter(Boolean);
-  return (text) => {
-    const folded = words.length > 0 ? foldText(text) : '';
-    return words.every((word) => folded.includes(word));
-  };
-}
 
 export function isOneOf<Known extends string>(known: readonly Known[], value: string): value is Known {
   return (known as readonly string[]).includes(value);

@@ -1,4 +1,4 @@
-import { foldText } from '@scanner/domain';
+import { foldText, searchMatcher } from '@scanner/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,6 @@ import { Txt } from '../../components/Txt';
 import { useAddAvoided, useAvoidChoices } from '../../hooks/avoid';
 import { useAvoidOptions } from '../../hooks/avoidOptions';
 import type { AvoidOption } from '../../types/avoid';
-import { searchFor } from '../../utils/productText';
 import { inBackground } from '../../utils/tasks';
 import { AvoidPills } from './AvoidPills';
 
@@ -42,7 +41,7 @@ export function AvoidScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const isSearching = typed.trim() !== '';
   const words = typedChoices(typed, options);
-  const matches = searchFor(typed);
+  const matches = searchMatcher(typed);
 
   // The text stays in the field until it is stored.
   const choose = (chosen: AvoidOption[]): void =>
@@ -71,7 +70,7 @@ export function AvoidScreen(): ReactElement {
   }
 
   const suggestions = options
-    .filter((option) => !words.includes(option) && matches(option.name))
+    .filter((option) => !words.includes(option) && matches(option))
     .slice(0, MAX_SUGGESTIONS);
   return (
     <Page header={header}>
