@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { NetworkError } from '../services/api/errors';
@@ -37,13 +37,14 @@ export function useOpenSheet({ isOverSheet = false } = {}): (
   const { sheets, queryClient } = useShopper();
   const navigation = useNavigation();
   // From a sheet, `navigate` would replace its product, and Back would skip it.
-  const open = isOverSheet ? StackActions.push : CommonActions.navigate;
+  const open = (params: Routes['Product']): void =>
+    isOverSheet
+      ? navigation.dispatch(StackActions.push('Product', params))
+      : navigation.navigate('Product', params);
   return (barcode, pack) => {
     // The request leaves before the screen is drawn, not after.
     void queryClient.prefetchQuery(sheets.refreshQuery(barcode));
-    void queryClient
-      .prefetchQuery(sheets.localQuery(barcode))
-      .then(() => navigation.dispatch(open('Product', { barcode, ...pack })));
+    void queryClient.prefetchQuery(sheets.localQuery(barcode)).then(() => open({ barcode, ...pack }));
   };
 }
 

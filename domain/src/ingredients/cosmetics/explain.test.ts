@@ -99,3 +99,14 @@ describe.skipIf(!hasRealData)('against ../shared/data, where it is present', () 
     expect(explained.filter(({ role }) => role).length / explained.length).toBeGreaterThan(0.9);
   });
 });
+
+test('a fragrance carries the allergens listed in its brackets, and a translation adds none', () => {
+  expect(explainCosmetic('Parfum (Linalool, Citral)', 'en')).toMatchObject({
+    key: 'parfum',
+    findings: [/^Linalool\. /, /^Citral\. /].map((text) => ({
+      kind: 'fragranceAllergen',
+      text: expect.stringMatching(text),
+    })),
+  });
+  expect(explainCosmetic('Parfum (Fragrance)', 'en').findings).toEqual([]);
+});

@@ -2,7 +2,7 @@ import type { Language } from '../../rules/vocabulary';
 import type { Finding } from '../finding';
 import { inLanguage, textLookup } from '../text/tables';
 import { ANNEXES_DATE, ANNEXES_URL } from './annexes';
-import { cosmeticKey } from './names';
+import { cosmeticKey, namesOfItem } from './names';
 import { findPlant, findSubstance, type Rule, type RuleKind, substances } from './substances';
 import { COSMETIC_ROLES, RULE_SENTENCES, RULE_TAGS } from './texts';
 
@@ -48,6 +48,19 @@ function toFinding(
   };
 }
 
+/** "Parfum (Linalool, Citral)" is one item, whose allergens would otherwise go unmarked. */
+function findingsInBrackets(item: string, ownKey: string, language: Language): Finding<RuleKind>[] {
+  const others = new Set(namesOfItem(item).flatMap((name) => findSubstance(name) ?? []));
+  return [...others]
+    .filter(({ key }) => key !== ownKey)
+    .flatMap(({ key, rules }) =>
+      rules
+        .filter(({ kind }) => kind === 'fragranceAllergen' || kind === 'annexII')
+        .map((rule) => toFinding(rule, language))
+        .map((finding) => ({ ...finding, text: `${displayName(key)}. ${finding.text}` })),
+    );
+}
+
 /** Explains one item of a cosmetic's list, written as on the label. */
 export function explainCosmetic(item: string, language: Language): CosmeticExplanation {
   const substance = findSubstance(item);
@@ -59,7 +72,7 @@ export function explainCosmetic(item: string, language: Language): CosmeticExpla
     name: displayName(key),
     plainName: plainNames ? inLanguage(plainNames, language) : null,
     role: roleName(role ?? rules.find((rule) => rule.role)?.role ?? '', language),
-    findings: rules.map((rule) => toFinding(rule, language)),
+    findings: [...rules.map((rule) => toFinding(rule, language)), ...findingsInBrackets(item, key, language)],
   };
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Txt } from '../../components/Txt';
 import { RADIUS, type Tone, useTheme } from '../../theme';
 
-const NAME_WIDTH = 94;
+const NAME_WIDTH = 96;
 
 interface Props {
   name: string;
