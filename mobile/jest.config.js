@@ -56,7 +56,7 @@ module.exports = {
   projects: [
     project('ios', ['**/*.test.{ts,tsx}']),
     // Screens, and the services that call the system. The rest is the same code on both.
-    project('android', ['**/*.test.tsx', '**/services/{device,push}/*.test.ts']),
+    project('android', ['**/*.test.tsx', '**/services/{device,files,push,storage}/*.test.ts']),
     {
       displayName: 'config',
       testMatch: ['<rootDir>/*.test.ts'],

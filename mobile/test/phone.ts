@@ -8,6 +8,8 @@ const newPhone = () => ({
   answers: { camera: 'granted', notifications: 'granted' },
   locale: 'en-GB',
   timeZone: 'Europe/Paris',
+  /** 'wifi', 'cellular', or 'hotspot' for Wi-Fi from another phone. */
+  networkType: 'wifi',
   launchUrl: null,
   /** The notification whose tap launched the app. */
   launchNotification: null,
@@ -23,7 +25,7 @@ const newPhone = () => ({
   // What the app has done.
   storage: new Map(),
   keychain: new Map(),
-  /** The props of the camera view while one is mounted. */
+  /** The props of the camera view while it runs. */
   camera: null,
   cameraMounts: 0,
   /** File names, such as 'classic.wav'. */
@@ -58,8 +60,11 @@ export const phone = {
 
   /** One frame in which the camera reads a code. */
   showBarcode(data, type = data.length === 8 ? 'ean8' : 'ean13', details = {}) {
-    phone.camera?.onBarcodeScanned?.({ data, type, ...details });
+    phone.showFrame([{ data, type, ...details }]);
   },
+
+  /** One frame with several codes, in the order in which the decoder finds them. */
+  showFrame: (codes) => events.emit('frame', codes),
 
   /** Changes what the system reports. Whether requests get through is msw's business. */
   setOnline(online) {
@@ -67,7 +72,11 @@ export const phone = {
     events.emit('network');
   },
 
+  /** Native views hear of a return first, then come links and taps on notifications, then `AppState`. */
+  startEnteringForeground: () => events.emit('lifecycle', 'active'),
+
   setAppState(appState) {
+    events.emit('lifecycle', appState);
     phone.appState = appState;
     events.emit('appState:change', appState);
   },

@@ -10,7 +10,7 @@ jest.doMock('expo-file-system', () => fileSystem);
 
 const STAND_INS = {
   '@react-native-async-storage/async-storage': 'asyncStorage',
-  '@react-native-community/netinfo': 'netInfo',
+  '@react-native-community/netinfo/lib/commonjs/internal/nativeModule': 'netInfo',
   '@sentry/react-native': 'sentry',
   'expo-audio': 'audio',
   'expo-background-task': 'backgroundTask',

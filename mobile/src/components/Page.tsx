@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, SPACE, type Theme, useStyles } from '../theme';
-import { useBottomClearance } from './bottomClearance';
+import { useBottomClearance, useKeyboardHeight } from './bottomClearance';
 
 interface Props {
   /** Fills the screen behind all the rest. */
@@ -20,12 +20,18 @@ interface Props {
 
 export function Page({ backdrop, header, footer, fixed, scrollRef, children }: Props): ReactElement {
   const styles = useStyles(makeStyles);
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const clearance = useBottomClearance();
+  const keyboardHeight = useKeyboardHeight();
+  // KeyboardAvoidingView waits for an event, and Android sends none to a page that opens under an open keyboard.
+  const avoidance =
+    Platform.OS === 'android'
+      ? { style: [styles.page, { paddingBottom: keyboardHeight > 0 ? keyboardHeight + bottom : 0 }] }
+      : { style: styles.page, behavior: 'padding' as const };
 
   return (
     // Android draws edge to edge and no longer shrinks the window, so both systems need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView {...avoidance}>
       {backdrop}
       <View style={[styles.column, styles.header, { paddingTop: top + 12 }]}>{header}</View>
       {fixed ? (

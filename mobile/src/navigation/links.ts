@@ -75,7 +75,8 @@ export const LINKS: LinkingOptions<Routes> = {
     },
   },
   getStateFromPath(path, config) {
-    const state = getStateFromPath(underAppPath(path), config);
+    // On a phone the library leaves a link's fragment in its last parameter.
+    const state = getStateFromPath(underAppPath(path.replace(/#.*/, '')), config);
     // A browser's address bar would keep this spelling of the link, in place of the one below.
     const focused: { path?: string } | undefined = state && findFocusedRoute(state);
     delete focused?.path;

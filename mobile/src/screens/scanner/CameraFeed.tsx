@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactElement, useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -5,8 +6,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { useLatestCallback } from '../../hooks/latestCallback';
 import type { CameraFeedProps } from '../../types/camera';
 import { GS1_TYPES, RETAIL_TYPES } from '../../utils/packCode';
+import { useRetailFallback } from './useRetailFallback';
 
 const CODES: BarcodeSettings = { barcodeTypes: [...RETAIL_TYPES, ...GS1_TYPES] };
+const RETAIL_CODES: BarcodeSettings = { barcodeTypes: [...RETAIL_TYPES] };
 /** Each mount leaks native observers. Only iOS can stop a camera that stays mounted. */
 const STAYS_MOUNTED = Platform.OS === 'ios';
 /** iOS says that the camera is ready once only, so a restart is given this long. */
@@ -21,6 +24,8 @@ export function CameraFeed({
   onRead,
   onFailure,
 }: CameraFeedProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  const { isRetailOnly, noteRead } = useRetailFallback(isOn);
   const ready = useLatestCallback((warmUpMs: number) => isOn && onReady(warmUpMs));
   useEffect(() => {
     if (STAYS_MOUNTED) ready(RESTART_MS);
@@ -30,15 +35,20 @@ export function CameraFeed({
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
-      active={isOn}
-      barcodeScannerSettings={CODES}
+      // iOS stops it in the background by itself, and restarts it on return even if `active` turned false meanwhile.
+      active={isFocused}
+      barcodeScannerSettings={isRetailOnly ? RETAIL_CODES : CODES}
+      // Android reads new types only when it rebinds the camera. This makes it, and mirrors only a front camera.
+      mirror={isRetailOnly}
       enableTorch={isTorchOn}
       zoom={zoom}
       onCameraReady={() => ready(0)}
       onBarcodeScanned={({ raw, data, type, cornerPoints = [] }) => {
         ready(0);
         // Android's `data` is meant for display, and can lose the separator after a lot.
-        onRead({ text: raw ?? data, type, corners: cornerPoints });
+        const read = { text: raw ?? data, type, corners: cornerPoints };
+        if (Platform.OS === 'android') noteRead(read);
+        onRead(read);
       }}
       onMountError={onFailure}
     />

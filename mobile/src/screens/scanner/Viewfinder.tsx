@@ -34,7 +34,10 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const sweep = useAnimatedValue(0);
   useEffect(() => {
-    if (isSweeping) return startUnlessMotionIsReduced(Animated.loop(Animated.timing(sweep, SWEEP)));
+    if (!isSweeping) return;
+    // Each turn of a native loop starts from the value at which the last loop was stopped.
+    sweep.setValue(0);
+    return startUnlessMotionIsReduced(Animated.loop(Animated.timing(sweep, SWEEP)));
   }, [isSweeping, sweep]);
   const { x: left, y: top } = viewfinderOrigin({ width, height });
   const frame = frameAt(left, top);

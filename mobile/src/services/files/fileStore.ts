@@ -15,7 +15,9 @@ function remove(entry: File | Directory): Promise<void> {
 export const fileStore: FileStore = {
   async readText(path) {
     const file = fileAt(path);
-    return file.exists ? file.text() : undefined;
+    if (!file.exists) return undefined;
+    // iOS rejects a damaged file that is no longer valid text. Callers find damage themselves, and repair it.
+    return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
   },
 
   async readBytes(path) {
