@@ -1,3 +1,3 @@
 export * from './matching';
 export * from './query';
-export { isStopWord, searchWords } from './words';
+export { isStopWord, searchWords, splitWords } from './words';

@@ -7,6 +7,7 @@ import {
   isStopWord,
   searchDistance,
   searchTerms,
+  splitWords,
   TERMS_OF_A_LABEL,
 } from '@scanner/domain';
 
@@ -21,6 +22,21 @@ const WINDOW = 40;
 const withoutRepeats = (candidates: Candidate[]): Candidate[] => [
   ...new Map(candidates.map((candidate) => [candidate.barcode, candidate])).values(),
 ];
+
+/** "liebig legumes ver" may be meant as "verts" or "vermicelles": the best of each comes before the second of either. */
+function varyCompletions(query: string, candidates: Candidate[]): Candidate[] {
+  const terms = searchTerms(query);
+  const last = terms.at(-1);
+  if (!last || terms.length < TERMS_OF_A_LABEL) return candidates;
+  const seen = new Set<string>();
+  const firsts = candidates.filter(({ name, words }) => {
+    const completion = splitWords(name).find((word) => word.startsWith(last.typed));
+    return (
+      words.includes(last.stem) || completion === undefined || (!seen.has(completion) && seen.add(completion))
+    );
+  });
+  return withoutRepeats([...firsts, ...candidates]);
+}
 
 /** The barcodes that match a query, best first: more than `count` of them if there are more. */
 export type Search = (query: string, count: number) => Promise<string[]>;
@@ -67,7 +83,12 @@ export function prepareSearch(db: Db): Search {
     const ordered: Candidate[] = [];
     for (let start = 0; start < candidates.length; start += WINDOW) {
       const window = candidates.slice(start, start + WINDOW);
-      ordered.push(...closestFirst(window, ({ name, words }) => distanceOf({ name }, words)));
+      ordered.push(
+        ...varyCompletions(
+          query,
+          closestFirst(window, ({ name, words }) => distanceOf({ name }, words)),
+        ),
+      );
     }
     return ordered.map(({ barcode }) => barcode);
   };
