@@ -22,6 +22,7 @@ const lines = (count) => Array.from({ length: count }, (_, index) => ({ text: `A
 
 /** A finger, which unlike a mouse also scrolls. */
 async function drag(page, target, { x: dx, y: dy }) {
+  await target.tap({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   const session = await page.context().newCDPSession(page);
   const at = (step) => [{ x: x + width - 10 + (dx * step) / 12, y: y + height / 2 + (dy * step) / 12 }];

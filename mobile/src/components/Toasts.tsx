@@ -66,6 +66,12 @@ function Presenter({ messages }: Pick<Props, 'messages'>): null {
     let confirmation: { id: string; message: ToastMessage } | undefined;
     let warningId: string | undefined;
 
+    function dismiss(id: string): void {
+      // Forgotten before its exit ends, or the next removal would be added to those just undone.
+      if (confirmation?.id === id) confirmation = undefined;
+      close(id);
+    }
+
     function present(
       message: ToastMessage,
       options: { id?: string; onCloseComplete?: () => void } = {},
@@ -76,7 +82,7 @@ function Presenter({ messages }: Pick<Props, 'messages'>): null {
         ...options,
         placement: isWarning ? 'top' : 'bottom',
         duration: action || isWarning || text.length > READ_AT_A_GLANCE ? LONG_MS : BRIEF_MS,
-        render: ({ id }) => <Pill {...message} onDone={() => close(id)} />,
+        render: ({ id }) => <Pill {...message} onDone={() => dismiss(id)} />,
       });
     }
 
