@@ -1,4 +1,11 @@
-import { bigint, customType, timestamp } from 'drizzle-orm/pg-core';
+import type { HasDefault, NotNull } from 'drizzle-orm';
+import {
+  bigint,
+  customType,
+  type PgBigInt53BuilderInitial,
+  type PgTimestampBuilderInitial,
+  timestamp,
+} from 'drizzle-orm/pg-core';
 
 export const barcodeColumn = customType<{ data: string }>({ dataType: () => 'text' });
 
@@ -7,7 +14,9 @@ export const bytesColumn = customType<{ data: Buffer; driverData: Uint8Array }>(
   fromDriver: (bytes) => Buffer.from(bytes),
 });
 
-export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
+export const instantColumn = (): PgTimestampBuilderInitial<''> =>
+  timestamp({ withTimezone: true, precision: 3 });
 
 /** Starts below every revision that a phone can send. */
-export const revisionColumn = () => bigint({ mode: 'number' }).notNull().default(-1);
+export const revisionColumn = (): HasDefault<NotNull<PgBigInt53BuilderInitial<''>>> =>
+  bigint({ mode: 'number' }).notNull().default(-1);

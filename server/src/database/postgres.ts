@@ -43,11 +43,16 @@ function onPool(pool: pg.Pool): Db {
   return Object.assign(drizzleOn(pool), { transaction });
 }
 
-function timeLimits(ms: number): pg.PoolConfig {
+interface TimeLimits {
+  query_timeout: number;
+  /** The pool awaits it before it hands out the connection. */
+  onConnect: (client: pg.ClientBase) => Promise<unknown>;
+}
+
+function timeLimits(ms: number): TimeLimits {
   return {
     query_timeout: ms + SILENCE_MARGIN_MS,
     // Set by a query, because poolers refuse start-up parameters that they do not know.
-
     onConnect: (client) =>
       client.query(`set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = '1min'`),
   };
