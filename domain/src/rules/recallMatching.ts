@@ -22,7 +22,7 @@ export function brandKeys(brands: string): string[] {
   return [...new Set(brands.split(/[/,;]| - /).map(keyOf))].filter(Boolean);
 }
 
-function tellingWords(name: string, brands: string): string[] {
+function distinctiveWords(name: string, brands: string): string[] {
   const ofBrand = new Set(splitWords(brands));
   const words = splitWords(foldText(name).replace(PACK_PHRASES, ' ').replace(QUANTITY, ' '))
     .filter((word) => !SMALL_WORDS.has(word) && !ofBrand.has(word))
@@ -73,10 +73,10 @@ export function createNameMatcher<Notice extends NamedNotice>(
     const brand = product.brand || product.makerName;
     const candidates = new Set(brandKeys(brand).flatMap((key) => byBrand.get(key) ?? []));
     if (candidates.size === 0) return [];
-    const words = tellingWords(product.name, brand);
+    const words = distinctiveWords(product.name, brand);
     return [...candidates]
       .filter((entry) =>
-        isSameName(words, (entry.words ??= tellingWords(entry.notice.productName, entry.notice.brand))),
+        isSameName(words, (entry.words ??= distinctiveWords(entry.notice.productName, entry.notice.brand))),
       )
       .map(({ notice }) => notice);
   };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, useTheme, wash } from '../theme';
+import { RADIUS, useTheme, translucent } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Txt } from './Txt';
 
@@ -14,7 +14,7 @@ export interface TagProps {
 export function Tag({ text, tone, icon }: TagProps): ReactElement {
   const color = useTheme().colors[tone];
   return (
-    <View style={[styles.tag, { borderColor: color, backgroundColor: wash(color) }]}>
+    <View style={[styles.tag, { borderColor: color, backgroundColor: translucent(color) }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <Txt variant="tag" tone={tone}>
         {text}

@@ -72,7 +72,7 @@ export function useHistoryPages(
   );
 
   useEffect(() => {
-    if (isLoaded && scans) inBackground(history.noteNewest(scans));
+    if (isLoaded && scans) inBackground(history.saveNewestIds(scans));
   }, [history, isLoaded, scans]);
 
   // Rows that hold only a barcode get their product.

@@ -37,7 +37,7 @@ function useFailureToast(): (error: unknown) => void {
   return (error) => toast({ text: failureText(error, t), isWarning: true });
 }
 
-export function useMembership(): MembershipState & { isShared: boolean; dismissNotice: () => void } {
+export function useMembership(): MembershipState & { isShared: boolean; dismissDroppedWarning: () => void } {
   const { lists, household } = useShopper();
   const { load, value } = lists.membership;
   useEffect(() => inBackground(load()), [load]);
@@ -45,7 +45,7 @@ export function useMembership(): MembershipState & { isShared: boolean; dismissN
   return {
     ...state,
     isShared: state.members.length > 1,
-    dismissNotice: () => inBackground(household.dismissNotice()),
+    dismissDroppedWarning: () => inBackground(household.dismissDroppedWarning()),
   };
 }
 

@@ -45,7 +45,7 @@ export function useScanToTick(list: ListName): ScanToTick {
   const { isRecalled } = useStore(activeRecalls.index);
   const verdictOf = useAvoidVerdictOf();
 
-  function openConcerns(scan: TickScan): Concern[] {
+  function unansweredConcerns(scan: TickScan): Concern[] {
     const product = savedSheets[scans.indexOf(scan)]?.data?.product;
     const found = { recall: isRecalled(scan.barcode), avoid: product && verdictOf(product)?.matches.length };
     return (['recall', 'avoid'] as const).filter(
@@ -54,8 +54,8 @@ export function useScanToTick(list: ListName): ScanToTick {
   }
 
   const last = scans.at(-1);
-  const warning = scans.find((scan) => openConcerns(scan).length > 0);
-  const recalledBarcode = warning && openConcerns(warning).includes('recall') ? warning.barcode : null;
+  const warning = scans.find((scan) => unansweredConcerns(scan).length > 0);
+  const recalledBarcode = warning && unansweredConcerns(warning).includes('recall') ? warning.barcode : null;
   useEffect(() => {
     if (recalledBarcode) haptics.warn();
   }, [recalledBarcode]);
@@ -92,7 +92,7 @@ export function useScanToTick(list: ListName): ScanToTick {
   }
 
   async function take(scan: TickScan): Promise<void> {
-    const [concerns, entry] = [openConcerns(scan), entryOf(scan.barcode)];
+    const [concerns, entry] = [unansweredConcerns(scan), entryOf(scan.barcode)];
     amend(scan.barcode, { answered: [...scan.answered, ...concerns] });
     await tick(scan.barcode);
     if (entry && concerns.includes('recall')) await lists.habits.markWarned(entry);

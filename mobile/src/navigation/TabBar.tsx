@@ -10,7 +10,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { Txt } from '../components/Txt';
 import { useUnreadCounts } from '../hooks/inbox';
-import { RADIUS, type Theme, useStyles, wash } from '../theme';
+import { RADIUS, type Theme, useStyles, translucent } from '../theme';
 import type { TabRoutes } from '../types/routes';
 
 const ICONS = {
@@ -105,7 +105,7 @@ function makeStyles({ colors }: Theme) {
       borderRadius: RADIUS.bar,
       borderWidth: 1,
       borderColor: colors.good,
-      backgroundColor: wash(colors.good),
+      backgroundColor: translucent(colors.good),
     },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
     narrowLabel: { fontSize: 10.5 },

@@ -95,7 +95,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
     const { isOnline, isInFront } = status.getState();
     const isAwake = isOnline && isInFront;
     for (const side of [shopper.getState(), maker.services.getState()]) side?.[isAwake ? 'wake' : 'sleep']();
-    if (isAwake) erasure.tellServer();
+    if (isAwake) erasure.sendDeletions();
     else erasure.pause();
     if (isAwake) inBackground(sendSignOuts());
   }
@@ -111,7 +111,7 @@ export function createAppServices(gateway?: PushGateway): AppServices {
     ({ language }) => language !== i18n.language && inBackground(i18n.changeLanguage(language)),
   );
 
-  function noteAppState(state: AppStateStatus): void {
+  function onAppStateChange(state: AppStateStatus): void {
     // iOS is "inactive" under its own prompts and dialogs, which is not leaving the app.
     const isInFront = state !== 'background';
     if (isInFront !== status.getState().isInFront) status.setState({ isInFront });
@@ -142,8 +142,8 @@ export function createAppServices(gateway?: PushGateway): AppServices {
 
     run() {
       // Read now: the background check may have started this process long before it had a screen.
-      noteAppState(AppState.currentState === 'background' ? 'background' : 'active');
-      const appState = AppState.addEventListener('change', noteAppState);
+      onAppStateChange(AppState.currentState === 'background' ? 'background' : 'active');
+      const appState = AppState.addEventListener('change', onAppStateChange);
       const stopNetwork = watchNetwork((isOnline) => {
         if (isOnline !== status.getState().isOnline) status.setState({ isOnline });
       });

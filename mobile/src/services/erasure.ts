@@ -17,10 +17,10 @@ export interface Erasure {
   /** Whether the app was killed halfway through `erase`. */
   wasInterrupted: () => Promise<boolean>;
   /** Repeats `DELETE /me` until the server confirms. */
-  tellServer: () => void;
+  sendDeletions: () => void;
   /** Tries now, and says whether the server has confirmed. */
   isConfirmed: () => Promise<boolean>;
-  /** No more retries until the next `tellServer`. */
+  /** No more retries until the next `sendDeletions`. */
   pause: () => void;
 }
 
@@ -55,11 +55,11 @@ export function createErasure(): Erasure {
       }
       failures = 0;
     } catch {
-      if (!isPaused) retry = setTimeout(tellServer, backoffMs(++failures));
+      if (!isPaused) retry = setTimeout(sendDeletions, backoffMs(++failures));
     }
   });
 
-  function tellServer(): void {
+  function sendDeletions(): void {
     isPaused = false;
     inBackground(deleteUsers());
   }
@@ -67,22 +67,22 @@ export function createErasure(): Erasure {
   return {
     async erase(shopper) {
       const token = await secrets.get(SHOPPER_TOKEN);
-      const noteToken = async (): Promise<void> =>
+      const saveTokenToErase = async (): Promise<void> =>
         token === null ? undefined : revise((tokens) => [...new Set([...tokens, token])]);
-      await noteToken().catch((error: unknown) => {
+      await saveTokenToErase().catch((error: unknown) => {
         if (!(error instanceof StorageFullError)) throw error;
       });
       shopper.stop();
       await shopper.wipe();
       // Again, because a browser whose storage was full has room for the token only now.
-      await noteToken();
+      await saveTokenToErase();
       await secrets.remove(SHOPPER_TOKEN);
     },
     async wasInterrupted() {
       const tokens = await tokensToErase();
       return tokens.length > 0 && tokens.includes((await secrets.get(SHOPPER_TOKEN)) ?? '');
     },
-    tellServer,
+    sendDeletions,
     isConfirmed: async () => (await deleteUsers().then(tokensToErase)).length === 0,
     pause() {
       isPaused = true;

@@ -71,7 +71,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
   const revisionOffset = createRevisionOffset(storage, async () => (await call(api.getMe, {})).lastRevision);
   const outbox = createOutbox(storage, report, revisionOffset);
   const queryClient = createQueryClient();
-  const identity = createIdentity(storage, outbox.receipts.request, resendEverything);
+  const identity = createIdentity(storage, outbox.restoreDetector.request, resendEverything);
   const { call } = identity;
   const socket = createSocket({
     token: identity.token,
@@ -106,7 +106,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
   });
 
   async function resendEverything(): Promise<void> {
-    await outbox.receipts.reset();
+    await outbox.restoreDetector.reset();
     await Promise.all([lists.load(), history.load(), history.stats.load(), ratings.load(), chat.closeAll()]);
     await outbox.add(() => [
       settingsChange(),
@@ -154,7 +154,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
   });
 
   // Each collection's refresh sends what the server lost of it.
-  outbox.receipts.onRestore(() => {
+  outbox.restoreDetector.onRestore(() => {
     isStale = true;
     inBackground(refreshIfStale());
     inBackground(outbox.add(() => [settingsChange()]));
@@ -214,12 +214,12 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
     },
 
     async checkRecalls() {
-      const restores = await outbox.receipts.restores();
+      const restores = await outbox.restoreDetector.restores();
       outbox.flush();
       // A scan made offline raises its alert only once the server has it.
       await outbox.tried();
       await alerts.refresh();
-      const wasRestored = restores !== (await outbox.receipts.restores());
+      const wasRestored = restores !== (await outbox.restoreDetector.restores());
       if (wasRestored || (await history.isResendDue()) || (await lists.isResendDue())) {
         // The system may end this process before the refresh that a restore starts has finished.
         await refreshIfStale();

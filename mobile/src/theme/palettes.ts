@@ -65,4 +65,4 @@ export const MEDAL_COLORS = { bronze: '#e39a5c', silver: '#c9cedb', gold: '#ffd2
 export type Tone = keyof Palette;
 
 /** The colour at low opacity, as a background for text of that colour. */
-export const wash = (color: string): string => `${color}17`;
+export const translucent = (color: string): string => `${color}17`;

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { Database, Db } from '../database/database';
 import { OperatorError } from '../operatorError';
 import type { Editor } from '../products/writing';
-import { type Batch, NOT_THEIRS } from './cleaning/batch';
+import { type Batch, OPEN_DATA_FROM_MAKER } from './cleaning/batch';
 import { cleanInParallel } from './cleaning/inParallel';
 import type { OnProgress } from './files/lines';
 import { absentColumns, openProductFile, per100Heading, type ProductFile } from './files/productFile';
@@ -101,7 +101,7 @@ export async function importProducts(
   if (folder !== undefined) await checkPhotoFolder(folder);
   const source = await openProductFile(file, { onProgress, maxRows: limits?.rows, maxBytes: limits?.bytes });
   if (asMaker && source.isExport)
-    throw new OperatorError(`This file is ${NOT_THEIRS}. Nothing was imported.`);
+    throw new OperatorError(`This file is ${OPEN_DATA_FROM_MAKER}. Nothing was imported.`);
   const [skipped, leftOut] = [new ProblemCounter(), new ProblemCounter()];
 
   async function* cleanRows(): AsyncGenerator<Uint8Array> {

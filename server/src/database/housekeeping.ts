@@ -21,7 +21,7 @@ const APPROVED_REPORT_DAYS = 90;
 /** Removes what has run out. Any number of processes can run this at once. */
 async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
   const longAgo = addMilliseconds(now, -TOMBSTONE_DAYS * DAY_MS);
-  const chores = [
+  const statements = [
     db.delete(rateWindows).where(lte(rateWindows.endsAt, now)),
     db.delete(signInCodes).where(lt(signInCodes.expiresAt, now)),
     db.delete(makerSessions).where(lt(makerSessions.expiresAt, now)),
@@ -39,7 +39,7 @@ async function deleteExpiredRows(db: Db, now: Date): Promise<void> {
       .set({ items: [] })
       .where(and(lt(shares.expiresAt, now), sql`${shares.items} <> '[]'`)),
   ];
-  for (const chore of chores) await chore;
+  for (const statement of statements) await statement;
 }
 
 export function startHousekeeping({ database, clock, log }: Dependencies): { stop(): Promise<void> } {

@@ -18,10 +18,10 @@ export async function mergeLists(
 
   for (const own of await readEntries(tx, joiner.userId, 'repurchase')) {
     const entry = copyFor(inviter, own, joiner);
-    const twin = merged.get(entry.text === null ? entry.key : (lines.find(entry.text)?.key ?? ''));
-    if (twin) {
-      merged.set(twin.key, mergeEntries(twin, entry));
-      replacedKeys.set(entry.key, twin.key);
+    const duplicate = merged.get(entry.text === null ? entry.key : (lines.find(entry.text)?.key ?? ''));
+    if (duplicate) {
+      merged.set(duplicate.key, mergeEntries(duplicate, entry));
+      replacedKeys.set(entry.key, duplicate.key);
     } else {
       // A former member can come back with a line that either side has reworded since.
       const added = merged.has(entry.key) ? { ...entry, key: crypto.randomUUID() } : entry;

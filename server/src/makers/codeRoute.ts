@@ -39,7 +39,7 @@ export function codeRoute(
     await consumeRateLimit(database.db, clock(), limit, network);
     const code = await issueCode(database.db, { purpose, network, now: clock() }, body);
     const known = await addressee(body.email);
-    // Reply before looking the address up, so that timing does not reveal whether it is known.
+    // Reply before sending the mail, so that timing does not reveal whether the address is known.
     await reply.send();
     if (known && code)
       sendMail(codeMail({ email: body.email, language: body.language ?? known.language }, code));

@@ -11,7 +11,7 @@ export interface Addressee {
 }
 
 /** Plain text under a fixed subject, so that nothing a person typed can become markup or a header. */
-function letter(
+function composeMail(
   { email, language }: Addressee,
   write: (texts: MailTexts) => [subject: string, ...paragraphs: string[]],
 ): Mail {
@@ -22,7 +22,7 @@ function letter(
 const consoleLink = ({ PUBLIC_URL = '' }: Settings): string => `${PUBLIC_URL}${APP_PATH}/maker`;
 
 export function codeMail(to: Addressee, code: string): Mail {
-  return letter(to, (texts) => [
+  return composeMail(to, (texts) => [
     texts.codeSubject,
     texts.codeIntro,
     code,
@@ -31,7 +31,7 @@ export function codeMail(to: Addressee, code: string): Mail {
 }
 
 export function linkChangeMail(to: Addressee, author: string, change: LinkChange): Mail {
-  return letter(to, (texts) => [
+  return composeMail(to, (texts) => [
     texts.linkSubject,
     'product' in change
       ? texts.pageChanged(author, change.product)
@@ -42,11 +42,11 @@ export function linkChangeMail(to: Addressee, author: string, change: LinkChange
 }
 
 export function uploadMail(to: Addressee, author: string, count: number): Mail {
-  return letter(to, (texts) => [texts.uploadSubject, texts.uploaded(author, count), texts.linkAdvice]);
+  return composeMail(to, (texts) => [texts.uploadSubject, texts.uploaded(author, count), texts.linkAdvice]);
 }
 
 export function messagesMail(to: Addressee, settings: Settings): Mail {
-  return letter(to, (texts) => [
+  return composeMail(to, (texts) => [
     texts.messagesSubject,
     texts.messagesWait,
     consoleLink(settings),
@@ -65,7 +65,7 @@ export function outcomeMail(
   { kind, isApproved, makerName }: Outcome,
   settings: Settings,
 ): Mail {
-  return letter(to, (texts) =>
+  return composeMail(to, (texts) =>
     isApproved
       ? [texts.approvedSubject, texts[`${kind}Approved`](makerName), consoleLink(settings)]
       : [texts.rejectedSubject, texts[`${kind}Rejected`](makerName)],

@@ -87,7 +87,7 @@ async function readFeed(
       nextReadAt: addMilliseconds(clock(), waitMinutes * MINUTE_MS),
     });
 
-  async function discount(problem: string, counts: RecallCounts | null): Promise<FeedOutcome> {
+  async function recordFailure(problem: string, counts: RecallCounts | null): Promise<FeedOutcome> {
     const failures = last?.failures ?? 0;
     const wait = Math.min(FIRST_RETRY_MINUTES * 2 ** failures, LONGEST_RETRY_MINUTES);
     await record(wait, { problem, failures: failures + 1 });
@@ -101,11 +101,11 @@ async function readFeed(
       judge: (counts) => judgeRead(counts, expected),
     });
   } catch (error) {
-    if (error instanceof FeedError && !options.stopSignal?.aborted) return discount(error.message, null);
+    if (error instanceof FeedError && !options.stopSignal?.aborted) return recordFailure(error.message, null);
     throw error;
   }
   const { counts, fault } = read;
-  if (fault) return { ...(await discount(fault.problem, counts)), isShorter: fault.isShorter };
+  if (fault) return { ...(await recordFailure(fault.problem, counts)), isShorter: fault.isShorter };
 
   await record(REFRESH_MINUTES, {
     checkedAt: clock(),

@@ -52,7 +52,7 @@ async function savePhoto(db: Db, item: WaitingItem, file: string): Promise<strin
 function list({ photos: folder }: { photos?: string }): Promise<void> {
   return withDatabase(async ({ db }, { PUBLIC_URL }) => {
     const fileNames = new Set<string>();
-    function whereToLook(item: WaitingItem, code: string): string | Promise<string> {
+    function photoLocation(item: WaitingItem, code: string): string | Promise<string> {
       if (!item.photoUrl) return '-';
       if (!folder) return PUBLIC_URL ? PUBLIC_URL + item.photoUrl : 'yes: add --photos DIR to see it';
       const name = fileNames.has(code) ? `${code}-${shortId(item)}` : code;
@@ -63,7 +63,7 @@ function list({ photos: folder }: { photos?: string }): Promise<void> {
     const rows: string[][] = [];
     for (const item of await listWaiting(db)) {
       const code = item.barcode ? printedBarcode(item.barcode) : '-';
-      const photo = await whereToLook(item, code);
+      const photo = await photoLocation(item, code);
       rows.push([
         code,
         item.submittedAt.slice(0, 10),

@@ -16,7 +16,7 @@ const isKnown = (barcode: SQLWrapper): SQL =>
 export const latestSince = (now: Date): Date => addMilliseconds(now, -LIMITS.latestDays * DAY_MS);
 
 /** Resolves with the barcodes that lost their place. Codes that are not shown go first, then the oldest. */
-async function limitPlaces(tx: Db, now: Date, userId: string): Promise<string[]> {
+async function capShopperEntries(tx: Db, now: Date, userId: string): Promise<string[]> {
   const isRecent = sql`
     user_id = ${userId} and barcode is not null and feeds_latest and scanned_at >= ${latestSince(now).toISOString()}`;
   const dropped = await rowsOf<{ barcode: string }>(
@@ -37,7 +37,7 @@ export async function addToLatest(
   now: Date,
   { userId, barcode, scannedAt }: { userId: string; barcode: string; scannedAt: Date },
 ): Promise<void> {
-  const dropped = await limitPlaces(tx, now, userId);
+  const dropped = await capShopperEntries(tx, now, userId);
   // The dropped ones are written too, only so that one statement takes all the locks in barcode order.
   await tx
     .insert(latestScans)

@@ -51,7 +51,7 @@ export class Connection implements Member {
     private readonly app: FastifyInstance,
     private readonly hub: Hub,
   ) {
-    socket.on('message', (data: Buffer) => void this.inTurn(() => this.handle(parseJson(data.toString()))));
+    socket.on('message', (data: Buffer) => void this.enqueue(() => this.handle(parseJson(data.toString()))));
     socket.on('pong', () => (this.answeredPing = true));
     socket.on('close', () => {
       clearTimeout(this.authDeadline);
@@ -70,15 +70,15 @@ export class Connection implements Member {
   }
 
   resync(): Promise<void> {
-    return this.inTurn(() => this.sayReady());
+    return this.enqueue(() => this.sendReady());
   }
 
   /** Cuts a socket that ignored the last ping, and one whose maker session has run out. */
-  checkPulse(): void {
+  checkHeartbeat(): void {
     if (!this.answeredPing) return this.socket.terminate();
     this.answeredPing = false;
     this.socket.ping();
-    if (this.session?.role === 'maker') void this.inTurn(() => this.currentCaller());
+    if (this.session?.role === 'maker') void this.enqueue(() => this.currentCaller());
   }
 
   /** Resolves once the frame in hand is done, so that the database can close. */
@@ -88,7 +88,7 @@ export class Connection implements Member {
   }
 
   /** Work runs in order, and not once the socket is closing. */
-  private inTurn(work: () => Promise<unknown>): Promise<void> {
+  private enqueue(work: () => Promise<unknown>): Promise<void> {
     if (++this.waiting > MAX_WAITING_FRAMES) this.socket.pause();
     this.turn = this.turn.then(async () => {
       try {
@@ -128,10 +128,10 @@ export class Connection implements Member {
     this.session = { tokenHash, role: 'userId' in caller ? 'shopper' : 'maker' };
     this.leaveHub = this.hub.join(caller, this);
     // Checks the token again, because this socket would have missed a revocation sent before it joined the hub.
-    await this.sayReady();
+    await this.sendReady();
   }
 
-  private async sayReady(): Promise<void> {
+  private async sendReady(): Promise<void> {
     await this.currentCaller();
     this.deliver({ type: 'ready' });
   }

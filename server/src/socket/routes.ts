@@ -20,7 +20,7 @@ export async function socketRoutes(app: FastifyInstance): Promise<void> {
   const connections = new Set<Connection>();
   const stopListening = await app.deps.database.listen(SOCKET_CHANNEL, hub);
   const pulse = setInterval(
-    () => connections.forEach((connection) => connection.checkPulse()),
+    () => connections.forEach((connection) => connection.checkHeartbeat()),
     HEARTBEAT_MS,
   ).unref();
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Txt } from '../../components/Txt';
 import { useFormats } from '../../i18n/formats';
-import { RADIUS, type Theme, type Tone, useStyles, wash } from '../../theme';
+import { RADIUS, type Theme, type Tone, useStyles, translucent } from '../../theme';
 import type { Bubble } from '../../types/chat';
 
 const MARKS: Record<Bubble['state'], { icon: IconName; tone: Tone }> = {
@@ -67,7 +67,11 @@ function makeStyles({ colors }: Theme) {
       borderWidth: 1,
       borderColor: colors.hairline,
     },
-    mine: { alignSelf: 'flex-end', borderBottomRightRadius: 6, backgroundColor: wash(colors.selected) },
+    mine: {
+      alignSelf: 'flex-end',
+      borderBottomRightRadius: 6,
+      backgroundColor: translucent(colors.selected),
+    },
     theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: 6, backgroundColor: colors.card },
     unreadable: { fontStyle: 'italic' },
     footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },

@@ -12,7 +12,7 @@ import { useListOrder, useListSizes, useListSlots } from '../../hooks/lists';
 import type { TabRoutes } from '../../types/routes';
 import { joinDetails } from '../../utils/productText';
 import { BasketProgress } from './BasketProgress';
-import { DroppedNotice } from './DroppedNotice';
+import { DroppedWarning } from './DroppedWarning';
 import { ListButtons } from './ListButtons';
 import { ListRows } from './ListRows';
 import { ListTitle } from './ListTitle';
@@ -68,7 +68,7 @@ export function ListsTab({ route, navigation }: BottomTabScreenProps<TabRoutes, 
 
   const footer = !isSearching && (
     <>
-      <DroppedNotice />
+      <DroppedWarning />
       <ListButtons list={list} isEmpty={isEmpty} />
     </>
   );

@@ -15,7 +15,7 @@ import { IdentityCard } from './IdentityCard';
 import { IngredientCard } from './IngredientCard';
 import { LabelCard } from './LabelCard';
 import { NutritionCard } from './NutritionCard';
-import { SheetFoot } from './SheetFoot';
+import { SheetFooter } from './SheetFooter';
 
 interface Props {
   product: Product;
@@ -57,7 +57,7 @@ function Details({ product, isPreview }: Props): ReactElement {
         {product.kind === 'food' && <NutritionCard product={product} />}
         <LabelCard labels={product.labels} conflicts={contents.conflicts} />
         {!isPreview && <Alternatives product={product} />}
-        {!isPreview && <SheetFoot product={product} />}
+        {!isPreview && <SheetFooter product={product} />}
       </AfterFirstFrame>
     </>
   );

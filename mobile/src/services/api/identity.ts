@@ -29,7 +29,7 @@ export function createIdentity(storage: KeyValueStore, request: Call, resend: ()
     if (isClosed) throw new NetworkError('This identity was deleted.');
   }
 
-  async function establish(): Promise<string> {
+  async function ensureToken(): Promise<string> {
     let token = await secrets.get(SHOPPER_TOKEN);
     if (token === null || refusedTokens.has(token)) {
       // Stored first, or after a crash the new identity's empty lists would replace the phone's.
@@ -46,7 +46,7 @@ export function createIdentity(storage: KeyValueStore, request: Call, resend: ()
   }
 
   const newAttempt = (): (() => Promise<string>) =>
-    onceUntilSuccess(() => oneTabAtATime(SHOPPER_TOKEN, establish));
+    onceUntilSuccess(() => oneTabAtATime(SHOPPER_TOKEN, ensureToken));
   let current = newAttempt();
 
   async function token(): Promise<string> {

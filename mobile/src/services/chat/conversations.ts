@@ -89,7 +89,8 @@ export function createConversations(
     unseal,
     readDraft: async (key) => (await storage.read(`drafts/${key}`, z.string())) ?? '',
     saveDraft: (key, text) => storage.quiet.write([[`drafts/${key}`, text === '' ? undefined : text]]),
-    read: async (thread) => threadStore.see(thread.id, { tellsSender: (await keyOf(thread)) !== null }),
+    read: async (thread) =>
+      threadStore.catchUpAndMarkSeen(thread.id, { sendsReadReceipt: (await keyOf(thread)) !== null }),
 
     async write(thread, text) {
       const sealed = await seal(thread, newId(), text);

@@ -46,7 +46,7 @@ export interface ThreadStore {
   /** Refreshes, now and from now on, as many pages as it takes to reach that thread. */
   include: (threadId: string) => Promise<void>;
   /** Fetches what this device has missed of a thread, then marks it seen. */
-  see: (threadId: string, options: { tellsSender: boolean }) => Promise<void>;
+  catchUpAndMarkSeen: (threadId: string, options: { sendsReadReceipt: boolean }) => Promise<void>;
 }
 
 const messageKey = (threadId: string, seq: number): string => `${threadId}/${seq}`;
@@ -183,11 +183,11 @@ export function createThreadStore({ side, storage, outbox, socket, call }: ChatC
       wanted.threadId = threadId;
       return refresh();
     },
-    async see(threadId, { tellsSender }) {
+    async catchUpAndMarkSeen(threadId, { sendsReadReceipt }) {
       const thread = (await threads.load()).get(threadId);
       await catchUp(threadId);
       if (!thread?.unread) return;
-      if (tellsSender) await outbox.add(() => [{ kind: 'thread.read', threadId, seq: thread.lastSeq }]);
+      if (sendsReadReceipt) await outbox.add(() => [{ kind: 'thread.read', threadId, seq: thread.lastSeq }]);
       await markSeen(threadId, thread.lastSeq);
     },
   };

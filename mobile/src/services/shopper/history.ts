@@ -26,7 +26,7 @@ export interface History extends SyncedCollection<ScanEvent> {
   /** About a screen of the newest scans, without reading all the others. */
   peekNewest: () => Promise<Rows<ScanEvent>>;
   /** Tells `peekNewest` which they are, from all scans, newest first. */
-  noteNewest: (scans: ScanEvent[]) => Promise<void>;
+  saveNewestIds: (scans: ScanEvent[]) => Promise<void>;
   record: (barcode: string) => Promise<void>;
   forget: (scan: ScanEvent) => Promise<void>;
   clear: () => Promise<void>;
@@ -144,7 +144,7 @@ export function createHistory({ storage, outbox, call }: ShopperContext): Histor
     ...synced,
     stats,
     peekNewest: () => newestIds.load().then(synced.peek),
-    noteNewest(newestFirst) {
+    saveNewestIds(newestFirst) {
       const ids = newestFirst.slice(0, SCANS_PER_SCREEN).map(({ id }) => id);
       return newestIds.update((known) => (isSameData(known, ids) ? known : ids));
     },

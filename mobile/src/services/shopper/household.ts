@@ -51,7 +51,7 @@ export interface Household {
   join: (token: string) => Promise<void>;
   leave: () => Promise<void>;
   removeMember: (colour: MemberColour) => Promise<void>;
-  dismissNotice: () => Promise<void>;
+  dismissDroppedWarning: () => Promise<void>;
 }
 
 export function createHousehold({ call, outbox }: ShopperContext, { membership, refresh }: Lists): Household {
@@ -87,6 +87,6 @@ export function createHousehold({ call, outbox }: ShopperContext, { membership, 
       );
     },
 
-    dismissNotice: () => membership.update((state) => ({ ...state, wasDropped: false })),
+    dismissDroppedWarning: () => membership.update((state) => ({ ...state, wasDropped: false })),
   };
 }

@@ -64,7 +64,7 @@ export function createLanes<Entry extends object>(source: LaneSource<Entry>): La
     return following !== undefined && (following.isObsolete || !failures.has(following.entry));
   }
 
-  async function rest(name: string, error: unknown, attempts: number): Promise<void> {
+  async function waitBeforeRetry(name: string, error: unknown, attempts: number): Promise<void> {
     const limitSeconds = error instanceof ApiError && error.status === 429 && error.extra.retryAfterSeconds;
     if (limitSeconds) limitedLanes.setState((names) => [...names, name], true);
     await new Promise<void>((resolve) => {
@@ -92,7 +92,7 @@ export function createLanes<Entry extends object>(source: LaneSource<Entry>): La
         if (faults === 0) reportIfUnexpected(error);
         // The network may have come back while this attempt was failing.
         const mustWait = flushes === flushesBefore && (isObsolete || !canMoveOn(name));
-        if (state === 'sending' && mustWait) await rest(name, error, attempts + 1);
+        if (state === 'sending' && mustWait) await waitBeforeRetry(name, error, attempts + 1);
       }
     }
     running.delete(name);

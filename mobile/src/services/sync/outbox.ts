@@ -16,7 +16,7 @@ import { type Collection, createCollection } from '../storage/collection';
 import type { Edit, KeyValueStore } from '../storage/keyValueStore';
 import { StorageFullError } from '../storage/storageFull';
 import { createLanes, type Lanes, MAIN_LANE } from './lanes';
-import { createReceipts, type Receipts } from './receipts';
+import { createRestoreDetector, type RestoreDetector } from './restoreDetector';
 import { covers, type Scope } from './sendOrder';
 
 const LAST_REVISION = 'lastRevision';
@@ -45,7 +45,7 @@ type ChangeListener = (change: Change) => Promise<void>;
 export interface Outbox extends Omit<Lanes, 'open'> {
   waiting: StoreApi<readonly OutboxEntry[]>;
   refused: Collection<RefusedChange>;
-  receipts: Receipts;
+  restoreDetector: RestoreDetector;
   load: () => Promise<void>;
   /** `plan` runs once earlier changes are visible. Its changes are stored before any screen shows them. */
   add: (plan: () => Change[]) => Promise<void>;
@@ -160,7 +160,7 @@ export function createOutbox(
     ...lanes,
     waiting,
     refused,
-    receipts: createReceipts(storage),
+    restoreDetector: createRestoreDetector(storage),
     load,
     add: (plan) =>
       enqueue(async () => {

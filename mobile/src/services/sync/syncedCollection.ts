@@ -123,18 +123,18 @@ export function createSyncedCollection<Row>(
 
   const resentKey = `resent/${folder}`;
   const isResendDue = async (): Promise<boolean> => {
-    const restores = await outbox.receipts.restores();
+    const restores = await outbox.restoreDetector.restores();
     return restores > 0 && restores !== (await storage.read(resentKey, z.number()));
   };
 
   async function refresh(): Promise<void> {
     // A change that leaves the outbox meanwhile may be missing from the answer, and is laid over it.
     const delivered: Change[] = (deliveredDuringFetch = []);
-    const [restores, mustResend] = [await outbox.receipts.restores(), await isResendDue()];
+    const [restores, mustResend] = [await outbox.restoreDetector.restores(), await isResendDue()];
     const known = await enqueue(confirmed.load);
     const answer = await fetch(mustResend ? null : known);
     // This very request revealed a restore. Storing its answer would erase what only the phone still has.
-    if (restores !== (await outbox.receipts.restores())) return refresh();
+    if (restores !== (await outbox.restoreDetector.restores())) return refresh();
 
     const { rows: fetched, afterStore } = 'afterStore' in answer ? answer : { rows: answer };
     if (mustResend) {

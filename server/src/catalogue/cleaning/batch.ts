@@ -8,7 +8,7 @@ import { readCountries } from './countries';
 import type { FileContext } from './rowContext';
 import { comesFromOpenData, toFacts } from './toFacts';
 
-export const NOT_THEIRS = "Open Food Facts' data, which cannot be credited to a maker";
+export const OPEN_DATA_FROM_MAKER = "Open Food Facts' data, which cannot be credited to a maker";
 
 export interface Batch extends FileContext {
   isExport: boolean;
@@ -40,7 +40,7 @@ export function cleanBatch(batch: Batch): CleanBatch {
     if ('fault' in row) return row;
     const { line, cells } = row;
     const isOpen = isExport || comesFromOpenData(cells);
-    if (isOpen && isFromMaker) return { fault: NOT_THEIRS };
+    if (isOpen && isFromMaker) return { fault: OPEN_DATA_FROM_MAKER };
     if (countries && !isSoldIn(countries, cells, isOpen))
       return { fault: `not sold in ${countries.join(', ')}` };
     const code = readBarcode(cells.barcode ?? cells.otherBarcode);

@@ -7,10 +7,10 @@ import { type Call, exchange, request } from '../api/request';
 import { ignoringWriteErrors, type KeyValueStore } from '../storage/keyValueStore';
 import { createSavedValue } from '../storage/savedValue';
 
-const savedReceipts = z.object({ writeCount: z.number(), restores: z.number() });
+const savedCounts = z.object({ writeCount: z.number(), restores: z.number() });
 
 /** Detects that the server's database was restored from a backup, by its count of this shopper's writes. */
-export interface Receipts {
+export interface RestoreDetector {
   /** `request`, with the count sent and kept. */
   request: Call;
   /** How many restores this phone has detected. */
@@ -20,9 +20,9 @@ export interface Receipts {
   reset: () => Promise<void>;
 }
 
-export function createReceipts(storage: KeyValueStore): Receipts {
+export function createRestoreDetector(storage: KeyValueStore): RestoreDetector {
   // One value, so that the count is never reset without the restore being noted.
-  const saved = createSavedValue(ignoringWriteErrors(storage.quiet), 'receipts', savedReceipts, {
+  const saved = createSavedValue(ignoringWriteErrors(storage.quiet), 'receipts', savedCounts, {
     writeCount: 0,
     restores: 0,
   });

@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** What the sources leave out, on one line, and who they are. */
-export function SheetFoot({ product }: Props): ReactElement {
+export function SheetFooter({ product }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const { credits, photoCredit, dataUpdatedOn } = product;

@@ -7,14 +7,14 @@ import { Note } from '../../components/Note';
 import { useMembership } from '../../hooks/household';
 
 /** Says that this phone is no longer in its household. Drawn below the rows, so that they do not shift. */
-export function DroppedNotice(): ReactElement | null {
+export function DroppedWarning(): ReactElement | null {
   const { t } = useTranslation();
-  const { wasDropped, dismissNotice } = useMembership();
+  const { wasDropped, dismissDroppedWarning } = useMembership();
   useAnnouncement(wasDropped ? t('household.dropped') : undefined);
   if (!wasDropped) return null;
   return (
     <Note icon="people-outline" text={t('household.dropped')}>
-      <IconButton label={t('problem.dismiss')} icon="close" variant="bare" onPress={dismissNotice} />
+      <IconButton label={t('problem.dismiss')} icon="close" variant="bare" onPress={dismissDroppedWarning} />
     </Note>
   );
 }
