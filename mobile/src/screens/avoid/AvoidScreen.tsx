@@ -52,6 +52,7 @@ export function AvoidScreen(): ReactElement {
       <TitleBar hasBack title={t('avoid.title')} />
       <SearchField
         label={t('avoid.search')}
+        placeholder={t('avoid.placeholder')}
         value={typed}
         maxLength={MAX_TYPED_LENGTH}
         autoCapitalize="none"

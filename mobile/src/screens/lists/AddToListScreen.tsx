@@ -96,6 +96,7 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
         multiline
         numberOfLines={lineCount(typed)}
         label={t('lists.addField')}
+        placeholder={t('lists.addExample')}
         enterKeyHint="done"
         submitBehavior="submit"
         blurOnSubmit={false}

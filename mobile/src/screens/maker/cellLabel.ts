@@ -22,6 +22,10 @@ const LABELS: Partial<Record<string, ParseKeys>> = {
   pageUrl: 'maker.pageUrl',
 } satisfies Record<Exclude<CellField, Nutrient> | 'pageUrl', ParseKeys>;
 
+export function cellValue(field: string, value: string, t: TFunction): string {
+  return field === 'kind' && (value === 'food' || value === 'beauty') ? t(`unknown.${value}`) : value;
+}
+
 export function cellLabel(field: string, t: TFunction): string {
   if (isOneOf(NUTRIENTS, field))
     return `${t(`nutrient.${field}`)} (${field === 'energyKcal' ? 'kcal' : 'g'})`;

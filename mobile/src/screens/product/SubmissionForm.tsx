@@ -35,7 +35,13 @@ export function SubmissionForm({ barcode }: Props): ReactElement {
     <>
       <SubmissionFields form={form} />
       <PhotoField uri={photoUri} onChange={setPhotoUri} />
-      <Button label={t('common.send')} busy={formState.isSubmitting} onPress={send} />
+      <Button
+        label={t('common.send')}
+        variant="outline"
+        icon="paper-plane-outline"
+        busy={formState.isSubmitting}
+        onPress={send}
+      />
       <DiscardGuard hasDraft={formState.isDirty || photoUri !== null} />
     </>
   );

@@ -26,6 +26,7 @@ export function AllRecalls(): ReactElement {
       <View style={styles.search}>
         <SearchField
           label={t('allRecalls.search')}
+          placeholder={t('allRecalls.placeholder')}
           value={typed}
           onChangeText={setTyped}
           maxLength={LONGEST_RECALL_SEARCH}

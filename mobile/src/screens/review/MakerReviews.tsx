@@ -12,7 +12,7 @@ import { applicationForm, toApplicationInput } from '../../hooks/application';
 import { useDecision } from '../../hooks/review';
 import { joinDetails, makerOf } from '../../utils/productText';
 import { ApplicationFields } from '../maker/ApplicationFields';
-import { cellLabel } from '../maker/cellLabel';
+import { cellLabel, cellValue } from '../maker/cellLabel';
 import { DecisionPage } from './DecisionPage';
 
 export function ApplicationReview({ item }: { item: ReviewItemOf<'application'> }): ReactElement {
@@ -87,7 +87,9 @@ export function ClaimReview({ item }: { item: ReviewItemOf<'claim'> }): ReactEle
             <FactLine
               key={field}
               name={cellLabel(field, t)}
-              value={before ? `${before} → ${after || '–'}` : after}
+              value={(before ? [before, after || '–'] : [after])
+                .map((value) => cellValue(field, value, t))
+                .join(' → ')}
             />
           ))}
         </SwitchCard>

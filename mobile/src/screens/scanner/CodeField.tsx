@@ -45,6 +45,7 @@ export function CodeField({ onCode, onName, torch }: Props): ReactElement {
   return (
     <Field
       label={t(onName ? 'search.scannerField' : 'scanner.typeCode')}
+      {...(onName && { placeholder: t('search.scannerPlaceholder') })}
       icon={onName ? 'search' : 'barcode-outline'}
       inputMode={onName ? 'text' : 'numeric'}
       autoCorrect={false}

@@ -21,7 +21,7 @@ export function LastScanChip(): ReactElement | null {
 const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement {
   const openSheet = useOpenSheet();
   const { t } = useTranslation();
-  const { name, photoUri, kind, grade, recallMark } = useSheetLine(barcode, useSavedSheet(barcode));
+  const { name, photoUri, kind, aisle, grade, recallMark } = useSheetLine(barcode, useSavedSheet(barcode));
   const label = t('scanner.lastScan', { name });
 
   return (
@@ -31,7 +31,7 @@ const Chip = memo(function Chip({ barcode }: { barcode: string }): ReactElement 
         onPress={() => openSheet(barcode)}
         style={styles.chip}
       >
-        {kind && <Thumbnail photoUri={photoUri} kind={kind} size={36} />}
+        {kind && <Thumbnail photoUri={photoUri} kind={kind} aisle={aisle} size={36} />}
         <View style={styles.texts}>
           <Txt variant="label" numberOfLines={2}>
             {name}
