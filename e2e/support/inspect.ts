@@ -5,7 +5,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from './test';
 
 /** The texts in view that are clipped, or that reach out of what holds them. */
-function findCutText() {
+export function findCutText() {
   const isCut = (text) => {
     const [own, holder] = [text, text.parentElement].map((element) => element.getBoundingClientRect());
     if (own.width === 0 || text.closest('[aria-hidden=true]')) return false;
@@ -23,7 +23,11 @@ export async function inspect(page, name) {
   await page.waitForFunction(() =>
     document.getAnimations().every((animation) => animation.effect.getTiming().iterations === Infinity),
   );
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page each time, which only cross-origin frames need.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   if (process.env.SCREENSHOTS) await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
 
   const serious = violations
