@@ -18,6 +18,7 @@ test.each([
   ['1530/1539766 (numéro de lot du thon)', '1530/1539766', 'named'],
   ['ABCD', 'abcd', 'named'],
   ['Tous les lots', 'J204', 'everyLot'],
+  ['Tous les lots sauf J204', 'J205', 'everyLot'],
   ['J204', 'J205', 'notListed'],
   ['J204', 'J20', 'notListed'],
   ['J204', 'J2045', 'notListed'],

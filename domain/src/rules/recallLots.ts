@@ -15,7 +15,7 @@ export function lotsOf<Lot extends { barcode: string | null }>(
 export type LotVerdict = 'named' | 'everyLot' | 'notListed';
 
 const EVERY_LOT = /^(tous|tout|toutes)( les?)?( lots?)?( sont)?( concernes?| confondus?)?\W*$/;
-const EXCEPTIONS = /\b(sauf|hors|hormis|excepte|a l'exception)\b.*/;
+const EXCEPTIONS = /\b(sauf|hors|hormis|excepte|a l'exception)\b(.*)/;
 const BY_PREFIX = /\b(commen[a-z]+|debut[a-z]+) par\b/;
 const LOT_SEPARATOR = /[,;:()+&°]+/;
 /** A slash separates two lots only between long parts: "046/26" is one lot. */
@@ -53,10 +53,15 @@ function namesLot(description: string, lot: string): boolean {
     : codes.includes(lot);
 }
 
+function coversEveryLot(description: string, lot: string): boolean {
+  const excepted = EXCEPTIONS.exec(description)?.[2];
+  return EVERY_LOT.test(description.replace(EXCEPTIONS, '')) && !(excepted && namesLot(excepted, lot));
+}
+
 /** Compares the lot of a pack, scanned or typed, with the lots of a notice. */
 export function checkLot(lots: { lot: string | null }[], packLot: string): LotVerdict {
   const lot = bareLot(foldText(packLot));
   const descriptions = lots.map((one) => foldText(one.lot ?? ''));
   if (lot !== '' && descriptions.some((description) => namesLot(description, lot))) return 'named';
-  return descriptions.some((description) => EVERY_LOT.test(description)) ? 'everyLot' : 'notListed';
+  return descriptions.some((description) => coversEveryLot(description, lot)) ? 'everyLot' : 'notListed';
 }

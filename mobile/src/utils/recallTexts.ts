@@ -40,7 +40,9 @@ export function bannerTexts(
   t: TFunction,
   formats: Formats,
 ): BannerTexts {
-  const verdict = packLot ? checkLot(recall.lots, packLot) : null;
+  // A notice without lots can concern any pack, so it must not be said to leave this one out.
+  const namesLots = recall.lots.some(({ lot }) => lot !== null);
+  const verdict = packLot && namesLots ? checkLot(recall.lots, packLot) : null;
   const isLotNamed = verdict === 'named';
 
   function headline(): string {

@@ -46,6 +46,13 @@ describe('the lot check', () => {
     expectTexts(/^The notice does not list lot J205/, 'This pack’s use-by date has passed: 1 Mar 2024');
   });
 
+  test('a notice without lots is not said to leave out the scanned one', async () => {
+    await settle(() => backend.addRecall(aRecall(A, { lots: [] })));
+    await show(`01${A}10J204`, 'datamatrix');
+    expect(banner(/^Recalled\./)).toHaveStyle(RED);
+    expect(screen.queryByText(/does not list lot/)).toBeNull();
+  });
+
   test('a later alert names the lot that was scanned', async () => {
     await show(`01${A}10J204`, 'datamatrix');
     await settle(() => backend.addRecall(aRecall(A, { lots: lots() })));
