@@ -41,6 +41,11 @@ describe('allergens', () => {
     ['sucre -beurre -cacao', ['milk']],
     ['sans gluten, lait', ['milk']],
     ['free range eggs, fat free milk', ['eggs', 'milk']],
+    ['Milch frei von Gentechnik', ['milk']],
+    ['soja vrij van ggo', ['soybeans']],
+    ['milk free of lactose', ['milk']],
+    ['arroz cozido no leite', ['milk']],
+    ['batata frita no óleo de amendoim', ['peanuts']],
     ['lécithine non OGM soja', ['soybeans']],
   ])('%j names %j', (text, allergens) => {
     expect(read(text)).toMatchObject({ namedAllergens: allergens, namedTraces: [] });
@@ -53,6 +58,7 @@ describe('allergens', () => {
     'farine complète de riz, ferments de yaourt, miel de Franche-Comté, groseilles à maquereau',
     'sucre, beurre de\ncacao, bœuf, noix de jambon, boisson, sulfate de calcium, moulé à la louche',
     "caramel au sulfite d'ammonium",
+    'No eggs. Contains no milk. Este producto no contiene soja.',
     'Sans lait ni œufs. Ne contient pas de soja.',
     'cocoa butter, nutmeg, buckwheat, eggplant, cream of tartar. Gluten-free.',
     'Kakaobutter, Milchsäure, Buchweizenmehl, Muskatnuss, Schmalz, Kümmelkörner, glutenfrei',

@@ -13,12 +13,20 @@ const FILLERS = wordSet(
 );
 const OR = wordSet('ou or oder o noch');
 const FREE = wordSet('free frei vrij');
-const NOT_ABSENCE = wordSet('range run from');
+const NOT_ABSENCE = wordSet('range run from of von van');
+const BEFORE_NO = wordSet('contain contains containing with has have and but');
+
+/** In Portuguese, "no" means "in the": "cozido no leite". */
+function isNoNegative(words: Word[], at: number): boolean {
+  const before = wordBefore(words, at);
+  return !before || BEFORE_NO.has(before.folded) || wordAfter(words, at)?.folded === 'contiene';
+}
 
 function followsNegation(words: Word[], first: number): boolean {
   for (let at = first; ; at--) {
     const word = wordBefore(words, at);
     if (!word) return false;
+    if (word.folded === 'no') return isNoNegative(words, at - 1);
     if (WITHOUT.has(word.folded) || (at < first && NOT.has(word.folded))) return true;
     if (word.key !== OF && !FILLERS.has(word.folded)) return false;
   }
