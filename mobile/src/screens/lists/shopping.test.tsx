@@ -134,7 +134,7 @@ describe('ticking', () => {
     await openList();
     await press('Scan to tick');
     // Only the sheet can then bring the recall.
-    backend.refuse('getActiveRecalls', 503, 'database_unavailable');
+    backend.refuse('getRecallChanges', 503, 'database_unavailable');
     backend.addRecall(aRecall(A));
     const slow = backend.hold('getSheet');
     await show(A);

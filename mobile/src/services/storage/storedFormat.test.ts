@@ -38,7 +38,9 @@ beforeEach(() => {
 
 test('every kind of key and of change that format 1 stored still opens', async () => {
   const multiGet = jest.spyOn(AsyncStorage, 'multiGet');
-  const { app, shopper, problems } = await startServices();
+  // With a screen, the app would act on the stored `resendDue` before NetInfo's first answer.
+  const { app, shopper, problems } = await startServices({ hasScreen: false });
+  await shopper.activeRecalls.load();
   expect(waitingKinds(shopper).sort()).toEqual(RELEASED_KINDS);
   expect(app.preferences.getState()).toMatchObject({ language: 'fr', handedness: 'left', theme: 'light' });
   expect(listsOf(await shopper.lists.load())).toEqual(LISTS);
