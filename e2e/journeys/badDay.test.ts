@@ -26,7 +26,7 @@ const held = (server, token, path) =>
 
 const fillStorage = (page) =>
   page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; ) {
+    for (let size = 2 ** 22; size >= 1;) {
       try {
         localStorage.setItem('other', (localStorage.getItem('other') ?? '') + 'x'.repeat(size));
       } catch {
@@ -60,7 +60,10 @@ test("with the browser's storage full, scanning and deleting still work", async 
   await tab(page, 'Settings').click();
   await page.getByRole('button', { name: 'Delete my data' }).click();
   await fillStorage(page);
-  await page.getByRole('dialog').getByRole('button', { name: /^Delete/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
   await expect.poll(() => server.call('GET', '/me', { token })).toMatchObject({ error: 'unauthorized' });
 });
 
@@ -134,13 +137,22 @@ test.describe('on PostgreSQL', () => {
     await page.goto('/app/');
     await scanAndReturn(page, SAMPLES.compote);
     await typeCode(page, SAMPLES.honey);
-    await page.getByLabel(/Favourite/).first().click();
+    await page
+      .getByLabel(/Favourite/)
+      .first()
+      .click();
     await held(server, token, '/lists').toEqual([SAMPLES.honey]);
     await held(server, token, '/scans').toHaveLength(2);
     await expect.poll(async () => (await storedKeys(page)).join()).not.toContain('outbox');
 
     await server.stop();
-    execFileSync('psql', [admin, '-c', `drop database ${name} with (force)`, '-c', `create database ${name}`]);
+    execFileSync('psql', [
+      admin,
+      '-c',
+      `drop database ${name} with (force)`,
+      '-c',
+      `create database ${name}`,
+    ]);
     execFileSync('pg_restore', ['--no-owner', '--single-transaction', '--dbname', url, dump]);
     await server.start();
     expect(server.output()).toContain('restore_noticed');
@@ -160,7 +172,10 @@ test.describe('on PostgreSQL', () => {
     openPhone,
   }) => {
     await openConsole(server, openPhone);
-    const { page, setOffline } = await openPhone({ path: CONVERSATION, viewport: { width: 320, height: 640 } });
+    const { page, setOffline } = await openPhone({
+      path: CONVERSATION,
+      viewport: { width: 320, height: 640 },
+    });
     await start(page);
     await box(page).waitFor();
     await setOffline(true);

@@ -59,6 +59,8 @@ export function filterByProduct<Row extends { barcode: string }>(
   if (query.trim() === '') return rows;
   const matches = searchMatcher(query);
   const barcodes = [...new Set(rows.map(({ barcode }) => barcode))];
-  const found = new Set(barcodes.filter((barcode) => matches(searchableOf(barcode, summaries?.get(barcode)))));
+  const found = new Set(
+    barcodes.filter((barcode) => matches(searchableOf(barcode, summaries?.get(barcode)))),
+  );
   return rows.filter(({ barcode }) => found.has(barcode));
 }

@@ -60,7 +60,8 @@ const efsaAssessments = cachedByWord((code): Assessment[] =>
   [...opinions()].flatMap(([number, [date = '', ...conclusions]]) => {
     const kind = conclusions.find((conclusion) => holds(conclusion, code))?.split(' ')[0];
     return kind ? { kind, source: 'EFSA', date, url: `https://doi.org/10.2903/j.efsa.${number}` } : [];
-  }));
+  }),
+);
 
 function findingsOn(code: string, language: Language): Finding[] {
   const efsa = efsaAssessments(code);
