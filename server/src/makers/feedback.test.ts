@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { enrol, scanOf, signIn, times } from '../../test/fixtures';
 import { A, B, testServer } from '../../test/server';
 import { messages, threads } from '../chat/tables';
+import { householdMembers } from '../households/tables';
 import { DAY_MS, HOUR_MS } from '../time';
 import { revokeRepresentative } from './administration';
 import { sendMessageMails } from './messageMails';
@@ -49,6 +50,11 @@ test('feedback counts shoppers of the last 30 days, and shows no count under fiv
   server.advance(3 * DAY_MS);
   await shoppers[0].call(api.putListItem, { params, body: {} });
   expect(await feedback()).toMatchObject([{ scannedBy: null, listedBy: 5 }]);
+
+  const householdId = crypto.randomUUID();
+  const members = ['green', 'pink'].map((colour, at) => ({ userId: shoppers[at].id, householdId, colour }));
+  await server.db.insert(householdMembers).values(members);
+  expect(await feedback()).toMatchObject([{ listedBy: null }]);
 });
 
 describe('the mail about waiting messages', () => {

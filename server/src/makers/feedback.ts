@@ -1,5 +1,5 @@
 import { LIMITS, type MakerProduct, type ProductFeedback, type ReportedMistake } from '@scanner/domain';
-import { type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { type Db, rowsOf } from '../database/database';
 import { addMilliseconds, DAY_MS } from '../time';
@@ -11,12 +11,15 @@ const shown = (count = 0): number | null => (count < LIMITS.smallestShownCount ?
 
 export async function feedbackOn(db: Db, now: Date, products: MakerProduct[]): Promise<ProductFeedback[]> {
   const since = addMilliseconds(now, -LIMITS.feedbackDays * DAY_MS).toISOString();
-  const shoppersIn = (table: SQL, time: SQL): SQL =>
-    sql`(select count(distinct user_id)::int from ${table} where barcode = asked.barcode and ${time} > ${since})`;
+  // A household counts once: each member has a copy of what one of them listed.
   const rows = await rowsOf<{ barcode: string; scanned: number; listed: number }>(
     db,
     sql`select barcode,
-        ${shoppersIn(sql`scans`, sql`scanned_at`)} as scanned, ${shoppersIn(sql`list_items`, sql`added_at`)} as listed
+        (select count(distinct user_id)::int from scans
+          where barcode = asked.barcode and scanned_at > ${since}) as scanned,
+        (select count(distinct coalesce(household_id, user_id))::int
+          from list_items left join household_members using (user_id)
+          where barcode = asked.barcode and added_at > ${since}) as listed
       from unnest(string_to_array(${products.map(({ barcode }) => barcode).join()}, ',')) asked (barcode)`,
   );
   const counts = new Map(rows.map((row) => [row.barcode, row]));
