@@ -20,11 +20,6 @@ export const fileStore: FileStore = {
     return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
   },
 
-  async readBytes(path) {
-    const file = fileAt(path);
-    return file.exists ? file.bytes() : undefined;
-  },
-
   write(path, content) {
     try {
       const partial = fileAt(`${path}.part`);

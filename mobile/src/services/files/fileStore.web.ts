@@ -6,22 +6,12 @@ import type { FileStore } from './types';
 // IndexedDB has its own quota, so these files never take the 5 MB of localStorage from the shopper's data.
 const files = createStore('files', 'files');
 
-const read = (path: string): Promise<string | Uint8Array | undefined> => get(path, files);
-
 async function pathsUnder(folder: string): Promise<string[]> {
   return (await keys<string>(files)).filter((path) => path.startsWith(`${folder}/`));
 }
 
 export const fileStore: FileStore = {
-  async readText(path) {
-    const content = await read(path);
-    return content instanceof Uint8Array ? new TextDecoder().decode(content) : content;
-  },
-
-  async readBytes(path) {
-    const content = await read(path);
-    return typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  },
+  readText: (path) => get<string>(path, files),
 
   write: (path, content) =>
     set(path, content, files).catch((cause: unknown) => {

@@ -5,9 +5,8 @@
 export interface FileStore {
   /** Undefined when there is no such file. */
   readText: (path: string) => Promise<string | undefined>;
-  readBytes: (path: string) => Promise<Uint8Array | undefined>;
   /** A reader never sees half a file. Rejects with an `ExpectedError` when there is no room. */
-  write: (path: string, content: string | Uint8Array) => Promise<void>;
+  write: (path: string, content: string) => Promise<void>;
   /** The names of the files and folders directly inside. */
   list: (folder: string) => Promise<string[]>;
   remove: (path: string) => Promise<void>;
