@@ -12,6 +12,7 @@ import { startDemo } from './support/servers';
 import { button, fillList, SAMPLE_LIST, SAMPLES, shown, start, tab, typeCode } from './support/shopper';
 
 const [WIDTH, HEIGHT, GAP] = [390, 844, 24];
+const HAM = '9521234000341';
 
 const folder = await mkdtemp(join(tmpdir(), 'scanner-picture-'));
 const removeSeed = await seedDemo();
@@ -30,16 +31,18 @@ await showToCamera(SAMPLES.honey);
 await button(page, 'Scan another product').click();
 await shoot('Miel de châtaignier');
 await showToCamera();
-await typeCode(page, SAMPLES.biscuits);
-await shoot('Allergens');
+await page.goto('/app/avoid');
+await page.getByRole('checkbox', { name: 'Celery' }).click();
+await button(page, 'Back').click();
+await typeCode(page, HAM);
+await shoot('You avoid celery');
+await page.goto(`/app/product/${SAMPLES.biscuits}?lot=L42A`);
+await shoot('This pack’s lot is recalled');
 await fillList(server, page, 'repurchase', SAMPLE_LIST);
-await page.goto('/app/lists');
+await page.goto('/app/settings');
+await page.getByRole('radio', { name: 'Light' }).click();
+await tab(page, 'Lists').click();
 await shoot('Bananes');
-await tab(page, 'Settings').click();
-for (const name of ['Light', 'Left-handed']) await page.getByRole('radio', { name }).click();
-await tab(page, 'Scan').click();
-await typeCode(page, SAMPLES.shampoo);
-await shoot('Aqua');
 await Promise.all([close(), server.close()]);
 await Promise.all([removeSeed(), rm(folder, { recursive: true })]);
 

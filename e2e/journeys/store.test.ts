@@ -75,7 +75,7 @@ test('a maker sets both kinds of link, a shopper lands on them, and cleared link
     await openSection(makerPage, 'Products');
     await expect(rows).toHaveText([/Miel de châtaignier/, /Pain d'épices/]);
     await inspect(makerPage, 'maker-products');
-    await makerPage.getByLabel('Search by name or barcode').fill('chataignier');
+    await makerPage.getByLabel('Search by name or code').fill('chataignier');
     await expect(rows).toHaveCount(1);
     await press(makerPage, 'Page link of Miel de châtaignier');
     await expect(storeCard(makerPage)).toContainText('www.miel.example');

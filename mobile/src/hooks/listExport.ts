@@ -65,7 +65,8 @@ export function useListExport(list: ListName, order: ListOrder, onDone: () => vo
         t(entry.ticked ? 'csv.yes' : 'csv.no'),
         entry.note,
         // Left empty rather than "no": many notices name no barcode.
-        line.recallMark ? t(`recall.marks.${line.recallMark}`) : '',
+        // A spreadsheet would show the soft hyphen that lets a long tag wrap.
+        line.recallMark ? t(`recall.marks.${line.recallMark}`).replaceAll('\u00ad', '') : '',
       ];
     });
     // Where the comma is the decimal mark, spreadsheets expect semicolons.
