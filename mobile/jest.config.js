@@ -53,6 +53,8 @@ function project(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps some of the memory of every file that it ran.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     project('ios', ['**/*.test.{ts,tsx}']),
     // Screens, and the services that call the system. The rest is the same code on both.
