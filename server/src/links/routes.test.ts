@@ -7,7 +7,7 @@ import { linkRoutes } from './routes';
 const FINGERPRINT = Array(32).fill('A7').join(':');
 
 function get(name, environment) {
-  const app = Fastify().decorate('parts', { settings: readSettings(environment) });
+  const app = Fastify().decorate('deps', { settings: readSettings(environment) });
   linkRoutes(app);
   return app.inject(`/.well-known/${name}`);
 }
