@@ -6,6 +6,8 @@ interface Size {
 }
 
 export const VIEWFINDER: Size = { width: 264, height: 160 };
+/** How far its line moves from the middle, and how long it takes there and back. */
+export const SWEEP = { travel: 56, periodMs: 3000 };
 const ROOM_FOR_CONTROLS = 310;
 
 export function viewfinderOrigin(screen: Size): Point {

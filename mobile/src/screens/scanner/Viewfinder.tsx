@@ -1,22 +1,16 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { DRIVER, startUnlessMotionIsReduced, useAnimatedValue } from '../../components/animation';
 import { Txt } from '../../components/Txt';
 import { PALETTES, SPACE } from '../../theme';
 import { VIEWFINDER, viewfinderOrigin } from '../../utils/viewfinder';
+import { useSweep } from './useSweep';
 
 const { ground, selected } = PALETTES.dark;
 const { width: WIDTH, height: HEIGHT } = VIEWFINDER;
 const CORNER = 24;
-const TRAVEL = HEIGHT / 2 - CORNER;
-
-const SWEEP = { toValue: 1, duration: 3000, easing: Easing.linear, isInteraction: false, ...DRIVER };
-/** One turn of a sine, which starts and ends in the middle. */
-const STEPS = Array.from({ length: 33 }, (_, step) => step / 32);
-const PATH = { inputRange: STEPS, outputRange: STEPS.map((step) => TRAVEL * Math.sin(2 * Math.PI * step)) };
 
 function frameAt(left: number, top: number): string {
   const turn = (x: number, y: number): string => `a${CORNER},${CORNER} 0 0 1 ${x * CORNER},${y * CORNER}`;
@@ -32,13 +26,7 @@ interface Props {
 export function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const sweep = useAnimatedValue(0);
-  useEffect(() => {
-    if (!isSweeping) return;
-    // Each turn of a native loop starts from the value at which the last loop was stopped.
-    sweep.setValue(0);
-    return startUnlessMotionIsReduced(Animated.loop(Animated.timing(sweep, SWEEP)));
-  }, [isSweeping, sweep]);
+  const sweep = useSweep(isSweeping);
   const { x: left, y: top } = viewfinderOrigin({ width, height });
   const frame = frameAt(left, top);
 
@@ -56,7 +44,7 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
         </Svg>
       </View>
       <View aria-hidden style={styles.frame}>
-        <Animated.View style={[styles.line, { transform: [{ translateY: sweep.interpolate(PATH) }] }]} />
+        <Animated.View style={[styles.line, sweep]} />
       </View>
       <Txt variant="heading" centered>
         {t('scanner.aim')}
