@@ -13,6 +13,9 @@ interface Props<Item> extends FlashListProps<Item> {
   scrollsToTopOn?: string;
 }
 
+/** By default the first screen is drawn two rows at a time, with a layout after each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 const Gap = (): ReactElement => <View style={styles.gap} />;
 
 /** A measure can arrive after its row has gone or moved, and FlashList throws when it names an index that it lacks. */
@@ -47,6 +50,7 @@ export function RowList<Item>({
       ref={flashList}
       CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
+      overrideProps={FIRST_DRAW}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       // On by default, it would hide a row added at the top, and jump when the order changes.

@@ -59,7 +59,7 @@ function useScans(isShown: boolean): { rows: Rows<ScanEvent> | null; isLoaded: b
 export function useHistoryPages(
   isShown: boolean,
   typed: string,
-): { slots: HistorySlot[] | null; isLoaded: boolean; showMore: () => void } {
+): { slots: HistorySlot[] | null; showMore: () => void } {
   const { history, sheets, sheetCache } = useShopper();
   const { rows, isLoaded } = useScans(isShown);
   const [count, setCount] = useState(PAGE_SIZE);
@@ -94,7 +94,7 @@ export function useHistoryPages(
     enabled: isLoaded && isShown,
   });
 
-  return { slots, isLoaded, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
+  return { slots, showMore: () => count < (scans?.length ?? 0) && setCount(count + PAGE_SIZE) };
 }
 
 /** Refreshed each time that it comes into view. */

@@ -21,7 +21,7 @@ import { MedalCard } from './MedalCard';
 export function OwnScans({ search }: { search: string }): ReactElement | null {
   const { t } = useTranslation();
   const deleteScans = useDeleteScans();
-  const { slots, isLoaded, showMore } = useHistoryPages(useIsFocused(), search);
+  const { slots, showMore } = useHistoryPages(useIsFocused(), search);
   const isSearching = search.trim() !== '';
   const [toDelete, setToDelete] = useState<ScanEvent | 'all' | null>(null);
   if (!slots) return null;
@@ -44,8 +44,6 @@ export function OwnScans({ search }: { search: string }): ReactElement | null {
           )
         }
         onEndReached={showMore}
-        // The first frame draws only what is in view.
-        drawDistance={isLoaded ? undefined : 0}
         scrollsToTopOn={search}
         ListHeaderComponent={isSearching ? null : MedalCard}
         ListEmptyComponent={
