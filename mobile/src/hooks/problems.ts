@@ -27,6 +27,7 @@ function reasonOf(error: string, t: TFunction): string {
   if (error === 'list_full') return t('lists.full', { max: LIMITS.listItems });
   if (error === 'photo_exists') return t('contribute.photoExists');
   if (error === 'photo_invalid') return t('unknown.photoFailed');
+  // The server no longer sends `product_pending`, but a phone can hold a stored refusal with it.
   return t(
     ['product_known', 'product_pending'].includes(error) ? 'problem.productExists' : 'problem.turnedDown',
   );

@@ -38,7 +38,8 @@ export function CameraFeed({
       // iOS stops it in the background by itself, and restarts it on return even if `active` turned false meanwhile.
       active={isFocused}
       barcodeScannerSettings={isRetailOnly ? RETAIL_CODES : CODES}
-      // Android reads new types only when it rebinds the camera. This makes it, and mirrors only a front camera.
+      // Android applies new barcode types only when it rebinds the camera, which a change of `mirror` forces.
+      // The back camera's picture is not mirrored by it.
       mirror={isRetailOnly}
       enableTorch={isTorchOn}
       zoom={zoom}
