@@ -12,7 +12,9 @@ const CHEESES = `
   sainte maure, scamorza, stilton, stracchino, stracciatella, taleggio, tilsit, tomme, tome, vacherin,
   boursin, bryndza, colby, cotija, double gloucester, edamer, edammer, etorki, gaperon, greyerzer, gruviera, jarlsberg,
   kiri, labneh, maasdammer, metton, monterey jack, montasio, pouligny, rigotte, sbrinz, soumaintrain, tête de moine,
-  tilsiter, tommette, valençay, wensleydale, ={bleu|chèvre|chèvre frais|brebis|salers|langres|romano}, bleu de {auvergne|causses|gex|bresse|vercors|brebis}, {bûche|bûchette} de chèvre`;
+  tilsiter, tommette, valençay, wensleydale, bethmale, carré de l'est, fontine, kefalotyri, port salut, provola, sérac,
+  {saint|st} {agur|albray}, ={bleu|chèvre|chèvre frais|brebis|salers|langres|romano|selles sur cher},
+  bleu de {auvergne|causses|gex|bresse|vercors|brebis}, {bûche|bûchette} de chèvre`;
 
 const FISH = `
   aiglefin, églefin, anchois, anchoïade, anguille, barbue, baudroie, bonite, boutargue, poutargue, brochet,
@@ -27,7 +29,9 @@ const FISH = `
   melanogrammus, pleuronectes, sprattus, dicentrarchus, cyclopterus, mallotus, acipenser, trachurus,
   alose, brème, brosme, cardine, corégone, féra, flet, goujon, lamproie, merluche, orphie, pageot, pagre, tanche, thazard,
   brandade, gravlax, rollmops, kamaboko, garum, =fumet, bar {commun|rayé|cru|sauvage|de ligne|de élevage},
-  lieu de alaska, loup {tacheté|de l'atlantique|de méditerranée}, grenadier {bleu|patagonien}`;
+  lieu de alaska, loup {tacheté|de l'atlantique|de méditerranée}, grenadier {bleu|patagonien},
+  auxide, barracuda, civelle, coryphène, émissole, hoplostète, lançon, melva, ombrine, saupe, sériole, thonine, sabre noir,
+  tambour rouge, chien de mer, {filet|pavé} de {maigre|sabre|capitaine}, dashi, ichtyocolle, pissalat`;
 
 /** Allergens of Regulation (EU) 1169/2011, Annex II, that come from animals, in the app's seven languages. */
 export const ANIMAL_WORDS: WordTable<Allergen> = {
@@ -37,6 +41,7 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     fromagère, caséine, caséinate, yaourt, yogourt, yoghourt, kéfir, skyr, ghee, béchamel, petit suisse,
     képhir, ghi, smetana, séré, yahourt, yahout, aligot, ganache, tzatziki, chocolat blanc, {graisse|grasse|huile} butyrique,
     {protéine|matière grasse} lactique, mgla, crme, lait de {coco|riz} et de {vache|chèvre|brebis},
+    protéine {sérique|de sérum}, caillé de {vache|chèvre|brebis}, écrémé en poudre, ayran, lassi,
     iait, lalt, 1ait, la1t, laît, ${CHEESES},
     milk, dairy, butter, buttermilk, butterfat, butteroil, cream, cheese, whey, curd, casein, yogurt, yoghurt,
     white chocolate, cioccolato bianco, weiße schokolade, chocolate {blanco|branco}, witte chocolade,
@@ -50,7 +55,7 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
   eggs: `
     œuf, ovoproduit, ovalbumine, albumine, albumen, lysozyme, e 1105, mayonnaise, meringue, omelette,
     omelett, omelet, omelete, meringa, merengue, ceuf, 0euf, euf, uf, ufs, ouef,
-    oeut, qeuf, {jaune|blanc} de {ouf|oef|oeu|cuf}, egg, yolk, uovo, uova, tuorlo, tuorli, albume, lisozima, maionese,
+    oeut, qeuf, æuf, ceut, sabayon, {jaune|blanc} de {ouf|oef|oeu|cuf}, egg, yolk, uovo, uova, tuorlo, tuorli, albume, lisozima, maionese,
     ei, eier, eiern, lysozym, huevo, yema, mayonesa, ovo, eieren`,
   fish: `
     poisson, ${FISH},
@@ -68,7 +73,7 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     peixe, anchova, atum, bacalhau, cavala, pescada, salmão, sardinha, truta, carapau, espadarte, linguado, robalo, solha,
     vis, paling, schol, heek, sprot, wijting`,
   crustaceans: `
-    crustacé, crevette, gambas, crabe, homard, langouste, langoustine, écrevisse, étrille, krill, scampi,
+    crustacé, crevette, gambas, crabe, homard, langouste, langoustine, écrevisse, étrille, galathée, krill, scampi,
     ={tourteau|tourteaux}, {chair|pince} de {tourteau|tourteaux}, {araignée|cigale} de mer, penaeus, litopenaeus, pandalus,
     penaeidae, parapenaeopsis, metapenaeus, heterocarpus, crangon, homarus, nephrops, panulirus, procambarus, cancer pagurus,
     crustacean, crustacea, shrimp, prawn, crab, crabmeat, lobster, crayfish, crawfish,
@@ -82,7 +87,7 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     amande de mer, ={coques|couteaux},
     calmar, calamar, encornet, seiche, supion, poulpe, pieuvre, escargot, mytilus, pecten, chlamys, zygochlamys, loligo,
     argopecten, placopecten, crassostrea, dosidicus, illex, todarodes, uroteuthis, sepiella, eledone, paratapes, cerastoderma,
-    céphalopode, chipiron, clovisse,
+    céphalopode, chipiron, casseron, clovisse, lambi, patelle, helix {lucorum|pomatia|aspersa}, peigne de {canada|pérou},
     mollusc, mollusk, mussel, oyster, clam, cockle, scallop, squid, cuttlefish, octopus, snail, whelk, abalone,
     molluschi, cozze, vongole, ostrica, ostriche, capesante, calamari, calamaro, totano, totani, seppia, seppie, polpo,
     polpi, cozza, vongola, capasanta, mitili, moscardino, moscardini, calamaretti, lumache,

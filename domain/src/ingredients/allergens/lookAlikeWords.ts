@@ -23,7 +23,9 @@ export const LOOK_ALIKE_WORDS: WordTable<Allergen> = {
     beurre {cacao|de de cacao|végétal|karité}, {lait|crème} {coco|végétal|végétale}, haricot beurre, poire beurre,
     franche comté, {beurré|beurrée} {de anjou|hardy},
     crème de {cassis|marron|châtaigne|tartre|mûre|framboise|pêche|menthe|pruneau|pruneaux|balsamique|vinaigre|artichaut},
-    crème balsamique, kéfir de fruit, {cochon|agneau|veau} de lait, lait de chaux,
+    crème balsamique, kéfir de fruit, {cochon|agneau|veau} de lait, lait de {chaux|magnésie},
+    crème de céréale, cereal cream, fromage de tête, pain de viande, crab apple, œuf en {chocolat|sucre},
+    {dans|département} {le|du} cantal,
     {coconut|cocoa|cacao|shea|rice|hemp|mango|plant|vegetable} ${ENGLISH}, butter {bean|lettuce}, cream of tartar,
     {ferment|ferment vivant|ferment lactique|culture} de {yaourt|kéfir}, {yogurt|yoghurt|kefir} {culture|ferment},
     {fermento|cultivo|fermenti} de {yogur|yogurt|iogurte},
@@ -55,3 +57,10 @@ export const LOOK_ALIKE_WORDS: WordTable<Allergen> = {
 
 /** Words that only their accent tells from an allergen's name. */
 export const ACCENTED_LOOK_ALIKES = new Set(['moulé', 'moulés', 'plié', 'pliés', 'perché', 'tomé']);
+
+export const FLOURS = new Set('farine semoule flour semolina farina semola mehl bloem'.split(' '));
+export const OTHER_FLOUR_SOURCES = new Set(
+  'riz mais sarrasin millet quinoa sorgho chataigne pois lentilles rice corn maize buckwheat riso reis rijst'.split(
+    ' ',
+  ),
+);

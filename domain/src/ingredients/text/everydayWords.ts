@@ -27,6 +27,8 @@ export const EVERYDAY_WORDS = {
     chocolate vanilla honey coffee tea green black white whole wholegrain dried roasted seed leaves vegetable meat pork
     beef chicken fish tuna salmon cheese sunflower rapeseed coconut almond peanut hazelnut walnut cashew bean pea lentil
     chickpea lemon strawberries oat barley rye soy soya organic spring virgin preservative emulsifier colour
+    mint peppermint spearmint chamomile ginger cinnamon turmeric basil parsley thyme rosemary oregano herb mushroom
+    spinach mango pineapple banana peach pear apricot cherries blueberries raspberries cranberries grape plum fig
 
     zucchero sale acqua olio farina latte aromi naturale amido sciroppo polvere succo estratto acido grano frumento
     semola duro burro uova lievito aceto spezie pepe aglio cipolla pomodoro pomodori riso miele caffè carne suino tonno

@@ -26,7 +26,7 @@ export const OF = 'de';
 const OF_WORDS = new Set(['d', 'de', 'du', 'des', 'of', 'di', 'del', 'della', 'da', 'do', 'van', 'von']);
 
 const WORD =
-  /(?:Ã[©¨ª‰ˆ®]|Å[“’]|[A-Za-zÀ-ÖØ-öø-ɏ]|[\u0300-\u036f]|\u00ad)+|\d+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
+  /(?:Ã[©¨ª‰ˆ®]|Å[“’]|[A-Za-zÀ-ÖØ-öø-ɏ]|[\u0300-\u036f]|\u00ad)+|[\d₂]+|[\u0370-\u1fff\u3040-\ud7ff]+/g;
 const ITEM_BREAK = /[,;:.()[\]{}/|•·●+&!]|\s[-–—]/;
 /** After a dash, these go on with a compound: "Essig- und Weinsäure". */
 const CONJUNCTION = /^(?:und|oder|en|of|et|and|[ey])$/;
@@ -38,7 +38,9 @@ const repairEncoding = (word: string): string =>
     .replace(/Ã®/g, 'i')
     .replace(/Å[“’]/g, 'oe');
 
-const foldWord = cachedByWord((word) => foldText(repairEncoding(word)).replace(/\u00ad/g, ''));
+const foldWord = cachedByWord((word) =>
+  foldText(repairEncoding(word).normalize('NFKC')).replace(/\u00ad/g, ''),
+);
 
 export function keyOf(folded: string): string {
   if (OF_WORDS.has(folded)) return OF;
