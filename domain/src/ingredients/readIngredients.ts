@@ -4,7 +4,7 @@ import { mergeAdditives } from './additives/codes';
 import { type AdditiveWord, findAdditives } from './additives/findAdditives';
 import { type AllergenWord, findAllergens } from './allergens/findAllergens';
 import { markTraces } from './allergens/traces';
-import { lazy } from './text/caching';
+import { lazy } from '../caching';
 import { isReadableText } from './text/readable';
 import { splitWords, type Word } from './text/words';
 

@@ -1,3 +1,4 @@
+import { cachedByWord } from '../caching';
 import { foldText } from '../rules/text';
 import { type Language, LANGUAGES } from '../rules/vocabulary';
 import { type Aisle, termsOf } from './aisles';
@@ -27,8 +28,9 @@ const ENDINGS: Record<Language, RegExp> = {
 };
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
+const foldWord = cachedByWord(foldText);
 const stemOf = (word: string, language: Language): string =>
-  word.length > 3 ? foldText(word).replace(ENDINGS[language], '') : foldText(word);
+  word.length > 3 ? foldWord(word).replace(ENDINGS[language], '') : foldWord(word);
 
 const indexes: Partial<Record<Language, Map<string, Grocery>>> = {};
 

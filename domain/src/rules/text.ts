@@ -1,14 +1,12 @@
+const PLAIN_SPELLINGS: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', '’': "'" };
+
 /** Text as people compare it: without case, accents or extra spaces. */
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/œ/g, 'oe')
-    .replace(/æ/g, 'ae')
-    .replace(/ß/g, 'ss')
-    .replace(/’/g, "'")
-    .replace(/\s+/g, ' ')
+    .replace(/[\u0300-\u036f]|[œæß’]/g, (character) => PLAIN_SPELLINGS[character] ?? '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 

@@ -88,13 +88,33 @@ export function presentPreview(record: ProductRecord): ProductPreview {
 export function presentProduct(record: ProductRecord): Product {
   const { facts, maker, score } = record;
   const preview = presentPreview(record);
+  const { scoreAvg, voteCount, criterionScores } = presentScore(score);
   const isFood = preview.kind === 'food';
   const reading = readingOf(preview.ingredients, preview.kind);
   const credits = [...new Set(record.credits)].filter((credit) => credit !== null);
 
-  // Copying so many fields with a spread is a visible part of a sheet's time.
-  return Object.assign(preview, presentScore(score), {
-    source: credits[0] === 'shopper' ? ('user' as const) : ('provider' as const),
+  // A spread or Object.assign of so many fields would make an object that is slow to read and serialise.
+  return {
+    barcode: preview.barcode,
+    name: preview.name,
+    kind: preview.kind,
+    status: preview.status,
+    brand: preview.brand,
+    makerName: preview.makerName,
+    format: preview.format,
+    aisle: preview.aisle,
+    photoUrl: preview.photoUrl,
+    thumbnailUrl: preview.thumbnailUrl,
+    nutriScore: preview.nutriScore,
+    storeUrl: preview.storeUrl,
+    makerStoreUrl: preview.makerStoreUrl,
+    ingredients: preview.ingredients,
+    allergens: preview.allergens,
+    traces: preview.traces,
+    scoreAvg,
+    voteCount,
+    criterionScores,
+    source: credits[0] === 'shopper' ? 'user' : 'provider',
     makerId: maker?.id ?? null,
     maker: maker && { id: maker.id, name: maker.name },
     makerKey: maker?.publicKey ? { version: maker.keyVersion, publicKey: maker.publicKey } : null,
@@ -117,5 +137,5 @@ export function presentProduct(record: ProductRecord): Product {
     serving: isFood ? (facts.serving ?? null) : null,
     credits,
     dataUpdatedOn: facts.updatedOn ?? null,
-  });
+  };
 }

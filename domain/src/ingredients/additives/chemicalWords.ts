@@ -1,4 +1,4 @@
-import { cachedByWord } from '../text/caching';
+import { cachedByWord } from '../../caching';
 import { OF, type Word } from '../text/words';
 import { CATION_SPELLINGS } from './saltNames';
 

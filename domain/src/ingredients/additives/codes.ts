@@ -13,7 +13,8 @@ export function additiveCode(written: string): string {
 export const familyCode = (code: string): string => (code === 'E407a' ? code : code.replace(/[a-h]$/, ''));
 
 /** Each additive once, in order. "E150" is dropped beside "E150d", which says the same more exactly. */
-export function mergeAdditives(...lists: (readonly string[])[]): string[] {
-  const codes = [...new Set(lists.flat().map(additiveCode))];
-  return codes.filter((code) => !codes.some((other) => other !== code && familyCode(other) === code));
+export function mergeAdditives(written: readonly string[]): string[] {
+  const codes = new Set(written.map(additiveCode));
+  for (const code of codes) if (familyCode(code) !== code) codes.delete(familyCode(code));
+  return [...codes];
 }

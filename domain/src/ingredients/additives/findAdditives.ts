@@ -1,4 +1,4 @@
-import { lazy } from '../text/caching';
+import { lazy } from '../../caching';
 import { withoutNegated } from '../text/negations';
 import { findPhrases, type Hit, indexPhrases, type PhraseIndex, wordsOfIndex } from '../text/phrases';
 import { spellingCorrector } from '../text/spelling';

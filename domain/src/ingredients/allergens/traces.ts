@@ -1,4 +1,4 @@
-import { lazy } from '../text/caching';
+import { lazy } from '../../caching';
 import { findPhrases, indexPhrases } from '../text/phrases';
 import type { Word } from '../text/words';
 import { TRACE_CUES } from './traceWords';

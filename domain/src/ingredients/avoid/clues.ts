@@ -3,7 +3,7 @@ import { additiveCode, familyCode, mergeAdditives } from '../additives/codes';
 import { compactName, isMisspelling, namesOfItem } from '../cosmetics/names';
 import { splitCosmetics } from '../cosmetics/split';
 import { type IngredientFacts, type IngredientText, parseIngredientText } from '../readIngredients';
-import { lazy } from '../text/caching';
+import { lazy } from '../../caching';
 import { withoutNegated } from '../text/negations';
 import { type Span, spanOf, splitWords, type Word, type WordRange } from '../text/words';
 
@@ -31,10 +31,7 @@ export function readLabel(facts: IngredientFacts): Label {
     ...parsed,
     facts,
     additives: lazy(() =>
-      mergeAdditives(
-        facts.additives,
-        parsed.additiveWords().map(({ code }) => code),
-      ),
+      mergeAdditives([...facts.additives, ...parsed.additiveWords().map(({ code }) => code)]),
     ),
     cosmetics: lazy(() =>
       splitCosmetics(parsed.text)

@@ -4,7 +4,7 @@ import {
   FRAGRANCE_ALLERGENS,
   FRAGRANCE_SPELLINGS,
 } from '../cosmetics/fragranceAllergens';
-import { lazy } from '../text/caching';
+import { lazy } from '../../caching';
 import { lexiconSearch } from '../text/lexicon';
 import { rowsOf } from '../text/tables';
 import { type Span, spanOf } from '../text/words';

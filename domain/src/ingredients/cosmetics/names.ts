@@ -1,5 +1,5 @@
 import { foldText } from '../../rules/text';
-import { lazy } from '../text/caching';
+import { lazy } from '../../caching';
 import { isOneEditApart } from '../text/spelling';
 import { entriesOf, rowsOf } from '../text/tables';
 import { COSMETIC_SYNONYMS } from './synonyms';

@@ -1,4 +1,4 @@
-import { lazy } from '../text/caching';
+import { lazy } from '../../caching';
 import { entriesOf, expandChoices, rowsOf } from '../text/tables';
 import * as annexes from './annexes';
 import { FRAGRANCE_ALLERGENS } from './fragranceAllergens';

@@ -1,4 +1,4 @@
-import { cachedByWord, lazy } from './caching';
+import { cachedByWord, lazy } from '../../caching';
 import { withoutNegated } from './negations';
 import { findPhrases, type Hit, indexPhrases } from './phrases';
 import { isOneEditApart } from './spelling';

@@ -42,17 +42,21 @@ export function wordsOfIndex({ next }: PhraseIndex<unknown>): string[] {
 const ITEM_EDGES = new Set(['et', 'and', 'bio', 'biologique', 'organic', 'ingredient']);
 const isItemEdge = (word: Word | undefined): boolean => !word || isNumber(word) || ITEM_EDGES.has(word.key);
 
-function longestAt<Meaning>(index: PhraseIndex<Meaning>, words: Word[], first: number): Hit<Meaning>[] {
-  let hits: Hit<Meaning>[] = [];
+function longestAt<Meaning>(
+  index: PhraseIndex<Meaning>,
+  words: Word[],
+  first: number,
+): { meanings: Meaning[]; last: number } | undefined {
+  let longest;
   let node = index.next?.get(words[first]?.key ?? '');
   for (let last = first; node; last++) {
     const next = wordAfter(words, last);
     const isAlone = node.meaningsAlone && isItemEdge(wordBefore(words, first)) && isItemEdge(next);
     const meanings = isAlone ? node.meaningsAlone : node.meanings;
-    if (meanings) hits = meanings.map((meaning) => ({ meaning, first, last }));
+    if (meanings) longest = { meanings, last };
     node = next && node.next?.get(next.key);
   }
-  return hits;
+  return longest;
 }
 
 /**
@@ -65,14 +69,12 @@ export function findPhrases<Meaning>(
   guess?: (folded: string) => Meaning[],
 ): Hit<Meaning>[] {
   const found: Hit<Meaning>[] = [];
-  for (let at = 0; at < words.length; at++) {
-    const hits = longestAt(index, words, at);
-    if (hits[0]) {
-      found.push(...hits);
-      at = hits[0].last;
-    } else if (guess) {
-      for (const meaning of guess(words[at]?.folded ?? '')) found.push({ meaning, first: at, last: at });
-    }
+  for (let first = 0; first < words.length;) {
+    const phrase = longestAt(index, words, first);
+    const last = phrase?.last ?? first;
+    const meanings = phrase?.meanings ?? guess?.(words[first]?.folded ?? '');
+    if (meanings?.length) for (const meaning of meanings) found.push({ meaning, first, last });
+    first = last + 1;
   }
   return found;
 }

@@ -1,4 +1,4 @@
-import { cachedByWord } from './caching';
+import { cachedByWord } from '../../caching';
 
 /** Whether one letter added, dropped or changed, or two swapped, is all that separates two words. */
 export function isOneEditApart(a: string, b: string): boolean {

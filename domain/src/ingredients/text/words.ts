@@ -1,5 +1,5 @@
 import { foldText } from '../../rules/text';
-import { cachedByWord } from './caching';
+import { cachedByWord } from '../../caching';
 
 /** A piece of a label as written, with its place in UTF-16 units. */
 export interface Span {
@@ -38,14 +38,15 @@ const repairEncoding = (word: string): string =>
     .replace(/Ã®/g, 'i')
     .replace(/Å[“’]/g, 'oe');
 
-const foldWord = cachedByWord((word) =>
-  foldText(repairEncoding(word).normalize('NFKC')).replace(/\u00ad/g, ''),
-);
-
 export function keyOf(folded: string): string {
   if (OF_WORDS.has(folded)) return OF;
   return folded.length > 3 && folded.endsWith('s') && !folded.endsWith('ss') ? folded.slice(0, -1) : folded;
 }
+
+const spellingsOf = cachedByWord((word) => {
+  const folded = foldText(repairEncoding(word).normalize('NFKC')).replace(/\u00ad/g, '');
+  return { folded, key: keyOf(folded) };
+});
 
 function separatesItems(gap: string, nextWord: string, hasItemPerLine: boolean): boolean {
   if (gap === '- ') return !CONJUNCTION.test(nextWord);
@@ -59,10 +60,10 @@ export function splitWords(text: string): Word[] {
   let end = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
     const gap = text.slice(end, match.index);
-    const folded = foldWord(match[0]);
+    const { folded, key } = spellingsOf(match[0]);
     const startsItem = end === 0 || (gap !== ' ' && separatesItems(gap, folded, hasItemPerLine));
     end = match.index + match[0].length;
-    words.push({ folded, key: keyOf(folded), start: match.index, end, gap, startsItem });
+    words.push({ folded, key, start: match.index, end, gap, startsItem });
   }
   return words;
 }

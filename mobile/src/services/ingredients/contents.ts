@@ -26,7 +26,7 @@ export function readContents(
     ...product,
     isReadable: product.ingredientsReadable,
   };
-  const codes = tables?.mergeAdditives(product.additives, reading.additives) ?? product.additives;
+  const codes = tables?.mergeAdditives([...product.additives, ...reading.additives]) ?? product.additives;
   const cosmetics = kind === 'beauty' ? tables?.splitCosmetics(ingredients ?? '') : undefined;
 
   function additive(code: string): Substance {
