@@ -2,7 +2,7 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { quoted } from './entries';
-import type { KnownSpellings } from './vocabulary';
+import { type KnownSpellings, wordsOutsidePrefixes } from './vocabulary';
 
 export interface Candidate {
   barcode: string;
@@ -12,17 +12,21 @@ export interface Candidate {
 
 /** Up to this many matches are quickly fetched and sorted. */
 const FEW_TO_SORT = 2000;
-/** For estimating matches: each further word keeps a share of them, its product count divided by this. */
-const VERY_COMMON = 150_000;
-/** How far down the ranking a query of common words is tried first. */
-const TOP_ENTRIES = sql.raw('20000');
-/** The index lists every product of a prefix before it intersects, so a much commoner one is checked on the rows. */
-const MAX_PREFIX_RATIO = 20;
+/** So many of the best-ranked products show how common a query's matches are. */
+const SAMPLE_SIZE = 2000;
+/** With fewer matches in that sample, sorting them all is quicker than walking down the ranking. */
+const COMMON_IN_SAMPLE = 4;
+const DEEPEST_RANK = 40_000;
+/** The index lists every product of a term's spellings before it intersects, so a much commoner term is checked on the rows. */
+const MAX_INDEXED_RATIO = 15;
+
+const isOneWord = ({ words, prefixes }: KnownSpellings): boolean =>
+  words.length === 1 && prefixes.length === 0;
 
 function toTsQuery(terms: KnownSpellings[]): string {
-  const choices = terms.map(({ words, prefixes }) => [
-    ...words.map(quoted),
-    ...prefixes.map((prefix) => `${quoted(prefix)}:*`),
+  const choices = terms.map((term) => [
+    ...wordsOutsidePrefixes(term).map(quoted),
+    ...term.prefixes.map((prefix) => `${quoted(prefix)}:*`),
   ]);
   return choices.map((spellings) => `(${spellings.join('|')})`).join('&');
 }
@@ -31,20 +35,20 @@ function toTsQuery(terms: KnownSpellings[]): string {
 export type CandidateReader = (terms: KnownSpellings[], limit: number) => Promise<Candidate[]>;
 
 interface Statement {
-  execute(values: Record<string, unknown>): Promise<(Candidate & { matches: number })[]>;
+  execute(values: Record<string, unknown>): Promise<Candidate[]>;
 }
 
 // As subqueries, the values are hidden from the planner, which then keeps one plan.
 const tsQuery = (name: string): SQL => sql`(select ${sql.placeholder(name)}::text::tsquery)`;
 const integer = (name: string): SQL => sql`(select ${sql.placeholder(name)}::int)`;
 
-const MATCHES_BY_RANK = sql`select *, 0 as matches
-  from (select barcode, rank, words from search_entries order by rank desc, barcode limit ${TOP_ENTRIES}) top
+const matchesInTop = (depth: number): SQL => sql`select *
+  from (select barcode, rank, words from search_entries order by rank desc, barcode limit ${sql.raw(String(depth))}) top
   where words @@ ${tsQuery('all')}`;
 
-const MATCHES_BY_WORD = sql`select *, count(*) over ()::int as matches from (
-  select * from (select barcode, rank, words from search_entries where words @@ ${tsQuery('indexed')} offset 0) indexed
-  where words @@ ${tsQuery('all')} limit ${integer('atMost')}) found`;
+const MATCHES_BY_WORD = sql`select *
+  from (select barcode, rank, words from search_entries where words @@ ${tsQuery('indexed')} offset 0) indexed
+  where words @@ ${tsQuery('all')}`;
 
 function prepareBestOf(db: Db, name: string, matches: SQL): Statement {
   return db
@@ -52,7 +56,6 @@ function prepareBestOf(db: Db, name: string, matches: SQL): Statement {
       barcode: sql<string>`barcode`,
       name: sql<string>`(select name from search_entries where barcode = best.barcode)`,
       words: sql<string[]>`to_json(tsvector_to_array(words))`,
-      matches: sql<number>`matches`,
     })
     .from(
       sql`(select * from (${matches}) matches order by rank desc, barcode limit ${integer('limit')}) best`,
@@ -66,24 +69,18 @@ function prepareBestOf(db: Db, name: string, matches: SQL): Statement {
  * matches anywhere. Both ways give the same rows; the choice is made here because PostgreSQL guesses it badly.
  */
 export function prepareCandidateReader(db: Db): CandidateReader {
-  const byRank = prepareBestOf(db, 'search_by_rank', MATCHES_BY_RANK);
+  const inSample = prepareBestOf(db, 'search_sample', matchesInTop(SAMPLE_SIZE));
+  const byRank = prepareBestOf(db, 'search_by_rank', matchesInTop(DEEPEST_RANK));
   const byWord = prepareBestOf(db, 'search_by_word', MATCHES_BY_WORD);
 
   return async (terms, limit) => {
-    const [rarest = 0, ...others] = terms.map(({ products }) => products).sort((one, other) => one - other);
+    const rarest = Math.min(...terms.map(({ products }) => products));
     if (rarest === 0) return [];
 
-    const indexed = terms.filter(
-      ({ prefixes, products }) => prefixes.length === 0 || products <= rarest * MAX_PREFIX_RATIO,
-    );
+    const indexed = terms.filter((term) => isOneWord(term) || term.products <= rarest * MAX_INDEXED_RATIO);
     const values = { all: toTsQuery(terms), indexed: toTsQuery(indexed), limit };
-    const expected = others.reduce((kept, products) => kept * Math.min(products / VERY_COMMON, 1), rarest);
-    if (expected < FEW_TO_SORT) {
-      // Words such as "huile" and "olive" go together, and then match far more than expected.
-      const found = await byWord.execute({ ...values, atMost: FEW_TO_SORT });
-      if (found[0]?.matches !== FEW_TO_SORT) return found;
-    }
-    const top = await byRank.execute(values);
-    return top.length === limit ? top : byWord.execute({ ...values, atMost: null });
+    let best = rarest < FEW_TO_SORT ? [] : await inSample.execute(values);
+    if (best.length >= COMMON_IN_SAMPLE && best.length < limit) best = await byRank.execute(values);
+    return best.length === limit ? best : byWord.execute(values);
   };
 }

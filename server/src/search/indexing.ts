@@ -4,6 +4,7 @@ import { type Db, rowsOf } from '../database/database';
 import { latestScans } from '../scans/tables';
 import { entryWords, type IndexedFacts, isWholeName, quoted, rankOf } from './entries';
 import { searchState } from './tables';
+import { vocabularyRowsOf } from './vocabulary';
 
 export const PRODUCTS_PER_BATCH = 5000;
 /** Fewer, because each has many scans to count while edits wait for the lock. */
@@ -40,11 +41,17 @@ function readFacts(tx: Db, barcodes: string[]): Promise<IndexedFacts[]> {
   );
 }
 
+function addTo(counts: Map<string, number>, key: string, change: number): void {
+  counts.set(key, (counts.get(key) ?? 0) + change);
+}
+
 async function countWords(tx: Db, added: string[], removed: string[]): Promise<void> {
-  const changes = new Map<string, number>();
-  for (const word of added) changes.set(word, (changes.get(word) ?? 0) + 1);
-  for (const word of removed) changes.set(word, (changes.get(word) ?? 0) - 1);
-  const words = [...changes.keys()].filter((word) => changes.get(word) !== 0 && !isWholeName(word));
+  const [byWord, changes] = [new Map<string, number>(), new Map<string, number>()];
+  for (const word of added) addTo(byWord, word, 1);
+  for (const word of removed) addTo(byWord, word, -1);
+  for (const [word, change] of byWord)
+    if (!isWholeName(word)) for (const row of vocabularyRowsOf(word)) addTo(changes, row, change);
+  const words = [...changes.keys()].filter((word) => changes.get(word) !== 0);
   const counts = words.map((word) => String(changes.get(word)));
 
   const unused = await rowsOf<{ word: string }>(

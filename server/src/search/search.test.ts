@@ -65,6 +65,12 @@ test('a typo in the catalogue does not hide the product that was meant', async (
   expect(await namesFor('chocolta')).toEqual(['Chocolta', 'Chocolat']);
 });
 
+test('a typo that makes another real word is corrected, beside one that makes none', async () => {
+  await addAll([{ name: 'Soupe de poireaux' }, { name: 'Coupe glacée' }]);
+  expect(await namesFor('coupe poireaux')).toEqual(['Soupe de poireaux']);
+  expect(await namesFor('coupe poiraux')).toEqual(['Soupe de poireaux']);
+});
+
 test("our own shoppers' scans count", async () => {
   await addAll([{ name: 'Miel de thym' }, { name: 'Miel de sapin' }]);
   await search('miel');
@@ -98,6 +104,15 @@ test('two words that thousands of products share still give the best ranked firs
   await addAll(times(2500, (index) => ({ name: `Huile d'olive ${index}`, popularity: index })));
   await updateSearchIndex(server.db);
   expect((await namesFor('olives huile')).slice(0, 2)).toEqual(["Huile d'olive 2499", "Huile d'olive 2498"]);
+});
+
+test('a common word is found in order when none of the best-ranked products has it', async () => {
+  await addAll(
+    times(4200, (index) => ({ name: `${index < 2100 ? 'Miel' : 'Thé'} ${index}`, popularity: index })),
+  );
+  await updateSearchIndex(server.db);
+  for (const query of ['miel', 'mi'])
+    expect((await namesFor(query)).slice(0, 2)).toEqual(['Miel 2099', 'Miel 2098']);
 });
 
 test("a shopper's submission is not found", async () => {

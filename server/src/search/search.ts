@@ -6,7 +6,9 @@ import {
   FEW_MATCHES,
   isStopWord,
   searchDistance,
+  type SearchTerm,
   searchTerms,
+  type Spellings,
   splitWords,
   TERMS_OF_A_LABEL,
 } from '@scanner/domain';
@@ -14,7 +16,7 @@ import {
 import type { Db } from '../database/database';
 import { type Candidate, prepareCandidateReader } from './candidates';
 import { wholeNameWord } from './entries';
-import { prepareVocabularyReader } from './vocabulary';
+import { type KnownSpellings, prepareVocabularyReader } from './vocabulary';
 
 /** Candidates are put in their final order this many at a time, so that a later page never reorders an earlier one. */
 const WINDOW = 40;
@@ -22,6 +24,10 @@ const WINDOW = 40;
 const withoutRepeats = (candidates: Candidate[]): Candidate[] => [
   ...new Map(candidates.map((candidate) => [candidate.barcode, candidate])).values(),
 ];
+
+/** Several words are unlikely to match a product by mistake. */
+const areEnough = (matches: Candidate[], terms: SearchTerm[]): boolean =>
+  matches.length >= (terms.length >= TERMS_OF_A_LABEL ? 1 : FEW_MATCHES);
 
 /** "liebig legumes ver" may be meant as "verts" or "vermicelles": the best of each comes before the second of either. */
 function varyCompletions(query: string, candidates: Candidate[]): Candidate[] {
@@ -45,6 +51,22 @@ export function prepareSearch(db: Db): Search {
   const readVocabulary = prepareVocabularyReader(db);
   const readCandidates = prepareCandidateReader(db);
 
+  /** A word that no product has must be mistyped. Correcting the others too is slower, and seldom needed. */
+  async function findMistyped(
+    terms: SearchTerm[],
+    known: KnownSpellings[],
+    limit: number,
+  ): Promise<Candidate[]> {
+    const isUnknown = known.map(({ products }) => products === 0);
+    const find = async (spellings: Spellings[]): Promise<Candidate[]> =>
+      readCandidates(await readVocabulary(spellings), limit);
+    const likely =
+      isUnknown.includes(true) && isUnknown.includes(false)
+        ? await find(terms.map((term, at) => (isUnknown[at] ? asMistyped(term) : asTyped(term))))
+        : [];
+    return areEnough(likely, terms) ? likely : [...likely, ...(await find(terms.map(asMistyped)))];
+  }
+
   /** Whole names, then first words, whole words, a completed last word, and typos. Each kind is in order of rank. */
   async function findCandidates(query: string, limit: number): Promise<Candidate[]> {
     const terms = searchTerms(query);
@@ -56,9 +78,7 @@ export function prepareSearch(db: Db): Search {
       ...terms.map(asTyped),
     ]);
     const matches = await readCandidates(known, limit);
-    // Several words are unlikely to match a product by mistake.
-    if (matches.length < (terms.length >= TERMS_OF_A_LABEL ? 1 : FEW_MATCHES))
-      return [...matches, ...(await readCandidates(await readVocabulary(terms.map(asMistyped)), limit))];
+    if (!areEnough(matches, terms)) return [...matches, ...(await findMistyped(terms, known, limit))];
     if (matches.length <= WINDOW || isStopWord(last.typed) || known.at(-1)?.words.length === 0)
       return matches;
 

@@ -19,7 +19,7 @@ export const searchEntries = pgTable(
   ],
 );
 
-/** Every word of the entries, and how many have it. */
+/** Every word of the entries, and every short prefix such as "ch*", with how many entries have it. */
 export const searchWords = pgTable('search_words', {
   word: text().primaryKey(),
   products: integer().notNull(),
