@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
-import { type Tone, TYPE, useTheme } from '../theme';
+import { type Theme, type Tone, TYPE, useStyles } from '../theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
@@ -10,16 +10,23 @@ interface Props extends TextProps {
 }
 
 export function Txt({ variant = 'body', tone = 'text', centered, style, ...text }: Props): ReactElement {
-  const { colors } = useTheme();
+  const colors = useStyles(makeColors);
   return (
     <Text
       {...text}
-      style={[TYPE[variant], styles.fitting, { color: colors[tone] }, centered && styles.centered, style]}
+      style={[styles[variant], styles.fitting, colors[tone], centered && styles.centered, style]}
     />
   );
 }
 
+function makeColors({ colors }: Theme): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+  );
+}
+
 const styles = StyleSheet.create({
+  ...TYPE,
   fitting: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

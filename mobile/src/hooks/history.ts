@@ -20,6 +20,9 @@ const PAGE_SIZE = 100;
 export const useScanCount = (): number =>
   useStore(useShopper().history.stats.value, (stats) => stats.scanCount);
 
+export const useHasScanned = (): boolean =>
+  useStore(useShopper().history.stats.value, (stats) => stats.scanCount > 0);
+
 export function useDeleteScans(): (which: ScanEvent | 'all') => void {
   const { history } = useShopper();
   return (which) => inBackground(which === 'all' ? history.clear() : history.forget(which));

@@ -15,6 +15,7 @@ import { textLine, useProductLine } from './productLine';
 import { useFromRows, useRow, useRows } from './rows';
 
 const BY_AISLE_FROM = 5;
+const PLACING_FIELDS: (keyof ListEntry)[] = ['key', 'text', 'aisle', 'addedAt'];
 
 export function useListEntry(list: ListName, key: string): ListEntry | undefined {
   return useRow(useShopper().lists, entryId({ list, key }));
@@ -69,8 +70,7 @@ export function useListSlots(list: ListName, order: ListOrder, search = ''): Lis
   const summaries = useRows(sheets.summaries, useIsFocused());
   const placingFields = useFromRows(
     lists,
-    (rows) =>
-      rows && entriesOf(rows, list).flatMap(({ key, text, aisle, addedAt }) => [key, text, aisle, addedAt]),
+    (rows) => rows && JSON.stringify(entriesOf(rows, list), PLACING_FIELDS),
   );
 
   return useMemo(() => {

@@ -49,3 +49,6 @@ export function inBatches<Item>(items: Item[], size: number): Item[][] {
     items.slice(at * size, (at + 1) * size),
   );
 }
+
+export const afterNextFrame = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

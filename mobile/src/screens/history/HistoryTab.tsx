@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { SearchField } from '../../components/SearchField';
 import { TitleBar } from '../../components/TitleBar';
-import { useScanCount } from '../../hooks/history';
+import { useHasScanned } from '../../hooks/history';
 import { LatestProducts } from './LatestProducts';
 import { OwnScans } from './OwnScans';
 
@@ -16,7 +16,7 @@ export function HistoryTab(): ReactElement {
   const { t } = useTranslation();
   const [part, setPart] = useState<(typeof PARTS)[number]>('mine');
   const [search, setSearch] = useState<string | null>(null);
-  const canSearch = useScanCount() > 0 && part === 'mine';
+  const canSearch = useHasScanned() && part === 'mine';
 
   const header = (
     <>

@@ -1,5 +1,5 @@
 import { earnedMedal, nextMedal } from '@scanner/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,9 +12,13 @@ import { MEDAL_COLORS, SPACE, useTheme } from '../../theme';
 import { joinDetails } from '../../utils/productText';
 
 export function MedalCard(): ReactElement {
+  // Deferred, so that counting a scan does not delay its sheet.
+  return <Medal count={useDeferredValue(useScanCount())} />;
+}
+
+const Medal = memo(function Medal({ count }: { count: number }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const count = useScanCount();
   const [medal, next] = [earnedMedal(count), nextMedal(count)];
 
   return (
@@ -34,7 +38,7 @@ export function MedalCard(): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: SPACE.rows },

@@ -1,6 +1,8 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Dimensions, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '../../components/Icon';
 import { RADIUS, type Theme, useStyles } from '../../theme';
@@ -14,37 +16,46 @@ interface Props {
   children: ReactNode;
 }
 
+/** The library's Swipeable mounts two gestures and several animated views a row, which slows opening and scrolling. */
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
-  const swipeable = useRef<SwipeableMethods>(null);
-  return (
-    <ReanimatedSwipeable
-      ref={swipeable}
-      dragOffsetFromRightEdge={STARTS_AFTER}
-      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
-      rightThreshold={DELETES_AFTER}
-      renderRightActions={renderBin}
-      onSwipeableWillOpen={() => void onDelete().catch(() => swipeable.current?.close())}
-    >
-      {children}
-    </ReanimatedSwipeable>
-  );
-}
-
-const renderBin = (): ReactElement => <Bin />;
-
-function Bin(): ReactElement {
   const styles = useStyles(makeStyles);
+  const [hasBin, setHasBin] = useState(false);
+  const offset = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  const slideBack = (): void => offset.set(withTiming(0));
+  function slideAway(): void {
+    offset.set(withTiming(-Dimensions.get('window').width));
+    onDelete().catch(slideBack);
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetX(-STARTS_AFTER)
+    .onStart(() => scheduleOnRN(setHasBin, true))
+    .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
+    .onEnd(({ translationX }, isCompleted) =>
+      scheduleOnRN(isCompleted && translationX < -DELETES_AFTER ? slideAway : slideBack),
+    );
+
   return (
-    <View style={styles.bin}>
-      <Icon name="trash" tone="onRecall" />
-    </View>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View style={styles.track}>
+        {hasBin && (
+          <View style={styles.bin}>
+            <Icon name="trash" tone="onRecall" />
+          </View>
+        )}
+        <Animated.View style={slide}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
 function makeStyles({ colors }: Theme) {
   return StyleSheet.create({
+    track: { overflow: 'hidden' },
     bin: {
-      flex: 1,
+      ...StyleSheet.absoluteFill,
       alignItems: 'flex-end',
       justifyContent: 'center',
       paddingRight: 24,

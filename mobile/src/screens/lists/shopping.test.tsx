@@ -21,23 +21,14 @@ import { phone } from '../../../test/phone';
 import { press, show } from '../../../test/touch';
 import { SwipeToDelete } from './SwipeToDelete';
 
-// The swipeable measures its bin on the UI thread. Here the bin starts at the row's left edge.
-jest.mock('react-native-reanimated', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated'),
-  measure: () => ({ pageX: 0 }),
-}));
-
 const [MILK, CHOCOLATE] = [1, 2].map(barcodeNumber);
 
 /** The events that the system sends to the row's pan gesture. */
-async function swipe(name, translationX) {
+async function swipe(name, translationX, ending = State.END) {
   let row = screen.getByRole('checkbox', { name: `In basket: ${name}` });
   while (row.type !== SwipeToDelete) row = row.parent;
-  const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
+  const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, ending];
   const [pan] = row.findAll(({ props }) => props.gesture);
-  const [box] = pan.findAll(({ props }) => props.onLayout);
-  await settle(() => box.props.onLayout({ nativeEvent: { layout: { width: 350 } } }));
   await settle(() =>
     fireGestureHandler(
       pan.props.gesture,
@@ -47,9 +38,10 @@ async function swipe(name, translationX) {
 }
 
 describe('removing', () => {
-  test('a short swipe removes nothing, and one Undo brings back two rows that were swiped away', async () => {
+  test('a short or interrupted swipe removes nothing, and one Undo brings back two rows that were swiped away', async () => {
     await openList();
     await swipe(HONEY, -60);
+    await swipe(HONEY, -200, State.CANCELLED);
     expect(names()).toHaveLength(3);
     await swipe(HONEY, -200);
     await swipe(SHAMPOO, -200);

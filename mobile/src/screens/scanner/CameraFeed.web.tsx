@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useVideoDecoding } from '../../hooks/videoDecoding.web';
@@ -9,9 +9,11 @@ import type { CameraFeedProps } from '../../types/camera';
 export function CameraFeed({ isTorchOn, onFailure, ...decoding }: CameraFeedProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   useVideoDecoding(container, decoding);
+  // Stopping the camera takes long enough to delay the scan's sheet.
+  const wasOn = useDeferredValue(decoding.isOn);
   return (
     <div ref={container}>
-      {decoding.isOn && (
+      {(decoding.isOn || wasOn) && (
         <CameraView style={StyleSheet.absoluteFill} enableTorch={isTorchOn} onMountError={onFailure} />
       )}
     </div>

@@ -3,7 +3,7 @@ import type { BarcodeDetector, BarcodeFormat } from 'barcode-detector/ponyfill';
 
 import type { CameraFeedProps, Point } from '../../types/camera';
 import type { Unsubscribe } from '../../utils/emitter';
-import { inBackground, onceUntilSuccess } from '../../utils/tasks';
+import { afterNextFrame, inBackground, onceUntilSuccess } from '../../utils/tasks';
 
 const FRAME_GAP_MS = 250;
 const STARTING_GAP_MS = 30;
@@ -63,6 +63,8 @@ export function decodeVideo(
         const corners = cornerPoints.map((point) => onScreen(point, frame, screen));
         onRead({ text: rawValue, type: CAMERA_TYPES[format] ?? format, corners });
       }
+      // The next pass would hold up the first frame of this code's sheet.
+      if (codes.length > 0) await afterNextFrame();
     }
   }
 
