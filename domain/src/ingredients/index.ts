@@ -8,5 +8,6 @@ export { cosmeticKey } from './cosmetics/names';
 export { type CosmeticLabel, type CosmeticList, splitCosmetics } from './cosmetics/split';
 export type { Finding } from './finding';
 export { findLabelConflicts, type LabelConflict } from './labelConflicts';
+export { labelName } from './labelNames';
 export { type IngredientFacts, type IngredientReading, readIngredients } from './readIngredients';
 export type { Span } from './text/words';

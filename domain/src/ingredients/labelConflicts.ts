@@ -1,11 +1,10 @@
 import { foldText } from '../rules/text';
-import { COMMON_LABELS, type CommonLabel } from '../rules/vocabulary';
 import { additiveClues, allergenClues, type Clue, type Label, readLabel } from './avoid/clues';
 import { groupClues } from './avoid/groups';
 import type { IngredientFacts } from './readIngredients';
 
 export interface LabelConflict {
-  label: CommonLabel;
+  label: string;
   /** The allergen, group or E number that contradicts the label. */
   key: string;
   /** The ingredient that names it. Null when only the source declares it. */
@@ -35,7 +34,10 @@ function additivesLike(label: Label, codes: RegExp): Record<string, Clue[]> {
   );
 }
 
-const CONTRADICTIONS: Partial<Record<CommonLabel, (label: Label) => Record<string, Clue[]>>> = {
+const CONTRADICTIONS: Record<string, (label: Label) => Record<string, Clue[]>> = {
+  'No milk': (label) => ({ milk: allergenClues(label, 'milk') }),
+  'No soy': (label) => ({ soybeans: allergenClues(label, 'soybeans') }),
+  'No eggs': (label) => ({ eggs: allergenClues(label, 'eggs') }),
   'no-gluten': (label) => ({ gluten: glutenClues(label) }),
   vegan: (label) => ({
     milk: allergenClues(label, 'milk'),
@@ -50,7 +52,7 @@ const CONTRADICTIONS: Partial<Record<CommonLabel, (label: Label) => Record<strin
 
 /** The claims, such as "vegan", that a product's own data contradict. Traces contradict none. */
 export function findLabelConflicts(facts: IngredientFacts & { labels: readonly string[] }): LabelConflict[] {
-  const claims = COMMON_LABELS.filter((claim) => claim in CONTRADICTIONS && facts.labels.includes(claim));
+  const claims = Object.keys(CONTRADICTIONS).filter((claim) => facts.labels.includes(claim));
   if (claims.length === 0) return [];
   const label = readLabel(facts);
   return claims.flatMap((claim) =>

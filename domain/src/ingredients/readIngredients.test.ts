@@ -41,6 +41,7 @@ describe('allergens', () => {
     ['farines (riz, blé)', ['gluten']],
     ['farine (France), riz', ['gluten']],
     ['farine (55 %), riz', ['gluten']],
+    ['Wheyprotein', ['milk']],
     ['lait, coco', ['milk']],
     ['sucre\nbeurre\ncacao', ['milk']],
     ['sucre -beurre -cacao', ['milk']],

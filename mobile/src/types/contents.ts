@@ -35,5 +35,7 @@ export interface Contents {
   cosmeticLists: { title: string | null; items: Substance[] }[];
   /** Directions and footnotes that were copied with a cosmetic's list. */
   notes: string[];
+  /** The product's labels, with the translations that the tables have. */
+  labelNames: Map<string, string>;
   conflicts: LabelConflict[];
 }

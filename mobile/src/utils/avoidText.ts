@@ -27,13 +27,14 @@ export function matchTag(match: AvoidMatch, t: TFunction): string {
 }
 
 export function evidenceOf(
-  { evidence, words }: AvoidMatch,
+  { key, evidence, words }: AvoidMatch,
   t: TFunction,
   plainNameOf: (word: string) => string | null | undefined,
 ): string {
   const distinct = new Map(words.map(({ word }) => [word.toLowerCase(), word]));
   const quoted = [...distinct.values()].slice(0, MAX_QUOTED_WORDS).map((word) => {
-    const plainName = plainNameOf(word);
+    // What a fragrance allergen smells of is no evidence, and would double the warning's length.
+    const plainName = key !== 'fragranceAllergens' && plainNameOf(word);
     return t('avoid.quoted', { word }) + (plainName ? ` (${plainName})` : '');
   });
   const reason = t(`evidence.${evidence}`);

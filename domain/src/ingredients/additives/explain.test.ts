@@ -4,7 +4,7 @@ import { hasRealData, readTaxonomy } from '../../../test/realData';
 import { LANGUAGES } from '../../rules/vocabulary';
 import { readIngredients } from '../readIngredients';
 import { additiveCode } from './codes';
-import { explainAdditive, listAdditives } from './explain';
+import { explainAdditive, listAdditives, statedRoles } from './explain';
 import { FUNCTION_WORDS, NEEDS_FUNCTION } from './synonyms';
 
 const findingsOn = (code) => explainAdditive(code, 'en')?.findings ?? [];
@@ -21,6 +21,22 @@ test('an additive has its name, its function and what each authority says, cauti
       { kind: 'authorised', tag: null },
     ],
   });
+});
+
+test.each([
+  ['jambon, stabilisant : diphosphates', ['Stabiliser']],
+  ['farine, diphosphates', ['Raising agent']],
+  ['agent de traitement de la farine E300', ['Flour treatment agent']],
+  ['stabilisants (E450, E412), E330', ['Stabiliser', 'Stabiliser', 'Acid']],
+  ['stabilisants : E450 et E412, E330', ['Stabiliser', 'Stabiliser', 'Acid']],
+  ['conservateur : E202 - acide citrique', ['Preservative', 'Acid']],
+  ['soya lecithin (emulsifier), citric acid E300', ['Emulsifier', 'Acid', 'Antioxidant']],
+  ['niacin, riboflavin (B2)', ['Vitamin or colour']],
+  ['colorant : riboflavine', ['Colour']],
+])('the additives of %j have the functions %j', (text, expected) => {
+  const { additives, additiveWords } = readIngredients(text, 'food');
+  const roles = statedRoles(text, additiveWords);
+  expect(additives.map((code) => explainAdditive(code, 'en', roles.get(code)).role)).toEqual(expected);
 });
 
 test('a withdrawn additive is not called authorised, and an unknown number is not explained', () => {

@@ -9,11 +9,12 @@ import { ADDITIVE_ROLES, ADDITIVE_SOURCES } from './roles';
 import { FINDING_SENTENCES, FINDING_TAGS, ROLE_NAMES, ROLE_SENTENCES, SOURCE_SENTENCES } from './texts';
 
 export type { Finding };
+export { statedRoles } from './statedRoles';
 
 export interface AdditiveExplanation {
   code: string;
   name: string;
-  /** Its main function, such as "Raising agent". */
+  /** Such as "Raising agent": the function that the label states, or else its main one. */
   role: string;
   explanation: string;
   /** Most important first. */
@@ -83,11 +84,15 @@ function findingsOn(code: string, language: Language): Finding[] {
 }
 
 /** Null for a number that is not, and was not lately, authorised in the EU. */
-export function explainAdditive(written: string, language: Language): AdditiveExplanation | null {
+export function explainAdditive(
+  written: string,
+  language: Language,
+  statedRole?: string,
+): AdditiveExplanation | null {
   const code = additiveCode(written);
   const name = namesIn(language).get(code);
   if (!name) return null;
-  const role = rowHolding(roles(), code);
+  const role = statedRole ?? rowHolding(roles(), code);
   const sentences = [sourceSentence(rowHolding(sources(), code), language), roleSentence(role, language)];
   return {
     code,

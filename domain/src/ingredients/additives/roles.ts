@@ -1,5 +1,6 @@
 /** Each additive's main function. "100-169" is every number from 100 to 169; the first row that holds a number wins. */
 export const ADDITIVE_ROLES = `
+vitaminOrColour | 101
 colour | 100-180
 gas | 290 938-949
 acid | 260 270 296 297 330 334 338 355 363 507 513
@@ -52,3 +53,14 @@ mineral | 170-175 500-504 508-511 514-517 524-530 551-553
 organicSalt | 202 203 211-213 261-263 281-283 325-327 331-333 335-337 350-352 354 356 357 380 576-579 585
 synthetic | 160e 161g 200 210 214-219 239 242 243 310-312 319-321 385 586 900 907 914 1201-1203 1205-1210 1505-1521
 `;
+
+/** How labels name a function, beside the names that the app shows. */
+export const ROLE_SYNONYMS = {
+  colour: 'color, colouring, coloring',
+  antioxidant: 'antioxygène, anti {oxydant|oxygène}',
+  raisingAgent: 'poudre levante, agent {levant|de levée}, leavening, baking powder',
+  stabiliser: 'stabilizer, stabilisateur, stabilisatoren, stabilizzanti',
+  emulsifier: 'emulgatoren, emulsionanti',
+  antiCaking: 'anti agglomérant',
+  acidityRegulator: "régulateur d'acidité",
+};

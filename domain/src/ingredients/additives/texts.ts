@@ -1,6 +1,7 @@
 // Model-written and model-translated. Columns: key, then en, fr, it, de, es, pt and nl.
 
 export const ROLE_NAMES = `
+vitaminOrColour | Vitamin or colour | Vitamine ou colorant | Vitamina o colorante | Vitamin oder Farbstoff | Vitamina o colorante | Vitamina ou corante | Vitamine of kleurstof
 colour | Colour | Colorant | Colorante | Farbstoff | Colorante | Corante | Kleurstof
 gas | Gas | Gaz | Gas | Gas | Gas | Gás | Gas
 acid | Acid | Acidifiant | Acidificante | Säuerungsmittel | Acidulante | Acidificante | Voedingszuur
@@ -27,6 +28,7 @@ bulkingAgent | Bulking agent | Agent de charge | Agente di carica | Füllstoff |
 `;
 
 export const ROLE_SENTENCES = `
+vitaminOrColour | Fortifies food, or colours it yellow. | Enrichit l’aliment, ou le colore en jaune. | Arricchisce l’alimento o lo colora di giallo. | Reichert Lebensmittel an oder färbt sie gelb. | Enriquece el alimento o lo tiñe de amarillo. | Enriquece o alimento ou dá-lhe cor amarela. | Verrijkt voedsel of kleurt het geel.
 colour | Adds or restores colour. | Donne ou ravive une couleur. | Dà o ravviva un colore. | Gibt Farbe oder frischt sie auf. | Da o aviva un color. | Dá ou aviva uma cor. | Geeft kleur of herstelt die.
 gas | Protects food in its pack, propels it or makes it fizz. | Protège l’aliment dans son emballage, le propulse ou le fait pétiller. | Protegge l’alimento nella confezione, lo eroga o lo rende frizzante. | Schützt das Lebensmittel in der Packung, treibt es aus oder lässt es sprudeln. | Protege el alimento en su envase, lo propulsa o le da burbujas. | Protege o alimento na embalagem, propulsiona-o ou gaseifica-o. | Beschermt voedsel in de verpakking, drijft het eruit of laat het bruisen.
 acid | Makes food more acidic, for taste or keeping. | Rend l’aliment plus acide, pour le goût ou la conservation. | Rende l’alimento più acido, per il gusto o la conservazione. | Macht Lebensmittel saurer, für Geschmack oder Haltbarkeit. | Hace el alimento más ácido, por sabor o conservación. | Torna o alimento mais ácido, pelo sabor ou pela conservação. | Maakt voedsel zuurder, voor smaak of houdbaarheid.

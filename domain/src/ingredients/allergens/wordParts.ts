@@ -9,7 +9,7 @@ export const ALLERGEN_STEMS: WordTable<Allergen> = {
     deble$, ^deble, ^ble{dur|complet|tendre|entier|malte}, froment, seigle, avoine, epeautre, ^dorge$`,
   milk: `
     milch, sahne, rahm, kase, molke, butter, joghurt, jogurt, quark, laktose, lactose, melk, boter, kaas, ^room,
-    {slag|zure|kook|koffie}room, ^wei{poeder|eiwit|permeaat|product|proteine}, yoghurt, kwark, milk, cheese,
+    {slag|zure|kook|koffie}room, ^wei{poeder|eiwit|permeaat|product|proteine}, yoghurt, kwark, milk, cheese, ^whey,
     ^lait, {de|au|du|petit}lait, beurre, fromage, lactoser, casein, ^cremefraiche, emmental, mozzarel`,
   eggs: `
     oeuf, vollei, huhnerei, eigelb, eiklar, ^eier, {enten|wachtel}eier, ^eimasse, ^eipulver, eidotter, {trocken|frisch|flussig|freiland|wachtel}ei,

@@ -47,7 +47,7 @@ white | White | Blanc | Bianco | Weiß | Blanco | Branco | Wit
 export const RULE_TAGS = `
 annexII | Name listed in Annex II | Nom inscrit à l’annexe II | Nome elencato nell’allegato II | Name in Anhang II gelistet | Nombre incluido en el anexo II | Nome incluído no anexo II | Naam staat in bijlage II
 refined | Allowed if fully refined | Permis si entièrement raffiné | Ammesso se del tutto raffinato | Erlaubt, wenn voll raffiniert | Permitido si está bien refinado | Permitido se totalmente refinado | Toegestaan indien volledig geraffineerd
-fragranceAllergen | Allergen that must be labelled | Allergène à étiquetage obligatoire | Allergene da indicare in etichetta | Kennzeichnungspflichtiges Allergen | Alérgeno de declaración obligatoria | Alergénio de rotulagem obrigatória | Allergeen dat vermeld moet worden
+fragranceAllergen | Allergen that must be labelled | Allergène à déclarer | Allergene da indicare in etichetta | Kennzeichnungspflichtiges Allergen | Alérgeno de declaración obligatoria | Alergénio de rotulagem obrigatória | Allergeen dat vermeld moet worden
 restricted | Allowed under conditions | Permis sous conditions | Ammesso a certe condizioni | Unter Auflagen erlaubt | Permitido con condiciones | Permitido sob condições | Toegestaan onder voorwaarden
 hairDye | Regulated hair dye | Colorant capillaire réglementé | Tintura regolamentata | Regulierter Haarfarbstoff | Tinte capilar regulado | Corante capilar regulamentado | Gereguleerde haarkleurstof
 colourant | Listed colourant | Colorant inscrit | Colorante in elenco | Gelisteter Farbstoff | Colorante de la lista | Corante da lista | Kleurstof op de lijst

@@ -1,5 +1,5 @@
 import type { Product } from '@scanner/domain';
-import type { NutrientLevel } from '@scanner/domain/ingredients/levels';
+import { LEVEL_NUTRIENTS, type NutrientLevel } from '@scanner/domain/ingredients/levels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,6 +31,8 @@ export function GlanceCard({ product }: Props): ReactElement | null {
   const levels = levelsOf(product);
   const group = novaGroup(product);
   if (levels.length === 0 && !group) return null;
+  // One "Low" alone would pass for the whole picture.
+  const missing = LEVEL_NUTRIENTS.filter((nutrient) => nutrition?.values[nutrient] === undefined);
 
   return (
     <Card
@@ -53,6 +55,11 @@ export function GlanceCard({ product }: Props): ReactElement | null {
         </Meter>
       ))}
       <View style={styles.notes}>
+        {levels.length > 0 && missing.length > 0 && (
+          <Txt variant="detail">
+            {t('missing.line', { facts: missing.map((nutrient) => t(`glance.${nutrient}`)).join(', ') })}
+          </Txt>
+        )}
         {levels.length > 0 && (
           <Txt variant="detail" tone="muted">
             {t(isDrinkProduct(product) ? 'glance.drinkThresholds' : 'glance.foodThresholds')}

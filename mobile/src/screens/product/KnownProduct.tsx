@@ -55,7 +55,7 @@ function Details({ product, isPreview }: Props): ReactElement {
           <IngredientCard text={product.ingredients ?? ''} contents={contents} verdict={verdict} />
         )}
         {product.kind === 'food' && <NutritionCard product={product} />}
-        <LabelCard labels={product.labels} conflicts={contents.conflicts} />
+        <LabelCard contents={contents} />
         {!isPreview && <Alternatives product={product} />}
         {!isPreview && <SheetFooter product={product} />}
       </AfterFirstFrame>

@@ -7,34 +7,31 @@ import { Card } from '../../components/Card';
 import type { TagProps } from '../../components/Tag';
 import { TagList } from '../../components/TagList';
 import { Txt } from '../../components/Txt';
+import type { Contents } from '../../types/contents';
 import { avoidedName } from '../../utils/avoidText';
 import { isOneOf } from '../../utils/productText';
 
-interface Props {
-  labels: string[];
-  conflicts: LabelConflict[];
-}
-
-export function LabelCard({ labels, conflicts }: Props): ReactElement | null {
+export function LabelCard({ contents }: { contents: Contents }): ReactElement | null {
   const { t } = useTranslation();
-  if (labels.length === 0) return null;
+  const { labelNames, conflicts } = contents;
+  if (labelNames.size === 0) return null;
 
-  const tags = [...new Set(labels)].map((id): TagProps => {
-    const text = isOneOf(COMMON_LABELS, id) ? t(`label.${id}`) : id;
-    return conflicts.some(({ label }) => label === id)
-      ? { text, tone: 'caution', icon: 'help-circle' }
-      : { text, tone: 'good' };
-  });
+  const nameOf = (label: string): string =>
+    isOneOf(COMMON_LABELS, label) ? t(`label.${label}`) : (labelNames.get(label) ?? label);
+  const questioned = conflicts.map(({ label }) => nameOf(label));
+  const tags = [...new Set([...labelNames.keys()].map(nameOf))].map((text): TagProps =>
+    questioned.includes(text) ? { text, tone: 'caution', icon: 'help-circle' } : { text, tone: 'good' },
+  );
 
   function explain({ label, key, word }: LabelConflict): string {
     const name = avoidedName({ kind: isOneOf(ALLERGENS, key) ? 'allergen' : 'group', key }, t);
     return word
-      ? t('sheet.conflictWithText', { label: t(`label.${label}`), word })
-      : t('sheet.conflictWithSource', { label: t(`label.${label}`), name });
+      ? t('sheet.conflictWithText', { label: nameOf(label), word })
+      : t('sheet.conflictWithSource', { label: nameOf(label), name });
   }
 
   return (
-    <Card title={t('sheet.labels')}>
+    <Card title={t('sheet.labels')} aside={t('sheet.labelsSource')}>
       <TagList tags={tags} />
       {conflicts.map((conflict) => (
         <Txt key={conflict.label} variant="detail" tone="caution">

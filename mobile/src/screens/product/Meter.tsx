@@ -5,6 +5,8 @@ import { Txt } from '../../components/Txt';
 import { RADIUS, type Tone, useTheme } from '../../theme';
 
 const NAME_WIDTH = 96;
+/** On a narrower screen the bar would be a dot, so it goes under the words. */
+const ROOM_FOR_BAR = 350;
 
 interface Props {
   name: string;
@@ -18,16 +20,19 @@ interface Props {
 /** A named bar with its value, read out as one line. */
 export function Meter({ name, share, tone, children }: Props): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isInline = width / fontScale >= ROOM_FOR_BAR;
+  const bar = (
+    <View style={[styles.track, !isInline && styles.ownLine, { backgroundColor: colors.hairline }]}>
+      <View style={[styles.fill, { width: `${Math.min(share, 1) * 100}%`, backgroundColor: colors[tone] }]} />
+    </View>
+  );
   return (
     <View accessible style={styles.row}>
-      <Txt style={{ width: NAME_WIDTH * fontScale }}>{name}</Txt>
-      <View style={[styles.track, { backgroundColor: colors.hairline }]}>
-        <View
-          style={[styles.fill, { width: `${Math.min(share, 1) * 100}%`, backgroundColor: colors[tone] }]}
-        />
-      </View>
+      <Txt style={isInline ? { width: NAME_WIDTH * fontScale } : styles.wideName}>{name}</Txt>
+      {isInline && bar}
       {children}
+      {!isInline && bar}
     </View>
   );
 }
@@ -35,5 +40,7 @@ export function Meter({ name, share, tone, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   track: { flexGrow: 1, flexBasis: 8, borderRadius: RADIUS.pill },
+  ownLine: { flexBasis: '100%', marginTop: 2 },
+  wideName: { flexGrow: 1 },
   fill: { height: 8, minWidth: 8, borderRadius: RADIUS.pill },
 });

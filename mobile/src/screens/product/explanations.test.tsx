@@ -51,6 +51,13 @@ test('a label that the data contradict is questioned', async () => {
   expect(text(/labelled “Vegan”, but the ingredients name “miel”/)).toBeOnTheScreen();
 });
 
+test('a label that open data gives in its own words is shown once in the app’s, and checked', async () => {
+  const labels = ['High fibres', 'Utz certified', 'Utz certified cocoa', 'No milk', 'Label Rouge'];
+  await openSheetWith({ labels, allergens: ['milk'] });
+  for (const words of ['High in fibre', 'UTZ', 'Label Rouge', /labelled “No milk”, but/])
+    expect(text(words)).toBeOnTheScreen();
+});
+
 test.each([
   ['en:sodas', 'High', /for drinks/],
   ['en:olive-oils', 'Medium', /for food/],
@@ -60,7 +67,12 @@ test.each([
     nova: 4,
     nutrition: { per: '100ml', values: { sugars: 12 }, lessThan: [] },
   });
-  for (const words of [level, thresholds, /^Ultra-processed \(NOVA 4\): made with/])
+  for (const words of [
+    level,
+    thresholds,
+    'Not provided: Saturates, Fat, Salt',
+    /^Ultra-processed \(NOVA 4\): made with/,
+  ])
     expect(text(words)).toBeOnTheScreen();
 });
 

@@ -28,9 +28,10 @@ export function readContents(
   };
   const codes = tables?.mergeAdditives([...product.additives, ...reading.additives]) ?? product.additives;
   const cosmetics = kind === 'beauty' ? tables?.splitCosmetics(ingredients ?? '') : undefined;
+  const roles = tables?.statedRoles(ingredients ?? '', reading.additiveWords);
 
   function additive(code: string): Substance {
-    const known = tables?.explainAdditive(code, language);
+    const known = tables?.explainAdditive(code, language, roles?.get(code));
     return {
       title: known ? `${code} · ${known.name}` : code,
       plainName: null,
@@ -70,6 +71,7 @@ export function readContents(
     additives: kind === 'food' ? codes.map(additive) : [],
     cosmeticLists: cosmetics?.lists.map(({ title, items }) => ({ title, items: items.map(cosmetic) })) ?? [],
     notes: cosmetics?.notes ?? [],
+    labelNames: new Map(product.labels.map((label) => [label, tables?.labelName(label, language) ?? label])),
     conflicts: tables?.findLabelConflicts(product) ?? [],
   };
 }

@@ -28,7 +28,9 @@ const COMMON = Object.entries({
 
 /** Sorting marks say nothing of the product, a grade has its own card, and the rest only qualifies "organic". */
 const NOISE =
-  /^(green (dot|point)|point vert|(der )?gruner? punkt|punto verde|triman|nutri ?score.*|((non )?eu )+agriculture|agriculture( (non )?ue)+)$/;
+  /^(green (dot|point)|point vert|(der )?gruner? punkt|punto verde|triman|tidy man|eco emballages|nutri ?score.*|((non )?eu )+agriculture|agriculture( (non )?ue)+)$/;
+/** Headings of Open Food Facts' taxonomy, which it adds to every product with a label under them. */
+const HEADING = /^(low or no (sugar|fat|salt)|sustainable|distributor labels|verified)$/;
 /** Without its Roman numeral: "en:e322i" is a kind of E322, which the source lists as well. */
 const E_NUMBER = /\be[ -]?(\d{3,4})([a-h](?![a-hj-uw-z]))?/gi;
 const SAME_FAMILY = /(?<kosher>k[ao]sc?her|casher)|(?<halal>halal)|(?<fsc>\bfsc\b)/i;
@@ -36,7 +38,7 @@ const SAME_FAMILY = /(?<kosher>k[ao]sc?her|casher)|(?<halal>halal)|(?<fsc>\bfsc\
 const readLabel = memoize((item): { id?: string; text?: string } => {
   const text = readableTag(item);
   const words = foldText(text ?? '').replace(/[-/]/g, ' ');
-  if (NOISE.test(words)) return {};
+  if (NOISE.test(words) || HEADING.test(words)) return {};
   return { id: COMMON.find(({ pattern }) => pattern.test(words))?.id, text };
 });
 

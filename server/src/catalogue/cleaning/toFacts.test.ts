@@ -94,6 +94,7 @@ test.each([
   [{ labelTags: COMMON_LABELS.map((id) => `en:${id}`).join() }, COMMON_LABELS],
   [{ labels: 'Bio,Bio européen,FR-BIO-01,Point Vert,Nutriscore A', labelTags: 'en:organic' }, ['organic']],
   [{ labels: 'Pur beurre', labelTags: 'en:pure-butter,en:no-gluten' }, ['no-gluten', 'Pur beurre']],
+  [{ labelTags: 'en:low-or-no-sugar,en:low-sugar,en:tidy-man' }, ['Low sugar']],
   [{ labels: 'Kosher,en:orthodox-union-kosher,Non bio' }, ['Kosher', 'Non bio']],
   [{ labelTags: 'en:100-natural,fr:label-rouge' }, ['100% natural', 'Label rouge']],
 ])('labels %j are %j', (cells, expected) => {
