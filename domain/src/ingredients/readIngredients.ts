@@ -1,10 +1,10 @@
+import { lazy } from '../caching';
 import type { Allergen } from '../rules/vocabulary';
 import type { ProductKind } from '../schemas/product';
 import { mergeAdditives } from './additives/codes';
 import { type AdditiveWord, findAdditives } from './additives/findAdditives';
 import { type AllergenWord, findAllergens } from './allergens/findAllergens';
 import { markTraces } from './allergens/traces';
-import { lazy } from '../caching';
 import { isReadableText } from './text/readable';
 import { splitWords, type Word } from './text/words';
 

@@ -21,7 +21,7 @@ export function Txt({ variant = 'body', tone = 'text', centered, style, ...text 
 
 function makeColors({ colors }: Theme): Record<string, TextStyle> {
   return StyleSheet.create(
-    Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+    Object.fromEntries(Object.entries<string>({ ...colors }).map(([tone, color]) => [tone, { color }])),
   );
 }
 

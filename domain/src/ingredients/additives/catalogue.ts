@@ -1,5 +1,5 @@
-import { type Language } from '../../rules/vocabulary';
 import { lazy } from '../../caching';
+import { type Language } from '../../rules/vocabulary';
 import { entriesOf, inLanguage, rowsOf } from '../text/tables';
 import { ADDITIVE_NAMES } from './names';
 import { ANIONS, CATIONS } from './saltNames';

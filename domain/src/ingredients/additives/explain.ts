@@ -1,6 +1,6 @@
+import { cachedByWord, lazy } from '../../caching';
 import type { Language } from '../../rules/vocabulary';
 import type { Finding } from '../finding';
-import { cachedByWord, lazy } from '../../caching';
 import { rowsOf, textLookup, withCapital } from '../text/tables';
 import { AUTHORISATION, EFSA_OPINIONS, LATER_EFSA_OPINIONS, OTHER_ASSESSMENTS } from './assessments';
 import { additiveNames } from './catalogue';

@@ -1,9 +1,9 @@
+import { lazy } from '../../caching';
 import type { Allergen } from '../../rules/vocabulary';
 import { additiveCode, familyCode, mergeAdditives } from '../additives/codes';
 import { compactName, isMisspelling, namesOfItem } from '../cosmetics/names';
 import { splitCosmetics } from '../cosmetics/split';
 import { type IngredientFacts, type IngredientText, parseIngredientText } from '../readIngredients';
-import { lazy } from '../../caching';
 import { withoutNegated } from '../text/negations';
 import { type Span, spanOf, splitWords, type Word, type WordRange } from '../text/words';
 

@@ -1,10 +1,10 @@
+import { lazy } from '../../caching';
 import type { Allergen } from '../../rules/vocabulary';
 import {
   FORMER_FRAGRANCE_ALLERGENS,
   FRAGRANCE_ALLERGENS,
   FRAGRANCE_SPELLINGS,
 } from '../cosmetics/fragranceAllergens';
-import { lazy } from '../../caching';
 import { lexiconSearch } from '../text/lexicon';
 import { rowsOf } from '../text/tables';
 import { type Span, spanOf } from '../text/words';

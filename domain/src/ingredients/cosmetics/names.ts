@@ -1,5 +1,5 @@
-import { foldText } from '../../rules/text';
 import { lazy } from '../../caching';
+import { foldText } from '../../rules/text';
 import { isOneEditApart } from '../text/spelling';
 import { entriesOf, rowsOf } from '../text/tables';
 import { COSMETIC_SYNONYMS } from './synonyms';

@@ -1,5 +1,5 @@
-import type { ProductKind } from '../../schemas/product';
 import { lazy } from '../../caching';
+import type { ProductKind } from '../../schemas/product';
 import { EVERYDAY_WORDS } from './everydayWords';
 import { isNumber, type Span, splitWords, type Word } from './words';
 

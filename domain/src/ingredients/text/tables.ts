@@ -1,5 +1,5 @@
-import type { Language } from '../../rules/vocabulary';
 import { lazy } from '../../caching';
+import type { Language } from '../../rules/vocabulary';
 
 /** The order of the language columns in every table. */
 const COLUMNS: Record<Language, number> = { en: 0, fr: 1, it: 2, de: 3, es: 4, pt: 5, nl: 6 };

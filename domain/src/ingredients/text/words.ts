@@ -1,5 +1,5 @@
-import { foldText } from '../../rules/text';
 import { cachedByWord } from '../../caching';
+import { foldText } from '../../rules/text';
 
 /** A piece of a label as written, with its place in UTF-16 units. */
 export interface Span {

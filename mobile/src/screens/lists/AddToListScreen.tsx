@@ -18,7 +18,7 @@ import type { ScreenProps } from '../../types/routes';
 import { createSubjectIndex, listableOf, type Subject, subjectOf } from '../../utils/listEntries';
 import { inBackground } from '../../utils/tasks';
 import { SuggestionRow } from './SuggestionRow';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { useIsDoubleTap } from './useIsDoubleTap';
 
 const JUST_ADDED_SHOWN = 3;
 
@@ -36,7 +36,7 @@ export function AddToListScreen({ route: { params } }: ScreenProps<'AddToList'>)
   const listed = useMemo(() => createSubjectIndex(entries), [entries]);
   const [{ typed, wasSubmitted }, setField] = useState({ typed: '', wasSubmitted: false });
   const [justAdded, setJustAdded] = useState<Subject[]>([]);
-  const isDoubleTap = useDoubleTapGuard();
+  const isDoubleTap = useIsDoubleTap();
 
   const { text, quantity } = readTypedLine(typed);
   const { groups, catalogue, status, loadMore, readItems, resolveLine } = useSuggestions(

@@ -23,12 +23,7 @@ export function ScanToTickScreen({ route, navigation }: ScreenProps<'ScanToTick'
     </TitleBar>
   );
   return (
-    <ScanningPage
-      header={header}
-      onScan={(_, pack) => scan(pack)}
-      onScanCompleted={(_, pack) => addLot(pack)}
-      isPaused={warning !== undefined}
-    >
+    <ScanningPage header={header} onScan={scan} onScanCompleted={addLot} isPaused={warning !== undefined}>
       <KeepAwake />
       {last && <TickOutcome list={list} scan={last} onAdd={addAndTick} onTickLine={tickLine} onUndo={undo} />}
       {warning && <TickWarning pack={warning} onAnswer={answerWarning} />}

@@ -10,6 +10,8 @@ import { RADIUS, type Theme, useStyles } from '../../theme';
 /** Far more than a scroll needs to begin, so a slanted scroll is never taken for a swipe. */
 const STARTS_AFTER = 36;
 const DELETES_AFTER = 110;
+/** A flick counts as far as it would have gone in this time. */
+const FLICK_SECONDS = 0.05;
 
 interface Props {
   onDelete: () => Promise<void>;
@@ -33,9 +35,10 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
     .activeOffsetX(-STARTS_AFTER)
     .onStart(() => scheduleOnRN(setHasBin, true))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
-    .onEnd(({ translationX }, isCompleted) =>
-      scheduleOnRN(isCompleted && translationX < -DELETES_AFTER ? slideAway : slideBack),
-    );
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
+      const isFarEnough = translationX + velocityX * FLICK_SECONDS < -DELETES_AFTER;
+      scheduleOnRN(isCompleted && isFarEnough ? slideAway : slideBack);
+    });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">

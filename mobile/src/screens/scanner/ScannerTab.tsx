@@ -7,6 +7,7 @@ import { Logo } from '../../components/Logo';
 import { Txt } from '../../components/Txt';
 import { usePreferences } from '../../hooks/appServices';
 import { useOpenSheet } from '../../hooks/sheet';
+import type { PackCode } from '../../utils/packCode';
 import { LastScanChip } from './LastScanChip';
 import { ScanningPage } from './ScanningPage';
 
@@ -14,6 +15,7 @@ export function ScannerTab(): ReactElement {
   const openSheet = useOpenSheet();
   const navigation = useNavigation();
   const { logo } = usePreferences();
+  const openPack = (pack: PackCode): void => openSheet(pack.barcode, pack);
 
   const brand = (
     <View style={styles.brand}>
@@ -27,8 +29,8 @@ export function ScannerTab(): ReactElement {
     <ScanningPage
       onName={() => navigation.navigate('Search')}
       header={brand}
-      onScan={openSheet}
-      onScanCompleted={openSheet}
+      onScan={openPack}
+      onScanCompleted={openPack}
     >
       <LastScanChip />
     </ScanningPage>

@@ -12,9 +12,9 @@ import { CLOSE_UP_ZOOM, ZoomSwitch } from './ZoomSwitch';
 interface Props {
   header: ReactNode;
   /** After the beep, for a code that was read or typed. */
-  onScan: (barcode: string, pack: PackCode) => void;
+  onScan: (pack: PackCode) => void;
   /** The same scan again, now with the lot from the pack's second code. */
-  onScanCompleted?: (barcode: string, pack: PackCode) => void;
+  onScanCompleted?: (pack: PackCode) => void;
   /** With this, the field also takes a name. */
   onName?: () => void;
   /** While the shopper has a question to answer. */
@@ -44,12 +44,12 @@ export function ScanningPage({
 
   function scan(code: PackCode): void {
     recordScan(code);
-    onScan(code.barcode, code);
+    onScan(code);
   }
 
   function completeScan(code: PackCode): void {
     recordLot(code);
-    onScanCompleted?.(code.barcode, code);
+    onScanCompleted?.(code);
   }
 
   const backdrop = hasCamera && (
