@@ -1,8 +1,8 @@
 import { foldText, LIMITS, type MakerProduct, searchMatcher } from '@scanner/domain';
-import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Db } from '../database/database';
+import { type Db, rowsOf } from '../database/database';
 import { pageOf, readCursor } from '../http/cursor';
 import { pageUrlOf, presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
@@ -29,11 +29,12 @@ export async function searchOwnProducts(
 ): Promise<{ items: MakerProduct[]; next: string | null }> {
   const after = readCursor(cursor, z.string()) ?? '';
   const isMatch = searchMatcher(search);
-  const fact = (name: string): SQL<string> => sql`coalesce(product_facts(products) ->> ${name}::text, '')`;
-  const named = await db
-    .select({ barcode: products.barcode, name: fact('name'), brand: fact('brand'), format: fact('format') })
-    .from(products)
-    .where(eq(products.makerId, makerId));
+  const named = await rowsOf<Record<'barcode' | 'name' | 'brand' | 'format', string>>(
+    db,
+    sql`select barcode, coalesce(f.name, '') as name, coalesce(f.brand, '') as brand, coalesce(f.format, '') as format
+      from products, jsonb_to_record(product_facts(products)) f (name text, brand text, format text)
+      where maker_id = ${makerId}`,
+  );
 
   const matches = named
     .filter(isMatch)

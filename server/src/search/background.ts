@@ -4,8 +4,10 @@ import type { Dependencies } from '../dependencies';
 import { logFailure } from '../http/errors';
 import { buildOfflineCatalogueIfDue } from '../offline/building';
 import { addMilliseconds, HOUR_MS } from '../time';
-import { indexQueuedBatch, PRODUCTS_PER_BATCH, rankScannedSince, updateSearchIndex } from './indexing';
+import { indexQueuedBatch, rankScannedSince, updateSearchIndex } from './indexing';
 
+/** Far smaller than an import's, because no request is answered while a batch's words are worked out. */
+const BATCH_SIZE = 200;
 const CHECK_EVERY_MS = 5000;
 const PAUSE_AFTER_FAILURE_MS = 60_000;
 
@@ -28,8 +30,8 @@ export function startIndexing(deps: Dependencies): { stop(): Promise<void> } {
 
   async function indexQueued(): Promise<void> {
     // A backlog gets a connection of its own, where no time limit applies.
-    if ((await indexQueuedBatch(database.db)) === PRODUCTS_PER_BATCH)
-      await database.withSession(({ db }) => updateSearchIndex(db, signal));
+    if ((await indexQueuedBatch(database.db, BATCH_SIZE)) === BATCH_SIZE)
+      await database.withSession(({ db }) => updateSearchIndex(db, signal, BATCH_SIZE));
   }
 
   const running = Promise.all([

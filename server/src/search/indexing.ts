@@ -13,11 +13,11 @@ const SCANNED_PER_BATCH = 100;
 /** Sent as one text, which both drivers pass on unchanged. No value holds a comma. */
 const textArray = (values: string[]): SQL => sql`string_to_array(${values.join()}, ',')`;
 
-async function takeQueued(tx: Db): Promise<string[]> {
+async function takeQueued(tx: Db, count: number): Promise<string[]> {
   const taken = await rowsOf<{ barcode: string }>(
     tx,
     sql`delete from search_queue
-      where id = any(array(select id from search_queue order by id limit ${PRODUCTS_PER_BATCH})) returning barcode`,
+      where id = any(array(select id from search_queue order by id limit ${count})) returning barcode`,
   );
   return taken.map(({ barcode }) => barcode);
 }
@@ -106,20 +106,24 @@ async function indexProducts(tx: Db, barcodes: string[]): Promise<void> {
 }
 
 /** Indexes one batch of the queue, and resolves with its size. */
-export function indexQueuedBatch(db: Db): Promise<number> {
+export function indexQueuedBatch(db: Db, size = PRODUCTS_PER_BATCH): Promise<number> {
   return withIndexLock(db, async (tx) => {
-    const queued = await takeQueued(tx);
+    const queued = await takeQueued(tx, size);
     if (queued.length > 0) await indexProducts(tx, [...new Set(queued)]);
     return queued.length;
   });
 }
 
 /** Indexes all that has changed, and resolves with how much that was. What a stop leaves stays queued. */
-export async function updateSearchIndex(db: Db, signal?: AbortSignal): Promise<number> {
+export async function updateSearchIndex(
+  db: Db,
+  signal?: AbortSignal,
+  batchSize = PRODUCTS_PER_BATCH,
+): Promise<number> {
   let total = 0;
   let count;
-  do total += count = await indexQueuedBatch(db);
-  while (count === PRODUCTS_PER_BATCH && !signal?.aborted);
+  do total += count = await indexQueuedBatch(db, batchSize);
+  while (count === batchSize && !signal?.aborted);
 
   // Until autovacuum came by, searches would read the table for each entry that they pass in the index.
   if (total >= PRODUCTS_PER_BATCH && !signal?.aborted)
