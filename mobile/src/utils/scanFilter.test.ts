@@ -102,3 +102,11 @@ test('a lot read just after the camera went off still completes the scan', () =>
   filter.pause(20);
   expect(scansOf(filter, [[matrix('J204'), B]], 60)).toEqual(['+J204']);
 });
+
+test('another lot of the same product is a new scan, however soon the shopper comes back', () => {
+  const filter = createScanFilter();
+  expect(scansOf(filter, [matrix('J204')])).toEqual([`${A} J204`]);
+  filter.pause(100);
+  filter.resume(700);
+  expect(scansOf(filter, [matrix('J205')], 800)).toEqual([`${A} J205`]);
+});

@@ -55,6 +55,8 @@ export function createScanFilter(): ScanFilter {
     if (pausedAt === null) return;
     timeOff += clock - pausedAt;
     pausedAt = null;
+    // The shopper is back, so another lot of that product is another pack, however soon it comes.
+    lastScan = null;
     for (const seen of inView.values())
       seen.goneAt = Math.min(seen.goneAt, clock - timeOff + warmUpMs + STILL_IN_VIEW_MS);
   }
