@@ -41,7 +41,7 @@ export const ANIMAL_WORDS: WordTable<Allergen> = {
     fromagère, caséine, caséinate, yaourt, yogourt, yoghourt, kéfir, skyr, ghee, béchamel, petit suisse,
     képhir, ghi, smetana, séré, yahourt, yahout, aligot, ganache, tzatziki, chocolat blanc, {graisse|grasse|huile} butyrique,
     {protéine|matière grasse} lactique, mgla, crme, lait de {coco|riz} et de {vache|chèvre|brebis},
-    protéine {sérique|de sérum}, caillé de {vache|chèvre|brebis}, ayran, lassi,
+    protéine {sérique|de sérum}, caillé de {vache|chèvre|brebis}, ayran, lassi, œuf en chocolat blanc, fromage de tête de moine,
     iait, lalt, 1ait, la1t, laît, ${CHEESES},
     milk, dairy, butter, buttermilk, butterfat, butteroil, cream, cheese, whey, curd, casein, yogurt, yoghurt,
     white chocolate, cioccolato bianco, weiße schokolade, chocolate {blanco|branco}, witte chocolade,

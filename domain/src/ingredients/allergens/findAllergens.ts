@@ -28,6 +28,7 @@ const SEARCHES = {
 /** Plain "farine" is wheat, but "farines (riz, maïs)" is not. Wheat in the bracket is found by its own name. */
 function isOtherFlour(words: Word[], { first, last }: WordRange): boolean {
   if (first !== last || !FLOURS.has(words[first]?.key ?? '')) return false;
+  if (/^[^(:]*[,;.]/.test(words[last + 1]?.gap ?? '')) return false;
   const next = words.slice(last + 1).find((word) => !isNumber(word));
   return next !== undefined && /^[^,;.]*[(:]/.test(next.gap) && OTHER_FLOUR_SOURCES.has(next.folded);
 }
