@@ -34,6 +34,7 @@ function additivesLike(label: Label, codes: RegExp): Record<string, Clue[]> {
   );
 }
 
+/** By the label as it is stored: a common label's id, or the English text of an open-data tag. */
 const CONTRADICTIONS: Record<string, (label: Label) => Record<string, Clue[]>> = {
   'No milk': (label) => ({ milk: allergenClues(label, 'milk') }),
   'No soy': (label) => ({ soybeans: allergenClues(label, 'soybeans') }),

@@ -10,16 +10,16 @@ interface Props extends TextProps {
 }
 
 export function Txt({ variant = 'body', tone = 'text', centered, style, ...text }: Props): ReactElement {
-  const colors = useStyles(makeColors);
+  const toneStyles = useStyles(makeToneStyles);
   return (
     <Text
       {...text}
-      style={[styles[variant], styles.fitting, colors[tone], centered && styles.centered, style]}
+      style={[styles[variant], styles.fitting, toneStyles[tone], centered && styles.centered, style]}
     />
   );
 }
 
-function makeColors({ colors }: Theme): Record<string, TextStyle> {
+function makeToneStyles({ colors }: Theme): Record<string, TextStyle> {
   return StyleSheet.create(
     Object.fromEntries(Object.entries<string>({ ...colors }).map(([tone, color]) => [tone, { color }])),
   );

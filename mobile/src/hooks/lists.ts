@@ -15,6 +15,7 @@ import { textLine, useProductLine } from './productLine';
 import { useFromRows, useRow, useRows } from './rows';
 
 const BY_AISLE_FROM = 5;
+/** Only a change to one of these arranges the list again. */
 const PLACING_FIELDS: (keyof ListEntry)[] = ['key', 'text', 'aisle', 'addedAt'];
 
 export function useListEntry(list: ListName, key: string): ListEntry | undefined {

@@ -12,10 +12,11 @@ export interface Candidate {
 
 /** Up to this many matches are quickly fetched and sorted. */
 const FEW_TO_SORT = 2000;
-/** So many of the best-ranked products show how common a query's matches are. */
+/** A broad query is first tried on this many of the best-ranked products, to see how common its matches are. */
 const SAMPLE_SIZE = 2000;
 /** With fewer matches in that sample, sorting them all is quicker than walking down the ranking. */
 const COMMON_IN_SAMPLE = 4;
+/** A walk down the ranking that has no full page by here gives way to sorting all the matches. */
 const DEEPEST_RANK = 40_000;
 /** The index lists every product of a term's spellings before it intersects, so a much commoner term is checked on the rows. */
 const MAX_INDEXED_RATIO = 15;

@@ -18,6 +18,7 @@ const ITEM_DASH = /\s[-–—]\s/;
 
 /** The function that a label gives each additive, by code: E450 raises a cake, but is a ham's stabiliser. */
 export function statedRoles(text: string, additives: AdditiveWord[]): Map<string, string> {
+  if (additives.length === 0) return new Map();
   const words = splitWords(text);
   const roles = withoutNegated(words, findPhrases(roleIndex(), words))
     .map((hit) => ({ role: hit.meaning, ...spanOf(text, words, hit) }))

@@ -43,7 +43,7 @@ export function keyOf(folded: string): string {
   return folded.length > 3 && folded.endsWith('s') && !folded.endsWith('ss') ? folded.slice(0, -1) : folded;
 }
 
-const spellingsOf = cachedByWord((word) => {
+const foldWord = cachedByWord((word) => {
   const folded = foldText(repairEncoding(word).normalize('NFKC')).replace(/\u00ad/g, '');
   return { folded, key: keyOf(folded) };
 });
@@ -60,7 +60,7 @@ export function splitWords(text: string): Word[] {
   let end = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
     const gap = text.slice(end, match.index);
-    const { folded, key } = spellingsOf(match[0]);
+    const { folded, key } = foldWord(match[0]);
     const startsItem = end === 0 || (gap !== ' ' && separatesItems(gap, folded, hasItemPerLine));
     end = match.index + match[0].length;
     words.push({ folded, key, start: match.index, end, gap, startsItem });
