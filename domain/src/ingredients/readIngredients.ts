@@ -50,8 +50,18 @@ export function parseIngredientText(ingredients: string | null, kind: ProductKin
   return { text, words, traces, allergenWords, additiveWords, isReadable };
 }
 
+const NOTHING_READ: IngredientReading = {
+  isReadable: false,
+  namedAllergens: [],
+  namedTraces: [],
+  allergenWords: [],
+  additives: [],
+  additiveWords: [],
+};
+
 /** The allergens, traces and additives that an ingredient text names, with the words that name them. */
 export function readIngredients(ingredients: string | null, kind: ProductKind): IngredientReading {
+  if (!ingredients) return NOTHING_READ;
   const parsed = parseIngredientText(ingredients, kind);
   const allergenWords = parsed.allergenWords();
   const additiveWords = parsed.additiveWords();

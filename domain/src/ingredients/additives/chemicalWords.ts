@@ -1,4 +1,4 @@
-import { cachedByWord } from '../../caching';
+import { cachedByTerm, createTerm, type Term } from '../text/terms';
 import { OF, type Word } from '../text/words';
 import { CATION_SPELLINGS } from './saltNames';
 
@@ -24,14 +24,17 @@ function looseSpelling(word: string): string {
     .replace(/(.{3})(?:en|[aeio])$/, '$1');
 }
 
-const keysOf = cachedByWord((key): string[] => {
+function keysOf(key: string): string[] {
   if (SMALL_WORDS.has(key)) return [];
   if (FOOD_WORD.test(key)) return [`${key} (food)`];
   const metal = CATION_PATTERNS.find(({ pattern }) => pattern.test(key));
   if (!metal) return [looseSpelling(key)];
   const rest = key.replace(metal.pattern, '');
   return rest ? [metal.cation, looseSpelling(rest)] : [metal.cation];
-});
+}
+
+const termsOfWord = cachedByTerm(({ folded, key }) => keysOf(key).map((part) => createTerm(folded, part)));
+const termsOfPrefix = cachedByTerm(({ folded }) => keysOf(folded).map((part) => createTerm(folded, part)));
 
 /** As in "mono - et diglycérides" and "di-, tri- et polyphosphates". Any other "di" is the Italian for "of". */
 function isLonePrefix({ folded }: Word, next: Word | undefined): boolean {
@@ -41,7 +44,7 @@ function isLonePrefix({ folded }: Word, next: Word | undefined): boolean {
 }
 
 /** Words as additive names are compared: no small words, loose spelling, and "Dinatriumphosphat" as "Na" and "fosfat". */
-export function toChemicalWords(words: Word[]): Word[] {
+export function toChemicalWords(words: Word[], correct = (term: Term): Term => term): Word[] {
   const chemical: Word[] = [];
   let startsItem = false;
   let gap = '';
@@ -50,8 +53,9 @@ export function toChemicalWords(words: Word[]): Word[] {
     startsItem ||= word.startsItem && !followsPrefix;
     followsPrefix = isLonePrefix(word, words[at + 1]);
     gap += word.gap;
-    for (const key of keysOf(followsPrefix ? word.folded : word.key)) {
-      chemical.push({ folded: word.folded, key, start: word.start, end: word.end, gap, startsItem });
+    for (const term of followsPrefix ? termsOfPrefix(word) : termsOfWord(word)) {
+      const { folded, key, cache } = correct(term);
+      chemical.push({ folded, key, cache, start: word.start, end: word.end, gap, startsItem });
       startsItem = false;
       gap = '';
     }

@@ -1,6 +1,6 @@
 import { lazy } from '../../caching';
 import { withoutNegated } from '../text/negations';
-import { findPhrases, type Hit, indexPhrases, type PhraseIndex, wordsOfIndex } from '../text/phrases';
+import { findPhrases, type Hit, indexPhrases, type PhraseIndex, wordsUnder } from '../text/phrases';
 import { spellingCorrector } from '../text/spelling';
 import {
   type Span,
@@ -29,6 +29,8 @@ export interface AdditiveWord extends Span {
 /** Not "vitamine E 100 mg", the "e" of "250 g e", or the Italian and Portuguese for "and 100 %". */
 const E_NUMBER =
   /(vitamin[ea]?s?\s+)?(?<![a-zà-ÿ])(?:[eé£]|ins|sin)[\s.-]{0,2}((?:1[0-5]|[1-9])[\do]{2})(?!\d)(?:([a-h])|\s([a-f])(?=\s*(?:[,;.)]|$)))?(?:\s?\((?:i{1,3}|iv|vi{0,3})\)|i{1,3}|iv|vi{0,3})?(?![a-zà-ÿ])/gi;
+/** Part of every E number, and far quicker to look for. */
+const THREE_DIGITS = /\d[\do]{2}/i;
 const QUANTITY = /^(?:[.,]\d+)?\s*(?:%|(?:[mµk]?g|[mc]?l|kcal|kj|ui|iu)\b)/i;
 /** How many words a function such as "colorants :" reaches. */
 const FUNCTION_REACH = 6;
@@ -64,12 +66,13 @@ const indexes = lazy(() => ({
   ),
 }));
 
-const corrector = lazy(() => spellingCorrector(new Set(wordsOfIndex(indexes().names))));
+const corrector = lazy(() => spellingCorrector(new Set(wordsUnder(indexes().names.root))));
 
 const isQuantity = (text: string, numberEnd: number): boolean =>
   QUANTITY.test(text.slice(numberEnd, numberEnd + 10));
 
 function findNumbers(text: string): AdditiveWord[] {
+  if (!THREE_DIGITS.test(text)) return [];
   return [...text.matchAll(E_NUMBER)].flatMap((match) => {
     const [word, vitamin, digits = '', letter, spacedLetter] = match;
     const end = match.index + word.length;
@@ -125,8 +128,7 @@ function findAfterFunctions(words: Word[]): Hit<string>[] {
 
 /** The additives that a text gives by number or by name, in its order. */
 export function findAdditives(text: string, labelWords: Word[]): AdditiveWord[] {
-  const words = toChemicalWords(labelWords);
-  for (const word of words) word.key = corrector()(word.key);
+  const words = toChemicalWords(labelWords, corrector());
   const named = findPhrases(indexes().names, words).flatMap((hit, at, hits) => {
     const codes = anions().get(hit.meaning)?.codeByCation;
     if (!codes) return hit;

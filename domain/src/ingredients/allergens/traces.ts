@@ -20,6 +20,7 @@ function bracketsOpened(gap: string): number {
 /** For each word, whether it is in a warning about traces. One lasts to the end of its sentence or of its bracket. */
 export function markTraces(words: Word[]): boolean[] {
   const cues = new Map(findPhrases(cueIndex(), words).map(({ first, meaning }) => [first, meaning]));
+  if (cues.size === 0) return words.map(() => false);
   let isTrace = false;
   let depth = 0;
   return words.map(({ gap }, at) => {

@@ -1,9 +1,10 @@
-import { cachedByWord, lazy } from '../../caching';
+import { lazy } from '../../caching';
 import { withoutNegated } from './negations';
 import { findPhrases, type Hit, indexPhrases } from './phrases';
 import { isOneEditApart } from './spelling';
 import { entriesOf, expandChoices } from './tables';
-import { keyOf, type Word } from './words';
+import { cachedByTerm } from './terms';
+import type { Word } from './words';
 
 /** Comma-separated words by their meaning. Those under `lookAlike` mean nothing, and hide what they contain. */
 export type WordTable<Meaning extends string> = Partial<Record<Meaning | 'lookAlike', string>>;
@@ -53,10 +54,9 @@ export function lexiconSearch<Meaning extends string>({
   const index = lazy(() => indexPhrases<Entry>(phrases));
   const findStems = lazy(() => stemSearch<Entry>(stems));
   const spellings = lazy(() => meaningsByEntry<Entry>(misspelt));
-  const guess = cachedByWord((word) => {
-    const inside = findStems()(word);
+  const guess = cachedByTerm(({ folded, key }) => {
+    const inside = findStems()(folded);
     if (inside.length > 0) return [...new Set(inside)];
-    const key = keyOf(word);
     const nearest = spellings().find(([spelling]) => isOneEditApart(key, spelling));
     return nearest ? [nearest[1]] : [];
   });

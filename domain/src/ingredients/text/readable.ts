@@ -1,6 +1,7 @@
 import { lazy } from '../../caching';
 import type { ProductKind } from '../../schemas/product';
 import { EVERYDAY_WORDS } from './everydayWords';
+import { cachedByTerm, type Term } from './terms';
 import { isNumber, type Span, splitWords, type Word } from './words';
 
 const keysOf = (list: string): Set<string> => new Set(splitWords(list).map(({ key }) => key));
@@ -9,6 +10,11 @@ const vocabulary = lazy(() => ({
   beauty: keysOf(`${EVERYDAY_WORDS.food} ${EVERYDAY_WORDS.beauty}`),
   foreign: keysOf(EVERYDAY_WORDS.foreign),
 }));
+
+const isLong = (term: Term): boolean => term.key.length > 2 && !isNumber(term);
+const everydayTest = (kind: ProductKind): ((term: Term) => boolean) =>
+  cachedByTerm((term) => isLong(term) && vocabulary()[kind].has(term.key));
+const IS_EVERYDAY = { food: everydayTest('food'), beauty: everydayTest('beauty') };
 
 const MIN_KNOWN_SHARE = 0.2;
 /** So many different known words make a list of their own, whatever other languages the pack adds. */
@@ -22,11 +28,12 @@ export function isReadableText(
   kind: ProductKind,
   recognised: () => Span[],
 ): boolean {
-  const { [kind]: everyday, foreign } = vocabulary();
-  const long = words.filter((word) => word.key.length > 2 && !isNumber(word));
-  const known = new Set(long.filter(({ key }) => everyday.has(key)).map(({ key }) => key));
-  if (known.size >= WORDS_OF_A_LIST) return true;
+  const known = new Set<string>();
+  for (const word of words)
+    if (IS_EVERYDAY[kind](word) && known.add(word.key).size >= WORDS_OF_A_LIST) return true;
 
+  const { foreign } = vocabulary();
+  const long = words.filter(isLong);
   const foreignCount = long.filter(
     ({ key, start, end }) => foreign.has(key) || FOREIGN_LETTER.test(text.slice(start, end).toLowerCase()),
   ).length;

@@ -1,4 +1,4 @@
-import { cachedByWord } from '../../caching';
+import { cachedByTerm, createTerm, type Term } from './terms';
 
 /** Whether one letter added, dropped or changed, or two swapped, is all that separates two words. */
 export function isOneEditApart(a: string, b: string): boolean {
@@ -15,13 +15,14 @@ export function isOneEditApart(a: string, b: string): boolean {
 const MIN_CORRECTED_LENGTH = 8;
 
 /** Corrects one wrong letter, unless two of the known words are that close. */
-export function spellingCorrector(known: Set<string>): (word: string) => string {
+export function spellingCorrector(known: Set<string>): (term: Term) => Term {
   const long = [...known].filter((word) => word.length >= MIN_CORRECTED_LENGTH);
-  const nearest = cachedByWord((word) => {
+  function correct(word: string): string {
+    if (word.length < MIN_CORRECTED_LENGTH - 1 || known.has(word)) return word;
     const [only = word, ...others] = long.filter(
       (other) => other[0] === word[0] && isOneEditApart(word, other),
     );
     return others.length === 0 ? only : word;
-  });
-  return (word) => (word.length < MIN_CORRECTED_LENGTH - 1 || known.has(word) ? word : nearest(word));
+  }
+  return cachedByTerm(({ folded, key }) => createTerm(folded, correct(key)));
 }

@@ -1,5 +1,6 @@
 import { cachedByWord } from '../../caching';
 import { foldText } from '../../rules/text';
+import { createTerm, type Term } from './terms';
 
 /** A piece of a label as written, with its place in UTF-16 units. */
 export interface Span {
@@ -8,11 +9,7 @@ export interface Span {
   end: number;
 }
 
-export interface Word {
-  /** Without case or accents. */
-  folded: string;
-  /** What tables are searched by: folded and singular. */
-  key: string;
+export interface Word extends Term {
   start: number;
   end: number;
   /** The characters between the previous word and this one. */
@@ -43,12 +40,13 @@ export function keyOf(folded: string): string {
   return folded.length > 3 && folded.endsWith('s') && !folded.endsWith('ss') ? folded.slice(0, -1) : folded;
 }
 
-const foldWord = cachedByWord((word) => {
+const termOf = cachedByWord((word) => {
   const folded = foldText(repairEncoding(word).normalize('NFKC')).replace(/\u00ad/g, '');
-  return { folded, key: keyOf(folded) };
+  return createTerm(folded, keyOf(folded));
 });
 
 function separatesItems(gap: string, nextWord: string, hasItemPerLine: boolean): boolean {
+  if (gap === ', ') return true;
   if (gap === '- ') return !CONJUNCTION.test(nextWord);
   return ITEM_BREAK.test(gap) || (hasItemPerLine && gap.includes('\n'));
 }
@@ -60,15 +58,15 @@ export function splitWords(text: string): Word[] {
   let end = 0;
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
     const gap = text.slice(end, match.index);
-    const { folded, key } = foldWord(match[0]);
+    const { folded, key, cache } = termOf(match[0]);
     const startsItem = end === 0 || (gap !== ' ' && separatesItems(gap, folded, hasItemPerLine));
     end = match.index + match[0].length;
-    words.push({ folded, key, start: match.index, end, gap, startsItem });
+    words.push({ folded, key, cache, start: match.index, end, gap, startsItem });
   }
   return words;
 }
 
-export const isNumber = (word: Word): boolean => word.key.charAt(0) <= '9';
+export const isNumber = (term: Term): boolean => term.key.charAt(0) <= '9';
 
 /** The word after the one at `at`, if it is in the same item. */
 export function wordAfter(words: Word[], at: number): Word | undefined {
