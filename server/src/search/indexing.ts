@@ -67,13 +67,23 @@ async function countWords(tx: Db, added: string[], removed: string[]): Promise<v
     );
 }
 
-/** Processes take turns, so that the latest facts always win. */
-function withIndexLock<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
+const INDEX_LOCK = sql`hashtext('search index')`;
+
+/** Processes take turns, so that the latest facts always win. One that `yields` resolves with null instead of waiting. */
+function withIndexLock<Result>(
+  db: Db,
+  work: (tx: Db) => Promise<Result>,
+  yields = false,
+): Promise<Result | null> {
   return db.transaction(async (tx) => {
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtext('search index')), set_config('jit', 'off', true)`,
+    const take = yields
+      ? sql`pg_try_advisory_xact_lock(${INDEX_LOCK})`
+      : sql`pg_advisory_xact_lock(${INDEX_LOCK}) is not null`;
+    const [lock] = await rowsOf<{ taken: boolean }>(
+      tx,
+      sql`select ${take} as taken, set_config('jit', 'off', true)`,
     );
-    return work(tx);
+    return lock?.taken ? work(tx) : null;
   });
 }
 
@@ -105,24 +115,32 @@ async function indexProducts(tx: Db, barcodes: string[]): Promise<void> {
     .onConflictDoUpdate({ target: searchState.id, set: { revision: sql`${searchState.revision} + 1` } });
 }
 
+export interface IndexingOptions {
+  batchSize?: number;
+  /** Leaves the queue to another process that is indexing, such as an import. */
+  yields?: boolean;
+  signal?: AbortSignal;
+}
+
 /** Indexes one batch of the queue, and resolves with its size. */
-export function indexQueuedBatch(db: Db, size = PRODUCTS_PER_BATCH): Promise<number> {
-  return withIndexLock(db, async (tx) => {
-    const queued = await takeQueued(tx, size);
+export async function indexQueuedBatch(
+  db: Db,
+  { batchSize = PRODUCTS_PER_BATCH, yields }: IndexingOptions = {},
+): Promise<number> {
+  async function indexBatch(tx: Db): Promise<number> {
+    const queued = await takeQueued(tx, batchSize);
     if (queued.length > 0) await indexProducts(tx, [...new Set(queued)]);
     return queued.length;
-  });
+  }
+  return (await withIndexLock(db, indexBatch, yields)) ?? 0;
 }
 
 /** Indexes all that has changed, and resolves with how much that was. What a stop leaves stays queued. */
-export async function updateSearchIndex(
-  db: Db,
-  signal?: AbortSignal,
-  batchSize = PRODUCTS_PER_BATCH,
-): Promise<number> {
+export async function updateSearchIndex(db: Db, options: IndexingOptions = {}): Promise<number> {
+  const { batchSize = PRODUCTS_PER_BATCH, signal } = options;
   let total = 0;
   let count;
-  do total += count = await indexQueuedBatch(db, batchSize);
+  do total += count = await indexQueuedBatch(db, options);
   while (count === batchSize && !signal?.aborted);
 
   // Until autovacuum came by, searches would read the table for each entry that they pass in the index.

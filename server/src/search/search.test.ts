@@ -1,8 +1,9 @@
 import { api, SEARCH_LIMITS, toBarcodeKey } from '@scanner/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import { operatorOf } from '../../test/catalogue';
+import { POSTGRES_URL } from '../../test/database';
 import { enrol, numberedBarcode, times } from '../../test/fixtures';
 import { A, testServer } from '../../test/server';
 import { consumeRateLimit } from '../http/rateLimit';
@@ -114,6 +115,18 @@ test('a common word is found in order when none of the best-ranked products has 
   for (const query of ['miel', 'mi'])
     expect((await namesFor(query)).slice(0, 2)).toEqual(['Miel 2099', 'Miel 2098']);
 });
+
+test.skipIf(!POSTGRES_URL)(
+  'a server leaves the queue to an import that is indexing (needs TEST_DATABASE_URL)',
+  async () => {
+    await addAll([{ name: 'Miel de thym' }]);
+    await server.db.transaction(async (tx) => {
+      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('search index'))`);
+      expect(await updateSearchIndex(server.db, { yields: true })).toBe(0);
+    });
+    expect(await updateSearchIndex(server.db, { yields: true })).toBe(1);
+  },
+);
 
 test("a shopper's submission is not found", async () => {
   const { status } = await (
