@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { type Db, rowsOf } from '../database/database';
 import { pageOf, readCursor } from '../http/cursor';
+import { factColumn } from '../products/factColumn';
 import { pageUrlOf, presentProduct } from '../products/present';
 import { productRecord } from '../products/queries';
 import { products } from '../products/tables';
@@ -31,9 +32,8 @@ export async function searchOwnProducts(
   const isMatch = searchMatcher(search);
   const named = await rowsOf<Record<'barcode' | 'name' | 'brand' | 'format', string>>(
     db,
-    sql`select barcode, coalesce(f.name, '') as name, coalesce(f.brand, '') as brand, coalesce(f.format, '') as format
-      from products, jsonb_to_record(product_facts(products)) f (name text, brand text, format text)
-      where maker_id = ${makerId}`,
+    sql`select barcode, ${factColumn('name')} as name, ${factColumn('brand')} as brand, ${factColumn('format')} as format
+      from products p where maker_id = ${makerId}`,
   );
 
   const matches = named
