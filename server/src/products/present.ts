@@ -6,11 +6,10 @@ import {
   type Product,
   type ProductPreview,
 } from '@scanner/domain';
-import { mergeAdditives } from '@scanner/domain/ingredients';
+import { mergeAdditives, readIngredients } from '@scanner/domain/ingredients';
 
 import { presentScore, type ScoreRecord } from '../ratings/score';
 import { type Layer, numberOf, openCreditOf, type ProductFacts } from './facts';
-import { readingOf } from './readings';
 
 /** A product with its maker, page and score, as `productRecord` selects it. */
 export interface ProductRecord {
@@ -90,7 +89,7 @@ export function presentProduct(record: ProductRecord): Product {
   const preview = presentPreview(record);
   const { scoreAvg, voteCount, criterionScores } = presentScore(score);
   const isFood = preview.kind === 'food';
-  const reading = readingOf(preview.ingredients, preview.kind);
+  const reading = readIngredients(preview.ingredients, preview.kind);
   const credits = [...new Set(record.credits)].filter((credit) => credit !== null);
 
   // A spread or Object.assign of so many fields would make an object that is slow to read and serialise.

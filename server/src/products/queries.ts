@@ -4,7 +4,7 @@ import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '../database/database';
 import { scoreRecord } from '../ratings/score';
-import { createRecallChecker, recallColumns } from '../recalls/sheetRecalls';
+import { createRecallChecker, type RecallColumns, recallColumns } from '../recalls/sheetRecalls';
 import { presentProduct, type ProductRecord } from './present';
 
 /**
@@ -28,16 +28,31 @@ export function productRecord(barcode: SQLWrapper): SQL<ProductRecord | null> {
     from products p where p.barcode = ${barcode})`;
 }
 
+/** All that the database holds for one sheet. */
+interface SheetSource extends RecallColumns {
+  barcode: string;
+  record: ProductRecord | null;
+}
+
+export interface SheetRow {
+  /** A `SheetSource`, as JSON. */
+  source: string;
+  /** Null when the token is absent or unknown. */
+  viewerId: string | null;
+}
+
+const { notices, feed } = recallColumns(sql`asked.barcode`);
 const sheetColumns = {
-  barcode: sql<string>`asked.barcode`,
-  record: productRecord(sql`asked.barcode`),
-  ...recallColumns(sql`asked.barcode`),
+  source: sql<string>`json_build_object(
+    'barcode', asked.barcode, 'record', ${productRecord(sql`asked.barcode`)}, 'notices', ${notices}, 'feed', ${feed})::text`,
   viewerId: sql<string | null>`(select id from users where users.token_hash = asked.token_hash)`,
 };
 
 export interface SheetReader {
-  /** `viewerId` is null when the token is absent or unknown. */
-  (
+  readRow(barcode: string, tokenHash: string | null): Promise<SheetRow>;
+  present(row: SheetRow, now: Date): Promise<SheetLookup>;
+  /** Both steps, for several barcodes. */
+  read(
     barcodes: string[],
     tokenHash: string | null,
     now: Date,
@@ -73,15 +88,22 @@ export function prepareSheetReader(db: Db): SheetReader {
     { cache: false, maxBatchSize: LIMITS.sheetsPerLookup, batchScheduleFn: (run) => setImmediate(run) },
   );
 
-  return async (barcodes, tokenHash, now) => {
-    const rows = await Promise.all(
-      barcodes.map((barcode, index) => loader.load({ barcode, tokenHash: index === 0 ? tokenHash : null })),
-    );
-    const items: SheetLookup[] = [];
-    for (const row of rows) {
-      const product = row.record && presentProduct(row.record);
-      items.push({ barcode: row.barcode, product, ...(await checkRecalls(row, product, now)) });
-    }
-    return { viewerId: rows[0]?.viewerId ?? null, items };
+  const readRow: SheetReader['readRow'] = (barcode, tokenHash) => loader.load({ barcode, tokenHash });
+
+  async function present(row: SheetRow, now: Date): Promise<SheetLookup> {
+    const source = JSON.parse(row.source) as SheetSource;
+    const product = source.record && presentProduct(source.record);
+    return { barcode: source.barcode, product, ...(await checkRecalls(source, product, now)) };
+  }
+
+  return {
+    readRow,
+    present,
+    async read(barcodes, tokenHash, now) {
+      const rows = await Promise.all(barcodes.map((code, at) => readRow(code, at === 0 ? tokenHash : null)));
+      const items: SheetLookup[] = [];
+      for (const row of rows) items.push(await present(row, now));
+      return { viewerId: rows[0]?.viewerId ?? null, items };
+    },
   };
 }

@@ -1,5 +1,5 @@
-import { api, barcodeInput, type ProductSheet, type SheetLookup } from '@scanner/domain';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { api, barcodeInput } from '@scanner/domain';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { HttpError, unauthorized } from '../http/httpError';
@@ -8,7 +8,9 @@ import { bearerTokenHash } from '../http/tokens';
 import { withOwnSubmissions } from '../review/ownSubmissions';
 import { readPhoto, readThumbnail } from './photos';
 import { prepareSheetReader } from './queries';
+import { createReplyCache } from './replyCache';
 
+const JSON_TYPE = 'application/json; charset=utf-8';
 const photoParams = z.object({ barcode: barcodeInput, digest: z.string().regex(/^[\da-f]+$/) });
 
 const PHOTO_ROUTES = [
@@ -20,37 +22,57 @@ const PHOTO_ROUTES = [
   },
 ];
 
+function assertKnownToken(tokenHash: string | null, viewerId: string | null): void {
+  if (tokenHash !== null && viewerId === null) throw unauthorized();
+}
+
 export function productRoutes(app: FastifyInstance): void {
   const { database, clock } = app.deps;
-  const readSheets = prepareSheetReader(database.db);
+  const sheets = prepareSheetReader(database.db);
+  const replies = createReplyCache();
 
-  async function lookUp(barcodes: string[], request: FastifyRequest): Promise<SheetLookup[]> {
+  async function sheetJson(barcode: string, request: FastifyRequest, reply: FastifyReply): Promise<string> {
     const tokenHash = bearerTokenHash(request);
-    const { viewerId, items } = await readSheets(barcodes, tokenHash, clock());
-    if (tokenHash !== null && viewerId === null) throw unauthorized();
-    return withOwnSubmissions(database.db, viewerId, items);
-  }
+    const row = await sheets.readRow(barcode, tokenHash);
+    assertKnownToken(tokenHash, row.viewerId);
+    const cached = replies.get(barcode, row.source);
+    if (cached) return cached;
 
-  async function sheetOf(barcode: string, request: FastifyRequest): Promise<ProductSheet> {
-    const [{ product, ...recallCheck }] = (await lookUp([barcode], request)) as [SheetLookup];
+    const lookup = await sheets.present(row, clock());
+    const [{ product, ...recallCheck } = lookup] = await withOwnSubmissions(database.db, row.viewerId, [
+      lookup,
+    ]);
+    if (!product) {
+      throw new HttpError(404, 'product_unknown', 'The catalogue has no product with this barcode.', {
+        details: recallCheck,
+      });
+    }
     // Copying so many fields with a spread was a visible part of this route's time.
-    if (product) return Object.assign(product, recallCheck);
-    throw new HttpError(404, 'product_unknown', 'The catalogue has no product with this barcode.', {
-      details: recallCheck,
-    });
+    const json = reply.serialize(Object.assign(product, recallCheck)) as string;
+    // A submission is its sender's alone, and what a recall says depends on the day.
+    if (lookup.product && lookup.recalls.length + lookup.possibleRecalls.length === 0)
+      replies.set(barcode, row.source, json);
+    return json;
   }
 
-  route(app, api.getSheet, ({ params, request }) => sheetOf(params.barcode, request), {
-    checksOwnToken: true,
-  });
+  route(
+    app,
+    api.getSheet,
+    async ({ params, request, reply }) =>
+      reply.type(JSON_TYPE).send(await sheetJson(params.barcode, request, reply)),
+    { checksOwnToken: true },
+  );
 
   route(
     app,
     api.lookUpSheets,
-    async ({ body, request }) => ({ items: await lookUp(body.barcodes, request) }),
-    {
-      checksOwnToken: true,
+    async ({ body, request }) => {
+      const tokenHash = bearerTokenHash(request);
+      const { viewerId, items } = await sheets.read(body.barcodes, tokenHash, clock());
+      assertKnownToken(tokenHash, viewerId);
+      return { items: await withOwnSubmissions(database.db, viewerId, items) };
     },
+    { checksOwnToken: true },
   );
 
   // An image tag sends no token.

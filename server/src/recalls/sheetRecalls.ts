@@ -8,7 +8,7 @@ import { presentRecall } from './present';
 import { namesBarcode } from './queries';
 import { type RecallNotice, recalls } from './tables';
 
-interface RecallColumns {
+export interface RecallColumns {
   notices: RecallNotice[] | null;
   feed: { checkedAt: string | null; samples: boolean; generation: string } | null;
 }

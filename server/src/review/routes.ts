@@ -23,7 +23,7 @@ const photoParams = z.object({ id, digest: z.string().regex(/^[\da-f]+$/) });
 export function reviewRoutes(app: FastifyInstance): void {
   const { database, clock } = app.deps;
   const { db } = database;
-  const readSheets = prepareSheetReader(db);
+  const sheetReader = prepareSheetReader(db);
   const withPhoto = { bodyLimit: bodyLimitFor(LIMITS.photoBytes) };
   const senderOf = ({ userId }: Shopper, request: FastifyRequest): Sender => ({
     userId,
@@ -36,7 +36,7 @@ export function reviewRoutes(app: FastifyInstance): void {
     api.submitProduct,
     async ({ body, caller, request }) => {
       await submitProduct(db, senderOf(caller, request), body);
-      const { items } = await readSheets([body.barcode], null, clock());
+      const { items } = await sheetReader.read([body.barcode], null, clock());
       const [sheet] = await withOwnSubmissions(db, caller.userId, items);
       if (!sheet?.product) throw new HttpError(404, 'product_unknown', 'This submission has been rejected.');
       return { ...sheet, ...sheet.product };

@@ -28,7 +28,7 @@ export interface LiveShare extends Share {
 export type ShareReader = (token: string, now: Date) => Promise<LiveShare>;
 
 export function prepareShareReader(db: Db): ShareReader {
-  const readSheets = prepareSheetReader(db);
+  const sheetReader = prepareSheetReader(db);
 
   return async (token, now) => {
     const [stored] = /^[\w-]+$/.test(token)
@@ -38,7 +38,7 @@ export function prepareShareReader(db: Db): ShareReader {
     if (stored.expiresAt <= now) throw new HttpError(410, 'share_expired', 'This share has expired');
 
     const barcodes = stored.items.flatMap((item) => item.barcode ?? []);
-    const { items: sheets } = await readSheets(barcodes, null, now);
+    const { items: sheets } = await sheetReader.read(barcodes, null, now);
     const sheetOf = new Map<string | null, (typeof sheets)[number]>(
       sheets.map((sheet) => [sheet.barcode, sheet]),
     );
