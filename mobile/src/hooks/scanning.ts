@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { haptics, prepareBeep, soundBeep } from '../services/device/beeps';
 import type { CameraAccess } from '../services/device/camera';
 import type { PackCode } from '../utils/packCode';
-import { inBackground } from '../utils/tasks';
+import { afterNextFrame, inBackground } from '../utils/tasks';
 import { useAppServices, usePreferences, useShopper } from './appServices';
 
 export type { CameraAccess };
@@ -33,7 +33,8 @@ export function useScanRecorder(): ScanRecorder {
   function recordScan(code: PackCode): void {
     soundBeep(beep);
     haptics.scan();
-    inBackground(history.record(code.barcode));
+    // Storage does one thing at a time, so writing the scan now would hold up the read of its sheet.
+    inBackground(afterNextFrame().then(() => history.record(code.barcode)));
     recordLot(code);
   }
 

@@ -19,9 +19,9 @@ import type { Routes, ScreenProps } from '../../types/routes';
 import { OfflineCatalogueLink } from '../offline/OfflineCatalogueLink';
 import { OfflineSheetNote } from '../offline/OfflineSheetNote';
 import { ActionBar } from './ActionBar';
+import { HeaderActions } from './HeaderActions';
 import { KnownProduct } from './KnownProduct';
 import { RecallNotices } from './RecallNotices';
-import { SheetHeader } from './SheetHeader';
 import { UnknownProduct } from './UnknownProduct';
 
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
@@ -55,7 +55,13 @@ function Sheet({ barcode, ...pack }: Routes['Product']): ReactElement {
   return (
     <Page
       scrollRef={scrollView}
-      header={<SheetHeader barcode={barcode} sheet={sheet} />}
+      header={
+        <TitleBar hasBack>
+          <AfterFirstFrame>
+            <HeaderActions barcode={barcode} sheet={sheet} />
+          </AfterFirstFrame>
+        </TitleBar>
+      }
       footer={
         <AfterFirstFrame>
           <ActionBar barcode={barcode} product={product} />

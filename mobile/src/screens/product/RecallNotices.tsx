@@ -23,8 +23,7 @@ interface Props {
 
 /** A link can hold any text as the date. */
 function hasPassed(day: string | undefined): day is string {
-  const { data } = z.iso.date().safeParse(day);
-  return data !== undefined && data < parisDay(new Date());
+  return day !== undefined && z.iso.date().safeParse(day).success && day < parisDay(new Date());
 }
 
 export function RecallNotices({

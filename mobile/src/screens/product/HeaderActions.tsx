@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
-import { TitleBar } from '../../components/TitleBar';
 import { Touchable } from '../../components/Touchable';
 import { Txt } from '../../components/Txt';
 import { useSheetLine } from '../../hooks/productLine';
@@ -20,7 +19,7 @@ interface Props {
   sheet: SavedSheet | null;
 }
 
-export function SheetHeader({ barcode, sheet }: Props): ReactElement {
+export function HeaderActions({ barcode, sheet }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const copy = useCopy();
@@ -29,7 +28,7 @@ export function SheetHeader({ barcode, sheet }: Props): ReactElement {
   const code = printedBarcode(barcode);
 
   return (
-    <TitleBar hasBack>
+    <>
       <Touchable label={t('sheet.copyCode', { code })} onPress={() => copy(code)} style={styles.chip}>
         <Txt variant="code" maxFontSizeMultiplier={1.2}>
           {code}
@@ -42,7 +41,7 @@ export function SheetHeader({ barcode, sheet }: Props): ReactElement {
         disabled={isSharing}
         onPress={() => share({ text: lineAsText(line, t), subject: { kind: 'product', barcode } })}
       />
-    </TitleBar>
+    </>
   );
 }
 
