@@ -229,3 +229,24 @@ test('a list of 500 can be searched, scrolled to its end and ticked', async ({ o
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await expect(box(page, 'Miel de châtaignier')).toBeInViewport();
 });
+
+test('a list that is drawn ahead of time is out of the keyboard’s reach until it is opened', async ({
+  openPhone,
+  server,
+}) => {
+  const { page } = await openPhone({ camera: 'denied' });
+  await start(page);
+  await fillList(server, page, 'repurchase', [{ text: 'Leeks' }]);
+  await page.goto('/app/lists');
+  const leeks = page.getByRole('checkbox', { name: 'In basket: Leeks', includeHidden: true });
+  await expect(leeks).toBeVisible();
+
+  await page.goto('/app/');
+  await expect(leeks).toBeAttached();
+  await leeks.focus();
+  await expect(leeks).not.toBeFocused();
+  await tab(page, 'Lists').click();
+  await leeks.focus();
+  await page.keyboard.press('Space');
+  await expect(leeks).toBeChecked();
+});

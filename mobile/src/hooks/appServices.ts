@@ -15,7 +15,15 @@ export function useAppServices(): AppServices {
   return services;
 }
 
-export const useShopper = (): Shopper => useStore(useAppServices().shopper);
+/** A row's hooks ask for the shopper several times, and a context costs far less than a subscription. */
+export const ShopperContext = createContext<Shopper | null>(null);
+
+export function useShopper(): Shopper {
+  const shopper = use(ShopperContext);
+  if (!shopper) throw new Error('This screen is outside the app.');
+  return shopper;
+}
+
 export const usePreferences = (): Preferences => useStore(useAppServices().preferences);
 export const useIsOnline = (): boolean => useStore(useAppServices().status, (status) => status.isOnline);
 export const useIsInFront = (): boolean => useStore(useAppServices().status, (status) => status.isInFront);

@@ -5,11 +5,11 @@ import { createStore, useStore } from 'zustand';
 
 import { request } from '../services/api/request';
 import { SCANS_PER_SCREEN } from '../services/shopper/history';
-import type { Rows } from '../services/storage/collection';
+import { isSameData, type Rows } from '../services/storage/collection';
 import type { LoadState } from '../types/loading';
 import { groupByDay, type HistorySlot, newestFirst } from '../utils/groupByDay';
 import { filterByProduct } from '../utils/savedProductSearch';
-import { inBackground } from '../utils/tasks';
+import { afterNextFrame, inBackground } from '../utils/tasks';
 import { useShopper } from './appServices';
 import { loadStateOf } from './loadState';
 import { useToday } from './today';
@@ -23,6 +23,12 @@ export const useScanCount = (): number =>
 export const useHasScanned = (): boolean =>
   useStore(useShopper().history.stats.value, (stats) => stats.scanCount > 0);
 
+/** For a caller that a scan must not draw again. */
+export function useScanCountGetter(): () => number {
+  const { value } = useShopper().history.stats;
+  return () => value.getState().scanCount;
+}
+
 export function useDeleteScans(): (which: ScanEvent | 'all') => void {
   const { history } = useShopper();
   return (which) => inBackground(which === 'all' ? history.clear() : history.forget(which));
@@ -31,31 +37,36 @@ export function useDeleteScans(): (which: ScanEvent | 'all') => void {
 /** The newest scans first, then all of them. Unsubscribes while hidden, so that a scan does not re-render it. */
 function useScans(isShown: boolean): { rows: Rows<ScanEvent> | null; isLoaded: boolean } {
   const { history, sheets } = useShopper();
-  const [newest, setNewest] = useState<Rows<ScanEvent> | null>(null);
+  // A store is drawn at once, where a state would first let a frame with no rows through.
+  const [peeked] = useState(() => createStore<Rows<ScanEvent> | null>(() => null));
+  const newest = useStore(peeked);
   const all = useStore(
     useMemo(() => (isShown ? history.rows : createStore(history.rows.getState)), [history, isShown]),
   );
 
+  const isLoaded = all !== null;
+
+  // Again when it comes into view: the tab can be drawn ahead of time, before the latest scans.
   useLayoutEffect(() => {
     async function peek(): Promise<void> {
       const scans = await history.peekNewest();
       await sheets.summaries.peek([...scans.values()].map((scan) => scan.barcode));
-      setNewest(scans);
+      peeked.setState((known) => (known && isSameData([...known], [...scans]) ? known : scans), true);
     }
-    inBackground(peek());
-    return () => setNewest(null);
-  }, [history, sheets]);
+    if (!isLoaded) inBackground(peek());
+  }, [history, sheets, peeked, isShown, isLoaded]);
+  // "Delete my data" replaces the history.
+  useLayoutEffect(() => () => peeked.setState(null, true), [history, peeked]);
 
   useEffect(() => {
-    if (!newest) return;
+    if (!newest || !isShown) return;
     const loadAll = (): void => inBackground(Promise.all([history.load(), sheets.summaries.load()]));
     if (newest.size < SCANS_PER_SCREEN) return loadAll();
     // Reading thousands blocks the thread, so it starts once the first rows have been drawn.
-    const frame = requestAnimationFrame(() => setTimeout(loadAll));
-    return () => cancelAnimationFrame(frame);
-  }, [history, sheets, newest]);
+    inBackground(afterNextFrame().then(loadAll));
+  }, [history, sheets, newest, isShown]);
 
-  return { rows: all ?? (newest && newest.size >= SCANS_PER_SCREEN ? newest : null), isLoaded: all !== null };
+  return { rows: all ?? (newest && newest.size >= SCANS_PER_SCREEN ? newest : null), isLoaded };
 }
 
 /** Those that match `typed`, newest first, under a heading for each of the phone's days. */

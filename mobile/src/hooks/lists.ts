@@ -16,7 +16,7 @@ import { useFromRows, useRow, useRows } from './rows';
 
 const BY_AISLE_FROM = 5;
 /** Only a change to one of these arranges the list again. */
-const PLACING_FIELDS: (keyof ListEntry)[] = ['key', 'text', 'aisle', 'addedAt'];
+const placingOf = ({ key, text, aisle, addedAt }: ListEntry): string => `${key} ${aisle} ${addedAt} ${text}`;
 
 export function useListEntry(list: ListName, key: string): ListEntry | undefined {
   return useRow(useShopper().lists, entryId({ list, key }));
@@ -30,6 +30,12 @@ export function useListSizes(): Record<ListName, number> {
     repurchase: entriesOf(rows, 'repurchase').length,
     favourite: entriesOf(rows, 'favourite').length,
   }));
+}
+
+/** For a caller that an edit must not draw again. The size is 0 until the phone has been read. */
+export function useListSizeGetter(list: ListName): () => number {
+  const { lists } = useShopper();
+  return () => entriesOf(lists.current(), list).length;
 }
 
 /** Of the whole list, or of the entries with these keys. */
@@ -69,13 +75,10 @@ export function useListSlots(list: ListName, order: ListOrder, search = ''): Lis
   const { firstAisles } = useFirstAisles();
   const { compare } = useFormats();
   const summaries = useRows(sheets.summaries, useIsFocused());
-  const placingFields = useFromRows(
-    lists,
-    (rows) => rows && JSON.stringify(entriesOf(rows, list), PLACING_FIELDS),
-  );
+  const placingFields = useFromRows(lists, (rows) => rows && entriesOf(rows, list).map(placingOf).join('\n'));
 
   return useMemo(() => {
-    if (!placingFields || !summaries) return null;
+    if (placingFields === null || !summaries) return null;
     const arrangement = { order, search, language, firstAisles, compare };
     return arrangeList(entriesOf(lists.current(), list), {
       ...arrangement,

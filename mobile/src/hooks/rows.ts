@@ -14,10 +14,11 @@ export function useFromRows<Row, Part>(
   return useStore(rows, useShallow(pick));
 }
 
-/** A hidden screen can unsubscribe and keep its last rows, so that its re-renders do not slow the visible one. */
+/** Once they are loaded, a hidden screen can keep its last rows, so that its re-renders do not slow the visible one. */
 export function useRows<Row>({ rows, load }: LazyRows<Row>, isWatching = true): Rows<Row> | null {
   useEffect(() => inBackground(load()), [load]);
-  return useStore(useMemo(() => (isWatching ? rows : createStore(rows.getState)), [rows, isWatching]));
+  const isFrozen = useStore(rows, (all) => all !== null && !isWatching);
+  return useStore(useMemo(() => (isFrozen ? createStore(rows.getState) : rows), [rows, isFrozen]));
 }
 
 export function useRow<Row>({ rows, load, peeked }: LazyRows<Row>, key: string): Row | undefined {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { NetworkError } from '../services/api/errors';
 import type { LoadState } from '../types/loading';
@@ -23,7 +23,10 @@ interface SheetState {
 
 /** The phone's copy, with no request: null when it has none, undefined until it has been read. */
 export function useLocalSheet(barcode: string | undefined): SavedSheet | null | undefined {
-  return useQuery({ ...useShopper().sheets.localQuery(barcode ?? ''), enabled: barcode !== undefined }).data;
+  const { sheets } = useShopper();
+  // No query rather than a disabled one, which would still slow every row.
+  const barcodes = barcode === undefined ? [] : [barcode];
+  return useQueries({ queries: barcodes.map(sheets.localQuery) })[0]?.data;
 }
 
 export const useSavedSheet = (barcode: string | undefined): SavedSheet | null =>

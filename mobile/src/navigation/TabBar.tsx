@@ -1,25 +1,15 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { DRIVER, startUnlessMotionIsReduced, useAnimatedValue } from '../components/animation';
 import { BlurBackground } from '../components/BlurBackground';
 import { TAB_BAR_HEIGHT, useBottomMargin } from '../components/bottomClearance';
-import { Icon } from '../components/Icon';
-import { Touchable } from '../components/Touchable';
-import { Txt } from '../components/Txt';
 import { useUnreadCounts } from '../hooks/inbox';
+import { useLatestCallback } from '../hooks/latestCallback';
 import { RADIUS, type Theme, useStyles, translucent } from '../theme';
-import type { TabRoutes } from '../types/routes';
+import { TabButton, type TabRoute } from './TabButton';
 
-const ICONS = {
-  Scan: 'scan',
-  Lists: 'basket',
-  History: 'time',
-  Inbox: 'notifications',
-  Settings: 'settings',
-} as const;
 const INSET = 4;
 const SPRING = { damping: 22, stiffness: 260, mass: 1, ...DRIVER };
 /** Below this width the longest label needs a smaller type. */
@@ -28,7 +18,6 @@ const NARROW_SLOT = 66;
 type Props = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
 export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles(makeStyles);
   const bottom = useBottomMargin();
   const { recalls, messages } = useUnreadCounts();
@@ -39,6 +28,7 @@ export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactE
     const spring = Animated.spring(position, { toValue: activeIndex, ...SPRING });
     return startUnlessMotionIsReduced(spring, () => position.setValue(activeIndex));
   }, [position, activeIndex]);
+  const open = useLatestCallback(({ name, params }: TabRoute) => navigation.navigate(name, params));
   const slide = { transform: [{ translateX: Animated.multiply(position, slot) }] };
 
   return (
@@ -52,41 +42,16 @@ export const TabBar = memo(function TabBar({ state, navigation }: Props): ReactE
           }
         >
           {slot > 0 && <Animated.View aria-hidden style={[styles.capsule, { width: slot }, slide]} />}
-          {routes.map((route, index) => {
-            const name = route.name as keyof TabRoutes;
-            const isActive = index === activeIndex;
-            const count = name === 'Inbox' ? recalls + messages : 0;
-            const tone = isActive ? 'good' : 'muted';
-            return (
-              <Touchable
-                key={route.key}
-                role="tab"
-                label={count > 0 ? `${t(`tabs.${name}`)}, ${t('tabs.unread', { count })}` : t(`tabs.${name}`)}
-                aria-selected={isActive}
-                onPress={() => navigation.navigate(name, route.params)}
-                style={styles.tab}
-              >
-                <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
-                <Txt
-                  variant="barLabel"
-                  tone={tone}
-                  style={slot < NARROW_SLOT && styles.narrowLabel}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.2}
-                >
-                  {t(`tabs.${name}`)}
-                </Txt>
-                {count > 0 && (
-                  <View style={styles.badge}>
-                    <Txt variant="barLabel" tone="onFill" allowFontScaling={false}>
-                      {count > 99 ? '99+' : count}
-                    </Txt>
-                  </View>
-                )}
-              </Touchable>
-            );
-          })}
+          {routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              route={route}
+              isActive={index === activeIndex}
+              isNarrow={slot < NARROW_SLOT}
+              unreadCount={route.name === 'Inbox' ? recalls + messages : 0}
+              onOpen={open}
+            />
+          ))}
         </View>
       </BlurBackground>
     </View>
@@ -106,20 +71,6 @@ function makeStyles({ colors }: Theme) {
       borderWidth: 1,
       borderColor: colors.good,
       backgroundColor: translucent(colors.good),
-    },
-    tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-    narrowLabel: { fontSize: 10.5 },
-    badge: {
-      position: 'absolute',
-      top: 2,
-      left: '54%',
-      minWidth: 18,
-      height: 18,
-      alignItems: 'center',
-      justifyContent: 'center',
-      paddingHorizontal: 4,
-      borderRadius: 9,
-      backgroundColor: colors.action,
     },
   });
 }

@@ -9,7 +9,7 @@ import { inBackground } from '../utils/tasks';
 import type * as Screens from './deferredScreens';
 
 /** Preloading any sooner would slow the camera's start. */
-const PRELOAD_DELAY_MS = 500;
+export const PRELOAD_DELAY_MS = 500;
 
 const screens = createStore<typeof Screens | 'loading' | 'offline'>(() => 'loading');
 

@@ -49,3 +49,21 @@ test('at midnight, Today becomes Yesterday', async () => {
   await act(() => jest.advanceTimersByTime(5 * 60_000));
   expect(screen.getByText('Yesterday')).toBeOnTheScreen();
 });
+
+test('History that was drawn ahead of time reads only its newest scans, and opens on a scan made since', async () => {
+  const first = await launchApp();
+  for (let number = 10; number <= 30; number++)
+    backend.addProducts(aProduct(barcodeNumber(number), { name: `Thé ${number}` }));
+  for (let number = 10; number < 30; number++)
+    await settle(() => first.shopper.history.record(barcodeNumber(number)));
+
+  const { shopper } = await launchApp();
+  await screen.findByText('Thé 28', { includeHiddenElements: true }, { timeout: 20_000 });
+  expect(screen.queryByText('Thé 28')).toBeNull();
+  await settle(() => shopper.history.record(barcodeNumber(30)));
+  expect(shopper.history.rows.getState()).toBeNull();
+
+  jest.spyOn(shopper.history, 'load').mockResolvedValue(new Map());
+  await press('History', 'tab');
+  expect(screen.getByText('Thé 30')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +11,7 @@ import { useMembership } from '../../hooks/household';
 export function DroppedWarning(): ReactElement | null {
   const { t } = useTranslation();
   const { wasDropped, dismissDroppedWarning } = useMembership();
-  useAnnouncement(wasDropped ? t('household.dropped') : undefined);
+  useAnnouncement(useIsFocused() && wasDropped ? t('household.dropped') : undefined);
   if (!wasDropped) return null;
   return (
     <Note icon="people-outline" text={t('household.dropped')}>

@@ -18,7 +18,7 @@ import {
   typedLines,
 } from '../../../test/lists';
 import { phone } from '../../../test/phone';
-import { press, show } from '../../../test/touch';
+import { launchAt, press, show } from '../../../test/touch';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const [MILK, CHOCOLATE] = [1, 2].map(barcodeNumber);
@@ -186,4 +186,15 @@ describe('sharing', () => {
     await send('Send as a CSV file');
     expect(phone.sharedFiles[0].text).toMatch(/"Note","Recall"\r\n.*"'=bio","Recall"\r\n.*"",""\r\n$/);
   });
+});
+
+test('a list is drawn ahead of time, unseen, and opens with what was added since', async () => {
+  await openList([{ barcode: A }]);
+  const { shopper } = await launchAt('');
+  await screen.findByText(HONEY, { includeHiddenElements: true }, { timeout: 20_000 });
+  expect(names()).toEqual([]);
+
+  await settle(() => shopper.lists.add('repurchase', [{ barcode: B }]));
+  await press('Lists', 'tab');
+  expect(names()).toEqual([HONEY, BISCUITS]);
 });

@@ -60,16 +60,16 @@ export function openKeyValueStore(owner: string, report: (problem: AppProblem) =
     schema: z.ZodType<Value>,
   ): Promise<Map<string, Value>> {
     const values = new Map<string, Value>();
-    const pairs: (readonly [string, string | null])[] = [];
-    for (const batch of inBatches(keys, KEYS_PER_READ))
-      pairs.push(...(await AsyncStorage.multiGet(batch.map((name) => prefix + name))));
-    for (const [key, raw] of pairs) {
-      if (raw === null) continue;
-      try {
-        values.set(key.slice(prefix.length), deserialize(key, raw, schema));
-      } catch {
-        // With no room for the copy, the value stays where it is and the rest is still read.
-        await quarantine(key, raw).catch(() => undefined);
+    // Each batch is parsed as it arrives, so that thousands of values do not hold up a touch.
+    for (const batch of inBatches(keys, KEYS_PER_READ)) {
+      for (const [key, raw] of await AsyncStorage.multiGet(batch.map((name) => prefix + name))) {
+        if (raw === null) continue;
+        try {
+          values.set(key.slice(prefix.length), deserialize(key, raw, schema));
+        } catch {
+          // With no room for the copy, the value stays where it is and the rest is still read.
+          await quarantine(key, raw).catch(() => undefined);
+        }
       }
     }
     return values;
