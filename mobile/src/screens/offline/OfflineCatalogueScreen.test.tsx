@@ -9,6 +9,7 @@ import { launchApp, settle } from '../../../test/launchApp';
 import { phone } from '../../../test/phone';
 import { fill, launchAt, pass, press, typeCode } from '../../../test/touch';
 import { fileStore } from '../../services/files/fileStore';
+import { INDEX_PATH } from '../../services/offline/files';
 import { ExpectedError } from '../../utils/errors';
 
 const DAY_AND_MORE = 25 * 60 * 60 * 1000;
@@ -34,6 +35,13 @@ async function scanOffline(barcode) {
   await settle(backend.goOffline);
   await launchAt('');
   await typeCode(barcode);
+}
+
+async function searchOffline(query) {
+  await settle(backend.goOffline);
+  await launchAt('search');
+  await fill('Search for a product', query);
+  await settle(() => sleep(200));
 }
 
 beforeEach(() => {
@@ -62,11 +70,29 @@ test('nothing is fetched until the shopper has seen the size; then an unseen pro
 
 test.each(['miels', 'chataign', 'meil chataignier'])('%j is found in it with no network', async (query) => {
   await download();
-  await settle(backend.goOffline);
-  await launchAt('search');
-  await fill('Search for a product', query);
-  await settle(() => sleep(200));
+  await searchOffline(query);
   expect(screen.getByText('Miel de châtaignier')).toBeVisible();
+});
+
+test('a search finds the names of the latest update, from its saved index', async () => {
+  await download();
+  backend.addProducts(aProduct(HONEY, { name: 'Miel de sapin' }));
+  await press('Update now');
+  const readText = jest.spyOn(fileStore, 'readText');
+  await searchOffline('sapin');
+  expect(screen.getByText('Miel de sapin')).toBeVisible();
+  expect(readText.mock.calls.filter(([path]) => path.endsWith('.words'))).toEqual([]);
+  readText.mockRestore();
+});
+
+test('an index that was cut short still finds everything, and is saved again on Wi-Fi', async () => {
+  await download();
+  const whole = await fileStore.readText(INDEX_PATH);
+  await fileStore.write(INDEX_PATH, whole.slice(0, whole.indexOf('chataignier')));
+  await searchOffline('chataignier');
+  expect(screen.getByText('Miel de châtaignier')).toBeVisible();
+  await settle(backend.goOnline);
+  expect(await fileStore.readText(INDEX_PATH)).toBe(whole);
 });
 
 test('a download that is cut goes on after a restart, with the parts that it lacks', async () => {

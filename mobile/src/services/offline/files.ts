@@ -7,6 +7,7 @@ import { fileStore } from '../files/fileStore';
 const FOLDER = 'catalogue';
 const PARTS = `${FOLDER}/parts`;
 const STATE = `${FOLDER}/state.json`;
+export const INDEX_PATH = `${FOLDER}/words.index`;
 
 const savedState = z.object({ v: z.literal(1), copy: offlineCopy.nullable() });
 

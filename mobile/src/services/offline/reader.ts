@@ -10,13 +10,11 @@ import {
 } from '@scanner/domain';
 
 import type { OfflineCopy } from '../../types/offline';
-import { inBatches, onceUntilSuccess } from '../../utils/tasks';
+import { onceUntilSuccess } from '../../utils/tasks';
 import { fileStore } from '../files/fileStore';
-import { productsPath, wordsPath } from './files';
+import { productsPath } from './files';
+import { buildIndex, readIndex } from './indexFile';
 import { createWordIndex } from './wordIndex';
-
-/** Few enough for a keystroke to get through between two batches. */
-const WORD_FILES_AT_ONCE = 8;
 
 export interface OfflineReader {
   copy: OfflineCopy;
@@ -48,10 +46,9 @@ export function createReader(copy: OfflineCopy, onMissingFile: () => void): Offl
   }
 
   const loadIndex = onceUntilSuccess(async () => {
-    const index = createWordIndex();
-    for (const paths of inBatches(copy.parts.map(wordsPath), WORD_FILES_AT_ONCE))
-      for (const file of await Promise.all(paths.map(readFile))) index.add(file);
-    return index;
+    const saved = await readIndex(copy.parts);
+    if (!saved) onMissingFile();
+    return createWordIndex(saved ?? (await buildIndex(copy.parts)));
   });
 
   return {

@@ -3,70 +3,50 @@ import {
   asMistyped,
   asTyped,
   FEW_MATCHES,
-  indexedWords,
   isStopWord,
-  linesByBarcode,
-  namesInOfflineLine,
   searchTerms,
   type Spellings,
 } from '@scanner/domain';
 
-/** For each product of a part: its barcode, its tier and its words. Made once, so that no search folds 100,000 names. */
-export function wordsFileOf(text: string): string {
-  const products = [...linesByBarcode(text).values()].map(namesInOfflineLine);
-  return products
-    .map((product) => [product.barcode, product.tier, ...indexedWords(product)].join(' '))
-    .join('\n');
-}
+import type { IndexContents } from './indexFile';
 
 export interface WordIndex {
-  add: (wordsFile: string) => void;
   /** Barcodes: first words, then whole words, a completed last word, and typos; each kind by tier. */
   find: (query: string, limit: number) => string[];
 }
 
-/** An inverted index in memory. A product is its position in `barcodes`. */
-export function createWordIndex(): WordIndex {
-  const barcodes: string[] = [];
-  const tiers: number[] = [];
-  const productsByWord = new Map<string, number[]>();
-
-  function wordsSpelled({ words, prefixes }: Spellings): string[] {
-    if (prefixes.length === 0) return words;
-    const starts = new Set(prefixes);
-    const lengths = [...new Set(prefixes.map(({ length }) => length))];
-    const isCompletion = (word: string): boolean =>
-      lengths.some((length) => starts.has(word.slice(0, length)));
-    return [...words, ...[...productsByWord.keys()].filter(isCompletion)];
+/** The position of the first of the sorted `lines` that is not before `text`. */
+function lowerBound(lines: string[], text: string): number {
+  let [low, high] = [0, lines.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((lines[middle] ?? '') < text) low = middle + 1;
+    else high = middle;
   }
+  return low;
+}
+
+export function createWordIndex({ barcodes, tiers, wordLines }: IndexContents): WordIndex {
+  const linesStartingWith = (start: string): string[] =>
+    wordLines.slice(lowerBound(wordLines, start), lowerBound(wordLines, `${start}\u{ffff}`));
 
   function productsWith(terms: Spellings[], limit: number): number[] {
     const termsMet = new Uint8Array(barcodes.length);
     const byTier: number[][] = [];
-    for (const [index, term] of terms.entries()) {
-      for (const product of wordsSpelled(term).flatMap((word) => productsByWord.get(word) ?? [])) {
-        if (termsMet[product] !== index) continue;
-        termsMet[product] = index + 1;
-        if (index === terms.length - 1) (byTier[tiers[product] ?? 0] ??= []).push(product);
+    for (const [index, { words, prefixes }] of terms.entries()) {
+      const lines = [...words.map((word) => `${word} `), ...prefixes].flatMap(linesStartingWith);
+      for (const line of new Set(lines)) {
+        for (const product of JSON.parse(line.slice(line.indexOf(' '))) as number[]) {
+          if (termsMet[product] !== index) continue;
+          termsMet[product] = index + 1;
+          if (index === terms.length - 1) (byTier[tiers[product] ?? 0] ??= []).push(product);
+        }
       }
     }
-    return byTier.flat().slice(0, limit);
+    return byTier.flatMap((products) => products.slice(0, limit)).slice(0, limit);
   }
 
   return {
-    add(wordsFile) {
-      for (const line of wordsFile.split('\n')) {
-        const [barcode = '', tier, ...words] = line.split(' ');
-        const product = barcodes.push(barcode) - 1;
-        tiers.push(Number(tier));
-        for (const word of words) {
-          const products = productsByWord.get(word);
-          if (products) products.push(product);
-          else productsByWord.set(word, [product]);
-        }
-      }
-    },
-
     find(query, limit) {
       const terms = searchTerms(query);
       const matches = productsWith(terms.map(asTyped), limit);
