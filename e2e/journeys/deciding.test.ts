@@ -94,6 +94,8 @@ test('an alternative gives its reason, and is compared with the product and with
   await showToCamera(SAMPLES.compote);
   await button(page, 'Scan a product').click();
   await expect(page.getByRole('button', { name: /^Remove .* from the comparison$/ })).toHaveCount(3);
+  // The address follows the screen a moment later.
+  await expect(page).toHaveURL(new RegExp(SAMPLES.compote));
   await page.reload();
   await expect(page.getByRole('group', { name: /, [A-E]$/ })).toHaveCount(3);
   await inspect(page, 'compare-three');
