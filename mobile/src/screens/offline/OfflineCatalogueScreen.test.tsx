@@ -85,14 +85,30 @@ test('a search finds the names of the latest update, from its saved index', asyn
   readText.mockRestore();
 });
 
-test('an index that was cut short still finds everything, and is saved again on Wi-Fi', async () => {
+test.each([
+  ['cut short', (text) => text.slice(0, text.indexOf('chataignier'))],
+  ['damaged', (text) => text.replace('chataignier [', 'chataignier \ufffd')],
+])('an index that was %s still finds everything, and is saved again', async (_, damage) => {
   await download();
   const whole = await fileStore.readText(INDEX_PATH);
-  await fileStore.write(INDEX_PATH, whole.slice(0, whole.indexOf('chataignier')));
+  await fileStore.write(INDEX_PATH, damage(whole));
   await searchOffline('chataignier');
   expect(screen.getByText('Miel de châtaignier')).toBeVisible();
-  await settle(backend.goOnline);
   expect(await fileStore.readText(INDEX_PATH)).toBe(whole);
+});
+
+test('a phone with no room for the index still gets the catalogue, and searches it', async () => {
+  const { write } = fileStore;
+  const full = jest
+    .spyOn(fileStore, 'write')
+    .mockImplementation((path, text) =>
+      path === INDEX_PATH ? Promise.reject(new ExpectedError('Full')) : write(path, text),
+    );
+  await download();
+  expect(screen.getByText(/^Ready/)).toBeVisible();
+  await searchOffline('chataignier');
+  expect(screen.getByText('Miel de châtaignier')).toBeVisible();
+  full.mockRestore();
 });
 
 test('a download that is cut goes on after a restart, with the parts that it lacks', async () => {

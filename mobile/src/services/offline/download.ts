@@ -8,7 +8,7 @@ import { NetworkError } from '../api/errors';
 import { LONG_TIMEOUT_MS, request } from '../api/request';
 import { fileStore } from '../files/fileStore';
 import { listPartFiles, productsPath, readState, removePartsExcept, wordsPath, writeState } from './files';
-import { updateIndexFile, wordsFileOf } from './indexFile';
+import { buildIndex, readIndex, wordsFileOf } from './indexFile';
 
 const PARTS_AT_ONCE = 4;
 
@@ -66,7 +66,7 @@ async function fetchCopy({ onProgress, mayContinue }: Download): Promise<'done' 
     await Promise.allSettled(fetching);
     parts.push(...(await Promise.all(fetching)));
   }
-  await updateIndexFile(parts).catch(noRoom);
+  if (!(await readIndex(parts))) await buildIndex(parts);
   await writeState({ builtAt: manifest.builtAt, checkedAt: Date.now(), parts }).catch(noRoom);
   await removePartsExcept(parts);
   return 'done';

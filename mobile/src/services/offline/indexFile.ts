@@ -1,11 +1,14 @@
 import { indexedWords, linesByBarcode, namesInOfflineLine, type OfflinePart } from '@scanner/domain';
 
+import { reportIfUnexpected } from '../../utils/errors';
 import { inBatches } from '../../utils/tasks';
 import { fileStore } from '../files/fileStore';
 import { INDEX_PATH, wordsPath } from './files';
 
 /** Few enough for a touch to get through between two batches. */
 const WORD_FILES_AT_ONCE = 8;
+const WORDS_AT_ONCE = 5000;
+
 /** The file's last line. A file that was cut short lacks it. */
 const digestsOf = (parts: OfflinePart[]): string =>
   parts
@@ -29,23 +32,36 @@ export function wordsFileOf(text: string): string {
     .join('\n');
 }
 
-/** Takes seconds at the full size, which is why a download saves the result. */
-export async function buildIndex(parts: OfflinePart[]): Promise<IndexContents> {
-  const barcodes: string[] = [];
-  const tiers: number[] = [];
+async function collectWords(parts: OfflinePart[]): Promise<{ contents: IndexContents; isWhole: boolean }> {
+  const contents: IndexContents = { barcodes: [], tiers: [], wordLines: [] };
   const productsByWord = new Map<string, number[]>();
+  let isWhole = true;
   for (const paths of inBatches(parts.map(wordsPath), WORD_FILES_AT_ONCE)) {
-    const files = await Promise.all(paths.map(fileStore.readText));
+    const files = await Promise.all(paths.map((path) => fileStore.readText(path)));
+    isWhole &&= !files.includes(undefined);
     for (const line of files.flatMap((file) => file?.split('\n') ?? [])) {
       const [barcode = '', tier, ...words] = line.split(' ');
-      const product = barcodes.push(barcode) - 1;
-      tiers.push(Number(tier));
+      const product = contents.barcodes.push(barcode) - 1;
+      contents.tiers.push(Number(tier));
       for (const word of words)
         if (!productsByWord.get(word)?.push(product)) productsByWord.set(word, [product]);
     }
   }
-  const wordLines = [...productsByWord].map(([word, products]) => `${word} [${products.join()}]`);
-  return { barcodes, tiers, wordLines: wordLines.sort() };
+  for (const [at, words] of inBatches([...productsByWord.keys()].sort(), WORDS_AT_ONCE).entries()) {
+    if (at > 0) await new Promise((resolve) => setTimeout(resolve));
+    for (const word of words) contents.wordLines.push(`${word} ${JSON.stringify(productsByWord.get(word))}`);
+  }
+  return { contents, isWhole };
+}
+
+/** Takes seconds at the full size, so the result is saved. On a full phone it is not, and search still works. */
+export async function buildIndex(parts: OfflinePart[], onMissingFile?: () => void): Promise<IndexContents> {
+  const { contents, isWhole } = await collectWords(parts);
+  const { barcodes, tiers, wordLines } = contents;
+  const text = [barcodes.join(), tiers.join(), ...wordLines, digestsOf(parts)].join('\n');
+  if (isWhole) await fileStore.write(INDEX_PATH, text).catch(reportIfUnexpected);
+  else onMissingFile?.();
+  return contents;
 }
 
 /** Null when the file is missing, cut short, or made from other parts. */
@@ -58,13 +74,4 @@ export async function readIndex(parts: OfflinePart[]): Promise<IndexContents | n
     tiers: tiers.split(',').map(Number),
     wordLines: lines.slice(2, -1),
   };
-}
-
-export async function updateIndexFile(parts: OfflinePart[]): Promise<void> {
-  if (await readIndex(parts)) return;
-  const { barcodes, tiers, wordLines } = await buildIndex(parts);
-  await fileStore.write(
-    INDEX_PATH,
-    [barcodes.join(), tiers.join(), ...wordLines, digestsOf(parts)].join('\n'),
-  );
 }

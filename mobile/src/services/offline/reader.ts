@@ -14,7 +14,7 @@ import { onceUntilSuccess } from '../../utils/tasks';
 import { fileStore } from '../files/fileStore';
 import { productsPath } from './files';
 import { buildIndex, readIndex } from './indexFile';
-import { createWordIndex } from './wordIndex';
+import { createWordIndex, type WordIndex } from './wordIndex';
 
 export interface OfflineReader {
   copy: OfflineCopy;
@@ -45,18 +45,30 @@ export function createReader(copy: OfflineCopy, onMissingFile: () => void): Offl
     }
   }
 
-  const loadIndex = onceUntilSuccess(async () => {
+  const rebuildIndex = async (): Promise<WordIndex> =>
+    createWordIndex(await buildIndex(copy.parts, onMissingFile));
+  let loadIndex = onceUntilSuccess(async () => {
     const saved = await readIndex(copy.parts);
-    if (!saved) onMissingFile();
-    return createWordIndex(saved ?? (await buildIndex(copy.parts)));
+    return saved ? createWordIndex(saved) : rebuildIndex();
   });
+
+  async function find(query: string): Promise<string[]> {
+    const index = await loadIndex();
+    try {
+      return index.find(query, SEARCH_LIMITS.pageSize);
+    } catch {
+      // A line of the saved index is damaged.
+      loadIndex = onceUntilSuccess(rebuildIndex);
+      return (await loadIndex()).find(query, SEARCH_LIMITS.pageSize);
+    }
+  }
 
   return {
     copy,
     read,
     async search(query) {
       const barcode = toBarcodeKey(query);
-      const found = barcode ? [barcode] : (await loadIndex()).find(query, SEARCH_LIMITS.pageSize);
+      const found = barcode ? [barcode] : await find(query);
       const products = (await Promise.all(found.map(read))).filter((product) => product !== null);
       return closestFirst(products, searchDistance(query));
     },
