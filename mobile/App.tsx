@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { ICON_FONT } from './src/components/Icon';
-import { AppServicesContext, ShopperContext } from './src/hooks/appServices';
+import { AppServicesContext, CurrentShopperContext } from './src/hooks/appServices';
 import { AppShell } from './src/navigation/AppShell';
 import type { AppServices } from './src/services/appServices';
 import { FONT_FILES } from './src/theme/fonts';
@@ -14,11 +14,11 @@ export function App({ services }: { services: AppServices }): ReactElement {
   const shopper = useStore(services.shopper);
   return (
     <AppServicesContext value={services}>
-      <ShopperContext value={shopper}>
+      <CurrentShopperContext value={shopper}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <AppShell canDrawText={hasFonts || fontError !== null} />
         </SafeAreaProvider>
-      </ShopperContext>
+      </CurrentShopperContext>
     </AppServicesContext>
   );
 }

@@ -16,10 +16,10 @@ export function useAppServices(): AppServices {
 }
 
 /** A row's hooks ask for the shopper several times, and a context costs far less than a subscription. */
-export const ShopperContext = createContext<Shopper | null>(null);
+export const CurrentShopperContext = createContext<Shopper | null>(null);
 
 export function useShopper(): Shopper {
-  const shopper = use(ShopperContext);
+  const shopper = use(CurrentShopperContext);
   if (!shopper) throw new Error('This screen is outside the app.');
   return shopper;
 }

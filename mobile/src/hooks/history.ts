@@ -23,7 +23,7 @@ export const useScanCount = (): number =>
 export const useHasScanned = (): boolean =>
   useStore(useShopper().history.stats.value, (stats) => stats.scanCount > 0);
 
-/** For a caller that a scan must not draw again. */
+/** Reads the count without subscribing. */
 export function useScanCountGetter(): () => number {
   const { value } = useShopper().history.stats;
   return () => value.getState().scanCount;

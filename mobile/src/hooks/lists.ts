@@ -32,7 +32,7 @@ export function useListSizes(): Record<ListName, number> {
   }));
 }
 
-/** For a caller that an edit must not draw again. The size is 0 until the phone has been read. */
+/** Reads the size without subscribing. It is 0 until the phone has been read. */
 export function useListSizeGetter(list: ListName): () => number {
   const { lists } = useShopper();
   return () => entriesOf(lists.current(), list).length;

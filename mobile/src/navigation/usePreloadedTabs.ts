@@ -6,7 +6,7 @@ import { useLatestCallback } from '../hooks/latestCallback';
 import { useListSizeGetter } from '../hooks/lists';
 import { PRELOAD_DELAY_MS } from './deferred';
 
-/** Decided once, before the shopper has aimed at a first pack. Any later, the drawing could hold up a sheet. */
+/** Decided once, just after the start, and only if no screen covers the tabs: the drawing would hold up a sheet. */
 function useIsPreloaded(delayMs: number, countRows: () => number): boolean {
   const navigation = useNavigation();
   const [isPreloaded, setPreloaded] = useState(false);

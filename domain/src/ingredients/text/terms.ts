@@ -12,7 +12,7 @@ export const createTerm = (folded: string, key: string): Term => ({ folded, key,
 
 let cacheCount = 0;
 
-/** Each word of a label is looked up in about ten tables. A Map for each would make reading half as slow again. */
+/** Each word of a label is looked up in about ten tables. With a Map for each, reading takes 50 % longer. */
 export function cachedByTerm<Value extends object | boolean>(
   compute: (term: Term) => Value,
 ): (term: Term) => Value {
