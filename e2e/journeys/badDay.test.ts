@@ -130,10 +130,18 @@ test.describe('on PostgreSQL', () => {
     const token = await tokenOf(page);
     await say(page, 'Bonjour');
     await customers(maker).click();
+    const member = await server.call('POST', '/identity');
+    const invitation = await server.call('POST', '/household/invitations', { token });
+    await server.call('POST', '/household/members', { token: member.token, body: invitation });
     execFileSync('pg_dump', ['--format', 'custom', '--file', dump, url]);
 
     await say(maker, 'Avant');
     await expect(bubbles(page)).toContainText(['Bonjour', 'Avant']);
+    await page.goto('/app/lists');
+    await page.getByRole('button', { name: /^Household/ }).click();
+    await button(page, 'Remove: Pink phone').click();
+    await button(page, 'Remove').click();
+    await expect(button(page, 'Remove: Pink phone')).toBeHidden();
     await page.goto('/app/');
     await scanAndReturn(page, SAMPLES.compote);
     await typeCode(page, SAMPLES.honey);
@@ -160,6 +168,7 @@ test.describe('on PostgreSQL', () => {
     await page.goto(CONVERSATION);
     await held(server, token, '/lists').toEqual([SAMPLES.honey]);
     await held(server, token, '/scans').toEqual([SAMPLES.compote, SAMPLES.honey]);
+    expect((await server.call('GET', '/lists', { token: member.token })).members).toEqual([]);
     await maker.reload();
     await say(maker, 'Après');
     await expect(bubbles(page)).toContainText(['Bonjour', 'Avant', 'Après']);

@@ -107,6 +107,7 @@ export function createShopper({ report, preferences, readOffline, gateway }: Sho
 
   async function resendEverything(): Promise<void> {
     await outbox.restoreDetector.reset();
+    await lists.memberRemovals.forget();
     await Promise.all([lists.load(), history.load(), history.stats.load(), ratings.load(), chat.closeAll()]);
     await outbox.add(() => [
       settingsChange(),

@@ -20,6 +20,7 @@ test('a phone that has seen more writes than the database holds is told so, and 
   for (const endpoint of [api.getLists, api.deleteListItem]) {
     const reply = await shopper.call(endpoint, { params, ...seen(2) });
     expect(reply).toMatchObject({ status: 409, body: { error: 'writes_lost' } });
+    expect(reply.headers[WRITE_COUNT_HEADER]).toBe('1');
   }
   for (const request of [seen(0), seen('many'), {}])
     expect((await shopper.call(api.getLists, request)).body.items).toHaveLength(1);

@@ -1,6 +1,6 @@
 import { WRITE_COUNT_HEADER } from '@scanner/domain';
 import { eq, sql } from 'drizzle-orm';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { HttpError } from '../http/httpError';
 import { users } from './tables';
@@ -28,9 +28,10 @@ export function countShopperWrites(app: FastifyInstance): void {
     .where(eq(users.id, sql.placeholder('userId')))
     .prepare('write_count');
 
-  async function assertNoWritesLost(userId: string, seen: number): Promise<void> {
+  async function assertNoWritesLost(userId: string, seen: number, reply: FastifyReply): Promise<void> {
     const [user] = await storedCount.execute({ userId });
     if (user && user.writeCount < seen) {
+      reply.header(WRITE_COUNT_HEADER, user.writeCount);
       throw new HttpError(409, 'writes_lost', 'The server has lost some of your changes. Send them again.');
     }
   }
@@ -48,9 +49,9 @@ export function countShopperWrites(app: FastifyInstance): void {
   }
 
   // Callbacks, because these run for every sheet too, where a promise would be most of their cost.
-  app.addHook('preHandler', (request, _, done) => {
+  app.addHook('preHandler', (request, reply, done) => {
     const [userId, seen] = [shopperOf(request), Number(request.headers[WRITE_COUNT_HEADER])];
-    if (userId && seen > 0) assertNoWritesLost(userId, seen).then(() => done(), done);
+    if (userId && seen > 0) assertNoWritesLost(userId, seen, reply).then(() => done(), done);
     else done();
   });
 

@@ -7,7 +7,7 @@ export class ApiError extends ExpectedError {
   constructor(
     readonly status: number,
     readonly code: string,
-    readonly extra: { body?: unknown; retryAfterSeconds?: number } = {},
+    readonly extra: { body?: unknown; retryAfterSeconds?: number; writeCount?: number } = {},
   ) {
     super(`${status} ${code}`);
   }

@@ -37,6 +37,8 @@ interface Exchange<E extends Endpoint> {
   writeCount: number;
 }
 
+const writeCountOf = ({ headers }: Response): number => Number(headers.get(WRITE_COUNT_HEADER));
+
 export async function exchange<E extends Endpoint>(
   endpoint: E,
   input: RequestOf<E>,
@@ -65,7 +67,7 @@ export async function exchange<E extends Endpoint>(
     return {
       reply: await readReply(endpoint, response),
       etag: response.headers.get('etag'),
-      writeCount: Number(response.headers.get(WRITE_COUNT_HEADER)),
+      writeCount: writeCountOf(response),
     };
   }
 
@@ -88,6 +90,7 @@ async function readReply<E extends Endpoint>(
   throw new ApiError(response.status, errorReply.parse(body).error, {
     body,
     retryAfterSeconds: Number(response.headers.get('retry-after')) || undefined,
+    writeCount: writeCountOf(response),
   });
 }
 

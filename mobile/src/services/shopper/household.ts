@@ -54,7 +54,10 @@ export interface Household {
   dismissDroppedWarning: () => Promise<void>;
 }
 
-export function createHousehold({ call, outbox }: ShopperContext, { membership, refresh }: Lists): Household {
+export function createHousehold(
+  { call, outbox }: ShopperContext,
+  { membership, memberRemovals, refresh }: Lists,
+): Household {
   return {
     async invite() {
       const link = await call(api.createInvitation, {});
@@ -76,12 +79,12 @@ export function createHousehold({ call, outbox }: ShopperContext, { membership, 
     },
 
     async leave() {
-      await call(api.leaveHousehold, {});
+      await memberRemovals.remove(null);
       await membership.update(() => ({ members: [], wasDropped: false }));
     },
 
     async removeMember(colour) {
-      await call(api.removeMember, { params: { colour } });
+      await memberRemovals.remove(colour);
       await membership.follow(
         membership.value.getState().members.filter((member) => member.colour !== colour),
       );

@@ -84,6 +84,8 @@ function withServerChanges(known: Rows<ListEntry> | null, { items, removed }: Li
 
 interface Listeners {
   membership: Membership;
+  /** Runs before the lists are sent again to a restored database. */
+  onRestored: () => Promise<void>;
   onProducts: (products: ProductSummary[]) => Promise<void>;
   onClearedElsewhere: (entries: ListEntry[]) => Promise<void>;
 }
@@ -91,7 +93,7 @@ interface Listeners {
 /** Keeps both lists in step with the server, for a lone shopper as for a household. */
 export function createListSync(
   context: ShopperContext,
-  { membership, onProducts, onClearedElsewhere }: Listeners,
+  { membership, onRestored, onProducts, onClearedElsewhere }: Listeners,
 ): SyncedCollection<ListEntry> {
   const { storage, outbox, call } = context;
   const version = createSavedValue(storage.quiet, 'listVersion', z.number().optional(), undefined);
@@ -141,6 +143,7 @@ export function createListSync(
       remove: (entry) => (entry.list === 'repurchase' && wasShared ? null : removeChange(entry)),
     }),
     async fetch(known) {
+      if (!known) await onRestored();
       const { reply, rows, since } = await download(known);
       overlapsEdit ||= hasWaitingEdits();
       wasShared = Math.max((await membership.load()).members.length, reply.members.length) > 1;

@@ -23,10 +23,12 @@ import type { SyncedCollection } from '../sync/syncedCollection';
 import type { ShopperContext } from './context';
 import { createMembership, type Membership } from './household';
 import { createListSync, putChange, removeChange } from './listSync';
+import { createMemberRemovals, type MemberRemovals } from './memberRemovals';
 import { createShoppingHabits, type ShoppingHabits } from './shoppingHabits';
 
 export interface Lists extends SyncedCollection<ListEntry> {
   membership: Membership;
+  memberRemovals: MemberRemovals;
   habits: ShoppingHabits;
   /** Adding an item that is already on the list unticks it. */
   add: (list: ListName, items: Listable[]) => Promise<ListAddition>;
@@ -65,8 +67,14 @@ export function createLists(
   onProducts: (products: ProductSummary[]) => Promise<void>,
 ): Lists {
   const membership = createMembership(context.storage);
+  const memberRemovals = createMemberRemovals(context);
   const habits = createShoppingHabits(context.storage);
-  const synced = createListSync(context, { membership, onProducts, onClearedElsewhere: habits.countCleared });
+  const synced = createListSync(context, {
+    membership,
+    onRestored: memberRemovals.repeatLost,
+    onProducts,
+    onClearedElsewhere: habits.countCleared,
+  });
 
   const load: Lists['load'] = async () =>
     (await Promise.all([synced.load(), membership.load(), habits.load()]))[0];
@@ -135,6 +143,7 @@ export function createLists(
     ...synced,
     load,
     membership,
+    memberRemovals,
     habits,
 
     add: (list, items) => edit((changes) => planAdditions(changes, list, items)),

@@ -7,7 +7,12 @@ import { type Call, exchange, request } from '../api/request';
 import { ignoringWriteErrors, type KeyValueStore } from '../storage/keyValueStore';
 import { createSavedValue } from '../storage/savedValue';
 
-const savedCounts = z.object({ writeCount: z.number(), restores: z.number() });
+/** A point in this shopper's writes. */
+export const writeMark = z.object({ writeCount: z.number(), restores: z.number() });
+type WriteMark = z.infer<typeof writeMark>;
+
+/** `keptWrites` is the count that the last restored database held. */
+const savedCounts = writeMark.extend({ keptWrites: z.number().default(0) });
 
 /** Detects that the server's database was restored from a backup, by its count of this shopper's writes. */
 export interface RestoreDetector {
@@ -15,6 +20,10 @@ export interface RestoreDetector {
   request: Call;
   /** How many restores this phone has detected. */
   restores: () => Promise<number>;
+  /** The mark of the latest write. */
+  mark: () => Promise<WriteMark>;
+  /** Whether the last restore undid that write. */
+  wasLost: (mark: WriteMark) => Promise<boolean>;
   onRestore: (listener: () => void) => Unsubscribe;
   /** For a new identity, whose count starts again. */
   reset: () => Promise<void>;
@@ -25,6 +34,7 @@ export function createRestoreDetector(storage: KeyValueStore): RestoreDetector {
   const saved = createSavedValue(ignoringWriteErrors(storage.quiet), 'receipts', savedCounts, {
     writeCount: 0,
     restores: 0,
+    keptWrites: 0,
   });
 
   const restored = createEmitter();
@@ -34,13 +44,13 @@ export function createRestoreDetector(storage: KeyValueStore): RestoreDetector {
     try {
       const { reply, writeCount: latest } = await exchange(endpoint, input, { ...options, writeCount });
       await saved.update((now) =>
-        now.restores === restores && latest > now.writeCount ? { restores, writeCount: latest } : now,
+        now.restores === restores && latest > now.writeCount ? { ...now, writeCount: latest } : now,
       );
       return reply as ReplyOf<typeof endpoint>;
     } catch (error) {
       if (!isApiError(error, 'writes_lost') || writeCount === 0) throw error;
       // Concurrent requests can all get `writes_lost`. Count them as one restore.
-      const reset = { writeCount: 0, restores: restores + 1 };
+      const reset = { writeCount: 0, restores: restores + 1, keptWrites: error.extra.writeCount ?? 0 };
       await saved.update((now) => (now.restores === restores ? reset : now));
       if (saved.value.getState() === reset) restored.emit();
       return countedRequest(endpoint, input, options);
@@ -51,6 +61,11 @@ export function createRestoreDetector(storage: KeyValueStore): RestoreDetector {
     request: (endpoint, input, options) =>
       (endpoint.access === 'shopper' ? countedRequest : request)(endpoint, input, options),
     restores: async () => (await saved.load()).restores,
+    mark: async () => writeMark.parse(await saved.load()),
+    async wasLost(mark) {
+      const { restores, keptWrites } = await saved.load();
+      return mark.restores < restores && mark.writeCount > keptWrites;
+    },
     onRestore: restored.listen,
     reset: () => saved.update((now) => (now.writeCount === 0 ? now : { ...now, writeCount: 0 })),
   };
