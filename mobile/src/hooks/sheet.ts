@@ -6,6 +6,7 @@ import type { LoadState } from '../types/loading';
 import type { SheetRecalls } from '../types/recall';
 import type { Routes } from '../types/routes';
 import type { SavedSheet } from '../types/sheet';
+import { afterNextFrame } from '../utils/tasks';
 import { useIsOnline, useShopper } from './appServices';
 import { loadStateOf } from './loadState';
 import { useSheetRecalls } from './recallState';
@@ -45,9 +46,14 @@ export function useOpenSheet({ isOverSheet = false } = {}): (
       ? navigation.dispatch(StackActions.push('Product', params))
       : navigation.navigate('Product', params);
   return (barcode, pack) => {
-    // The request leaves before the screen is drawn, not after.
-    void queryClient.prefetchQuery(sheets.refreshQuery(barcode));
-    void queryClient.prefetchQuery(sheets.localQuery(barcode)).then(() => open({ barcode, ...pack }));
+    const local = sheets.localQuery(barcode);
+    void queryClient.prefetchQuery(local).then(() => {
+      // With no copy to draw, the request leaves first. With one, it would only delay the first frame.
+      const turn = queryClient.getQueryData(local.queryKey) ? afterNextFrame() : Promise.resolve();
+      const queryFn = (): Promise<SavedSheet> => turn.then(() => sheets.fetch(barcode));
+      void queryClient.prefetchQuery({ ...sheets.refreshQuery(barcode), queryFn });
+      open({ barcode, ...pack });
+    });
   };
 }
 

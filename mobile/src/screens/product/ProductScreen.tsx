@@ -6,28 +6,28 @@ import type { ScrollView } from 'react-native';
 import { AfterFirstFrame } from '../../components/AfterFirstFrame';
 import { AvoidWarning } from '../../components/AvoidWarning';
 import { EmptyState } from '../../components/EmptyState';
-import { LoadStateView } from '../../components/LoadStateView';
-import { Note } from '../../components/Note';
 import { Page } from '../../components/Page';
 import { RecallFreshnessLine } from '../../components/RecallFreshnessLine';
 import { TitleBar } from '../../components/TitleBar';
 import { avoidWarningKey, useAvoidHaptic, useAvoidVerdict } from '../../hooks/avoid';
 import { useOnNewWarning } from '../../hooks/newWarning';
 import { useSheet } from '../../hooks/sheet';
-import { useFormats } from '../../i18n/formats';
 import type { Routes, ScreenProps } from '../../types/routes';
-import { OfflineCatalogueLink } from '../offline/OfflineCatalogueLink';
 import { OfflineSheetNote } from '../offline/OfflineSheetNote';
 import { ActionBar } from './ActionBar';
 import { HeaderActions } from './HeaderActions';
 import { KnownProduct } from './KnownProduct';
 import { RecallNotices } from './RecallNotices';
+import { NoSheetYet, SavedCopyNote, ShopCodeNote } from './SheetNotes';
 import { UnknownProduct } from './UnknownProduct';
 
 export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
-  const { t } = useTranslation();
   const barcode = toBarcodeKey(route.params.barcode);
-  if (barcode !== null) return <Sheet {...route.params} barcode={barcode} />;
+  return barcode === null ? <UnreadableCode /> : <Sheet {...route.params} barcode={barcode} />;
+}
+
+function UnreadableCode(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Page header={<TitleBar hasBack />}>
       <EmptyState icon="barcode-outline" title={t('scanner.unreadable')} />
@@ -35,9 +35,8 @@ export function ProductScreen({ route }: ScreenProps<'Product'>): ReactElement {
   );
 }
 
+/** Its first frame is what a scan waits for, so what most sheets lack has its hooks in a component of its own. */
 function Sheet({ barcode, ...pack }: Routes['Product']): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
   const { sheet, recalls, isStale, waiting } = useSheet(barcode);
   const product = sheet?.product ?? null;
   const verdict = useAvoidVerdict(product);
@@ -75,17 +74,11 @@ function Sheet({ barcode, ...pack }: Routes['Product']): ReactElement {
         pack={pack}
         onRetry={waiting.retry}
       />
-      <AvoidWarning verdict={verdict} />
+      {verdict && <AvoidWarning verdict={verdict} />}
       {sheet?.isFromCatalogue && <OfflineSheetNote builtAt={sheet.savedAt} isStale={isStale} />}
-      {sheet && !sheet.isFromCatalogue && isStale && (
-        <Note
-          icon="cloud-offline-outline"
-          text={t('sheet.savedCopy', { date: formats.date(sheet.savedAt) })}
-        />
-      )}
-      {isReusedCode && <Note icon="information-circle-outline" text={t('sheet.shopCode')} />}
-      {!sheet && <LoadStateView {...waiting} offlineHint={t('sheet.offlineHint')} />}
-      {!sheet && waiting.state === 'offline' && <OfflineCatalogueLink />}
+      {sheet && !sheet.isFromCatalogue && isStale && <SavedCopyNote savedAt={sheet.savedAt} />}
+      {isReusedCode && <ShopCodeNote />}
+      {!sheet && <NoSheetYet waiting={waiting} />}
       {sheet && (product ? <KnownProduct product={product} /> : <UnknownProduct barcode={barcode} />)}
       {(sheet || waiting.state !== 'loading') && (
         <AfterFirstFrame>

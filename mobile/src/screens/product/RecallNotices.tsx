@@ -34,8 +34,6 @@ export function RecallNotices({
   showsTitles,
   showsAllLots,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
   const navigation = useNavigation();
   const useBy = pack?.useBy;
   const open = (id: string): void => navigation.navigate('Recall', { id, barcode });
@@ -53,19 +51,29 @@ export function RecallNotices({
           onPress={() => open(warning.recall.id)}
         />
       ))}
-      {hasPassed(useBy) && (
-        <Note icon="calendar-outline" text={t('recall.useByPassed', { date: formats.day(useBy) })} />
-      )}
-      {recalls.past.map(({ id, startDate, endDate }) => {
-        const text = t('recall.past', { date: formats.day(endDate ?? startDate) });
-        return (
-          <Touchable key={id} label={text} onPress={() => open(id)}>
-            <Note icon="time-outline" tone="muted" text={text}>
-              <Icon name="chevron-forward" size={16} tone="muted" />
-            </Note>
-          </Touchable>
-        );
-      })}
+      {hasPassed(useBy) && <UseByNote day={useBy} />}
+      {recalls.past.map(({ id, startDate, endDate }) => (
+        <PastRecall key={id} day={endDate ?? startDate} onPress={() => open(id)} />
+      ))}
     </>
+  );
+}
+
+function UseByNote({ day }: { day: string }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return <Note icon="calendar-outline" text={t('recall.useByPassed', { date: formats.day(day) })} />;
+}
+
+function PastRecall({ day, onPress }: { day: string; onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const text = t('recall.past', { date: formats.day(day) });
+  return (
+    <Touchable label={text} onPress={onPress}>
+      <Note icon="time-outline" tone="muted" text={text}>
+        <Icon name="chevron-forward" size={16} tone="muted" />
+      </Note>
+    </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -38,6 +38,8 @@ export function CameraBackdrop({
   const screen = useWindowDimensions();
   const isFocused = useIsFocused();
   const isOn = useIsInFront() && isFocused && isAllowed;
+  // Deferred, so that stopping the line does not delay a scan's sheet.
+  const isSweeping = useDeferredValue(isOn && !isPaused);
   // It outlives the camera, so that a code still in view on return is not scanned again.
   const [filter] = useState(createScanFilter);
 
@@ -66,7 +68,7 @@ export function CameraBackdrop({
         {isOn && <StatusBar style="light" />}
         {isAllowed && <CameraFeed {...feed} isOn={isOn} onReady={pauseOrResume} onRead={read} />}
       </View>
-      <Viewfinder isSweeping={isOn && !isPaused} />
+      <Viewfinder isSweeping={isSweeping} />
     </>
   );
 }

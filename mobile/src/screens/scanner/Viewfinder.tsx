@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 /** A clear frame in a dark overlay, which keeps text readable over a bright camera image. */
-export function Viewfinder({ isSweeping }: Props): ReactElement {
+export const Viewfinder = memo(function Viewfinder({ isSweeping }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const sweep = useSweep(isSweeping);
@@ -51,7 +51,7 @@ export function Viewfinder({ isSweeping }: Props): ReactElement {
       </Txt>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stage: {
