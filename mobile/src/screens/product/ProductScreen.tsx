@@ -75,7 +75,11 @@ function Sheet({ barcode, ...pack }: Routes['Product']): ReactElement {
         onRetry={waiting.retry}
       />
       {verdict && <AvoidWarning verdict={verdict} />}
-      {sheet?.isFromCatalogue && <OfflineSheetNote builtAt={sheet.savedAt} isStale={isStale} />}
+      {sheet?.isFromCatalogue && (
+        <AfterFirstFrame>
+          <OfflineSheetNote builtAt={sheet.savedAt} isStale={isStale} />
+        </AfterFirstFrame>
+      )}
       {sheet && !sheet.isFromCatalogue && isStale && <SavedCopyNote savedAt={sheet.savedAt} />}
       {isReusedCode && <ShopCodeNote />}
       {!sheet && <NoSheetYet waiting={waiting} />}

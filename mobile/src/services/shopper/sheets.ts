@@ -14,7 +14,7 @@ import {
 import type { FetchQueryOptions } from '@tanstack/react-query';
 
 import { type SavedSheet, savedSheet, type SavedSummary, savedSummary } from '../../types/sheet';
-import { inBackground, inBatches } from '../../utils/tasks';
+import { afterNextFrame, inBackground, inBatches } from '../../utils/tasks';
 import { isApiError } from '../api/errors';
 import { type Collection, createCollection, isSameData } from '../storage/collection';
 import type { Edit } from '../storage/keyValueStore';
@@ -89,7 +89,7 @@ export function createSheets(
     const saved = await read(barcode);
     if (saved?.product) return saved;
     const offline = await readOffline(barcode);
-    if (offline && !saved) inBackground(keepFirstSummary(offline));
+    if (offline && !saved) inBackground(afterNextFrame().then(() => keepFirstSummary(offline)));
     return offline && offline.savedAt > (saved?.savedAt ?? 0) ? offline : saved;
   }
 
