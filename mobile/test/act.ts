@@ -16,14 +16,19 @@ export async function inAct(work) {
   }
 }
 
-const startTimer = globalThis.setTimeout;
+/** Call it again after `jest.useFakeTimers`, which replaces `setTimeout`. */
+export function fireTimersInAct() {
+  const startTimer = globalThis.setTimeout;
 
-function fire(callback) {
-  if (phase === 'ending') startTimer(fire, 0, callback);
-  else act(() => void callback());
+  function fire(callback) {
+    if (phase === 'ending') startTimer(fire, 0, callback);
+    else act(() => void callback());
+  }
+
+  globalThis.setTimeout = Object.assign(
+    (callback, delay, ...values) => startTimer(fire, delay, () => callback(...values)),
+    startTimer,
+  );
 }
 
-globalThis.setTimeout = Object.assign(
-  (callback, delay, ...values) => startTimer(fire, delay, () => callback(...values)),
-  startTimer,
-);
+fireTimersInAct();

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { fireTimersInAct } from '../../../test/act';
 import { aProduct, backend, barcodeNumber } from '../../../test/backend';
 import { launchApp, settle } from '../../../test/launchApp';
 import { fill, press } from '../../../test/touch';
@@ -43,6 +44,7 @@ test('a long history opens on its newest scans before the rest is read, and can 
 test('at midnight, Today becomes Yesterday', async () => {
   const doNotFake = ['nextTick', 'queueMicrotask', 'setImmediate'];
   jest.useFakeTimers({ now: new Date('2027-01-09T23:55:00+01:00'), advanceTimers: true, doNotFake });
+  fireTimersInAct();
   await openHistory();
   expect(screen.getByText('Today')).toBeOnTheScreen();
   await settle(backend.goOffline);
