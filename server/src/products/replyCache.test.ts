@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+
 import { api } from '@scanner/domain';
 import { expect, test, vi } from 'vitest';
 
@@ -76,4 +78,13 @@ test('a submission that its sender opens often stays unknown to others', async (
   await shopper.call(api.submitProduct, { body: { barcode: A, name: 'Miel' } });
   expect(await askThrice(shopper.token)).toMatchObject({ name: 'Miel', status: 'pending' });
   expect((await ask()).status).toBe(404);
+});
+
+test('a large sheet is compressed, from the cache too', async () => {
+  await server.addProduct(A, { ingredients: 'farine de blé, '.repeat(200) });
+  const plain = await server.app.inject(`/products/${A}`);
+  for (let count = 0; count < 2; count++) {
+    const reply = await server.app.inject({ url: `/products/${A}`, headers: { 'accept-encoding': 'gzip' } });
+    expect(gunzipSync(reply.rawPayload).toString()).toBe(plain.body);
+  }
 });
