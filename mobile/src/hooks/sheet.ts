@@ -49,8 +49,8 @@ export function useOpenSheet({ isOverSheet = false } = {}): (
     const local = sheets.localQuery(barcode);
     void queryClient.prefetchQuery(local).then(() => {
       // With no copy to draw, the request leaves first. With one, it would only delay the first frame.
-      const turn = queryClient.getQueryData(local.queryKey) ? afterNextFrame() : Promise.resolve();
-      const queryFn = (): Promise<SavedSheet> => turn.then(() => sheets.fetch(barcode));
+      const readyToFetch = queryClient.getQueryData(local.queryKey) ? afterNextFrame() : Promise.resolve();
+      const queryFn = (): Promise<SavedSheet> => readyToFetch.then(() => sheets.fetch(barcode));
       void queryClient.prefetchQuery({ ...sheets.refreshQuery(barcode), queryFn });
       open({ barcode, ...pack });
     });

@@ -1,5 +1,6 @@
 import { api, type ReplyOf } from '@scanner/domain';
 
+import { sleep } from '../utils/tasks';
 import { request } from './api/request';
 import type { OfflineCatalogue } from './offline/offlineCatalogue';
 
@@ -10,8 +11,6 @@ const TYPING_PAUSE_MS = 120;
 /** The server knows more products and their photos, so it is given this long before the offline catalogue answers. */
 const SERVER_HEAD_START_MS = 600;
 const SERVERS_FIRST_PAGE = '';
-
-const sleep = (ms: number): Promise<undefined> => new Promise((resolve) => setTimeout(resolve, ms));
 
 /** One page of results. When the first is the offline catalogue's, the server's own pages come after it. */
 export async function searchCatalogue(

@@ -50,5 +50,7 @@ export function inBatches<Item>(items: Item[], size: number): Item[][] {
   );
 }
 
+export const sleep = (ms: number): Promise<undefined> => new Promise((resolve) => setTimeout(resolve, ms));
+
 export const afterNextFrame = (): Promise<void> =>
   new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));

@@ -5,12 +5,12 @@ import { z } from 'zod';
 import { HttpError, unauthorized } from '../http/httpError';
 import { route } from '../http/route';
 import { bearerTokenHash } from '../http/tokens';
+import { JSON_TYPE } from '../recalls/preparedJson';
 import { withOwnSubmissions } from '../review/ownSubmissions';
 import { readPhoto, readThumbnail } from './photos';
 import { prepareSheetReader } from './queries';
 import { createReplyCache } from './replyCache';
 
-const JSON_TYPE = 'application/json; charset=utf-8';
 const photoParams = z.object({ barcode: barcodeInput, digest: z.string().regex(/^[\da-f]+$/) });
 
 const PHOTO_ROUTES = [

@@ -4,6 +4,8 @@ import { gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 /** A reply that many phones ask for, serialised and compressed once. */
 export interface PreparedJson {
   json: Buffer;
@@ -16,7 +18,7 @@ export async function prepareJson(value: unknown): Promise<PreparedJson> {
 }
 
 export function sendPrepared(reply: FastifyReply, { json, gzipped }: PreparedJson): FastifyReply {
-  reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
+  reply.type(JSON_TYPE).header('vary', 'accept-encoding');
   if (!new Negotiator(reply.request).encoding(['gzip'])) return reply.send(json);
   return reply.header('content-encoding', 'gzip').send(gzipped);
 }

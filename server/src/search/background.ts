@@ -29,7 +29,7 @@ export function startIndexing(deps: Dependencies): { stop(): Promise<void> } {
   }
 
   async function indexQueued(): Promise<void> {
-    const options = { batchSize: BATCH_SIZE, yields: true, signal };
+    const options = { batchSize: BATCH_SIZE, skipIfLocked: true, signal };
     // A backlog gets a connection of its own, where no time limit applies.
     if ((await indexQueuedBatch(database.db, options)) === BATCH_SIZE)
       await database.withSession(({ db }) => updateSearchIndex(db, options));

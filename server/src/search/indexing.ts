@@ -69,14 +69,14 @@ async function countWords(tx: Db, added: string[], removed: string[]): Promise<v
 
 const INDEX_LOCK = sql`hashtext('search index')`;
 
-/** Processes take turns, so that the latest facts always win. One that `yields` resolves with null instead of waiting. */
+/** Processes take turns, so that the latest facts always win. With `skipIfLocked`, null stands for a skip. */
 function withIndexLock<Result>(
   db: Db,
   work: (tx: Db) => Promise<Result>,
-  yields = false,
+  skipIfLocked = false,
 ): Promise<Result | null> {
   return db.transaction(async (tx) => {
-    const take = yields
+    const take = skipIfLocked
       ? sql`pg_try_advisory_xact_lock(${INDEX_LOCK})`
       : sql`pg_advisory_xact_lock(${INDEX_LOCK}) is not null`;
     const [lock] = await rowsOf<{ taken: boolean }>(
@@ -118,21 +118,21 @@ async function indexProducts(tx: Db, barcodes: string[]): Promise<void> {
 export interface IndexingOptions {
   batchSize?: number;
   /** Leaves the queue to another process that is indexing, such as an import. */
-  yields?: boolean;
+  skipIfLocked?: boolean;
   signal?: AbortSignal;
 }
 
 /** Indexes one batch of the queue, and resolves with its size. */
 export async function indexQueuedBatch(
   db: Db,
-  { batchSize = PRODUCTS_PER_BATCH, yields }: IndexingOptions = {},
+  { batchSize = PRODUCTS_PER_BATCH, skipIfLocked }: IndexingOptions = {},
 ): Promise<number> {
   async function indexBatch(tx: Db): Promise<number> {
     const queued = await takeQueued(tx, batchSize);
     if (queued.length > 0) await indexProducts(tx, [...new Set(queued)]);
     return queued.length;
   }
-  return (await withIndexLock(db, indexBatch, yields)) ?? 0;
+  return (await withIndexLock(db, indexBatch, skipIfLocked)) ?? 0;
 }
 
 /** Indexes all that has changed, and resolves with how much that was. What a stop leaves stays queued. */

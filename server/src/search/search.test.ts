@@ -122,9 +122,9 @@ test.skipIf(!POSTGRES_URL)(
     await addAll([{ name: 'Miel de thym' }]);
     await server.db.transaction(async (tx) => {
       await tx.execute(sql`select pg_advisory_xact_lock(hashtext('search index'))`);
-      expect(await updateSearchIndex(server.db, { yields: true })).toBe(0);
+      expect(await updateSearchIndex(server.db, { skipIfLocked: true })).toBe(0);
     });
-    expect(await updateSearchIndex(server.db, { yields: true })).toBe(1);
+    expect(await updateSearchIndex(server.db, { skipIfLocked: true })).toBe(1);
   },
 );
 

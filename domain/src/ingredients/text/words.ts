@@ -35,7 +35,7 @@ const repairEncoding = (word: string): string =>
     .replace(/Ã®/g, 'i')
     .replace(/Å[“’]/g, 'oe');
 
-export function keyOf(folded: string): string {
+function keyOf(folded: string): string {
   if (OF_WORDS.has(folded)) return OF;
   return folded.length > 3 && folded.endsWith('s') && !folded.endsWith('ss') ? folded.slice(0, -1) : folded;
 }

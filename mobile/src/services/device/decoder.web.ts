@@ -3,7 +3,7 @@ import type { BarcodeDetector, BarcodeFormat } from 'barcode-detector/ponyfill';
 
 import type { CameraFeedProps, Point } from '../../types/camera';
 import type { Unsubscribe } from '../../utils/emitter';
-import { afterNextFrame, inBackground, onceUntilSuccess } from '../../utils/tasks';
+import { afterNextFrame, inBackground, onceUntilSuccess, sleep } from '../../utils/tasks';
 
 const FRAME_GAP_MS = 250;
 const STARTING_GAP_MS = 30;
@@ -72,7 +72,7 @@ export function decodeVideo(
     while (!isStopped) {
       const frame = takeFrame();
       if (frame) await decode(frame);
-      await new Promise((resolve) => setTimeout(resolve, frame ? FRAME_GAP_MS : STARTING_GAP_MS));
+      await sleep(frame ? FRAME_GAP_MS : STARTING_GAP_MS);
     }
   }
 

@@ -1,7 +1,7 @@
 import { indexedWords, linesByBarcode, namesInOfflineLine, type OfflinePart } from '@scanner/domain';
 
 import { reportIfUnexpected } from '../../utils/errors';
-import { inBatches } from '../../utils/tasks';
+import { inBatches, sleep } from '../../utils/tasks';
 import { fileStore } from '../files/fileStore';
 import { INDEX_PATH, wordsPath } from './files';
 
@@ -24,7 +24,7 @@ export interface IndexContents {
   wordLines: string[];
 }
 
-/** For each product of a part: its barcode, its tier and its words. Kept, so that an update folds only its own names. */
+/** For each product of a part: its barcode, its tier and its words. Saved, so that only changed parts are read again. */
 export function wordsFileOf(text: string): string {
   const products = [...linesByBarcode(text).values()].map(namesInOfflineLine);
   return products
@@ -48,7 +48,7 @@ async function collectWords(parts: OfflinePart[]): Promise<{ contents: IndexCont
     }
   }
   for (const [at, words] of inBatches([...productsByWord.keys()].sort(), WORDS_AT_ONCE).entries()) {
-    if (at > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (at > 0) await sleep(0);
     for (const word of words) contents.wordLines.push(`${word} ${JSON.stringify(productsByWord.get(word))}`);
   }
   return { contents, isWhole };
